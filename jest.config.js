@@ -1,0 +1,51 @@
+const NATIVE_ESM_PACKAGES =
+  '(jest-)?(@?expo|@?react-native|@react-navigation)|standard-navigation|immer|react-redux|@reduxjs|@noble|@shopify/flash-list|@?firebase|color|temporal-|rrule-temporal';
+
+/** Settings of tests that run in plain Node. */
+export const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      { presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
+    ],
+  },
+  transformIgnorePatterns: ['/node_modules/(?!@noble|temporal-|rrule-temporal)'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/', '<rootDir>/.data/'],
+};
+
+const createNativeProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.native.test.js'],
+  setupFiles: ['<rootDir>/test/setupNative.js'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${NATIVE_ESM_PACKAGES})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+});
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['**/*.test.js'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.(native|emulator|build)\\.test\\.js$'],
+    },
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
+};

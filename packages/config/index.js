@@ -1,0 +1,2 @@
+export * from './src/limits.js';
+export * from './src/theme.js';

@@ -1,0 +1,41 @@
+/** Milliseconds in one minute. */
+export const MINUTE_MS = 60_000;
+/** Milliseconds in one hour. */
+export const HOUR_MS = 60 * MINUTE_MS;
+/** Milliseconds in 24 hours. A calendar day can be shorter or longer. */
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Input limits shared by forms, security rules and functions. Lengths count code points. */
+export const LIMITS = Object.freeze({
+  taskTitleLength: 200,
+  taskNotesLength: 20_000,
+  calendarNameLength: 100,
+  eventTitleLength: 1_000,
+  eventLocationLength: 1_000,
+  eventNotesLength: 100_000,
+  pinnedToolCount: 30,
+  emailLength: 254,
+  recordBytes: 900_000,
+  pushRecordCount: 100,
+  pushBytes: 4_000_000,
+  importFileBytes: 100_000_000,
+  importRecordCount: 100_000,
+  seriesOccurrenceCount: 5_000,
+});
+
+/** Parameters of sign-in by e-mailed code. */
+export const SIGN_IN_CODE = Object.freeze({
+  digitCount: 6,
+  lifetimeMs: 10 * MINUTE_MS,
+  maxAttemptCount: 5,
+  resendIntervalMs: 30_000,
+  maxHourlySendsPerAddress: 5,
+  maxHourlySendsPerClient: 30,
+});
+
+/** How long an entitlement stays usable after `expiresAt` while the server has not re-verified it. */
+export const OFFLINE_TOLERANCE_MS = 3 * DAY_MS;
+/** How long the app can be in the background before the app lock engages. */
+export const LOCK_TIMEOUT_MS = MINUTE_MS;
+/** How long Undo is offered. */
+export const UNDO_TIMEOUT_MS = 6_000;

@@ -1,0 +1,19 @@
+import { LIMITS } from '@daysheaf/config';
+import * as v from 'valibot';
+import { defineCollection } from '../records/defineCollection.js';
+import { recordIdSchema } from '../records/fieldSchemas.js';
+
+/** Id of a user's only profile record. */
+export const PROFILE_ID = 'current';
+
+/** The user's onboarding answers and synced settings. */
+export const profileCollection = defineCollection({
+  name: 'profiles',
+  fields: {
+    focus: v.picklist(['work', 'personal', 'both']),
+    wakeTime: v.pipe(v.string(), v.regex(/^([01][0-9]|2[0-3]):[0-5][0-9]$/)),
+    pinnedTools: v.pipe(v.array(recordIdSchema), v.maxLength(LIMITS.pinnedToolCount)),
+    lockEnabled: v.boolean(),
+  },
+  defaults: { focus: 'both', wakeTime: '07:00', pinnedTools: [], lockEnabled: false },
+});

@@ -1,0 +1,17 @@
+import { calendarCollection, eventCollection } from '../calendar/calendarCollections.js';
+import { entitlementCollection } from '../entitlement/entitlementCollection.js';
+import { profileCollection } from '../profile/profileCollection.js';
+import { taskCollection } from '../tasks/taskCollection.js';
+
+/** Every synced collection by name, in pull order. */
+export const COLLECTIONS = Object.freeze(
+  Object.fromEntries(
+    [
+      entitlementCollection,
+      profileCollection,
+      calendarCollection,
+      taskCollection,
+      eventCollection,
+    ].map((collection) => [collection.name, collection]),
+  ),
+);

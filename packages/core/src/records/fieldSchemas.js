@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+/** Epoch milliseconds. */
+export const timestampSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+/** A record id that is also a valid Firestore document id and URL path segment. */
+export const recordIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/));
+
+/**
+ * Creates the schema of a text field, with messages for the person typing.
+ * @param {{label: string, maxLength: number, isRequired?: boolean}} options
+ * @returns {object} A valibot schema.
+ */
+export function createTextSchema({ label, maxLength, isRequired = false }) {
+  const limit = String(maxLength).replace(/\B(?=(\d{3})+$)/g, ',');
+  return v.pipe(
+    v.string(),
+    ...(isRequired ? [v.minLength(1, `Enter a ${label.toLowerCase()}.`)] : []),
+    v.maxCodePoints(maxLength, `${label} can have up to ${limit} characters.`),
+  );
+}
