@@ -21,6 +21,8 @@ export const LIMITS = Object.freeze({
   importFileBytes: 100_000_000,
   importRecordCount: 100_000,
   seriesOccurrenceCount: 5_000,
+  seriesRuleCount: 10,
+  externalIdLength: 1_000,
 });
 
 /** Parameters of sign-in by e-mailed code. */

@@ -1,0 +1,94 @@
+import { DAY_MS } from '@daysheaf/config';
+import { parseBasicTime, parseEventTime } from './eventTimes.js';
+import { splitRule } from './ruleParts.js';
+
+/** Upper bound of the difference between a local time and UTC. */
+export const MAX_OFFSET_MS = DAY_MS;
+
+// A series' bound adds up to four stored times, each of which can be local or UTC.
+const SERIES_MARGIN_MS = 4 * MAX_OFFSET_MS;
+const MAX_PERIOD_DAYS = { DAILY: 1, WEEKLY: 7, MONTHLY: 31, YEARLY: 366 };
+const DAY_IN_EVERY_MONTH = /^[+-]?([1-9]|1\d|2[0-8])$/;
+const WEEKDAY_IN_EVERY_MONTH = /^([+-]?[1-4])?[A-Z]{2}(,|$)/;
+
+const boundsByEvent = new WeakMap();
+
+// Returns the most periods that one occurrence can take, or Infinity when that is unknown.
+function getMaxPeriodsPerOccurrence(frequency, filters, startMs) {
+  const filterNames = Object.keys(filters).join();
+  if (filterNames === '') {
+    // The 28th is left out, because a UTC start on the 28th can be the 29th in the event's zone.
+    const mayMissMonths = new Date(startMs - MAX_OFFSET_MS).getUTCDate() > 26;
+    return MAX_PERIOD_DAYS[frequency] > 7 && mayMissMonths ? Infinity : 1;
+  }
+  if (filterNames === 'BYDAY' && WEEKDAY_IN_EVERY_MONTH.test(filters.BYDAY)) {
+    return frequency === 'DAILY' ? 7 : 1;
+  }
+  const isMonthlyByDate = frequency === 'MONTHLY' && filterNames === 'BYMONTHDAY';
+  return isMonthlyByDate && DAY_IN_EVERY_MONTH.test(filters.BYMONTHDAY) ? 1 : Infinity;
+}
+
+function getLatestRuleStartMs(rule, startMs) {
+  const { FREQ, UNTIL, COUNT, INTERVAL = 1, WKST, ...filters } = splitRule(rule);
+  if (UNTIL) return parseBasicTime(UNTIL) + DAY_MS;
+  if (!COUNT || !(FREQ in MAX_PERIOD_DAYS)) return Infinity;
+  const periodCount = COUNT * INTERVAL * getMaxPeriodsPerOccurrence(FREQ, filters, startMs);
+  return startMs + (periodCount + 1) * MAX_PERIOD_DAYS[FREQ] * DAY_MS;
+}
+
+function computeSeriesBounds(event, startMs, endMs) {
+  let minMs = startMs;
+  let maxMs = startMs;
+  const includeTime = (timeMs) => {
+    minMs = Math.min(minMs, timeMs);
+    maxMs = Math.max(maxMs, timeMs);
+  };
+  for (const rule of event.recurrence.rules) includeTime(getLatestRuleStartMs(rule, startMs));
+  for (const { id, end } of event.extraDates) {
+    includeTime(parseBasicTime(id));
+    if (end) includeTime(parseEventTime(end));
+  }
+
+  const futureOverrides = event.overrides.filter((override) => override.includesFuture);
+  const getShifts = (fieldName) =>
+    futureOverrides.map((item) => parseEventTime(item[fieldName]) - parseBasicTime(item.id));
+  minMs += Math.min(0, ...getShifts('start'));
+  maxMs += Math.max(endMs - startMs, ...getShifts('start'), ...getShifts('end'));
+
+  for (const { start, end } of event.overrides) {
+    includeTime(parseEventTime(start));
+    includeTime(parseEventTime(end));
+  }
+  // A malformed rule gives NaN. Such a series is never rejected, so that expansion reports it.
+  if (Number.isNaN(minMs + maxMs)) return { minMs: -Infinity, maxMs: Infinity };
+  return { minMs: minMs - SERIES_MARGIN_MS, maxMs: maxMs + SERIES_MARGIN_MS };
+}
+
+/**
+ * Derives an interval that contains every occurrence of an event, give or take `MAX_OFFSET_MS`,
+ * without expanding a rule or looking up a zone. It is not stored, since the fields that it
+ * depends on merge separately.
+ * @param {object} event An event record, which must not be mutated afterwards.
+ * @returns {{minMs: number, maxMs: number}} `maxMs` is Infinity when no end is known.
+ */
+export function getEventBounds(event) {
+  let bounds = boundsByEvent.get(event);
+  if (!bounds) {
+    const minMs = parseEventTime(event.start);
+    const maxMs = Math.max(minMs, parseEventTime(event.end));
+    bounds = event.recurrence ? computeSeriesBounds(event, minMs, maxMs) : { minMs, maxMs };
+    boundsByEvent.set(event, bounds);
+  }
+  return bounds;
+}
+
+/**
+ * Tests whether events within `bounds` can overlap a range in some zone.
+ * @param {{minMs: number, maxMs: number}} bounds
+ * @param {number} fromMs
+ * @param {number} toMs
+ * @returns {boolean}
+ */
+export function canOverlapRange({ minMs, maxMs }, fromMs, toMs) {
+  return minMs - MAX_OFFSET_MS < toMs && maxMs + MAX_OFFSET_MS > fromMs;
+}
