@@ -1,0 +1,48 @@
+import { createFormatter } from './createFormatter.js';
+import { listMonthWeeks } from './localDates.js';
+import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay.js';
+
+describe('parseTimeOfDay', () => {
+  test.each([
+    ['9', '09:00'],
+    ['930', '09:30'],
+    ['2105', '21:05'],
+    [' 9.30 ', '09:30'],
+    ['14h15', '14:15'],
+    ['9:30pm', '21:30'],
+    ['12 a.m.', '00:00'],
+    ['12:15 PM', '12:15'],
+  ])('reads %j as %s', (text, expectedTime) => {
+    expect(parseTimeOfDay(text)).toBe(expectedTime);
+  });
+
+  test.each(['', '24:00', '9:60', '13 pm', '0 am', '9:5', 'soon'])('refuses %j', (text) => {
+    expect(parseTimeOfDay(text)).toBeNull();
+  });
+
+  test.each([true, false])('reads back every hour when uses24HourClock is %s', (is24Hour) => {
+    const times = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:05`);
+    expect(times.map((time) => parseTimeOfDay(formatTimeOfDay(time, is24Hour)))).toEqual(times);
+  });
+});
+
+test('listMonthWeeks starts each week on firstWeekday', () => {
+  expect(listMonthWeeks('2027-02-01', 1)).toHaveLength(4);
+  const sundayWeeks = listMonthWeeks('2027-02-01', 7);
+  expect(sundayWeeks[0].slice(0, 2)).toEqual([null, '2027-02-01']);
+  expect(sundayWeeks[4].slice(0, 2)).toEqual(['2027-02-28', null]);
+});
+
+test('createFormatter follows the locale and never shifts a date', () => {
+  const formatter = createFormatter({
+    languageTag: 'de-DE',
+    uses24HourClock: true,
+    timeZone: 'America/Los_Angeles',
+    today: '2027-03-09',
+  });
+  expect(formatter.formatDate('2027-03-10', 'long')).toBe('Mittwoch, 10. März');
+  expect(formatter.formatRelativeDate('2027-03-10')).toBe('Tomorrow');
+  expect(formatter.formatRelativeDate('2028-03-10')).toBe('10. März 2028');
+  expect(formatter.formatInstant(Date.parse('2027-03-10T06:30:00Z'))).toBe('Today, 22:30');
+  expect(formatter.formatCount(1200, 'task')).toBe('1.200 tasks');
+});
