@@ -1,26 +1,26 @@
 import { DAY_MS } from '@daysheaf/config';
 import { parseBasicTime, parseEventTime } from './eventTimes.js';
-import { splitRule } from './ruleParts.js';
+import { MAX_PERIOD_MS, splitRule } from './ruleParts.js';
 
 /** Upper bound of the difference between a local time and UTC. */
 export const MAX_OFFSET_MS = DAY_MS;
 
 // A series' bound adds up to four stored times, each of which can be local or UTC.
 const SERIES_MARGIN_MS = 4 * MAX_OFFSET_MS;
-const MAX_PERIOD_DAYS = { DAILY: 1, WEEKLY: 7, MONTHLY: 31, YEARLY: 366 };
 const DAY_IN_EVERY_MONTH = /^[+-]?([1-9]|1\d|2[0-8])$/;
 const WEEKDAY_IN_EVERY_MONTH = /^([+-]?[1-4])?[A-Z]{2}(,|$)/;
 
-const boundsByEvent = new WeakMap();
+const boundsBySeries = new WeakMap();
 
 // Returns the most periods that one occurrence can take, or Infinity when that is unknown.
 function getMaxPeriodsPerOccurrence(frequency, filters, startMs) {
   const filterNames = Object.keys(filters).join();
   if (filterNames === '') {
-    // The 28th is left out, because a UTC start on the 28th can be the 29th in the event's zone.
+    // A UTC start from the 28th to the 1st can be a local day that some months lack.
     const mayMissMonths = new Date(startMs - MAX_OFFSET_MS).getUTCDate() > 26;
-    return MAX_PERIOD_DAYS[frequency] > 7 && mayMissMonths ? Infinity : 1;
+    return ['MONTHLY', 'YEARLY'].includes(frequency) && mayMissMonths ? Infinity : 1;
   }
+  if (MAX_PERIOD_MS[frequency] < DAY_MS) return Infinity;
   if (filterNames === 'BYDAY' && WEEKDAY_IN_EVERY_MONTH.test(filters.BYDAY)) {
     return frequency === 'DAILY' ? 7 : 1;
   }
@@ -31,9 +31,9 @@ function getMaxPeriodsPerOccurrence(frequency, filters, startMs) {
 function getLatestRuleStartMs(rule, startMs) {
   const { FREQ, UNTIL, COUNT, INTERVAL = 1, WKST, ...filters } = splitRule(rule);
   if (UNTIL) return parseBasicTime(UNTIL) + DAY_MS;
-  if (!COUNT || !(FREQ in MAX_PERIOD_DAYS)) return Infinity;
+  if (!COUNT) return Infinity;
   const periodCount = COUNT * INTERVAL * getMaxPeriodsPerOccurrence(FREQ, filters, startMs);
-  return startMs + (periodCount + 1) * MAX_PERIOD_DAYS[FREQ] * DAY_MS;
+  return startMs + (periodCount + 1) * MAX_PERIOD_MS[FREQ];
 }
 
 function computeSeriesBounds(event, startMs, endMs) {
@@ -72,14 +72,12 @@ function computeSeriesBounds(event, startMs, endMs) {
  * @returns {{minMs: number, maxMs: number}} `maxMs` is Infinity when no end is known.
  */
 export function getEventBounds(event) {
-  let bounds = boundsByEvent.get(event);
-  if (!bounds) {
-    const minMs = parseEventTime(event.start);
-    const maxMs = Math.max(minMs, parseEventTime(event.end));
-    bounds = event.recurrence ? computeSeriesBounds(event, minMs, maxMs) : { minMs, maxMs };
-    boundsByEvent.set(event, bounds);
-  }
-  return bounds;
+  if (boundsBySeries.has(event)) return boundsBySeries.get(event);
+  const minMs = parseEventTime(event.start);
+  const maxMs = Math.max(minMs + (event.allDay ? DAY_MS : 0), parseEventTime(event.end));
+  if (!event.recurrence) return { minMs, maxMs };
+  boundsBySeries.set(event, computeSeriesBounds(event, minMs, maxMs));
+  return boundsBySeries.get(event);
 }
 
 /**

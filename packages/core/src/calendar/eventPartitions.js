@@ -18,7 +18,7 @@ function getStepWeekCount(spanMs) {
  */
 export function getEventPartition(event) {
   const { minMs, maxMs } = getEventBounds(event);
-  if (maxMs === Infinity) return UNBOUNDED_PARTITION;
+  if (!Number.isFinite(maxMs)) return UNBOUNDED_PARTITION;
   const stepWeekCount = getStepWeekCount(maxMs - minMs);
   const roundDown = (timeMs) => Math.floor(timeMs / WEEK_MS / stepWeekCount) * stepWeekCount;
   return `${roundDown(minMs)}_${roundDown(maxMs) + stepWeekCount}`;

@@ -1,8 +1,24 @@
+import { DAY_MS } from '@daysheaf/config';
+
 // "Local milliseconds" (`localMs`) are a wall-clock time encoded as if it were UTC. Arithmetic on
 // them is free of daylight saving and of the host's zone.
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
+
+/** The earliest time that the stored format can hold. */
+export const MIN_EVENT_TIME_MS = Date.parse('0000-01-01T00:00:00Z');
+/** The latest time that the stored format can hold. */
+export const MAX_EVENT_TIME_MS = Date.parse('9999-12-31T23:59:59Z');
+
+/**
+ * Removes the time of day from local milliseconds.
+ * @param {number} localMs
+ * @returns {number}
+ */
+export function floorToDay(localMs) {
+  return Math.floor(localMs / DAY_MS) * DAY_MS;
+}
 
 /**
  * Reads the digits of a stored time, ignoring any zone.
@@ -19,7 +35,7 @@ export function parseEventTime(time) {
  * @param {boolean} allDay Whether to omit the time of day.
  * @returns {string}
  */
-export function formatLocalTime(localMs, allDay) {
+export function formatEventTime(localMs, allDay) {
   return new Date(localMs).toISOString().slice(0, allDay ? DATE_LENGTH : DATE_TIME_LENGTH);
 }
 
@@ -29,7 +45,7 @@ export function formatLocalTime(localMs, allDay) {
  * @returns {string}
  */
 export function formatUtcTime(epochMs) {
-  return `${formatLocalTime(epochMs, false)}Z`;
+  return `${formatEventTime(epochMs, false)}Z`;
 }
 
 /**
@@ -39,7 +55,7 @@ export function formatUtcTime(epochMs) {
  * @returns {string} `20270310` or `20270310T090000`.
  */
 export function formatRecurrenceId(localMs, allDay) {
-  return formatLocalTime(localMs, allDay).replace(/[-:]/g, '');
+  return formatEventTime(localMs, allDay).replace(/[-:]/g, '');
 }
 
 /**

@@ -1,3 +1,19 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daysheaf/config';
+
+/** Weekday codes of BYDAY, indexed like `Date.prototype.getUTCDay`. */
+export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
+
+/** The longest period of each FREQ value. */
+export const MAX_PERIOD_MS = {
+  SECONDLY: 1_000,
+  MINUTELY: MINUTE_MS,
+  HOURLY: HOUR_MS,
+  DAILY: DAY_MS,
+  WEEKLY: 7 * DAY_MS,
+  MONTHLY: 31 * DAY_MS,
+  YEARLY: 366 * DAY_MS,
+};
+
 /**
  * Splits a stored recurrence rule into its parts, without validating them.
  * @param {string} rule An RRULE value, such as `FREQ=WEEKLY;BYDAY=MO`.

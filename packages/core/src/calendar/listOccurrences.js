@@ -1,0 +1,90 @@
+import { DAY_MS, LIMITS } from '@daysheaf/config';
+import { compileSeries } from './compileSeries.js';
+import { createOccurrence, resolvePeriod } from './createOccurrence.js';
+import { canOverlapRange, getEventBounds, MAX_OFFSET_MS } from './eventBounds.js';
+import { formatEventTime, MAX_EVENT_TIME_MS, MIN_EVENT_TIME_MS } from './eventTimes.js';
+import { expandSeries } from './expandSeries.js';
+import { getZoneConverter } from './zoneConverters.js';
+
+const lastExpansionByEvent = new WeakMap();
+
+const compareStrings = (left, right) => Number(left > right) - Number(left < right);
+
+function compareOccurrences(left, right) {
+  return (
+    left.startMs - right.startMs ||
+    right.allDay - left.allDay ||
+    compareStrings(left.title, right.title) ||
+    compareStrings(left.key, right.key)
+  );
+}
+
+// Stored times sort as strings, so most single events are rejected without parsing a date.
+function createProximityTest(fromMs, toMs) {
+  const [minDate, maxDate] = [fromMs - MAX_OFFSET_MS - DAY_MS, toMs + MAX_OFFSET_MS].map((timeMs) =>
+    formatEventTime(Math.min(Math.max(timeMs, MIN_EVENT_TIME_MS), MAX_EVENT_TIME_MS), true),
+  );
+  const maxTime = `${maxDate}T24`;
+  return ({ start, end }) => start < maxTime && (end >= minDate || start >= minDate);
+}
+
+function listCandidates(event, range, viewerConverter) {
+  try {
+    if (event.recurrence) return expandSeries(compileSeries(event, viewerConverter), range);
+    const period = resolvePeriod(event, event, viewerConverter);
+    return {
+      occurrences: [createOccurrence(event, { period }, viewerConverter)],
+      isComplete: true,
+    };
+  } catch {
+    // A rule or zone that this device cannot evaluate is reported through `incompleteEventIds`.
+    return { occurrences: [], isComplete: false };
+  }
+}
+
+function expandEvent(event, range, viewerConverter) {
+  const { fromMs, toMs } = range;
+  const candidates = listCandidates(event, range, viewerConverter);
+  const occurrences = candidates.occurrences
+    .filter(({ startMs, endMs }) => startMs < toMs && (endMs > fromMs || startMs >= fromMs))
+    .sort(compareOccurrences);
+  return {
+    occurrences: occurrences.slice(0, LIMITS.seriesOccurrenceCount),
+    isComplete: candidates.isComplete && occurrences.length <= LIMITS.seriesOccurrenceCount,
+  };
+}
+
+/**
+ * Lists the occurrences that overlap a range, sorted by `startMs` with all-day ones first among
+ * equals. Repeating a query returns the same occurrence objects for records that kept their
+ * identity, so neither records nor occurrences may be mutated.
+ * @param {object[]} events Event records.
+ * @param {{fromMs: number, toMs: number, timeZone: string}} query `toMs` is exclusive, and
+ *   `timeZone` is the viewer's.
+ * @returns {{
+ *   occurrences: import('./createOccurrence.js').Occurrence[],
+ *   incompleteEventIds: string[],
+ * }} An event is incomplete when it failed to expand or reached `LIMITS.seriesOccurrenceCount`.
+ */
+export function listOccurrences(events, { fromMs, toMs, timeZone }) {
+  const viewerConverter = getZoneConverter({ timeZone });
+  const range = { fromMs, toMs, isNear: createProximityTest(fromMs, toMs) };
+  const queryKey = `${fromMs} ${toMs} ${timeZone}`;
+  const occurrences = [];
+  const incompleteEventIds = [];
+
+  for (const event of events) {
+    const isCandidate = event.recurrence
+      ? canOverlapRange(getEventBounds(event), fromMs, toMs)
+      : range.isNear(event);
+    if (!isCandidate) continue;
+    let expansion = lastExpansionByEvent.get(event);
+    if (expansion?.queryKey !== queryKey) {
+      expansion = { queryKey, ...expandEvent(event, range, viewerConverter) };
+      lastExpansionByEvent.set(event, expansion);
+    }
+    occurrences.push(...expansion.occurrences);
+    if (!expansion.isComplete) incompleteEventIds.push(event.id);
+  }
+  return { occurrences: occurrences.sort(compareOccurrences), incompleteEventIds };
+}
