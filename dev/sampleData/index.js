@@ -1,0 +1,5 @@
+export { createSampleWeek } from './createSampleWeek.js';
+export { ACCOUNT_SIZES, generateAccount } from './generateAccount.js';
+
+/** The address of the development account that holds the sample week. */
+export const TEST_LOGIN_EMAIL = 'sample@daysheaf.test';
