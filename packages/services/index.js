@@ -1,0 +1,2 @@
+export * from './src/createServices.js';
+export * from './src/parseBackendConfiguration.js';

@@ -1,0 +1,36 @@
+import { ServiceError } from '@daysheaf/core';
+
+/**
+ * @typedef {object} Plan
+ * @property {'monthly' | 'yearly'} id
+ * @property {number} price In units of `currencyCode`, per period.
+ * @property {string} currencyCode ISO 4217.
+ * @property {number} trialDays
+ */
+
+/**
+ * A store that sells subscriptions. It grants no access itself: the server verifies a
+ * `purchaseToken` and writes the entitlement.
+ * @typedef {object} Billing
+ * @property {() => Promise<Plan[]>} getPlans Empty when nothing can be bought.
+ * @property {(planId: string, options: {user: object}) => Promise<{purchaseToken: string}>} purchase
+ *   Rejects with `cancelled`, `purchaseRefused` or `purchasesUnavailable`.
+ * @property {(options: {user: object}) => Promise<{purchaseToken: string} | null>} restore
+ * @property {(options: {user: object}) => Promise<{plan: string, status: string, expiresAt: number} | null>} getEntitlement
+ *   The subscription as the store reports it.
+ */
+
+/**
+ * Creates the billing without a vendor: it sells nothing, so an operator grants plans.
+ * @returns {Billing}
+ */
+export function createBilling() {
+  return {
+    getPlans: async () => [],
+    async purchase() {
+      throw new ServiceError('purchasesUnavailable', 'No billing vendor is configured.');
+    },
+    restore: async () => null,
+    getEntitlement: async () => null,
+  };
+}

@@ -1,0 +1,49 @@
+import { createBilling } from './createBilling.js';
+import { createLazyBackend } from './createLazyBackend.js';
+import { createLogger } from './createLogger.js';
+import { createAppLifecycle } from './device/createAppLifecycle.js';
+import { createClock } from './device/createClock.js';
+import { createLocalAuthentication } from './device/createLocalAuthentication';
+import { createNetworkMonitor } from './device/createNetworkMonitor';
+import { createTabCoordinator } from './device/createTabCoordinator';
+import { createFileSystem } from './device/createFileSystem';
+import { createIdGenerator } from './device/createIdGenerator.js';
+import { createLocale } from './device/createLocale';
+import { createSecureStorage } from './storage/createSecureStorage';
+import { createStorage } from './storage/createStorage';
+
+/**
+ * Creates the adapters for Firebase and the device. Each interface is documented beside its
+ * adapter. Firebase is downloaded and initialised at the first call that needs it.
+ * @param {import('./parseBackendConfiguration.js').BackendConfiguration} configuration
+ * @param {object} [options]
+ * @param {import('./identity/createIdentityProvider.js').IdentityProvider} [options.identityProvider]
+ *   Replaces the platform's own Apple and Google sign-in.
+ * @returns {object} The `services` argument of `createApp` and `createStore`.
+ */
+export function createServices(configuration, { identityProvider } = {}) {
+  const logger = createLogger(console);
+  const storage = createStorage();
+  const secureStorage = createSecureStorage(storage);
+  const backend = createLazyBackend(() => import('./firebase/index.js'), {
+    configuration,
+    identityProvider,
+    secureStorage,
+    logger,
+  });
+  return {
+    ...backend,
+    appLifecycle: createAppLifecycle(),
+    billing: createBilling(),
+    clock: createClock(),
+    fileSystem: createFileSystem(),
+    idGenerator: createIdGenerator(),
+    localAuthentication: createLocalAuthentication(secureStorage),
+    locale: createLocale(),
+    logger,
+    networkMonitor: createNetworkMonitor(logger),
+    secureStorage,
+    storage,
+    tabCoordinator: createTabCoordinator(),
+  };
+}

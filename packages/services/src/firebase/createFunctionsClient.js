@@ -1,0 +1,37 @@
+import { httpsCallable } from 'firebase/functions';
+import { runRequest } from './runRequest.js';
+import { toServiceError } from './toServiceError.js';
+
+/**
+ * @typedef {object} FunctionsClient
+ * @property {(name: string, data: object) => Promise<object>} call Invokes a callable. A refusal
+ *   rejects with the `reason` and `details` that the function gave.
+ */
+
+const CALL_TIMEOUT_MS = 30_000;
+
+// When a token refresh fails, the SDK calls without a token, and a network fault would read as
+// `unauthenticated`. A revoked session goes on, because the sign-in callables need none.
+async function refreshExpiredToken(auth) {
+  await auth.authStateReady();
+  try {
+    await auth.currentUser?.getIdToken();
+  } catch (error) {
+    if (toServiceError(error).reason !== 'unauthenticated') throw error;
+  }
+}
+
+/**
+ * Creates the adapter for callable Cloud Functions.
+ * @param {import('./initializeFirebase.js').Firebase} firebase
+ * @returns {FunctionsClient}
+ */
+export function createFunctionsClient({ auth, functions }) {
+  return {
+    call: (name, data) =>
+      runRequest(CALL_TIMEOUT_MS, async () => {
+        await refreshExpiredToken(auth);
+        return (await httpsCallable(functions, name)(data)).data;
+      }),
+  };
+}

@@ -1,0 +1,147 @@
+import { ServiceError } from '@daysheaf/core';
+import {
+  collection as getCollection,
+  doc,
+  documentId,
+  getDoc,
+  getDocs,
+  limit as limitTo,
+  orderBy,
+  query,
+  runTransaction,
+  startAfter,
+  where,
+} from 'firebase/firestore/lite';
+import { getCollectionPath, getHeadPath } from './firestorePaths.js';
+import { runAsUser } from './runAsUser.js';
+import { runRequest } from './runRequest.js';
+
+/**
+ * @typedef {object} Head
+ * @property {number} revision
+ * @property {Record<string, number>} collectionRevisions By collection name.
+ * @property {Record<string, number>} acknowledgedSequences By device id.
+ */
+
+/** @typedef {{revision: number, id: string}} PageCursor */
+
+/**
+ * @typedef {object} Push
+ * @property {string} uid
+ * @property {number} baseRevision The head revision that the records were merged with.
+ * @property {string} deviceId
+ * @property {number} acknowledgedSequence The last outbox entry that `writes` contain.
+ * @property {{collection: string, record: object}[]} writes Each has `revision: baseRevision + 1`.
+ */
+
+/**
+ * The server's copy of a user's records. Only `permissionDenied` and `invalidArgument` from `push`
+ * are permanent; a missing, revoked or deleted account's session rejects with `unauthenticated`.
+ * @typedef {object} RecordBackend
+ * @property {(uid: string) => Promise<Head | null>} readHead
+ * @property {(options: {uid: string, collection: string, afterRevision: number, pageCursor?: PageCursor | null, limit: number}) => Promise<{records: object[], nextPageCursor: PageCursor | null}>} pullPage
+ *   Records with `revision > afterRevision`, ordered by revision and id.
+ * @property {(push: Push) => Promise<{status: 'committed', revision: number} | {status: 'stale'}>} push
+ *   Writes the records and the head atomically, unless the head is not at `baseRevision`.
+ * @property {(uid: string, onHead: (head: Head) => void) => () => void} subscribeToHead A hint
+ *   that can miss changes.
+ */
+
+const HEAD_TIMEOUT_MS = 20_000;
+// A page or a push can hold megabytes, which a slow connection must be able to transfer.
+const PAGE_TIMEOUT_MS = 120_000;
+const MIN_UPLOAD_CHARACTERS_PER_MS = 10;
+const REFUSAL_CODES = ['failed-precondition', 'permission-denied'];
+const STALE_RESULT = Object.freeze({ status: 'stale' });
+
+const getPushTimeoutMs = ({ writes }) =>
+  HEAD_TIMEOUT_MS + Math.ceil(JSON.stringify(writes).length / MIN_UPLOAD_CHARACTERS_PER_MS);
+
+function advanceHead(head, { deviceId, acknowledgedSequence, writes }) {
+  const revision = head.revision + 1;
+  return {
+    revision,
+    collectionRevisions: {
+      ...head.collectionRevisions,
+      ...Object.fromEntries(writes.map(({ collection }) => [collection, revision])),
+    },
+    acknowledgedSequences: { ...head.acknowledgedSequences, [deviceId]: acknowledgedSequence },
+  };
+}
+
+/**
+ * Creates the request methods of the record backend.
+ * @param {import('./initializeFirebase.js').Firebase} firebase
+ * @returns {Omit<RecordBackend, 'subscribeToHead'>}
+ */
+export function createRecordBackend({ auth, liteFirestore }) {
+  const getHeadReference = (uid) => doc(liteFirestore, getHeadPath(uid));
+  const getCollectionReference = (uid, name) =>
+    getCollection(liteFirestore, getCollectionPath(uid, name));
+
+  async function readHead(uid) {
+    try {
+      return (await getDoc(getHeadReference(uid))).data() ?? null;
+    } catch (cause) {
+      if (cause.code !== 'permission-denied') throw cause;
+      // Rules let every live account read its own head.
+      throw new ServiceError('unauthenticated', 'The session cannot read its head.', { cause });
+    }
+  }
+
+  async function pullPage({ uid, collection, afterRevision, pageCursor, limit }) {
+    const { docs } = await getDocs(
+      query(
+        getCollectionReference(uid, collection),
+        where('revision', '>', afterRevision),
+        orderBy('revision'),
+        orderBy(documentId()),
+        ...(pageCursor ? [startAfter(pageCursor.revision, pageCursor.id)] : []),
+        limitTo(limit),
+      ),
+    );
+    const records = docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+    if (records.length < limit) return { records, nextPageCursor: null };
+    const { revision, id } = records.at(-1);
+    return { records, nextPageCursor: { revision, id } };
+  }
+
+  async function writeIfCurrent(transaction, request) {
+    const { uid, baseRevision, writes } = request;
+    const head = (await transaction.get(getHeadReference(uid))).data();
+    if (head?.revision !== baseRevision) return STALE_RESULT;
+    for (const { collection, record } of writes) {
+      transaction.set(doc(getCollectionReference(uid, collection), record.id), record);
+    }
+    const nextHead = advanceHead(head, request);
+    transaction.update(getHeadReference(uid), nextHead);
+    return { status: 'committed', revision: nextHead.revision };
+  }
+
+  async function push(request) {
+    try {
+      return await runTransaction(
+        liteFirestore,
+        (transaction) => writeIfCurrent(transaction, request),
+        { maxAttempts: 1 },
+      );
+    } catch (cause) {
+      if (cause.code === 'aborted') return STALE_RESULT;
+      if (!REFUSAL_CODES.includes(cause.code)) throw cause;
+      // Firestore Lite reports every HTTP 400 as `failed-precondition`, a lost race as well as an
+      // oversized record. Only a readable, unchanged head shows that the records are at fault.
+      if ((await readHead(request.uid))?.revision !== request.baseRevision) return STALE_RESULT;
+      if (cause.code === 'permission-denied') throw cause;
+      throw new ServiceError('invalidArgument', 'Firestore refused a record in writes.', { cause });
+    }
+  }
+
+  const runUserRequest = (uid, timeoutMs, sendRequest) =>
+    runRequest(timeoutMs, () => runAsUser(auth, uid, sendRequest));
+
+  return {
+    readHead: (uid) => runUserRequest(uid, HEAD_TIMEOUT_MS, () => readHead(uid)),
+    pullPage: (request) => runUserRequest(request.uid, PAGE_TIMEOUT_MS, () => pullPage(request)),
+    push: (request) => runUserRequest(request.uid, getPushTimeoutMs(request), () => push(request)),
+  };
+}

@@ -1,0 +1,37 @@
+import { PROVIDER_SIGN_IN } from '@daysheaf/config';
+import { ServiceError } from '@daysheaf/core';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+/**
+ * Signs in at the provider in the system browser. The provider redirects to a function, which
+ * hands the app a one-time code. Any app can register the return URL's scheme, so the code is
+ * redeemable only together with `rawNonce`.
+ * @param {import('../firebase/createFunctionsClient.js').FunctionsClient} functionsClient
+ * @param {{provider: 'apple' | 'google', rawNonce: string, hashedNonce: string}} options
+ * @returns {Promise<string>} The ID token.
+ */
+export async function requestIdTokenInBrowser(
+  functionsClient,
+  { provider, rawNonce, hashedNonce },
+) {
+  const { authorizationUrl } = await functionsClient.call('startProviderSignIn', {
+    provider,
+    codeChallenge: hashedNonce,
+  });
+  const { type, url } = await openAuthSessionAsync(authorizationUrl, PROVIDER_SIGN_IN.returnUrl);
+  if (type !== 'success') {
+    throw new ServiceError('cancelled', `The browser session ended with type ${type}.`);
+  }
+
+  const { searchParams } = new URL(url);
+  const code = searchParams.get('code');
+  if (!code) {
+    const reason = searchParams.get('error') === 'cancelled' ? 'cancelled' : 'providerUnavailable';
+    throw new ServiceError(reason, 'The return URL has no code.');
+  }
+  const { idToken } = await functionsClient.call('finishProviderSignIn', {
+    code,
+    codeVerifier: rawNonce,
+  });
+  return idToken;
+}
