@@ -1,4 +1,4 @@
-import { compileRule } from './compileRule.js';
+import { compileRule } from './rules/compileRule.js';
 import { floorToDay, parseBasicTime, parseEventTime } from './eventTimes.js';
 import { getZoneConverter } from './zoneConverters.js';
 

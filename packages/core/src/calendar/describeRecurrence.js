@@ -1,6 +1,6 @@
 import { DateTime, Info } from 'luxon';
 import { compileSeries } from './compileSeries.js';
-import { splitRule, WEEKDAY_CODES } from './ruleParts.js';
+import { splitRule, WEEKDAY_CODES } from './rules/ruleParts.js';
 import { getZoneConverter } from './zoneConverters.js';
 
 const LOCALE = { locale: 'en-GB' };

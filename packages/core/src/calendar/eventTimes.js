@@ -61,11 +61,14 @@ export function formatRecurrenceId(localMs, allDay) {
 /**
  * Reads the digits of a time in ISO 8601 basic format, such as a recurrence id or an UNTIL value.
  * @param {string} text `20270310`, `20270310T090000` or `20270310T090000Z`.
- * @returns {number} Local milliseconds, or NaN when `text` has another form.
+ * @returns {number} Local milliseconds, or NaN when `text` has another form or does not exist.
  */
 export function parseBasicTime(text) {
   const match = /^(\d{4})(\d\d)(\d\d)(?:T(\d\d)(\d\d)(\d\d)Z?)?$/.exec(text);
   if (!match) return NaN;
   const [, year, month, day, hour = '00', minute = '00', second = '00'] = match;
-  return Date.parse(`${year}-${month}-${day}T${hour}:${minute}:${second}Z`);
+  const date = `${year}-${month}-${day}`;
+  // `Date` reads 30 February as a day in March.
+  if (day > 28 && new Date(date).getUTCDate() !== Number(day)) return NaN;
+  return Date.parse(`${date}T${hour}:${minute}:${second}Z`);
 }

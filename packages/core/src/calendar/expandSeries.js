@@ -48,9 +48,10 @@ function isExcluded({ excludedStarts, excludedDays }, originalStartMs) {
 }
 
 // Lists the original starts from `firstMs` to `lastMs` that are neither excluded nor overridden.
-function listRegularStarts(series, firstMs, lastMs) {
+function listRegularStarts(series, firstMs, lastMs, budget) {
+  if (firstMs > lastMs) return { starts: [], isComplete: true };
   const { event, converter } = series;
-  const ruleResults = series.rules.map((rule) => rule.listStarts(firstMs, lastMs));
+  const ruleResults = series.rules.map((rule) => rule.listStarts(firstMs, lastMs, budget));
   const starts = new Set(ruleResults.flatMap((result) => result.starts));
   for (const startMs of series.explicitStarts.keys()) {
     if (startMs >= firstMs && startMs <= lastMs) starts.add(startMs);
@@ -95,9 +96,10 @@ function getSegmentWindow(series, segment, fromMs, toMs) {
  * @param {import('./compileSeries.js').Series} series
  * @param {{fromMs: number, toMs: number, isNear: (times: object) => boolean}} range `isNear`
  *   rejects stored times that are far from the range.
+ * @param {import('./rules/createRuleScanner.js').Budget} budget
  * @returns {{occurrences: import('./createOccurrence.js').Occurrence[], isComplete: boolean}}
  */
-export function expandSeries(series, { fromMs, toMs, isNear }) {
+export function expandSeries(series, { fromMs, toMs, isNear }, budget) {
   const results = series.segments.map((segment, index) => {
     const { firstMs, lastMs } = getSegmentWindow(series, segment, fromMs, toMs);
     const nextSegmentMs = series.segments[index + 1]?.firstMs ?? Infinity;
@@ -105,6 +107,7 @@ export function expandSeries(series, { fromMs, toMs, isNear }) {
       series,
       Math.max(firstMs, segment.firstMs),
       Math.min(lastMs, nextSegmentMs - 1),
+      budget,
     );
   });
   const starts = results.flatMap((result) => result.starts);
@@ -121,11 +124,12 @@ export function expandSeries(series, { fromMs, toMs, isNear }) {
  * Finds the occurrence of a series that has a given original start.
  * @param {import('./compileSeries.js').Series} series
  * @param {number} originalStartMs Local milliseconds.
+ * @param {import('./rules/createRuleScanner.js').Budget} budget
  * @returns {import('./createOccurrence.js').Occurrence | null}
  */
-export function findSeriesOccurrence(series, originalStartMs) {
+export function findSeriesOccurrence(series, originalStartMs, budget) {
   const exists = series.overrides.has(originalStartMs)
     ? !isExcluded(series, originalStartMs)
-    : listRegularStarts(series, originalStartMs, originalStartMs).starts.length > 0;
+    : listRegularStarts(series, originalStartMs, originalStartMs, budget).starts.length > 0;
   return exists ? createSeriesOccurrence(series, originalStartMs) : null;
 }

@@ -1,22 +1,9 @@
-import { DAY_MS } from '@daysheaf/config';
 import { compileSeries } from './compileSeries.js';
-import { getEventBounds, MAX_OFFSET_MS } from './eventBounds.js';
 import { parseBasicTime } from './eventTimes.js';
 import { findSeriesOccurrence } from './expandSeries.js';
-import { listOccurrences } from './listOccurrences.js';
+import { MAX_SERIES_STEP_COUNT } from './expansionBudget.js';
+import { listOutermostOccurrences } from './listOutermostOccurrences.js';
 import { getZoneConverter } from './zoneConverters.js';
-
-const SEARCH_DAY_COUNTS = [14, 400, 40_000];
-
-function findFirstOccurrence(event, timeZone) {
-  const fromMs = getEventBounds(event).minMs - 2 * MAX_OFFSET_MS;
-  for (const dayCount of SEARCH_DAY_COUNTS) {
-    const toMs = fromMs + dayCount * DAY_MS;
-    const [first] = listOccurrences([event], { fromMs, toMs, timeZone }).occurrences;
-    if (first) return first;
-  }
-  return null;
-}
 
 /**
  * Finds one occurrence of an event.
@@ -27,12 +14,15 @@ function findFirstOccurrence(event, timeZone) {
  *   occurrence or cannot be expanded.
  */
 export function findOccurrence(event, recurrenceId, timeZone) {
-  if (!recurrenceId) return findFirstOccurrence(event, timeZone);
+  if (!recurrenceId) {
+    return listOutermostOccurrences([event], 'first', timeZone).occurrences[0] ?? null;
+  }
   const originalStartMs = parseBasicTime(recurrenceId);
   if (!event.recurrence || Number.isNaN(originalStartMs)) return null;
   const viewerConverter = getZoneConverter({ timeZone });
+  const budget = { stepCount: MAX_SERIES_STEP_COUNT };
   try {
-    return findSeriesOccurrence(compileSeries(event, viewerConverter), originalStartMs);
+    return findSeriesOccurrence(compileSeries(event, viewerConverter), originalStartMs, budget);
   } catch {
     return null;
   }

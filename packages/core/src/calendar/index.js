@@ -1,5 +1,4 @@
 export * from './calendarCollections.js';
-export * from './compileRule.js';
 export * from './createExclusionChanges.js';
 export { convertLocalPeriod } from './createOccurrence.js';
 export * from './describeRecurrence.js';
@@ -8,11 +7,14 @@ export {
   formatEventTime,
   formatRecurrenceId,
   formatUtcTime,
+  MAX_EVENT_TIME_MS,
+  MIN_EVENT_TIME_MS,
   parseBasicTime,
 } from './eventTimes.js';
-export * from './findOccurrence.js';
+export { findOccurrence } from './findOccurrence.js';
 export * from './getEventDateRange.js';
 export * from './getOrCompute.js';
 export * from './listOccurrences.js';
-export { joinRule, splitRule } from './ruleParts.js';
+export { parseRule } from './rules/parseRule.js';
+export { joinRule, MAX_PERIOD_MS, splitRule } from './rules/ruleParts.js';
 export * from './zoneConverters.js';

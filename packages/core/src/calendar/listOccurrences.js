@@ -4,6 +4,7 @@ import { createOccurrence, resolvePeriod } from './createOccurrence.js';
 import { canOverlapRange, getEventBounds, MAX_OFFSET_MS } from './eventBounds.js';
 import { formatEventTime, MAX_EVENT_TIME_MS, MIN_EVENT_TIME_MS } from './eventTimes.js';
 import { expandSeries } from './expandSeries.js';
+import { getSeriesStepCount } from './expansionBudget.js';
 import { getZoneConverter } from './zoneConverters.js';
 
 const lastExpansionByEvent = new WeakMap();
@@ -28,9 +29,9 @@ function createProximityTest(fromMs, toMs) {
   return ({ start, end }) => start < maxTime && (end >= minDate || start >= minDate);
 }
 
-function listCandidates(event, range, viewerConverter) {
+function listCandidates(event, range, viewerConverter, budget) {
   try {
-    if (event.recurrence) return expandSeries(compileSeries(event, viewerConverter), range);
+    if (event.recurrence) return expandSeries(compileSeries(event, viewerConverter), range, budget);
     const period = resolvePeriod(event, event, viewerConverter);
     return {
       occurrences: [createOccurrence(event, { period }, viewerConverter)],
@@ -42,9 +43,9 @@ function listCandidates(event, range, viewerConverter) {
   }
 }
 
-function expandEvent(event, range, viewerConverter) {
+function expandEvent(event, range, viewerConverter, budget) {
   const { fromMs, toMs } = range;
-  const candidates = listCandidates(event, range, viewerConverter);
+  const candidates = listCandidates(event, range, viewerConverter, budget);
   const occurrences = candidates.occurrences
     .filter(({ startMs, endMs }) => startMs < toMs && (endMs > fromMs || startMs >= fromMs))
     .sort(compareOccurrences);
@@ -64,27 +65,39 @@ function expandEvent(event, range, viewerConverter) {
  * @returns {{
  *   occurrences: import('./createOccurrence.js').Occurrence[],
  *   incompleteEventIds: string[],
- * }} An event is incomplete when it failed to expand or reached `LIMITS.seriesOccurrenceCount`.
+ * }} An event is incomplete when it failed to expand, exceeded `LIMITS.seriesOccurrenceCount`
+ *   or spent its share of the query's work budget.
  */
 export function listOccurrences(events, { fromMs, toMs, timeZone }) {
   const viewerConverter = getZoneConverter({ timeZone });
   const range = { fromMs, toMs, isNear: createProximityTest(fromMs, toMs) };
   const queryKey = `${fromMs} ${toMs} ${timeZone}`;
-  const occurrences = [];
-  const incompleteEventIds = [];
+  const candidates = events.filter((event) =>
+    event.recurrence ? canOverlapRange(getEventBounds(event), fromMs, toMs) : range.isNear(event),
+  );
+  const isIncomplete = (event) => !lastExpansionByEvent.get(event).isComplete;
 
-  for (const event of events) {
-    const isCandidate = event.recurrence
-      ? canOverlapRange(getEventBounds(event), fromMs, toMs)
-      : range.isNear(event);
-    if (!isCandidate) continue;
-    let expansion = lastExpansionByEvent.get(event);
-    if (expansion?.queryKey !== queryKey) {
-      expansion = { queryKey, ...expandEvent(event, range, viewerConverter) };
-      lastExpansionByEvent.set(event, expansion);
+  // Series that need more than an equal share of the budget get a second, larger share.
+  let pending = candidates.filter(
+    (event) => lastExpansionByEvent.get(event)?.queryKey !== queryKey,
+  );
+  let previousStepCount = 0;
+  for (let passIndex = 0; passIndex < 2; passIndex += 1) {
+    const seriesCount = pending.filter((event) => event.recurrence).length;
+    const stepCount = getSeriesStepCount(seriesCount, toMs - fromMs);
+    if (stepCount === previousStepCount) break;
+    for (const event of pending) {
+      const expansion = expandEvent(event, range, viewerConverter, { stepCount });
+      lastExpansionByEvent.set(event, { queryKey, ...expansion });
     }
-    occurrences.push(...expansion.occurrences);
-    if (!expansion.isComplete) incompleteEventIds.push(event.id);
+    pending = pending.filter(isIncomplete);
+    previousStepCount = stepCount;
   }
-  return { occurrences: occurrences.sort(compareOccurrences), incompleteEventIds };
+
+  return {
+    occurrences: candidates
+      .flatMap((event) => lastExpansionByEvent.get(event).occurrences)
+      .sort(compareOccurrences),
+    incompleteEventIds: candidates.filter(isIncomplete).map((event) => event.id),
+  };
 }

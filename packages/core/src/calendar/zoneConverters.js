@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@daysheaf/config';
 import { IANAZone } from 'luxon';
-import { compileRule } from './compileRule.js';
+import { compileRule } from './rules/compileRule.js';
 import { floorToDay, parseEventTime } from './eventTimes.js';
 import { getOrCompute } from './getOrCompute.js';
 
@@ -13,6 +13,7 @@ import { getOrCompute } from './getOrCompute.js';
  */
 
 const YEAR_MS = 366 * DAY_MS;
+const OBSERVANCE_STEP_COUNT = 50_000;
 
 function createConverter(getOffsetMs) {
   return {
@@ -49,14 +50,17 @@ function createIanaConverter(timeZone) {
   });
 }
 
-// Lists an observance's first onset and those of its last three years before `endMs`.
+// Lists an observance's first onset and at least those of its last three years before `endMs`.
 function listTransitions({ start, rule, offsetFromMinutes, offsetToMinutes }, endMs) {
   const converter = createFixedConverter(offsetFromMinutes);
   const localOnsets = [parseEventTime(start)];
   if (rule) {
     const { untilMs, listStarts } = compileRule(rule, localOnsets[0], converter);
     const lastMs = Math.min(untilMs, endMs + DAY_MS);
-    const { starts, isComplete } = listStarts(lastMs - 3 * YEAR_MS, lastMs);
+    const firstMs = rule.includes('COUNT=') ? -Infinity : lastMs - 3 * YEAR_MS;
+    const { starts, isComplete } = listStarts(firstMs, lastMs, {
+      stepCount: OBSERVANCE_STEP_COUNT,
+    });
     if (!isComplete) throw new RangeError(`Observance rule '${rule}' exceeds the expansion limit`);
     localOnsets.push(...starts);
   }
@@ -82,7 +86,15 @@ function createCustomConverter(observances) {
 }
 
 const ianaConverters = new Map([['UTC', createFixedConverter(0)]]);
-const customConverters = new Map();
+const convertersByDefinition = new Map();
+const convertersByCustomZone = new WeakMap();
+
+// Each record has its own copy of a zone, and equal copies share one converter.
+function getSharedConverter({ observances }) {
+  return getOrCompute(convertersByDefinition, JSON.stringify(observances), () =>
+    createCustomConverter(observances),
+  );
+}
 
 /**
  * Returns the cached converter between local times and instants of a zone.
@@ -92,8 +104,5 @@ const customConverters = new Map();
  */
 export function getZoneConverter({ timeZone, customZone }) {
   if (timeZone) return getOrCompute(ianaConverters, timeZone, createIanaConverter);
-  if (!customZone) return null;
-  return getOrCompute(customConverters, JSON.stringify(customZone.observances), () =>
-    createCustomConverter(customZone.observances),
-  );
+  return customZone ? getOrCompute(convertersByCustomZone, customZone, getSharedConverter) : null;
 }

@@ -1,0 +1,82 @@
+import { parseBasicTime } from '../eventTimes.js';
+import { MAX_PERIOD_MS, splitRule, WEEKDAY_CODES } from './ruleParts.js';
+
+/**
+ * A validated RRULE. Absent parts are undefined, and numeric lists are sorted and unique.
+ * @typedef {object} Rule
+ * @property {string} FREQ
+ * @property {number} INTERVAL
+ * @property {number} WKST 0 for Sunday to 6 for Saturday.
+ * @property {number} [COUNT]
+ * @property {string} [UNTIL]
+ * @property {{weekday: number, position: number}[]} [BYDAY] `position` 0 selects every week.
+ * @property {number[]} [BYMONTH]
+ * @property {number[]} [BYWEEKNO]
+ * @property {number[]} [BYYEARDAY]
+ * @property {number[]} [BYMONTHDAY]
+ * @property {number[]} [BYHOUR]
+ * @property {number[]} [BYMINUTE]
+ * @property {number[]} [BYSECOND]
+ * @property {number[]} [BYSETPOS]
+ */
+
+// Every parser in this file returns null for an invalid value.
+function parseInteger(text, min, max) {
+  const value = /^[+-]?\d+$/.test(text) ? Number(text) : NaN;
+  return value >= min && value <= max ? value : null;
+}
+
+const parsePositiveInteger = (text) => parseInteger(text, 1, Number.MAX_SAFE_INTEGER);
+const parsePosition = (text, max) => parseInteger(text, -max, max) || null;
+const parseWeekday = (text) => (WEEKDAY_CODES.includes(text) ? WEEKDAY_CODES.indexOf(text) : null);
+
+function parsePositionedWeekday(text) {
+  const weekday = parseWeekday(text.slice(-2));
+  const position = text.length > 2 ? parsePosition(text.slice(0, -2), 53) : 0;
+  return weekday === null || position === null ? null : { weekday, position };
+}
+
+function parseList(text, parseItem) {
+  const items = text.split(',').map(parseItem);
+  return items.includes(null) ? null : items;
+}
+
+function createNumberListParser(parseItem, ...bounds) {
+  return (text) => {
+    const numbers = parseList(text, (item) => parseItem(item, ...bounds));
+    return numbers && [...new Set(numbers)].sort((left, right) => left - right);
+  };
+}
+
+const PART_PARSERS = {
+  FREQ: (text) => (Object.hasOwn(MAX_PERIOD_MS, text) ? text : null),
+  INTERVAL: parsePositiveInteger,
+  COUNT: parsePositiveInteger,
+  UNTIL: (text) => (Number.isNaN(parseBasicTime(text)) ? null : text),
+  WKST: parseWeekday,
+  BYDAY: (text) => parseList(text, parsePositionedWeekday),
+  BYMONTH: createNumberListParser(parseInteger, 1, 12),
+  BYWEEKNO: createNumberListParser(parsePosition, 53),
+  BYYEARDAY: createNumberListParser(parsePosition, 366),
+  BYMONTHDAY: createNumberListParser(parsePosition, 31),
+  BYHOUR: createNumberListParser(parseInteger, 0, 23),
+  BYMINUTE: createNumberListParser(parseInteger, 0, 59),
+  BYSECOND: createNumberListParser(parseInteger, 0, 59),
+  BYSETPOS: createNumberListParser(parsePosition, 366),
+};
+
+/**
+ * Parses and validates a recurrence rule (RFC 5545, section 3.3.10).
+ * @param {string} ruleText An RRULE value in upper case.
+ * @returns {Rule}
+ * @throws {RangeError} When FREQ is missing, or a part is unknown or invalid.
+ */
+export function parseRule(ruleText) {
+  const rule = { INTERVAL: 1, WKST: 1 };
+  for (const [name, text = ''] of Object.entries(splitRule(ruleText))) {
+    rule[name] = Object.hasOwn(PART_PARSERS, name) ? PART_PARSERS[name](text) : null;
+    if (rule[name] === null) throw new RangeError(`Rule part '${name}=${text}' is not valid`);
+  }
+  if (!rule.FREQ) throw new RangeError(`Rule '${ruleText}' has no FREQ`);
+  return rule;
+}
