@@ -1,0 +1,14 @@
+import { inspectCalendar } from './inspect/inspectCalendar.js';
+
+const COMMANDS = new Map([['calendar', inspectCalendar]]);
+
+async function runCommand([commandName, ...commandArguments]) {
+  const inspect = COMMANDS.get(commandName);
+  if (!inspect) throw new Error(`Usage: node dev/inspect.js <${[...COMMANDS.keys()].join('|')}> …`);
+  console.log(JSON.stringify(await inspect(commandArguments), null, 2));
+}
+
+runCommand(process.argv.slice(2)).catch((error) => {
+  console.error(error.details?.explanation ?? error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,2 @@
+export { assertImportSize } from '../importLimits.js';
+export { parseCalendarFile } from './parseCalendarFile.js';

@@ -1,0 +1,114 @@
+import { calendarCollection, eventCollection, getEventDateRange } from '@daysheaf/core';
+import { createImportReport } from '../createImportReport.js';
+import { deriveId } from '../deriveId.js';
+import { createFileError } from '../importErrors.js';
+import { assertImportSize, assertStorableFields } from '../importLimits.js';
+import { chooseCalendar } from './chooseCalendar.js';
+import { createEventFields } from './createEventFields.js';
+import { decodeContentLines } from './decodeContentLines.js';
+import { groupEntries } from './groupEntries.js';
+import { readCalendarEntries } from './readCalendarEntries.js';
+import { readComponents } from './readComponents.js';
+
+/**
+ * @typedef {object} CalendarImport
+ * @property {{id: string, name: string, isNew: boolean}} calendar
+ * @property {{collection: string, id: string, fields: object}[]} records What to save: the events,
+ *   preceded by the calendar when it is new. Empty when the file yields no event.
+ * @property {number} eventCount A series counts once.
+ * @property {number} newEventCount
+ * @property {{title: string, explanation: string}[]} skipped Items that were left out.
+ * @property {string[]} warnings Sentences about items that were changed or partly read.
+ * @property {string[]} cancelledEventIds Existing events that the file cancels.
+ * @property {string | null} firstDate
+ * @property {string | null} lastDate Null when a series never ends.
+ */
+
+const pickContentFields = (event) =>
+  Object.fromEntries(Object.keys(eventCollection.fields).map((name) => [name, event[name]]));
+
+function createEventRecords(groups, calendarId, existingEvents, report) {
+  const storedEvents = new Map(
+    existingEvents
+      .filter((event) => event.calendarId === calendarId)
+      .map((event) => [event.externalId, event]),
+  );
+  const result = { records: [], newEventCount: 0, cancelledEventIds: [] };
+  for (const group of groups) {
+    const { externalId, master, exceptions } = group;
+    const storedEvent = storedEvents.get(externalId);
+    const isCancelled = master
+      ? master.isCancelled
+      : !storedEvent && exceptions.every((exception) => exception.isCancelled);
+    if (isCancelled) {
+      if (storedEvent) result.cancelledEventIds.push(storedEvent.id);
+      continue;
+    }
+    report.readOrSkip((master ?? exceptions[0]).title, () => {
+      const storedFields = storedEvent && !master ? pickContentFields(storedEvent) : undefined;
+      const fields = { calendarId, externalId, ...createEventFields(group, storedFields, report) };
+      // Only a series has parts whose size is not limited while it is read.
+      if (fields.recurrence) assertStorableFields(eventCollection, fields);
+      const id = storedEvent?.id ?? deriveId(calendarId, externalId);
+      result.records.push({ collection: eventCollection.name, id, fields });
+      if (!storedEvent) result.newEventCount += 1;
+    });
+  }
+  return result;
+}
+
+/**
+ * Converts an iCalendar file to records. It stores nothing. Ids are derived from the file, so
+ * saving the result of a second import updates the records of the first.
+ * @param {{
+ *   bytes: Uint8Array,
+ *   fileName: string,
+ *   existingCalendars?: object[],
+ *   existingEvents?: object[],
+ * }} source The existing records exclude deleted ones.
+ * @returns {CalendarImport}
+ * @throws {import('@daysheaf/core').ServiceError} With reason `invalidFile` and a sentence for the
+ *   user in `details.explanation`.
+ */
+export function parseCalendarFile({
+  bytes,
+  fileName,
+  existingCalendars = [],
+  existingEvents = [],
+}) {
+  assertImportSize(bytes.length);
+  if (/\.zip$/i.test(fileName)) {
+    throw createFileError(
+      'fileName has the extension .zip',
+      'This is a ZIP archive. Unpack it and choose one of the .ics files inside.',
+    );
+  }
+  const report = createImportReport();
+  const root = readComponents(decodeContentLines(bytes), report);
+  const { statedName, entries } = readCalendarEntries(root, report);
+  const groups = groupEntries(entries, report);
+  const { id, name, newFields } = chooseCalendar({
+    statedName,
+    fileName,
+    groups,
+    existingCalendars,
+    existingEvents,
+  });
+  const { records, newEventCount, cancelledEventIds } = createEventRecords(
+    groups,
+    id,
+    existingEvents,
+    report,
+  );
+  const calendarRecord = { collection: calendarCollection.name, id, fields: newFields };
+  return {
+    calendar: { id, name, isNew: newFields !== null },
+    records: newFields && records.length > 0 ? [calendarRecord, ...records] : records,
+    eventCount: records.length,
+    newEventCount,
+    skipped: report.skipped,
+    warnings: report.listWarnings(),
+    cancelledEventIds,
+    ...getEventDateRange(records.map((record) => ({ id: record.id, ...record.fields }))),
+  };
+}
