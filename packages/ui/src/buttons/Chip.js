@@ -1,0 +1,41 @@
+import { RADII, SPACING } from '@daysheaf/config';
+import Icon from '../general/Icon.js';
+import Text from '../general/Text.js';
+import { createStylesHook } from '../theme/ThemeProvider.js';
+import Touchable from './Touchable.js';
+
+/** One compact choice of a radio group. */
+const Chip = ({ label, isSelected, onPress }) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.chip}
+      activeStyle={isSelected && styles.selected}
+    >
+      {isSelected && <Icon name="checkmark" size={16} tone="accent" />}
+      <Text variant="small" tone={isSelected ? 'accent' : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const useStyles = createStylesHook((colours) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.ms,
+    borderWidth: 1,
+    borderColor: colours.border,
+    borderRadius: RADII.chip,
+    backgroundColor: colours.card,
+  },
+  selected: { borderColor: colours.accent, backgroundColor: colours.accentFill },
+}));
+
+export default Chip;

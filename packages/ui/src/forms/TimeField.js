@@ -1,0 +1,40 @@
+import { parseTimeOfDay } from '@daysheaf/core';
+import Chip from '../buttons/Chip.js';
+import Stack from '../layout/Stack.js';
+import { useFormatter } from '../theme/FormatterContext.js';
+import TextField from './TextField.js';
+
+/** The message for text that `parseTimeOfDay` refuses. */
+export const INVALID_TIME_MESSAGE = 'Enter a time such as 9:30 am or 14:00.';
+
+/** A typed time with shortcuts. `value` is the typed text; `presets` are `HH:mm` times. */
+const TimeField = ({ label, value, presets, onChangeText, ...textFieldProps }) => {
+  const { formatTimeOfDay } = useFormatter();
+  const time = parseTimeOfDay(value);
+  return (
+    <Stack>
+      <TextField
+        label={label}
+        value={value}
+        autoCapitalize="none"
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        onChangeText={onChangeText}
+        onBlur={() => time && onChangeText(formatTimeOfDay(time))}
+        {...textFieldProps}
+      />
+      <Stack role="radiogroup" aria-label={`${label} shortcuts`} direction="wrap">
+        {presets.map((preset) => (
+          <Chip
+            key={preset}
+            label={formatTimeOfDay(preset)}
+            isSelected={preset === time}
+            onPress={() => onChangeText(formatTimeOfDay(preset))}
+          />
+        ))}
+      </Stack>
+    </Stack>
+  );
+};
+
+export default TimeField;

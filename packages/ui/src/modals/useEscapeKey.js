@@ -1,0 +1,2 @@
+/** Phones have no Escape key; the navigator handles the Android back button. */
+export function useEscapeKey() {}

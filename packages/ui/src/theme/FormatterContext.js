@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+/** Holds the result of `createFormatter` for the device's locale, time zone and current date. */
+export const FormatterContext = createContext(null);
+
+/** @returns {object} The current formatter. It changes at midnight and with the time zone. */
+export const useFormatter = () => useContext(FormatterContext);
