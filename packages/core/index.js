@@ -12,3 +12,4 @@ export * from './src/tasks/taskSections.js';
 export * from './src/time/createFormatter.js';
 export * from './src/time/localDates.js';
 export { parseTimeOfDay } from './src/time/timeOfDay.js';
+export * from './src/time/groupOccurrencesByDay.js';

@@ -1,3 +1,4 @@
+import { groupOccurrencesByDay } from './groupOccurrencesByDay.js';
 import { createFormatter } from './createFormatter.js';
 import { listMonthWeeks } from './localDates.js';
 import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay.js';
@@ -45,4 +46,29 @@ test('createFormatter follows the locale and never shifts a date', () => {
   expect(formatter.formatRelativeDate('2028-03-10')).toBe('10. März 2028');
   expect(formatter.formatInstant(Date.parse('2027-03-10T06:30:00Z'))).toBe('Today, 22:30');
   expect(formatter.formatCount(1200, 'task')).toBe('1.200 tasks');
+});
+
+test('an occurrence is listed on every local day that it overlaps, after all-day ones', () => {
+  const createOccurrence = (title, start, end, allDay = false) => ({
+    title,
+    allDay,
+    startMs: Date.parse(start),
+    endMs: Date.parse(end),
+  });
+  const occurrences = [
+    createOccurrence('Night train', '2027-03-27T22:00+01:00', '2027-03-28T07:00+02:00'),
+    createOccurrence('Holiday', '2027-03-28T00:00+01:00', '2027-03-29T00:00+02:00', true),
+    createOccurrence('Deadline', '2027-03-31T00:00+02:00', '2027-03-31T00:00+02:00'),
+  ];
+  const range = getDateRange('2027-03-01', { months: 1 }, 'Europe/Berlin');
+  expect(
+    groupOccurrencesByDay(occurrences, range).map((day) => [
+      day.date,
+      ...day.occurrences.map(({ title }) => title),
+    ]),
+  ).toEqual([
+    ['2027-03-27', 'Night train'],
+    ['2027-03-28', 'Holiday', 'Night train'],
+    ['2027-03-31', 'Deadline'],
+  ]);
 });
