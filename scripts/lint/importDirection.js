@@ -58,9 +58,13 @@ export const IMPORT_DIRECTION_CONFIGS = [
   restrictImports(['packages/ui/**/*.js'], ['core', 'config'], [REDUX, FIREBASE, NAVIGATION]),
   restrictImports([`${APP}/src/**/*.js`], SCREEN_WORKSPACES, [FIREBASE]),
   restrictImports([`${APP}/src/context/**/*.js`], SCREEN_WORKSPACES, [FIREBASE, '^\\.\\./']),
+  restrictImports([`${APP}/src/shared/**/*.js`], SCREEN_WORKSPACES, [
+    FIREBASE,
+    '^\\.\\./(?!context/)',
+  ]),
   restrictImports([`${APP}/src/screens/**/*.js`], SCREEN_WORKSPACES, [
     FIREBASE,
-    '^\\.\\./(?!\\.\\./context/)',
+    '^\\.\\./(?!\\.\\./(context|shared)/)',
   ]),
   restrictImports([`${APP}/index.js`], ['services'], [FIREBASE, '/screens/']),
   restrictImports(['functions/**/*.js'], ['core', 'formats', 'config'], [REACT, REACT_NATIVE]),

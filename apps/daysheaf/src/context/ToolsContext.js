@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+
+/**
+ * @typedef {object} RecordType
+ * @property {string} collection
+ * @property {string} noun The record's name in messages and URL paths.
+ * @property {Function} Editor Receives `record` (undefined for a new one), `params` and `onClose`.
+ * @property {boolean} [isCreatable] Whether `Editor` can create a record.
+ */
+
+/**
+ * @typedef {object} ToolManifest
+ * @property {string} id The route name and URL path.
+ * @property {string} title
+ * @property {string} description
+ * @property {string} icon An Ionicons name that also has an `-outline` variant.
+ * @property {Function} Screen
+ * @property {() => string | null} useSummary The status line of the tool's tile on Today.
+ * @property {RecordType[]} [recordTypes]
+ * @property {{id: string, Card: Function, orderByFocus: Record<string, number>}[]} [todayCards]
+ * @property {{id: string, Row: Function}[]} [settingsRows]
+ */
+
+export const ToolsContext = createContext([]);
+
+/** @returns {ToolManifest[]} */
+export const useTools = () => useContext(ToolsContext);
+
+/**
+ * @param {'recordTypes' | 'todayCards' | 'settingsRows'} manifestKey
+ * @returns {object[]} The entries that all tools declare under `manifestKey`.
+ */
+export const useToolEntries = (manifestKey) =>
+  useTools().flatMap((tool) => tool[manifestKey] ?? []);

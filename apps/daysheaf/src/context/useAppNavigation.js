@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useToolEntries } from './ToolsContext.js';
+
+/** The `id` route parameter of an editor that creates a record. */
+export const NEW_RECORD_ID = 'new';
+
+/**
+ * @returns {{
+ *   openTool: (toolId: string, params?: object) => void,
+ *   openRecordEditor: (target: {collection: string, id?: string, params?: object}) => void,
+ * }} An editor opens beside or above the current screen; without `id` it creates a record.
+ */
+export function useAppNavigation() {
+  const navigation = useNavigation();
+  const recordTypes = useToolEntries('recordTypes');
+  return {
+    openTool: (toolId, params) =>
+      navigation.navigate(toolId, { screen: 'Main', params, pop: true }),
+    openRecordEditor: ({ collection, id = NEW_RECORD_ID, params }) => {
+      const { noun } = recordTypes.find((recordType) => recordType.collection === collection);
+      navigation.navigate('Record', { ...params, noun, id });
+    },
+  };
+}

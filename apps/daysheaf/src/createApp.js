@@ -1,0 +1,44 @@
+import { createStore, restoreSession } from '@daysheaf/store';
+import { ToastHost } from '@daysheaf/ui';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ServicesContext } from './context/ServicesContext.js';
+import { ToolsContext } from './context/ToolsContext.js';
+import AppearanceProvider from './root/AppearanceProvider.js';
+import FormatterProvider from './root/FormatterProvider.js';
+import SessionGate from './root/SessionGate.js';
+import ErrorBoundary from './shared/ErrorBoundary.js';
+import { TOOLS } from './toolRegistry.js';
+
+/**
+ * Creates the app's root component and starts reading the stored session.
+ * @param {object} services The adapters listed in docs/architecture.md.
+ * @returns {import('react').ComponentType}
+ */
+export function createApp(services) {
+  const store = createStore(services);
+  store.dispatch(restoreSession());
+  preventAutoHideAsync();
+
+  return function App() {
+    return (
+      <ServicesContext value={services}>
+        <ToolsContext value={TOOLS}>
+          <StoreProvider store={store}>
+            <SafeAreaProvider>
+              <AppearanceProvider>
+                <ErrorBoundary>
+                  <FormatterProvider>
+                    <SessionGate />
+                  </FormatterProvider>
+                </ErrorBoundary>
+                <ToastHost />
+              </AppearanceProvider>
+            </SafeAreaProvider>
+          </StoreProvider>
+        </ToolsContext>
+      </ServicesContext>
+    );
+  };
+}

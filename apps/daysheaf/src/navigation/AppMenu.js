@@ -1,0 +1,42 @@
+import { selectSession } from '@daysheaf/store';
+import { ListRow, SidePanel, Toggle } from '@daysheaf/ui';
+import { useSelector } from 'react-redux';
+import { useAppLock } from '../context/AppLockContext.js';
+import { useSignOut } from '../shared/useSignOut.js';
+import { useThemeMode } from '../shared/useThemeMode.js';
+
+const AppMenu = ({ onOpenSettings, onClose }) => {
+  const { user } = useSelector(selectSession);
+  const { scheme, setThemeMode } = useThemeMode();
+  const { isEnabled: isLockEnabled, lockApp } = useAppLock();
+  const { requestSignOut, signOutDialog } = useSignOut();
+  const closeBefore = (action) => () => {
+    onClose();
+    action();
+  };
+
+  return (
+    <SidePanel title="Menu" onClose={onClose}>
+      <ListRow icon="person-circle-outline" title="Signed in" description={user?.email} />
+      <ListRow
+        icon="moon-outline"
+        title="Dark mode"
+        accessory={
+          <Toggle
+            label="Dark mode"
+            isOn={scheme === 'dark'}
+            onChange={(isOn) => setThemeMode(isOn ? 'dark' : 'light')}
+          />
+        }
+      />
+      <ListRow icon="settings-outline" title="Settings" onPress={closeBefore(onOpenSettings)} />
+      {isLockEnabled && (
+        <ListRow icon="lock-closed-outline" title="Lock" onPress={closeBefore(lockApp)} />
+      )}
+      <ListRow icon="log-out-outline" title="Sign out" tone="error" onPress={requestSignOut} />
+      {signOutDialog}
+    </SidePanel>
+  );
+};
+
+export default AppMenu;

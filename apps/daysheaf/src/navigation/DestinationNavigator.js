@@ -1,0 +1,43 @@
+import {
+  createNavigatorFactory,
+  StackRouter,
+  useIsFocused,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import ErrorBoundary from '../shared/ErrorBoundary.js';
+import RecordScreen from './RecordScreen.js';
+
+/** A stack that keeps its first route visible and renders its top route beside it. */
+const SplitNavigator = (props) => {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  const isFocused = useIsFocused();
+  const renderRoute = (index) => descriptors[state.routes[index].key].render();
+  return (
+    <NavigationContent>
+      <View role="main" style={styles.split}>
+        <View style={styles.main}>
+          <ErrorBoundary>{renderRoute(0)}</ErrorBoundary>
+        </View>
+        {isFocused && state.index > 0 && renderRoute(state.index)}
+      </View>
+    </NavigationContent>
+  );
+};
+
+const Split = createNavigatorFactory(SplitNavigator)();
+
+/** One destination's screen, with the record that was opened from it. */
+const DestinationNavigator = ({ destination: { title, Screen } }) => (
+  <Split.Navigator screenOptions={{ title }}>
+    <Split.Screen name="Main" component={Screen} />
+    <Split.Screen name="Record" component={RecordScreen} />
+  </Split.Navigator>
+);
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});
+
+export default DestinationNavigator;

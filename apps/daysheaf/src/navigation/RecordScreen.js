@@ -1,0 +1,54 @@
+import { restoreRecords, selectRecord } from '@daysheaf/store';
+import { Button, DetailPane, StatusMessage } from '@daysheaf/ui';
+import { useSelector } from 'react-redux';
+import { useToolEntries } from '../context/ToolsContext.js';
+import { NEW_RECORD_ID } from '../context/useAppNavigation.js';
+import { useIsAccountLoaded } from '../shared/loadingState.js';
+import { useReportingDispatch } from '../shared/useReportingDispatch.js';
+
+const UnavailableRecord = ({ recordType, record }) => {
+  const dispatch = useReportingDispatch();
+  const isAccountLoaded = useIsAccountLoaded();
+  if (record) {
+    const reference = { collection: recordType.collection, id: record.id };
+    return (
+      <StatusMessage icon="trash-outline" title={`This ${recordType.noun} was deleted`}>
+        <Button
+          variant="secondary"
+          label="Restore"
+          onPress={() => dispatch(restoreRecords([reference]))}
+        />
+      </StatusMessage>
+    );
+  }
+  if (!isAccountLoaded) return <StatusMessage />;
+  return (
+    <StatusMessage
+      icon="search-outline"
+      title="Nothing found at this link"
+      description="It may belong to another account, or it hasn’t synced to this device yet."
+    />
+  );
+};
+
+/** Opens the editor that a tool registered for the record in the route. */
+const RecordScreen = ({ route, navigation }) => {
+  const { noun, id, ...params } = route.params;
+  const recordType = useToolEntries('recordTypes').find((entry) => entry.noun === noun);
+  const record = useSelector(
+    (state) => recordType && selectRecord(state, recordType.collection, id),
+  );
+  const closeRecord = () => navigation.popToTop();
+
+  const isNew = id === NEW_RECORD_ID && recordType?.isCreatable;
+  if (isNew || record?.deleted === false) {
+    return <recordType.Editor key={id} record={record} params={params} onClose={closeRecord} />;
+  }
+  return (
+    <DetailPane title="Details" onClose={closeRecord}>
+      <UnavailableRecord recordType={recordType} record={record} />
+    </DetailPane>
+  );
+};
+
+export default RecordScreen;

@@ -1,0 +1,61 @@
+import {
+  restoreSession,
+  selectSession,
+  startBackgroundWork,
+  stopBackgroundWork,
+} from '@daysheaf/store';
+import { Button, StatusMessage } from '@daysheaf/ui';
+import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import RootNavigator from '../navigation/RootNavigator.js';
+import AppLock from '../screens/lock/AppLock.js';
+import { preloadLazyComponents } from '../shared/createLazyComponent.js';
+import { describeFailure } from '../shared/describeFailure.js';
+
+// Lets the first screen paint. A hidden browser tab runs timers but no animation frames.
+const BACKGROUND_WORK_DELAY_MS = 100;
+
+/** Shows the app once the stored session is read, then starts sync and preloading. */
+const SessionGate = () => {
+  const dispatch = useDispatch();
+  const { status, failureReason } = useSelector(selectSession);
+  const isRestoring = status === 'restoring';
+  const isReady = !isRestoring && status !== 'failed';
+
+  useEffect(() => {
+    if (!isRestoring) hideSplashScreen();
+  }, [isRestoring]);
+
+  useEffect(() => {
+    if (!isReady) return undefined;
+    const timer = setTimeout(() => {
+      dispatch(startBackgroundWork());
+      preloadLazyComponents();
+    }, BACKGROUND_WORK_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      dispatch(stopBackgroundWork());
+    };
+  }, [dispatch, isReady]);
+
+  if (isRestoring) return null;
+  if (!isReady) {
+    return (
+      <StatusMessage
+        icon="alert-circle-outline"
+        title="Daysheaf can’t open your data"
+        description={describeFailure({ reason: failureReason })}
+      >
+        <Button label="Try again" onPress={() => dispatch(restoreSession())} />
+      </StatusMessage>
+    );
+  }
+  return (
+    <AppLock>
+      <RootNavigator />
+    </AppLock>
+  );
+};
+
+export default SessionGate;

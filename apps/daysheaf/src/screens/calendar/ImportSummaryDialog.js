@@ -1,0 +1,60 @@
+import { Dialog, Notice, Stack, Text, useFormatter } from '@daysheaf/ui';
+import { useAppNavigation } from '../../context/useAppNavigation.js';
+import { getEventTitle } from './occurrenceTexts.js';
+
+const MAX_SKIPPED_ROW_COUNT = 20;
+
+function describeResult({ calendar, eventCount, newEventCount }, { formatCount, formatNumber }) {
+  const events = formatCount(eventCount, 'event');
+  if (calendar.isNew) return `Added ${events} to “${calendar.name}”.`;
+  return `Updated “${calendar.name}” from ${events}, ${formatNumber(newEventCount)} of them new.`;
+}
+
+// A file can hold only past or only future events, which the current month would not show.
+function getNearestDate({ firstDate, lastDate }, today) {
+  if (firstDate && firstDate > today) return firstDate;
+  return lastDate && lastDate < today ? lastDate : today;
+}
+
+const ImportSummaryDialog = ({ summary, onClose }) => {
+  const formatter = useFormatter();
+  const { openTool } = useAppNavigation();
+  const { skipped, warnings } = summary;
+  const hiddenCount = skipped.length - MAX_SKIPPED_ROW_COUNT;
+
+  const showEvents = () => {
+    onClose();
+    openTool('calendar', { month: getNearestDate(summary, formatter.today).slice(0, 7) });
+  };
+
+  return (
+    <Dialog
+      title="Calendar imported"
+      message={describeResult(summary, formatter)}
+      actions={[
+        { label: 'Show events', onPress: showEvents },
+        { label: 'Done', onPress: onClose },
+      ]}
+      onClose={onClose}
+    >
+      {warnings.map((warning) => (
+        <Notice key={warning} severity="warning" message={warning} />
+      ))}
+      {skipped.length > 0 && (
+        <Stack>
+          <Text variant="label">{formatter.formatCount(skipped.length, 'item')} left out</Text>
+          {skipped.slice(0, MAX_SKIPPED_ROW_COUNT).map((item, index) => (
+            <Text key={index} variant="small" tone="textMuted">
+              {getEventTitle(item)}: {item.explanation}
+            </Text>
+          ))}
+          {hiddenCount > 0 && (
+            <Text variant="small">…and {formatter.formatNumber(hiddenCount)} more.</Text>
+          )}
+        </Stack>
+      )}
+    </Dialog>
+  );
+};
+
+export default ImportSummaryDialog;

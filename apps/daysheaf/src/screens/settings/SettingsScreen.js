@@ -1,0 +1,89 @@
+import {
+  ListGroup,
+  ListRow,
+  ScrollPage,
+  Section,
+  SegmentedControl,
+  Text,
+  TitleBar,
+  Toggle,
+  useIsWideLayout,
+} from '@daysheaf/ui';
+import Constants from 'expo-constants';
+import { useToolEntries, useTools } from '../../context/ToolsContext.js';
+import { useAppNavigation } from '../../context/useAppNavigation.js';
+import { FOCUS_OPTIONS, togglePinnedTool } from '../../shared/profileOptions.js';
+import { useThemeMode } from '../../shared/useThemeMode.js';
+import AccountGroup from './AccountGroup.js';
+import AppLockRow from './AppLockRow.js';
+import { useProfile } from './useProfile.js';
+import WakeTimeRow from './WakeTimeRow.js';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'Automatic' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+const SettingsScreen = ({ navigation }) => {
+  const { openTool } = useAppNavigation();
+  const { themeMode, setThemeMode } = useThemeMode();
+  const [{ focus, pinnedTools }, updateProfile] = useProfile();
+  const leaveSettings = () => (navigation.canGoBack() ? navigation.goBack() : openTool('today'));
+
+  return (
+    <>
+      <TitleBar title="Settings" onBack={useIsWideLayout() ? undefined : leaveSettings} />
+      <ScrollPage>
+        <AccountGroup />
+        <Section title="Appearance">
+          <SegmentedControl
+            label="Appearance"
+            options={THEME_OPTIONS}
+            value={themeMode}
+            onChange={setThemeMode}
+          />
+        </Section>
+        <Section title="Main focus">
+          <SegmentedControl
+            label="Main focus"
+            options={FOCUS_OPTIONS}
+            value={focus}
+            onChange={(value) => updateProfile({ focus: value })}
+          />
+          <Text variant="small" tone="textMuted">
+            {FOCUS_OPTIONS.find(({ value }) => value === focus).description}
+          </Text>
+        </Section>
+        <ListGroup title="Pinned tools">
+          {useTools().map(({ id, title, icon }) => (
+            <ListRow
+              key={id}
+              icon={`${icon}-outline`}
+              title={title}
+              accessory={
+                <Toggle
+                  label={`Pin ${title}`}
+                  isOn={pinnedTools.includes(id)}
+                  onChange={() => updateProfile({ pinnedTools: togglePinnedTool(pinnedTools, id) })}
+                />
+              }
+            />
+          ))}
+        </ListGroup>
+        <ListGroup title="General">
+          <WakeTimeRow />
+          <AppLockRow />
+          {useToolEntries('settingsRows').map(({ id, Row }) => (
+            <Row key={id} />
+          ))}
+        </ListGroup>
+        <Text variant="small" tone="textMuted" isCentred>
+          Daysheaf {Constants.expoConfig?.version}
+        </Text>
+      </ScrollPage>
+    </>
+  );
+};
+
+export default SettingsScreen;

@@ -1,0 +1,26 @@
+import { createLazyComponent } from '../../shared/createLazyComponent.js';
+import { DueTodayCard, OverdueCard, QuickAddCard } from './todayCards.js';
+import { useRemainingText } from './useRemainingText.js';
+
+/** @type {import('../../context/ToolsContext.js').ToolManifest} */
+export const tasksManifest = {
+  id: 'tasks',
+  title: 'Tasks',
+  description: 'What’s left to do',
+  icon: 'checkmark-circle',
+  Screen: createLazyComponent(() => import('./TasksScreen.js')),
+  useSummary: useRemainingText,
+  recordTypes: [
+    {
+      collection: 'tasks',
+      noun: 'task',
+      isCreatable: true,
+      Editor: createLazyComponent(() => import('./TaskEditor.js')),
+    },
+  ],
+  todayCards: [
+    { id: 'quickAdd', Card: QuickAddCard, orderByFocus: { work: 0, personal: 0, both: 0 } },
+    { id: 'overdueTasks', Card: OverdueCard, orderByFocus: { work: 20, personal: 10, both: 10 } },
+    { id: 'dueTasks', Card: DueTodayCard, orderByFocus: { work: 30, personal: 20, both: 30 } },
+  ],
+};

@@ -1,0 +1,42 @@
+import { MINUTE_MS } from '@daysheaf/config';
+
+const MESSAGES_BY_REASON = {
+  offline: 'Daysheaf can’t be reached. Check your connection and try again.',
+  unavailable: 'Daysheaf isn’t responding right now. Try again in a moment.',
+  unauthenticated: 'Sign in again to continue.',
+  storageFull: 'This device is out of space, so that wasn’t saved. Free some up and try again.',
+  storageFailed: 'The storage on this device isn’t working. Try again, or restart Daysheaf.',
+  fileUnreadable: 'That file couldn’t be read. Save it to this device and try again.',
+  accountDeleted: 'This account has been deleted.',
+  mailUnavailable: 'We couldn’t send an email to that address. Check it and try again.',
+  wrongCode: 'That code isn’t right. Check it and try again.',
+  codeExpired: 'That code has expired. Send a new one.',
+  tooManyAttempts: 'Too many wrong codes. Send a new one.',
+  popupBlocked: 'Your browser blocked the sign-in window. Allow pop-ups and try again.',
+  providerUnavailable: 'That way of signing in isn’t available. Use an email code instead.',
+  useEmailCode: 'This address signs in with an email code. Enter it above to get one.',
+  differentAccount: 'That is a different account. To use it, sign out of this one first.',
+  purchaseRefused: 'The purchase didn’t go through. Your plan hasn’t changed.',
+  purchasesUnavailable: 'Purchases are unavailable right now.',
+  purchaseOwnedByAnotherAccount:
+    'That purchase belongs to another Daysheaf account. Sign in to that account to use it.',
+  nothingToRestore: 'No active subscription was found for this account.',
+};
+const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
+
+function describeDelay(delayMs) {
+  if (delayMs > MINUTE_MS) return `${Math.ceil(delayMs / MINUTE_MS)} minutes`;
+  return delayMs > 1_000 ? `${Math.ceil(delayMs / 1_000)} seconds` : 'a moment';
+}
+
+/**
+ * @param {{reason?: string, details?: object}} error
+ * @returns {string} What went wrong and what to do next, in the user's words.
+ */
+export function describeFailure({ reason, details }) {
+  if (reason === 'invalidFile') return details.explanation;
+  if (reason === 'rateLimited') {
+    return `Too many tries. You can try again in ${describeDelay(details?.retryAfterMs)}.`;
+  }
+  return MESSAGES_BY_REASON[reason] ?? DEFAULT_MESSAGE;
+}

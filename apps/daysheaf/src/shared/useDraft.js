@@ -1,0 +1,21 @@
+import { selectUserPreference, setUserPreference } from '@daysheaf/store';
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+import { useReportingDispatch } from './useReportingDispatch.js';
+
+/**
+ * Like `useState`, for unsaved input that must survive a reload, the lock and the paywall.
+ * @param {string} draftId Constant for the component's lifetime.
+ * @returns {[unknown, (draft: unknown) => void]} Setting `undefined` discards the draft.
+ */
+export function useDraft(draftId) {
+  const store = useStore();
+  const dispatch = useReportingDispatch();
+  const key = `draft:${draftId}`;
+  const [draft, setDraft] = useState(() => selectUserPreference(store.getState(), key));
+  const saveDraft = (value) => {
+    setDraft(value);
+    dispatch(setUserPreference(key, value));
+  };
+  return [draft, saveDraft];
+}

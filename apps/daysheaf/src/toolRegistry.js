@@ -1,0 +1,5 @@
+import { calendarManifest } from './screens/calendar/manifest.js';
+import { tasksManifest } from './screens/tasks/manifest.js';
+
+/** @type {import('./context/ToolsContext.js').ToolManifest[]} Every tool, in default order. */
+export const TOOLS = [calendarManifest, tasksManifest];
