@@ -11,6 +11,9 @@ const METADATA_FIELDS = {
   fieldUpdatedAt: v.record(v.string(), timestampSchema),
 };
 
+/** Schema of a deleted record whose content the server has removed. */
+export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
+
 /**
  * @typedef {object} CollectionDefinition
  * @property {string} name Firestore collection under `users/{uid}`.
@@ -21,21 +24,34 @@ const METADATA_FIELDS = {
  * @property {string[]} [itemListFields] Arrays of `{id}` objects that merge by item.
  * @property {{field: string, titleField: string}} [conflictCopy] A field whose losing value is
  *   kept in a copy of the record.
+ * @property {(record: object) => object} [deriveFields] Recomputes dependent fields after a merge.
+ * @property {(record: object) => string} [getPartition] Names the group of records, without a
+ *   slash, with which a record is stored on the device.
+ * @property {(partition: string, nowMs: number) => boolean} [isStartupPartition] Whether Today
+ *   needs a partition. The others load after the first paint.
  */
 
 /**
  * Completes a collection definition with defaults and the schema of a whole record.
  * The schema accepts unknown fields, so that records from a newer version survive an edit.
  * @param {CollectionDefinition} definition
- * @returns {CollectionDefinition & {recordSchema: object}}
+ * @returns {CollectionDefinition & {recordSchema: object, mergeUnits: string[][]}} `mergeUnits`
+ *   lists every editable field once, alone or with its merge group.
  */
 export function defineCollection(definition) {
+  const { fields, mergeGroups = [] } = definition;
+  const ungroupedFieldNames = [...Object.keys(fields), 'deleted'].filter(
+    (fieldName) => !mergeGroups.flat().includes(fieldName),
+  );
   return {
     writer: 'owner',
     defaults: {},
-    mergeGroups: [],
+    mergeGroups,
     itemListFields: [],
+    getPartition: () => 'all',
+    isStartupPartition: () => true,
     ...definition,
-    recordSchema: v.looseObject({ ...METADATA_FIELDS, ...definition.fields }),
+    mergeUnits: [...mergeGroups, ...ungroupedFieldNames.map((fieldName) => [fieldName])],
+    recordSchema: v.looseObject({ ...METADATA_FIELDS, ...fields }),
   };
 }

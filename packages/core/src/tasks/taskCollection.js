@@ -2,6 +2,7 @@ import { LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { defineCollection } from '../records/defineCollection.js';
 import { createTextSchema, timestampSchema } from '../records/fieldSchemas.js';
+import { getTaskPartition, isStartupTaskPartition } from './taskPartitions.js';
 
 const DUE_AT_PATTERN =
   /^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])(T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]Z)?$/;
@@ -24,4 +25,6 @@ export const taskCollection = defineCollection({
   defaults: { notes: '', priority: 0, dueAt: null, done: false, doneAt: null },
   mergeGroups: [['done', 'doneAt']],
   conflictCopy: { field: 'notes', titleField: 'title' },
+  getPartition: getTaskPartition,
+  isStartupPartition: isStartupTaskPartition,
 });

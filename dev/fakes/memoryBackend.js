@@ -1,0 +1,100 @@
+import { SIGN_IN_CODE } from '@daysheaf/config';
+import { ENTITLEMENT_ID, parseEmailAddress, PROFILE_ID, ServiceError } from '@daysheaf/core';
+import { MemoryAccount } from './memoryAccount.js';
+
+function createSignInCallables({ getAccount, codesByEmail, getNowMs }) {
+  let sentCodeCount = 0;
+  return {
+    requestSignInCode({ email: typedEmail }) {
+      const email = parseEmailAddress(typedEmail);
+      if (!email) throw new ServiceError('invalidArgument', 'email is not an address.');
+      const lastSentAt = codesByEmail.get(email)?.sentAt ?? -Infinity;
+      const retryAfterMs = lastSentAt + SIGN_IN_CODE.resendIntervalMs - getNowMs();
+      if (retryAfterMs > 0) {
+        throw new ServiceError('rateLimited', 'A code was just sent.', {
+          details: { retryAfterMs },
+        });
+      }
+      const code = String(++sentCodeCount).padStart(SIGN_IN_CODE.digitCount, '4');
+      codesByEmail.set(email, { code, sentAt: getNowMs(), attemptCount: 0 });
+      return {};
+    },
+
+    verifySignInCode({ email: typedEmail, code }) {
+      const email = parseEmailAddress(typedEmail);
+      const sentCode = codesByEmail.get(email);
+      if (!sentCode || getNowMs() >= sentCode.sentAt + SIGN_IN_CODE.lifetimeMs) {
+        throw new ServiceError('codeExpired', 'email has no unexpired code.');
+      }
+      if (code !== sentCode.code) sentCode.attemptCount += 1;
+      if (sentCode.attemptCount >= SIGN_IN_CODE.maxAttemptCount) {
+        throw new ServiceError('tooManyAttempts', 'The code has no attempts left.');
+      }
+      if (code !== sentCode.code) throw new ServiceError('wrongCode', 'code does not match.');
+      codesByEmail.delete(email);
+      return { customToken: getAccount(email).user.email };
+    },
+  };
+}
+
+function createAccountCallables({ getNowMs }) {
+  function writeEntitlement(account, { plan, status, expiresAt }) {
+    const fields = { plan, status: expiresAt <= getNowMs() ? 'expired' : status, expiresAt };
+    account.writeRecords([{ collection: 'entitlements', id: ENTITLEMENT_ID, fields }], getNowMs());
+    return { entitlement: account.getRecord('entitlements', ENTITLEMENT_ID) };
+  }
+
+  return {
+    initializeAccount({ profile: fields }, getCaller) {
+      const account = getCaller();
+      if (!account.getRecord('profiles', PROFILE_ID)) {
+        account.writeRecords([{ collection: 'profiles', id: PROFILE_ID, fields }], getNowMs());
+      }
+      return {};
+    },
+
+    verifyPurchase({ purchaseToken }, getCaller) {
+      const account = getCaller();
+      if (purchaseToken !== account.user.uid || !account.purchase) {
+        throw new ServiceError('purchaseRefused', 'purchaseToken names no purchase of the caller.');
+      }
+      return writeEntitlement(account, account.purchase);
+    },
+
+    refreshEntitlement(data, getCaller) {
+      const account = getCaller();
+      const entitlement = account.getRecord('entitlements', ENTITLEMENT_ID) ?? null;
+      if (!entitlement || entitlement.expiresAt > getNowMs()) return { entitlement };
+      return writeEntitlement(account, account.purchase ?? entitlement);
+    },
+  };
+}
+
+/**
+ * Creates an in-memory server that any number of `createMemoryServices` devices can share.
+ * @param {{getNowMs?: () => number}} [options] The server's clock.
+ * @returns {{getAccount: (email: string) => MemoryAccount,
+ *   getSignInCode: (email: string) => string | undefined, callables: object}} `getAccount` creates
+ *   the account if necessary.
+ */
+export function createMemoryBackend({ getNowMs = () => Date.now() } = {}) {
+  const accountsByEmail = new Map();
+  const codesByEmail = new Map();
+
+  function getAccount(email) {
+    if (!accountsByEmail.has(email)) {
+      const uid = `uid-${accountsByEmail.size + 1}`;
+      accountsByEmail.set(email, new MemoryAccount({ uid, email }));
+    }
+    return accountsByEmail.get(email);
+  }
+
+  return {
+    getAccount,
+    getSignInCode: (email) => codesByEmail.get(email)?.code,
+    callables: {
+      ...createSignInCallables({ getAccount, codesByEmail, getNowMs }),
+      ...createAccountCallables({ getNowMs }),
+    },
+  };
+}

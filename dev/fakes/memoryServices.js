@@ -1,0 +1,99 @@
+import { createMemoryBackend } from './memoryBackend.js';
+import { createMemoryClients } from './memoryClients.js';
+import { createMemoryStorage } from './memoryStorage.js';
+import { createMemoryTabGroup } from './memoryTabs.js';
+
+export { createMemoryBackend, createMemoryStorage, createMemoryTabGroup };
+
+let createdIdCount = 0;
+
+function createEventSource() {
+  const listeners = new Set();
+  return {
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
+
+function createNetworkMonitor() {
+  const { emit, subscribe } = createEventSource();
+  let isOnline = true;
+  return {
+    subscribe,
+    isOnline: () => isOnline,
+    setOnline(value) {
+      isOnline = value;
+      emit(value);
+    },
+  };
+}
+
+function createSecureStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+function createLogger() {
+  const entries = [];
+  const createMethod = (level) => (eventName, error, fields) => {
+    entries.push({ level, eventName, error, fields });
+  };
+  return {
+    entries,
+    info: createMethod('info'),
+    warn: createMethod('warn'),
+    error: createMethod('error'),
+  };
+}
+
+/**
+ * Creates every service of one app instance in memory. Tests also get `backend`, `credentials`,
+ * `networkMonitor.setOnline(boolean)`, `appLifecycle.emit(state)` and `logger.entries`.
+ * Another device shares `backend`. A restart also shares `storage` and `credentials`, and another
+ * tab also takes its `tabCoordinator` from the same `createMemoryTabGroup()`.
+ * @param {object} [options] Its other properties replace the services of the same name.
+ * @param {object} [options.backend]
+ * @param {{session: object | null}} [options.credentials]
+ * @param {string} [options.identityEmail] The address that Apple and Google sign-in return.
+ * @returns {object}
+ */
+export function createMemoryServices({
+  backend: sharedBackend,
+  credentials = { session: null },
+  identityEmail = 'user@example.test',
+  ...overrides
+} = {}) {
+  const deviceServices = {
+    storage: createMemoryStorage(),
+    secureStorage: createSecureStorage(),
+    tabCoordinator: createMemoryTabGroup().createCoordinator(),
+    networkMonitor: createNetworkMonitor(),
+    appLifecycle: createEventSource(),
+    clock: { now: () => Date.now(), getTimeZone: () => 'Europe/Berlin' },
+    locale: {
+      getSettings: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
+    },
+    idGenerator: { createId: () => `id-${++createdIdCount}` },
+    fileSystem: { pickFile: async () => null },
+    localAuthentication: { isAvailable: async () => true, authenticate: async () => true },
+    logger: createLogger(),
+    ...overrides,
+  };
+  const { clock, networkMonitor } = deviceServices;
+  const backend = sharedBackend ?? createMemoryBackend({ getNowMs: () => clock.now() });
+  return {
+    backend,
+    credentials,
+    ...createMemoryClients(backend, { credentials, identityEmail, networkMonitor, clock }),
+    ...deviceServices,
+  };
+}

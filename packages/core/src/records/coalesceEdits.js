@@ -1,0 +1,31 @@
+import isEqual from 'fast-deep-equal';
+import { pickFields } from './recordContent.js';
+
+/**
+ * Combines two consecutive edits of one record into one.
+ * @param {import('./createEdit.js').Edit} earlierEdit
+ * @param {import('./createEdit.js').Edit} laterEdit
+ * @returns {import('./createEdit.js').Edit | null} Null when `laterEdit` changes a field without
+ *   having seen its value from `earlierEdit`. That is a conflict, which the merge resolves.
+ */
+export function coalesceEdits(earlierEdit, laterEdit) {
+  const earlierFieldNames = Object.keys(earlierEdit.changes);
+  const hasConflict = earlierFieldNames.some(
+    (name) =>
+      name in laterEdit.changes && !isEqual(laterEdit.base[name], earlierEdit.changes[name]),
+  );
+  if (hasConflict) return null;
+
+  const otherFieldNames = Object.keys(laterEdit.base).filter(
+    (name) => !(name in earlierEdit.changes),
+  );
+  return {
+    ...earlierEdit,
+    base: {
+      ...earlierEdit.base,
+      ...pickFields(laterEdit.base, otherFieldNames),
+    },
+    changes: { ...earlierEdit.changes, ...laterEdit.changes },
+    fieldUpdatedAt: { ...earlierEdit.fieldUpdatedAt, ...laterEdit.fieldUpdatedAt },
+  };
+}

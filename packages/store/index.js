@@ -1,0 +1,18 @@
+export { startBackgroundWork, stopBackgroundWork } from './src/background/backgroundWork.js';
+export { selectAccess, selectEntitlement } from './src/billing/billingSlice.js';
+export { purchasePlan, restorePurchase } from './src/billing/billingThunks.js';
+export { selectClock } from './src/clock/clockSlice.js';
+export { createStore } from './src/createStore.js';
+export {
+  selectDevicePreference,
+  selectUserPreference,
+} from './src/preferences/preferencesSlice.js';
+export { setDevicePreference, setUserPreference } from './src/preferences/preferenceThunks.js';
+export * from './src/records/recordSelectors.js';
+export * from './src/records/recordThunks.js';
+export { restoreSession } from './src/session/restoreSession.js';
+export { selectSession } from './src/session/sessionSlice.js';
+export * from './src/session/signIn.js';
+export { signOut } from './src/session/signOut.js';
+export { selectSyncProblems, selectSyncStatus } from './src/sync/syncSelectors.js';
+export { dismissSyncProblem, syncNow } from './src/sync/syncThunks.js';

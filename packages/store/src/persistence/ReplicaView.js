@@ -1,0 +1,71 @@
+import { COLLECTIONS, mergeEdits } from '@daysheaf/core';
+import { PendingEdits } from './PendingEdits.js';
+import { ServerCopies } from './ServerCopies.js';
+import { parseManifest } from './storageFormat.js';
+
+/** What one tab holds in memory of a user's storage scope, and which records have changed in it. */
+export class ReplicaView {
+  #uid;
+  #changedIdsByCollection = new Map(Object.keys(COLLECTIONS).map((name) => [name, new Set()]));
+  // A tab with a newer app version can queue edits of collections that this one does not know.
+  #markChanged = (collection, id) => this.#changedIdsByCollection.get(collection)?.add(id);
+
+  manifest = parseManifest(null);
+  serverCopies = new ServerCopies(this.#markChanged);
+  pendingEdits = new PendingEdits(this.#markChanged);
+  /** Rejected edits by storage key. */
+  rejectedEdits = new Map();
+  isFullyLoaded = false;
+
+  /** @param {string} uid */
+  constructor(uid) {
+    this.#uid = uid;
+  }
+
+  /** Adopts a manifest whose chunks have been loaded. */
+  setManifest(manifest) {
+    this.manifest = manifest;
+    this.serverCopies.removeUnlistedChunks(manifest);
+    this.pendingEdits.settle(manifest.settledSequence);
+  }
+
+  /** Returns the number of records that the next `takeChanges` would report. */
+  countChanges() {
+    return [...this.#changedIdsByCollection.values()].reduce((sum, ids) => sum + ids.size, 0);
+  }
+
+  /**
+   * Returns, by collection name, `{id, record}` for each record that has changed since the last
+   * call. `record` is the server copy with the pending edits applied, or undefined if none is left.
+   */
+  takeChanges() {
+    const changes = {};
+    for (const [collection, ids] of this.#changedIdsByCollection) {
+      if (ids.size === 0) continue;
+      changes[collection] = [...ids].map((id) => ({ id, record: this.#getRecord(collection, id) }));
+      ids.clear();
+    }
+    return changes;
+  }
+
+  /** Returns everything besides records that selectors need. */
+  getSummary() {
+    return {
+      isFullyLoaded: this.isFullyLoaded,
+      pulledCollections: Object.keys(this.manifest.cursors),
+      lastSyncedAt: this.manifest.lastSyncedAt,
+      pendingCount: this.pendingEdits.countRecords(),
+      rejectedEdits: [...this.rejectedEdits].map(([key, edit]) => ({ key, edit })),
+      invalidRecords: this.serverCopies.listInvalidRecords(),
+    };
+  }
+
+  #getRecord(collection, id) {
+    const copy = this.serverCopies.getCopy(collection, id);
+    return mergeEdits(COLLECTIONS[collection], {
+      record: copy?.isValid ? copy.record : undefined,
+      edits: this.pendingEdits.listForRecord({ collection, id }),
+      userId: this.#uid,
+    }).record;
+  }
+}

@@ -1,0 +1,67 @@
+import { coalesceEdits, getRecordKey } from '@daysheaf/core';
+import { MAX_VALUE_LENGTH } from './storageFormat.js';
+
+const getStoredLength = (edit) => JSON.stringify(edit).length + ','.length;
+
+/**
+ * Gives edits their sequence numbers and appends them to the outbox. An edit is coalesced with the
+ * record's previous one in the tail unless that is sealed, since a sealed edit may have reached
+ * the server. A full tail becomes an immutable segment.
+ * @param {object} outbox
+ * @param {object[]} edits
+ * @returns {{outbox: object, segments: Map<number, object[]>}} New segments by last sequence.
+ */
+export function appendEdits(outbox, edits) {
+  const segments = new Map();
+  let { nextSequence } = outbox;
+  let tail = [...outbox.tail];
+  let tailLength = JSON.stringify(tail).length;
+  const tailIndexes = new Map(tail.map((edit, index) => [getRecordKey(edit), index]));
+
+  function coalesceIntoTail(edit) {
+    const index = tailIndexes.get(getRecordKey(edit));
+    if (index === undefined || tail[index].sequence <= outbox.sealedSequence) return false;
+    const coalescedEdit = coalesceEdits(tail[index], edit);
+    if (!coalescedEdit) return false;
+    const newLength = tailLength + getStoredLength(coalescedEdit) - getStoredLength(tail[index]);
+    if (tail.length > 1 && newLength > MAX_VALUE_LENGTH) return false;
+    tail[index] = coalescedEdit;
+    tailLength = newLength;
+    return true;
+  }
+
+  for (const edit of edits) {
+    if (coalesceIntoTail(edit)) continue;
+    const sequencedEdit = { sequence: nextSequence++, ...edit };
+    const editLength = getStoredLength(sequencedEdit);
+    if (tail.length > 0 && tailLength + editLength > MAX_VALUE_LENGTH) {
+      segments.set(tail.at(-1).sequence, tail);
+      tail = [];
+      tailLength = '[]'.length;
+      tailIndexes.clear();
+    }
+    tailIndexes.set(getRecordKey(edit), tail.length);
+    tail.push(sequencedEdit);
+    tailLength += editLength;
+  }
+
+  const segmentEnds = [...outbox.segmentEnds, ...segments.keys()];
+  return { outbox: { ...outbox, nextSequence, segmentEnds, tail }, segments };
+}
+
+/**
+ * Drops the edits that the server has acknowledged or rejected.
+ * @param {object} outbox
+ * @param {number} settledSequence
+ * @returns {{outbox: object, removedSegmentEnds: number[]}}
+ */
+export function removeSettledEdits(outbox, settledSequence) {
+  return {
+    outbox: {
+      ...outbox,
+      segmentEnds: outbox.segmentEnds.filter((sequence) => sequence > settledSequence),
+      tail: outbox.tail.filter(({ sequence }) => sequence > settledSequence),
+    },
+    removedSegmentEnds: outbox.segmentEnds.filter((sequence) => sequence <= settledSequence),
+  };
+}

@@ -1,0 +1,73 @@
+import { addMissingDefaults, COLLECTIONS, isValidRecord } from '@daysheaf/core';
+import {
+  DELETED_PARTITION,
+  getChunkKey,
+  INVALID_PARTITION,
+  MAX_VALUE_LENGTH,
+} from './storageFormat.js';
+
+const ENVELOPE_LENGTH = JSON.stringify({ generation: Number.MAX_SAFE_INTEGER, records: [] }).length;
+
+const getStoredLength = (record) => JSON.stringify(record).length + ','.length;
+
+function getPartition(collection, record) {
+  if (!isValidRecord(collection, record)) return INVALID_PARTITION;
+  return record.deleted ? DELETED_PARTITION : collection.getPartition(record);
+}
+
+/**
+ * Places new server versions in chunks, each in the first chunk of its partition that has room.
+ * A record changes at most two chunks, and `serverCopies` is not modified.
+ * @param {import('./ServerCopies.js').ServerCopies} serverCopies With every chunk loaded.
+ * @param {{collection: string, record: object}[]} writes At most one per record.
+ * @param {number} firstChunkNumber The lowest unused chunk number.
+ * @returns {{chunks: object[], nextChunkNumber: number}} The changed chunks, including emptied ones.
+ */
+export function planChunkWrites(serverCopies, writes, firstChunkNumber) {
+  let nextChunkNumber = firstChunkNumber;
+  const drafts = new Map();
+  const keysByPartition = new Map();
+
+  const getChunk = (key) => drafts.get(key) ?? serverCopies.chunks.get(key);
+
+  function getPartitionKeys({ collection, partition }) {
+    const path = `${collection}/${partition}`;
+    if (!keysByPartition.has(path)) keysByPartition.set(path, []);
+    return keysByPartition.get(path);
+  }
+
+  function getDraft(chunk) {
+    if (!drafts.has(chunk.key)) drafts.set(chunk.key, { ...chunk, records: [...chunk.records] });
+    return drafts.get(chunk.key);
+  }
+
+  function createChunk(location) {
+    const key = getChunkKey({ ...location, chunkNumber: nextChunkNumber++ });
+    getPartitionKeys(location).push(key);
+    return { ...location, key, records: [], length: 0 };
+  }
+
+  for (const chunk of serverCopies.chunks.values()) getPartitionKeys(chunk).push(chunk.key);
+
+  for (const { collection, record: writtenRecord } of writes) {
+    const record = addMissingDefaults(COLLECTIONS[collection], writtenRecord);
+    const previousCopy = serverCopies.getCopy(collection, record.id);
+    const previousChunk = previousCopy && getChunk(previousCopy.chunkKey);
+    if (previousChunk) {
+      if (previousCopy.record.revision >= record.revision) continue;
+      const source = getDraft(previousChunk);
+      source.records = source.records.filter(({ id }) => id !== record.id);
+      source.length -= getStoredLength(previousCopy.record);
+    }
+
+    const location = { collection, partition: getPartition(COLLECTIONS[collection], record) };
+    const recordLength = getStoredLength(record);
+    const keyWithRoom = getPartitionKeys(location).find(
+      (key) => ENVELOPE_LENGTH + getChunk(key).length + recordLength <= MAX_VALUE_LENGTH,
+    );
+    const target = getDraft(keyWithRoom ? getChunk(keyWithRoom) : createChunk(location));
+    target.records.push(record);
+    target.length += recordLength;
+  }
+  return { chunks: [...drafts.values()], nextChunkNumber };
+}

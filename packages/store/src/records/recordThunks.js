@@ -1,0 +1,120 @@
+import { LIMITS } from '@daysheaf/config';
+import { COLLECTIONS, ServiceError } from '@daysheaf/core';
+import { getReplica } from '../runtime.js';
+import { saveEnded } from '../sync/syncSlice.js';
+import { prepareEdit } from './prepareEdit.js';
+import { selectIsFullyLoaded, selectRecord } from './recordSelectors.js';
+
+const REQUESTS_PER_TASK = 2_000;
+
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+function mayBeUnloaded(state, { collection, id, hasNewId }) {
+  if (hasNewId || selectIsFullyLoaded(state) || !(collection in COLLECTIONS)) return false;
+  return !selectRecord(state, collection, id);
+}
+
+function writeRecords(requests) {
+  return async (dispatch, getState, { services, runtime }) => {
+    const replica = getReplica(runtime);
+    if (requests.some((request) => mayBeUnloaded(getState(), request))) await replica.loadAll();
+
+    const edits = [];
+    const nowMs = services.clock.now();
+    for (const [index, request] of requests.entries()) {
+      if (index > 0 && index % REQUESTS_PER_TASK === 0) await yieldToEventLoop();
+      const edit = prepareEdit(request, { state: getState(), uid: replica.uid, nowMs });
+      if (edit) edits.push(edit);
+    }
+    if (edits.length === 0) return;
+
+    try {
+      await replica.saveEdits(edits);
+    } catch (error) {
+      dispatch(saveEnded({ failureReason: error.reason ?? 'storageFailed' }));
+      throw error;
+    }
+    dispatch(saveEnded({ failureReason: null }));
+    runtime.syncScheduler?.requestPush();
+  };
+}
+
+function setDeleted(references, deleted) {
+  return writeRecords(
+    references.map(({ collection, id }) => ({
+      collection,
+      id,
+      fields: { deleted },
+      mustExist: true,
+    })),
+  );
+}
+
+/**
+ * Adds a record. Like every write, it shows at once and resolves when it is stored on the device.
+ * It rejects with `invalidArgument`, `storageFull` or `storageFailed`, and then changes nothing.
+ * @param {{collection: string, id?: string, fields: object}} request
+ * @returns {Function} A thunk that resolves to the record's id.
+ */
+export function createRecord({ collection, id, fields }) {
+  return async (dispatch, getState, { services }) => {
+    const recordId = id ?? services.idGenerator.createId();
+    await dispatch(writeRecords([{ collection, id: recordId, fields, hasNewId: recordId !== id }]));
+    return recordId;
+  };
+}
+
+/**
+ * Changes fields of a record. Rejects with `notFound` if the device has no copy of it.
+ * @param {object} request
+ * @param {string} request.collection
+ * @param {string} request.id
+ * @param {object} request.changes
+ * @param {object} [request.baseRecord] The version on which an editor was opened or last saved.
+ *   Fields that still equal it are not written, so they keep changes made elsewhere since.
+ * @returns {Function} A thunk.
+ */
+export function updateRecord({ collection, id, changes, baseRecord }) {
+  return writeRecords([{ collection, id, fields: changes, baseRecord, mustExist: true }]);
+}
+
+/**
+ * Creates, updates or restores up to `LIMITS.importRecordCount` records: all of them, or none if
+ * one is invalid. Unchanged records are skipped.
+ * @param {{collection: string, id: string, fields: object}[]} records
+ * @returns {Function} A thunk.
+ */
+export function saveRecords(records) {
+  return async (dispatch) => {
+    if (records.length > LIMITS.importRecordCount) {
+      throw new ServiceError(
+        'invalidArgument',
+        `records has ${records.length} entries; the limit is ${LIMITS.importRecordCount}.`,
+      );
+    }
+    const requests = records.map(({ collection, id, fields }) => ({
+      collection,
+      id,
+      fields: { ...fields, deleted: false },
+    }));
+    await dispatch(writeRecords(requests));
+  };
+}
+
+/**
+ * Marks records as deleted. Unknown and already deleted ones are skipped.
+ * @param {{collection: string, id: string}[]} references
+ * @returns {Function} A thunk.
+ */
+export function deleteRecords(references) {
+  return setDeleted(references, true);
+}
+
+/**
+ * Reverses `deleteRecords`. Rejects with `notFound` if the device has no content of one of them.
+ * @param {{collection: string, id: string}[]} references
+ * @returns {Function} A thunk.
+ */
+export function restoreRecords(references) {
+  return setDeleted(references, false);
+}

@@ -1,0 +1,30 @@
+import { ServiceError } from '@daysheaf/core';
+import { Mutex } from 'async-mutex';
+
+/**
+ * Creates the mutable, non-serialisable companion of a store, which thunks receive as `runtime`.
+ * @param {{storage: object}} services
+ * @returns {object}
+ */
+export function createRuntime({ storage }) {
+  return {
+    deviceScope: storage.openScope('device'),
+    /** Serialises restoring, signing in and signing out. */
+    sessionMutex: new Mutex(),
+    /** The signed-in user's `Replica`. */
+    replica: null,
+    /** The `SyncScheduler`, while this tab leads. */
+    syncScheduler: null,
+    /** `{restartUserWork, stop}` between `startBackgroundWork` and `stopBackgroundWork`. */
+    backgroundWork: null,
+  };
+}
+
+/**
+ * @param {object} runtime
+ * @returns {import('./persistence/Replica.js').Replica} Throws `unauthenticated` when signed out.
+ */
+export function getReplica({ replica }) {
+  if (!replica) throw new ServiceError('unauthenticated', 'No user is signed in.');
+  return replica;
+}

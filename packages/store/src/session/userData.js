@@ -1,0 +1,42 @@
+import { openUserScope } from '../persistence/openUserScope.js';
+import { Replica } from '../persistence/Replica.js';
+import { loadPreferences } from '../preferences/preferenceThunks.js';
+import { replicaChanged } from '../records/replicaReducer.js';
+import { TAB_MESSAGE } from '../tabMessages.js';
+import { sessionOpened, userDataCleared } from './sessionSlice.js';
+
+/**
+ * Stops the work for the current user and drops their data from memory. Storage is untouched.
+ * @param {{status: string, failureReason?: string}} session The new value of `selectSession`.
+ * @returns {Function} A thunk.
+ */
+export function closeUserData(session) {
+  return (dispatch, getState, { runtime }) => {
+    runtime.replica?.close();
+    runtime.replica = null;
+    runtime.backgroundWork?.restartUserWork();
+    dispatch(userDataCleared(session));
+  };
+}
+
+/**
+ * Loads a user's preferences and the records that Today needs, then marks them as signed in.
+ * @param {{uid: string, email: string}} user
+ * @returns {Function} A thunk.
+ */
+export function openUserData(user) {
+  return async (dispatch, getState, { services, runtime }) => {
+    runtime.replica = new Replica({
+      uid: user.uid,
+      scope: await openUserScope(services, user.uid),
+      onChange: (update) => dispatch(replicaChanged(update)),
+      onWrite: () => services.tabCoordinator.broadcast({ type: TAB_MESSAGE.replicaChanged }),
+    });
+    await Promise.all([
+      dispatch(loadPreferences('user')),
+      runtime.replica.loadStartupPartitions(services.clock.now()),
+    ]);
+    dispatch(sessionOpened(user));
+    runtime.backgroundWork?.restartUserWork();
+  };
+}
