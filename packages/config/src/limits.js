@@ -41,3 +41,10 @@ export const OFFLINE_TOLERANCE_MS = 3 * DAY_MS;
 export const LOCK_TIMEOUT_MS = MINUTE_MS;
 /** How long Undo is offered. */
 export const UNDO_TIMEOUT_MS = 6_000;
+
+/** Parameters of Apple and Google sign-in through a phone's browser. */
+export const PROVIDER_SIGN_IN = Object.freeze({
+  returnUrl: 'daysheaf://sign-in-callback',
+  authorizationLifetimeMs: 15 * MINUTE_MS,
+  codeLifetimeMs: 2 * MINUTE_MS,
+});

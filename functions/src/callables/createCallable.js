@@ -1,0 +1,55 @@
+import { ServiceError } from '@daysheaf/core';
+import { onCall } from 'firebase-functions/https';
+import * as v from 'valibot';
+import { getDeletionMarkerReference } from '../database/references.js';
+import { assertAccountNotDeleted } from '../database/serverRecords.js';
+import { convertToHttpsError } from './convertToHttpsError.js';
+import { FUNCTION_OPTIONS } from './functionOptions.js';
+import { getClientAddress } from './getClientAddress.js';
+
+/**
+ * @typedef {object} CallableDefinition
+ * @property {object} schema Valibot schema of the argument.
+ * @property {boolean} [allowsSignedOut] Without it, the caller needs an account that is not deleted.
+ * @property {string[]} [secretNames] Keys of `dependencies.secrets` that the function may read.
+ * @property {(dependencies: object, call: {data: object, uid?: string, clientAddress: string | null})
+ *   => Promise<object>} handle Reports expected failures as ServiceError.
+ */
+
+async function authenticateCaller(firestore, auth) {
+  if (!auth?.uid) throw new ServiceError('unauthenticated', 'The request has no ID token.');
+  // An ID token stays valid for up to an hour after its account is deleted.
+  assertAccountNotDeleted(await getDeletionMarkerReference(firestore, auth.uid).get());
+  return auth.uid;
+}
+
+function parseArgument(schema, data) {
+  const result = v.safeParse(schema, data ?? {}, { abortEarly: true });
+  if (result.success) return result.output;
+  const fieldPath = v.getDotPath(result.issues[0]) ?? 'data';
+  throw new ServiceError('invalidArgument', `Argument "${fieldPath}" is invalid.`);
+}
+
+/**
+ * Creates a callable function that checks its caller and its argument before `handle` runs.
+ * @param {CallableDefinition} definition
+ * @param {import('../createFunctions.js').Dependencies} dependencies
+ * @returns {Function}
+ */
+export function createCallable(
+  { schema, allowsSignedOut = false, secretNames = [], handle },
+  dependencies,
+) {
+  const secrets = secretNames.flatMap((name) => dependencies.secrets[name] ?? []);
+  return onCall({ ...FUNCTION_OPTIONS, secrets }, async ({ auth, data, rawRequest }) => {
+    try {
+      return await handle(dependencies, {
+        uid: allowsSignedOut ? undefined : await authenticateCaller(dependencies.firestore, auth),
+        data: parseArgument(schema, data),
+        clientAddress: getClientAddress(rawRequest.headers['x-forwarded-for']),
+      });
+    } catch (error) {
+      throw convertToHttpsError(error);
+    }
+  });
+}

@@ -1,0 +1,65 @@
+import { onRequest } from 'firebase-functions/https';
+import {
+  finishProviderSignIn,
+  handleProviderCallback,
+  startProviderSignIn,
+} from './auth/providerSignIn.js';
+import { requestSignInCode } from './auth/requestSignInCode.js';
+import { verifySignInCode } from './auth/verifySignInCode.js';
+import { refreshEntitlement } from './billing/refreshEntitlement.js';
+import { verifyPurchase } from './billing/verifyPurchase.js';
+import { createCallable } from './callables/createCallable.js';
+import { FUNCTION_OPTIONS } from './callables/functionOptions.js';
+import { initializeAccount } from './user/initializeAccount.js';
+
+/** Every callable's definition by function name. */
+export const CALLABLES = {
+  requestSignInCode,
+  verifySignInCode,
+  startProviderSignIn,
+  finishProviderSignIn,
+  initializeAccount,
+  verifyPurchase,
+  refreshEntitlement,
+};
+
+/**
+ * @typedef {object} VerifiedPurchase
+ * @property {string} purchaseId The store's id of the subscription, constant across renewals.
+ * @property {'monthly' | 'yearly'} plan
+ * @property {'trial' | 'active' | 'grace' | 'expired'} status
+ * @property {number} expiresAt
+ */
+
+/**
+ * @typedef {object} Dependencies
+ * @property {import('firebase-admin/auth').Auth} auth
+ * @property {import('firebase-admin/firestore').Firestore} firestore
+ * @property {{now: () => number}} clock
+ * @property {{send: (message: {to: string, subject: string, text: string}) => Promise<void>}} mailTransport
+ * @property {{verify: (purchaseToken: string) => Promise<VerifiedPurchase>}} purchaseVerifier
+ *   Rejects with a ServiceError whose reason is `purchaseRefused` or `purchasesUnavailable`.
+ * @property {() => string} getSignInKey Key of the hashes of codes and addresses.
+ * @property {() => object} getProviderSettings `callbackUrl`, and `{clientId,
+ *   authorizationEndpoint}` under `apple` and `google`.
+ * @property {Record<string, object>} secrets Secret parameters by the names in `secretNames`.
+ */
+
+/**
+ * Creates every Cloud Function. Settings are getters because Firebase parameters have no value
+ * until a function runs.
+ * @param {Dependencies} dependencies
+ * @returns {Record<string, Function>} The functions by name.
+ */
+export function createFunctions(dependencies) {
+  const callables = Object.entries(CALLABLES).map(([name, definition]) => [
+    name,
+    createCallable(definition, dependencies),
+  ]);
+  return {
+    ...Object.fromEntries(callables),
+    handleProviderCallback: onRequest(FUNCTION_OPTIONS, (request, response) =>
+      handleProviderCallback(dependencies, request, response),
+    ),
+  };
+}

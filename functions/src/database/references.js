@@ -1,0 +1,33 @@
+/** Top-level collections, which no client can read or write. */
+export const SERVER_COLLECTIONS = Object.freeze({
+  deletedAccounts: 'deletedAccounts',
+  providerAuthorizations: 'providerAuthorizations',
+  providerResults: 'providerResults',
+  purchaseOwners: 'purchaseOwners',
+  signInCodes: 'signInCodes',
+  signInLimits: 'signInLimits',
+  subscriptions: 'subscriptions',
+});
+
+/** Server collections whose documents a TTL policy removes after their `deleteAt`. */
+export const EXPIRING_COLLECTIONS = Object.freeze([
+  SERVER_COLLECTIONS.providerAuthorizations,
+  SERVER_COLLECTIONS.providerResults,
+  SERVER_COLLECTIONS.signInCodes,
+  SERVER_COLLECTIONS.signInLimits,
+]);
+
+/** Returns the reference of a synced record. */
+export function getRecordReference(firestore, uid, collectionName, id) {
+  return firestore.collection('users').doc(uid).collection(collectionName).doc(id);
+}
+
+/** Returns the reference of a user's sync head. */
+export function getHeadReference(firestore, uid) {
+  return getRecordReference(firestore, uid, 'metadata', 'syncState');
+}
+
+/** Returns the reference of the document whose existence marks an account as deleted. */
+export function getDeletionMarkerReference(firestore, uid) {
+  return firestore.collection(SERVER_COLLECTIONS.deletedAccounts).doc(uid);
+}
