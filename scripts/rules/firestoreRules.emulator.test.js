@@ -1,0 +1,216 @@
+import { readFileSync } from 'node:fs';
+import { LIMITS } from '@daysheaf/config';
+import { COLLECTIONS } from '@daysheaf/core';
+import { advanceHead, SERVER_COLLECTIONS } from '@daysheaf/functions/administration';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { doc, runTransaction } from 'firebase/firestore';
+import * as v from 'valibot';
+import { createRulesFixture, FIRST_HEAD } from './testSupport/createRulesFixture.js';
+import { createSampleFields } from './testSupport/createSampleFields.js';
+
+const COLLECTION_NAMES = Object.keys(COLLECTIONS);
+const listWrittenBy = (writer) =>
+  COLLECTION_NAMES.filter((name) => COLLECTIONS[name].writer === writer);
+
+let fixture;
+let account;
+beforeAll(async () => {
+  fixture = await createRulesFixture(readFileSync('firestore.rules', 'utf8'));
+});
+beforeEach(async () => {
+  account = await fixture.createAccount();
+});
+afterAll(() => fixture.cleanUp());
+
+const createRecord = (name, id) =>
+  account.createRecord(createSampleFields(COLLECTIONS[name].fields), id);
+const storeRecord = (name) =>
+  fixture.writeAsServer({
+    [account.headPath]: advanceHead(FIRST_HEAD, [name]),
+    [account.getPath(name, 'current')]: createRecord(name),
+  });
+
+async function assertNoAccess(database, path, data) {
+  const reference = database.doc(path);
+  await assertFails(reference.get());
+  await assertFails(reference.parent.get());
+  await assertFails(database.collectionGroup(reference.parent.id).get());
+  await assertFails(reference.set(data));
+  await assertFails(reference.parent.doc('new').set({ ...data, id: 'new' }));
+  await assertFails(reference.delete());
+}
+
+const CALLERS = {
+  'another user': async () => (await fixture.createAccount()).database,
+  'a signed-out caller': () => fixture.connectAs(null),
+  'a deleted account': async () => {
+    await fixture.writeAsServer({ [`deletedAccounts/${account.uid}`]: {} });
+    return account.database;
+  },
+};
+
+describe.each(Object.entries(CALLERS))('%s', (title, connectCaller) => {
+  test.each(COLLECTION_NAMES)('can read and write nothing in %s', async (name) => {
+    await storeRecord(name);
+    const caller = await connectCaller();
+    await assertNoAccess(caller, account.getPath(name, 'current'), createRecord(name));
+    await assertFails(account.push(name, [createRecord(name)], caller));
+  });
+
+  test('cannot read or write the head', async () => {
+    await assertNoAccess(await connectCaller(), account.headPath, advanceHead(FIRST_HEAD, []));
+  });
+});
+
+test.each([...Object.entries(CALLERS), ['the owner', () => account.database]])(
+  '%s cannot reach server collections or unknown paths',
+  async (title, connectCaller) => {
+    const caller = await connectCaller();
+    const collectionPaths = [
+      ...Object.values(SERVER_COLLECTIONS),
+      'users',
+      `users/${account.uid}/unknown`,
+      `users/${account.uid}/metadata`,
+      `users/${account.uid}/tasks/current/nested`,
+    ];
+    for (const path of collectionPaths) await assertNoAccess(caller, `${path}/${account.uid}`, {});
+  },
+);
+
+describe('the owner', () => {
+  test.each(COLLECTION_NAMES)('can pull %s, but not delete its documents', async (name) => {
+    await storeRecord(name);
+    const reference = account.database.doc(account.getPath(name, 'current'));
+    const page = await reference.parent.where('revision', '>', 1).orderBy('revision').get();
+    expect(page.docs.map((snapshot) => snapshot.data())).toEqual([createRecord(name)]);
+    await assertFails(reference.delete());
+  });
+
+  test('cannot create, change or purge the entitlement or any other server record', async () => {
+    expect(listWrittenBy('server')).toContain('entitlements');
+    for (const name of listWrittenBy('server')) {
+      await assertFails(account.push(name, [createRecord(name)]));
+      await storeRecord(name);
+      await assertFails(account.push(name, [createRecord(name)]));
+      await assertFails(account.push(name, [{ ...account.createRecord({}), deleted: true }]));
+    }
+  });
+});
+
+describe.each(listWrittenBy('owner'))('a push to %s', (name) => {
+  test('can hold the largest number of records', async () => {
+    const records = Array.from({ length: LIMITS.pushRecordCount }, (item, index) =>
+      createRecord(name, `record-${index}`),
+    );
+    v.assert(COLLECTIONS[name].recordSchema, records[0]);
+    await assertSucceeds(account.push(name, records));
+  });
+
+  test('is denied if any field is missing or has the wrong type', async () => {
+    const record = createRecord(name);
+    for (const fieldName of Object.keys(record).filter((key) => key !== 'id')) {
+      const { [fieldName]: value, ...partialRecord } = record;
+      const isOptional = v.is(COLLECTIONS[name].recordSchema, partialRecord);
+      await (isOptional ? assertSucceeds : assertFails)(account.push(name, [partialRecord]));
+      await assertFails(account.push(name, [{ ...record, [fieldName]: new Date(0) }]));
+    }
+  });
+
+  test('is denied with an unknown field', async () => {
+    await assertFails(account.push(name, [{ ...createRecord(name), role: 'admin' }]));
+  });
+
+  test('can delete, purge and recreate a record; only a deleted one can lack content', async () => {
+    await assertSucceeds(account.push(name, [{ ...createRecord(name), deleted: true }]));
+    await assertSucceeds(account.push(name, [{ ...account.createRecord({}), deleted: true }]));
+    await assertFails(account.push(name, [account.createRecord({})]));
+    await assertSucceeds(account.push(name, [createRecord(name)]));
+  });
+});
+
+describe('the rules agree with the schema on', () => {
+  test.each([
+    ['200 letters in a title', 'tasks', { title: 'a'.repeat(200) }, true],
+    ['201 letters in a title', 'tasks', { title: 'a'.repeat(201) }, false],
+    ['200 emoji in a title', 'tasks', { title: '🌾'.repeat(200) }, true],
+    ['201 emoji in a title', 'tasks', { title: '🌾'.repeat(201) }, false],
+    ['the longest notes', 'events', { notes: '🌾'.repeat(LIMITS.eventNotesLength) }, true],
+    ['an empty title', 'tasks', { title: '' }, false],
+    ['an empty title in Trash', 'tasks', { title: '', deleted: true }, false],
+    ['a null title', 'tasks', { title: null }, false],
+    ['priority 4', 'tasks', { priority: 4 }, false],
+    ['a date', 'tasks', { dueAt: '2027-03-10' }, true],
+    ['no date', 'tasks', { dueAt: null, doneAt: null }, true],
+    ['month 13', 'tasks', { dueAt: '2027-13-10' }, false],
+    ['a date with a line break', 'tasks', { dueAt: '2027-03-10\n' }, false],
+    ['a fractional time', 'tasks', { updatedAt: 1.5 }, false],
+    ['a negative time', 'tasks', { doneAt: -1 }, false],
+    ['an id with a space', 'tasks', { id: 'a b' }, false],
+    ['31 pinned tools', 'profiles', { pinnedTools: Array(31).fill('tasks') }, false],
+    ['an incomplete nested object', 'events', { recurrence: { rules: [] } }, false],
+  ])('%s', async (title, name, changes, isValid) => {
+    const record = { ...createRecord(name), ...changes };
+    expect(v.is(COLLECTIONS[name].recordSchema, record)).toBe(isValid);
+    await (isValid ? assertSucceeds : assertFails)(account.push(name, [record]));
+  });
+});
+
+describe('a record', () => {
+  const writeTask = (head, changes) =>
+    account.write({
+      ...(head && { [account.headPath]: head }),
+      [account.getPath('tasks', 'current')]: { ...createRecord('tasks'), ...changes },
+    });
+
+  test.each([{ userId: 'other' }, { id: 'other' }, { revision: 1 }, { revision: 3 }])(
+    'is denied with %j',
+    (changes) => assertFails(writeTask(advanceHead(FIRST_HEAD, ['tasks']), changes)),
+  );
+
+  test("needs its revision in the head and in the head's entry for its collection", async () => {
+    await assertFails(writeTask(null));
+    await assertFails(writeTask(advanceHead(FIRST_HEAD, ['events'])));
+    await assertSucceeds(writeTask(advanceHead(FIRST_HEAD, ['tasks'])));
+  });
+});
+
+describe('the head', () => {
+  test('can be read and advanced by the owner, but not deleted', async () => {
+    const reference = account.database.doc(account.headPath);
+    expect((await reference.get()).data()).toEqual(FIRST_HEAD);
+    await assertSucceeds(reference.update({ revision: 2, 'acknowledgedSequences.phone': 1 }));
+    await assertFails(reference.delete());
+  });
+
+  test('cannot be created by a client', async () => {
+    account = await fixture.createAccount({ hasHead: false });
+    await assertFails(account.write({ [account.headPath]: FIRST_HEAD }));
+    await assertFails(account.push('tasks', [createRecord('tasks')]));
+  });
+
+  test.each([
+    { revision: '2' },
+    { revision: 0 },
+    { collectionRevisions: { unknown: 2 } },
+    { collectionRevisions: null },
+    { acknowledgedSequences: [] },
+    { role: 'admin' },
+  ])('is denied with %j', (changes) =>
+    assertFails(account.write({ [account.headPath]: { ...FIRST_HEAD, revision: 2, ...changes } })),
+  );
+
+  test('reports a lost race as a failed precondition, not as a denial', async () => {
+    const { database, headPath } = account;
+    const push = runTransaction(
+      database,
+      async (transaction) => {
+        await transaction.get(doc(database, headPath));
+        await account.push('events', [createRecord('events')]);
+        transaction.set(doc(database, headPath), advanceHead(FIRST_HEAD, ['tasks']));
+        transaction.set(doc(database, account.getPath('tasks', 'current')), createRecord('tasks'));
+      },
+      { maxAttempts: 1 },
+    );
+    await expect(push).rejects.toMatchObject({ code: 'failed-precondition' });
+  });
+});

@@ -1,0 +1,25 @@
+/**
+ * Generates the content of firestore.indexes.json. Synced records are queried only by `revision`,
+ * so their other fields are exempt from indexing and from its limit of 40,000 entries per document.
+ * @param {string[]} syncedCollectionNames
+ * @param {string[]} expiringCollectionNames Collections with a TTL policy on `deleteAt`.
+ * @returns {object}
+ */
+export function generateIndexes(syncedCollectionNames, expiringCollectionNames) {
+  const revisionIndexes = [{ order: 'ASCENDING', queryScope: 'COLLECTION' }];
+  return {
+    indexes: [],
+    fieldOverrides: [
+      ...syncedCollectionNames.flatMap((collectionGroup) => [
+        { collectionGroup, fieldPath: '*', indexes: [] },
+        { collectionGroup, fieldPath: 'revision', indexes: revisionIndexes },
+      ]),
+      ...expiringCollectionNames.map((collectionGroup) => ({
+        collectionGroup,
+        fieldPath: 'deleteAt',
+        ttl: true,
+        indexes: [],
+      })),
+    ],
+  };
+}

@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+
+const listPipeItems = (schema) => schema.pipe?.flatMap(listPipeItems) ?? [schema];
+const findRequirement = (schema, type) =>
+  listPipeItems(schema).find((item) => item.type === type)?.requirement;
+
+/** Returns valid values for a map of schemas. */
+export function createSampleFields(entries) {
+  return Object.fromEntries(
+    Object.entries(entries).map(([name, schema]) => [name, createSampleValue(schema)]),
+  );
+}
+
+/** Returns a valid value that is never null, so that the rules evaluate all of its conditions. */
+function createSampleValue(schema) {
+  if (schema.wrapped) return createSampleValue(schema.wrapped);
+  if (schema.entries) return createSampleFields(schema.entries);
+  switch (schema.type) {
+    case 'array':
+      return [createSampleValue(schema.item)];
+    case 'boolean':
+      return true;
+    case 'literal':
+      return schema.literal;
+    case 'number':
+      return findRequirement(schema, 'max_value') ?? findRequirement(schema, 'min_value') ?? 1;
+    case 'picklist':
+      return schema.options.at(-1);
+    case 'record':
+      return {};
+    case 'string': {
+      const pattern = findRequirement(schema, 'regex');
+      return pattern ? fc.sample(fc.stringMatching(pattern), { seed: 1, numRuns: 1 })[0] : 'a';
+    }
+    case 'union':
+    case 'variant':
+      return createSampleValue(schema.options.at(-1));
+    default:
+      throw new Error(`No sample for the valibot schema "${schema.type}".`);
+  }
+}
