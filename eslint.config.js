@@ -38,7 +38,7 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['apps/**/*.js', 'packages/ui/**/*.js'],
+    files: ['apps/**/*.js', 'packages/ui/**/*.js', 'dev/panel/**/*.js'],
     languageOptions: { globals: { requestAnimationFrame: true, cancelAnimationFrame: true } },
     plugins: { react, 'react-hooks': reactHooks },
     settings: { react: { version: 'detect' } },

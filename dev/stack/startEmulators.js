@@ -1,0 +1,105 @@
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, mkdtemp, writeFile } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { LOOPBACK_HOST, PROJECT_ID } from '../ports.js';
+import { ROOT_DIRECTORY } from './paths.js';
+import { startServerProcess } from './startServerProcess.js';
+
+// A Unix socket path has at most 103 bytes on macOS, and a function worker's socket name adds 31.
+const MAX_SOCKET_DIRECTORY_BYTES = 72;
+
+async function writeFirebaseConfiguration({ workingDirectory, ports, watchSources }) {
+  const sourceRulesPath = path.join(ROOT_DIRECTORY, 'firestore.rules');
+  const rulesPath = watchSources ? sourceRulesPath : path.join(workingDirectory, 'firestore.rules');
+  if (!watchSources) await copyFile(sourceRulesPath, rulesPath);
+
+  const getAddress = (name) => ({ host: LOOPBACK_HOST, port: ports[name] });
+  const configuration = {
+    firestore: { rules: rulesPath },
+    functions: {
+      source: path.relative(workingDirectory, path.join(ROOT_DIRECTORY, 'dev/functions')),
+      runtime: 'nodejs22',
+      ignore: watchSources ? [] : ['*'],
+    },
+    emulators: {
+      auth: getAddress('auth'),
+      firestore: { ...getAddress('firestore'), websocketPort: ports.firestoreWebSocket },
+      functions: getAddress('functions'),
+      hub: getAddress('hub'),
+      logging: getAddress('logging'),
+      eventarc: getAddress('eventarc'),
+      tasks: getAddress('tasks'),
+      ui: { enabled: false },
+    },
+  };
+  await writeFile(path.join(workingDirectory, 'firebase.json'), JSON.stringify(configuration));
+}
+
+/** Writes CLI settings with no login, no telemetry consent and a fresh message of the day. */
+async function writeCliSettings(workingDirectory) {
+  await mkdir(path.join(workingDirectory, 'configstore'));
+  await writeFile(
+    path.join(workingDirectory, 'configstore/firebase-tools.json'),
+    JSON.stringify({ motd: { fetched: Date.now() }, usage: false }),
+  );
+}
+
+/** Creates the directory of the hub locator file and of the function workers' sockets. */
+async function createTemporaryDirectory(workingDirectory) {
+  const directory = path.join(workingDirectory, 'tmp');
+  if (Buffer.byteLength(directory) > MAX_SOCKET_DIRECTORY_BYTES) {
+    return mkdtemp(path.join(os.tmpdir(), 'daysheaf-'));
+  }
+  await mkdir(directory);
+  return directory;
+}
+
+/**
+ * Starts the Auth, Firestore and Functions emulators on loopback.
+ * @param {object} options
+ * @param {string} options.workingDirectory An empty directory for configuration and logs.
+ * @param {Record<string, number>} options.ports
+ * @param {Record<string, string>} options.environment Inherited by the functions.
+ * @param {boolean} options.watchSources Whether a changed file reloads the rules and functions.
+ * @param {string} [options.importDirectory] An earlier export, loaded if it exists.
+ * @param {AbortSignal} [options.signal]
+ * @returns {ReturnType<typeof startServerProcess>}
+ */
+export async function startEmulators({
+  workingDirectory,
+  ports,
+  environment,
+  watchSources,
+  importDirectory,
+  signal,
+}) {
+  await writeFirebaseConfiguration({ workingDirectory, ports, watchSources });
+  await writeCliSettings(workingDirectory);
+  return startServerProcess({
+    name: 'The Firebase emulators',
+    command: [
+      'firebase',
+      'emulators:start',
+      '--only=auth,firestore,functions',
+      `--project=${PROJECT_ID}`,
+      '--non-interactive',
+      ...(importDirectory && existsSync(importDirectory) ? [`--import=${importDirectory}`] : []),
+    ],
+    cwd: workingDirectory,
+    environment: {
+      ...environment,
+      XDG_CONFIG_HOME: workingDirectory,
+      TMPDIR: await createTemporaryDirectory(workingDirectory),
+      NO_UPDATE_NOTIFIER: '1',
+      // Without this, functions are discovered through a server that listens on all interfaces.
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      VSCODE_WEBHOOK_PORT: String(ports.closed),
+    },
+    logPath: path.join(workingDirectory, 'emulators.log'),
+    readyPattern: /All emulators ready/,
+    failurePattern: /Failed to load function definition/,
+    signal,
+  });
+}
