@@ -16,3 +16,5 @@ export * from './src/session/signIn.js';
 export { signOut } from './src/session/signOut.js';
 export { selectSyncProblems, selectSyncStatus } from './src/sync/syncSelectors.js';
 export { dismissSyncProblem, syncNow } from './src/sync/syncThunks.js';
+export * from './src/calendar/index.js';
+export * from './src/tasks/index.js';
