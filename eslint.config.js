@@ -28,6 +28,8 @@ export default [
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
+      // Playwright requires a destructured first parameter, also in fixtures without dependencies.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/no-duplicates': 'error',

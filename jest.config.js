@@ -1,5 +1,5 @@
 const NATIVE_ESM_PACKAGES =
-  '(jest-)?(@?expo|@?react-native|@react-navigation)|standard-navigation|immer|react-redux|@reduxjs|@noble|@shopify/flash-list|@?firebase|color|temporal-|rrule-temporal';
+  '(jest-)?(@?expo|@?react-native|@react-navigation)|standard-navigation|immer|react-redux|@reduxjs|@noble|@shopify/flash-list|@?firebase|color';
 
 /** Settings of tests that run in plain Node. */
 export const nodeProject = {
@@ -10,7 +10,7 @@ export const nodeProject = {
       { presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!@noble|temporal-|rrule-temporal)'],
+  transformIgnorePatterns: ['/node_modules/(?!@noble)'],
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/', '<rootDir>/.data/'],
 };
 

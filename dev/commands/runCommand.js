@@ -1,3 +1,4 @@
+import { ExecaError } from 'execa';
 import { CommandError } from '../stack/CommandError.js';
 import { createServerGroup } from '../stack/createServerGroup.js';
 import { assertNodeVersion } from '../stack/prerequisites.js';
@@ -26,7 +27,8 @@ export async function runCommand(runBody) {
     assertNodeVersion();
     exitCode = await runBody({ servers, signal });
   } catch (error) {
-    if (!signal.aborted) console.error(error instanceof CommandError ? error.message : error);
+    const isExpected = error instanceof CommandError || error instanceof ExecaError;
+    if (!signal.aborted) console.error(isExpected ? error.message : error);
     exitCode = signal.aborted ? INTERRUPTED_EXIT_CODE : 1;
   }
   await servers.stop();

@@ -1,12 +1,11 @@
-import { startBackend } from '../stack/startBackend.js';
+import { startStack } from '../stack/startStack.js';
 import { runCommand } from './runCommand.js';
 import { runTool } from './runTool.js';
 
-await runCommand(async ({ servers, signal }) => {
-  console.log('Starting the emulators…');
-  const { environment } = servers.add(await startBackend({ signal }));
+await runCommand(async (command) => {
+  await startStack(command);
   return runTool(
     ['jest', '--config=jest.emulator.config.js', '--runInBand', ...process.argv.slice(2)],
-    { environment, signal },
+    command,
   );
 });

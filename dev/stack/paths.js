@@ -1,8 +1,8 @@
 import path from 'node:path';
+import { ROOT_DIRECTORY } from '../../scripts/build/paths.js';
 import { getPortOffset } from './environment.js';
 
-/** Absolute path of the repository. */
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+export { APP_DIRECTORY, ROOT_DIRECTORY } from '../../scripts/build/paths.js';
 
 /**
  * Returns a path in the cache directory of the stack that `DAYSHEAF_PORT_OFFSET` selects.

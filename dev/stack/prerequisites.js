@@ -6,7 +6,6 @@ import { CommandError } from './CommandError.js';
 import { ROOT_DIRECTORY } from './paths.js';
 
 const MIN_JAVA_VERSION = 11;
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Throws a one-line message if Node is older than `engines.node` in package.json. */
 export function assertNodeVersion() {
@@ -33,21 +32,4 @@ export function assertEmulatorPrerequisites() {
       'The Firebase CLI is not on PATH: install it with "npm install --global firebase-tools@14".',
     );
   }
-}
-
-/**
- * Finds the browser that `CHROMIUM_PATH` names, or else Chromium on PATH.
- * @returns {string} Path of the executable.
- */
-export function findChromium() {
-  const { CHROMIUM_PATH } = process.env;
-  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : CHROMIUM_COMMANDS)
-    .map((command) => which.sync(command, { nothrow: true }))
-    .find(Boolean);
-  if (!executablePath) {
-    throw new CommandError(
-      'Chromium was not found: put "chromium" on PATH, or set CHROMIUM_PATH to its executable.',
-    );
-  }
-  return executablePath;
 }

@@ -60,7 +60,6 @@ async function createTemporaryDirectory(workingDirectory) {
  * @param {object} options
  * @param {string} options.workingDirectory An empty directory for configuration and logs.
  * @param {Record<string, number>} options.ports
- * @param {Record<string, string>} options.environment Inherited by the functions.
  * @param {boolean} options.watchSources Whether a changed file reloads the rules and functions.
  * @param {string} [options.importDirectory] An earlier export, loaded if it exists.
  * @param {AbortSignal} [options.signal]
@@ -69,7 +68,6 @@ async function createTemporaryDirectory(workingDirectory) {
 export async function startEmulators({
   workingDirectory,
   ports,
-  environment,
   watchSources,
   importDirectory,
   signal,
@@ -88,7 +86,6 @@ export async function startEmulators({
     ],
     cwd: workingDirectory,
     environment: {
-      ...environment,
       XDG_CONFIG_HOME: workingDirectory,
       TMPDIR: await createTemporaryDirectory(workingDirectory),
       NO_UPDATE_NOTIFIER: '1',

@@ -1,0 +1,27 @@
+import { assertPortsFree } from './assertPortsFree.js';
+import { getStackPorts } from './environment.js';
+import { assertEmulatorPrerequisites } from './prerequisites.js';
+import { startBackend } from './startBackend.js';
+
+/**
+ * Checks prerequisites and ports, then starts the backend and a web server in parallel.
+ * @param {{servers: object, signal: AbortSignal}} command The context that `runCommand` gives.
+ * @param {object} [options] Also takes the options of `startBackend`.
+ * @param {(options: {port: number, signal: AbortSignal}) => Promise<object>} [options.startWebServer]
+ * @returns {Promise<Record<string, number>>} The ports.
+ */
+export async function startStack({ servers, signal }, { startWebServer, ...backendOptions } = {}) {
+  assertEmulatorPrerequisites();
+  const ports = getStackPorts();
+  await assertPortsFree(ports);
+
+  console.log('Starting the emulators…');
+  // Both starts settle before an error is thrown, so that `servers` holds whatever must be stopped.
+  const results = await Promise.allSettled([
+    startBackend({ servers, signal }, { ports, ...backendOptions }),
+    startWebServer?.({ port: ports.web, signal }).then(servers.add),
+  ]);
+  const rejection = results.find(({ status }) => status === 'rejected');
+  if (rejection) throw rejection.reason;
+  return ports;
+}
