@@ -68,20 +68,21 @@ service cloud.firestore {
       }
 
       function hasValidMetadata(data, collectionName, id) {
-        let head = getAfter(/databases/$(database)/documents/users/$(uid)/metadata/syncState).data;
+        let headPath = /databases/$(database)/documents/users/$(uid)/metadata/syncState;
+        let head = getAfter(headPath).data;
         return data.id == id
           && data.userId == uid
+          && data.revision == get(headPath).data.revision + 1
           && data.revision == head.revision
           && data.revision == head.collectionRevisions[collectionName]
           && ${joinLines(translateEntries(metadataEntries, 'data'), 10)};
       }
 
-      // No rule compares with the stored head: that would report a lost race between two devices
-      // as permission-denied, which a device cannot tell from an invalid record.
+      // A device that loses a race is denied too; it tells the cases apart by reading the head.
       match /metadata/syncState {
         function isValidHead(data) {
           return data.keys().hasOnly(['revision', 'collectionRevisions', 'acknowledgedSequences'])
-            && data.revision is int && data.revision >= 1
+            && data.revision is int && data.revision == resource.data.revision + 1
             && data.collectionRevisions.keys().hasOnly(${formatLiteral(collections.map(({ name }) => name))})
             && data.acknowledgedSequences is map;
         }

@@ -32,7 +32,8 @@ export async function createRulesFixture(rules) {
   async function createAccount({ hasHead = true } = {}) {
     const uid = randomUUID();
     const headPath = `users/${uid}/metadata/syncState`;
-    if (hasHead) await writeAsServer({ [headPath]: FIRST_HEAD });
+    const resetHead = () => hasHead && writeAsServer({ [headPath]: FIRST_HEAD });
+    await resetHead();
     const database = connectAs(uid);
     const getPath = (collectionName, id) => `users/${uid}/${collectionName}/${id}`;
     return {
@@ -44,14 +45,16 @@ export async function createRulesFixture(rules) {
       createRecord: (fields, id = 'current') =>
         createRecordVersion({ uid, id, fields, revision: 2, nowMs: 1_800_000_000_000 }),
       write: (documentsByPath) => writeDocuments(database, documentsByPath),
-      /** Writes records with the head of the second revision, as a device does. */
-      push: (collectionName, records, caller = database) =>
-        writeDocuments(caller, {
+      /** Resets the head, then writes records and the head of the second revision as a device does. */
+      async push(collectionName, records, caller = database) {
+        await resetHead();
+        await writeDocuments(caller, {
           [headPath]: advanceHead(FIRST_HEAD, [collectionName]),
           ...Object.fromEntries(
             records.map((record) => [getPath(collectionName, record.id), record]),
           ),
-        }),
+        });
+      },
     };
   }
 
