@@ -2,7 +2,7 @@ import { emailSchema, entitlementCollection } from '@daysheaf/core';
 import { savePurchase } from '@daysheaf/functions/administration';
 import { Router } from 'express';
 import * as v from 'valibot';
-import { BILLING_MODES } from './createBillingStandIn.js';
+import { BILLING_MODES } from '../fakes/billingTerms.js';
 
 const modeSchema = v.object({
   mode: v.picklist(BILLING_MODES),

@@ -2,18 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { DateTime } from 'luxon';
+import { PLANS } from '../fakes/billingTerms.js';
 
-/** What the store does with a customer's subscription. */
-export const BILLING_MODES = [
-  'renewing',
-  'cancelled',
-  'grace',
-  'expired',
-  'refused',
-  'unavailable',
-];
-
-const TRIAL_MS = 7 * DAY_MS;
 const GRACE_MS = 6 * DAY_MS;
 const PERIODS = { monthly: { months: 1 }, yearly: { years: 1 } };
 const NEW_CUSTOMER = { mode: 'renewing', purchase: null };
@@ -86,9 +76,10 @@ export function createBillingStandIn({ clock, stateFile }) {
     createPurchase(email, plan) {
       const customer = readCustomer(email);
       assertAccepted(customer);
-      const hasTrial = plan === 'yearly' && !customer.purchase;
+      const { trialDays } = PLANS.find(({ id }) => id === plan);
+      const hasTrial = trialDays > 0 && !customer.purchase;
       const term = hasTrial
-        ? { plan, status: 'trial', expiresAt: clock.now() + TRIAL_MS }
+        ? { plan, status: 'trial', expiresAt: clock.now() + trialDays * DAY_MS }
         : { plan, status: 'active', expiresAt: addPeriod(clock.now(), plan) };
       return replacePurchase(email, term, customer.mode === 'cancelled' ? 'cancelled' : 'renewing');
     },
