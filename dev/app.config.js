@@ -1,0 +1,11 @@
+import { createRequire } from 'node:module';
+import { getPortOffset } from './stack/environment.js';
+
+const APP_DIRECTORY = '../apps/daysheaf';
+
+const appConfiguration = createRequire(import.meta.url)(`${APP_DIRECTORY}/app.json`).expo;
+const rebasePath = (key, value) =>
+  typeof value === 'string' ? value.replace(/^\.\//, `${APP_DIRECTORY}/`) : value;
+const { extra, ...configuration } = JSON.parse(JSON.stringify(appConfiguration), rebasePath);
+
+export default { ...configuration, extra: { ...extra, portOffset: getPortOffset() } };

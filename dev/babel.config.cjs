@@ -1,0 +1,1 @@
+module.exports = require('../apps/daysheaf/babel.config.cjs');

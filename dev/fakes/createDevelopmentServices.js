@@ -1,0 +1,26 @@
+import { createServices, parseBackendConfiguration } from '@daysheaf/services';
+import { createFakeBilling } from './createFakeBilling.js';
+import { createFakeDeviceCalendar } from './createFakeDeviceCalendar.js';
+import { createFakeIdentityProvider } from './createFakeIdentityProvider.js';
+import { createFakeLocalAuthentication } from './createFakeLocalAuthentication.js';
+import { createFakeNotifier } from './createFakeNotifier.js';
+import { getEmulatorSettings } from './getEmulatorSettings.js';
+
+/**
+ * Creates the real adapters for the emulators, with fakes for what needs a store or a phone.
+ * @param {{ports: Record<string, number>, fakeStates: {read: Function}}} options
+ * @returns {object} The `services` argument of `createApp`.
+ */
+export function createDevelopmentServices({ ports, fakeStates }) {
+  const services = createServices(parseBackendConfiguration(getEmulatorSettings(ports)), {
+    identityProvider: createFakeIdentityProvider({ fakeStates }),
+  });
+  const { clock } = services;
+  return {
+    ...services,
+    billing: createFakeBilling({ fakeStates, ports }),
+    deviceCalendar: createFakeDeviceCalendar({ fakeStates, clock }),
+    localAuthentication: createFakeLocalAuthentication({ fakeStates }),
+    notifier: createFakeNotifier({ fakeStates, clock }),
+  };
+}

@@ -1,0 +1,2 @@
+/** A phone shows no panel: the one in a browser sets the states for every device. */
+export function mountPanel() {}
