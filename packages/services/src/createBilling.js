@@ -12,7 +12,8 @@ import { ServiceError } from '@daysheaf/core';
  * A store that sells subscriptions. It grants no access itself: the server verifies a
  * `purchaseToken` and writes the entitlement.
  * @typedef {object} Billing
- * @property {() => Promise<Plan[]>} getPlans Empty when nothing can be bought.
+ * @property {(options?: {user: object}) => Promise<Plan[]>} getPlans Empty when nothing can be
+ *   bought. A `user` who has subscribed before is offered no trial.
  * @property {(planId: string, options: {user: object}) => Promise<{purchaseToken: string}>} purchase
  *   Rejects with `cancelled`, `purchaseRefused` or `purchasesUnavailable`.
  * @property {(options: {user: object}) => Promise<{purchaseToken: string} | null>} restore

@@ -35,8 +35,8 @@ import { runRequest } from './runRequest.js';
  */
 
 /**
- * The server's copy of a user's records. Only `permissionDenied` and `invalidArgument` from `push`
- * are permanent; a missing, revoked or deleted account's session rejects with `unauthenticated`.
+ * The server's copy of a user's records. A request without a valid session of `uid` rejects with
+ * `unauthenticated`. From `push`, `permissionDenied` and `invalidArgument` always concern a record.
  * @typedef {object} RecordBackend
  * @property {(uid: string) => Promise<Head | null>} readHead
  * @property {(options: {uid: string, collection: string, afterRevision: number, pageCursor?: PageCursor | null, limit: number}) => Promise<{records: object[], nextPageCursor: PageCursor | null}>} pullPage
@@ -47,7 +47,8 @@ import { runRequest } from './runRequest.js';
  *   that can miss changes.
  */
 
-const HEAD_TIMEOUT_MS = 20_000;
+const HEAD_TIMEOUT_MS = 10_000;
+const MIN_PUSH_TIMEOUT_MS = 20_000;
 // A page or a push can hold megabytes, which a slow connection must be able to transfer.
 const PAGE_TIMEOUT_MS = 120_000;
 const MIN_UPLOAD_CHARACTERS_PER_MS = 10;
@@ -55,7 +56,12 @@ const REFUSAL_CODES = ['failed-precondition', 'permission-denied'];
 const STALE_RESULT = Object.freeze({ status: 'stale' });
 
 const getPushTimeoutMs = ({ writes }) =>
-  HEAD_TIMEOUT_MS + Math.ceil(JSON.stringify(writes).length / MIN_UPLOAD_CHARACTERS_PER_MS);
+  MIN_PUSH_TIMEOUT_MS + Math.ceil(JSON.stringify(writes).length / MIN_UPLOAD_CHARACTERS_PER_MS);
+
+function throwHeadError(cause) {
+  if (cause.code !== 'permission-denied') throw cause;
+  throw new ServiceError('unauthenticated', 'The session cannot read its own head.', { cause });
+}
 
 function advanceHead(head, { deviceId, acknowledgedSequence, writes }) {
   const revision = head.revision + 1;
@@ -79,15 +85,7 @@ export function createRecordBackend({ auth, liteFirestore }) {
   const getCollectionReference = (uid, name) =>
     getCollection(liteFirestore, getCollectionPath(uid, name));
 
-  async function readHead(uid) {
-    try {
-      return (await getDoc(getHeadReference(uid))).data() ?? null;
-    } catch (cause) {
-      if (cause.code !== 'permission-denied') throw cause;
-      // Rules let every live account read its own head.
-      throw new ServiceError('unauthenticated', 'The session cannot read its head.', { cause });
-    }
-  }
+  const readHead = async (uid) => (await getDoc(getHeadReference(uid))).data() ?? null;
 
   async function pullPage({ uid, collection, afterRevision, pageCursor, limit }) {
     const { docs } = await getDocs(
@@ -130,7 +128,8 @@ export function createRecordBackend({ auth, liteFirestore }) {
       if (!REFUSAL_CODES.includes(cause.code)) throw cause;
       // Firestore Lite reports every HTTP 400 as `failed-precondition`, a lost race as well as an
       // oversized record. Only a readable, unchanged head shows that the records are at fault.
-      if ((await readHead(request.uid))?.revision !== request.baseRevision) return STALE_RESULT;
+      const head = await readHead(request.uid).catch(throwHeadError);
+      if (head?.revision !== request.baseRevision) return STALE_RESULT;
       if (cause.code === 'permission-denied') throw cause;
       throw new ServiceError('invalidArgument', 'Firestore refused a record in writes.', { cause });
     }

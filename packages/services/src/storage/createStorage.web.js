@@ -1,4 +1,4 @@
-import { openDB } from 'idb';
+import { openDB, unwrap } from 'idb';
 import { createScopedStorage } from './createScopedStorage.js';
 
 const DATABASE_NAME = 'daysheaf';
@@ -8,6 +8,20 @@ const STORE_NAME = 'values';
 const createPrefixRange = (prefix) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 const readValues = (store, keys) =>
   Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
+
+// A request that fails aborts its transaction, which `done` reports; a call that throws does not.
+function writeChanges(store, changes) {
+  const rawStore = unwrap(store);
+  try {
+    for (const [key, value] of changes) {
+      if (value === null) rawStore.delete(key);
+      else rawStore.put(value, key);
+    }
+  } catch (error) {
+    rawStore.transaction.abort();
+    throw error;
+  }
+}
 
 /**
  * Creates the storage on IndexedDB. Each operation is one transaction, so it is atomic across tabs.
@@ -44,14 +58,9 @@ export function createStorage() {
     getKeys: (prefix) =>
       runTransaction('readonly', (store) => store.getAllKeys(createPrefixRange(prefix))),
     update: (keys, transform) =>
-      runTransaction('readwrite', async (store) => {
-        const changes = transform(await readValues(store, keys));
-        await Promise.all(
-          changes.map(([key, value]) =>
-            value === null ? store.delete(key) : store.put(value, key),
-          ),
-        );
-      }),
+      runTransaction('readwrite', async (store) =>
+        writeChanges(store, transform(await readValues(store, keys))),
+      ),
     deleteByPrefix: (prefix) =>
       runTransaction('readwrite', (store) => store.delete(createPrefixRange(prefix))),
     isFullError: (error) => error.name === 'QuotaExceededError',

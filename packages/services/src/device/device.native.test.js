@@ -1,0 +1,146 @@
+import { LIMITS } from '@daysheaf/config';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { getCalendars } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
+import { createAppLifecycle } from './createAppLifecycle.js';
+import { createClock } from './createClock.js';
+import { createFileSystem } from './createFileSystem';
+import { createLocalAuthentication } from './createLocalAuthentication';
+import { createLocale } from './createLocale';
+import { createNetworkMonitor } from './createNetworkMonitor';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: jest.requireActual('expo-local-authentication').SecurityLevel,
+  authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
+}));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(),
+  getLocales: () => [{ languageTag: 'de-DE' }],
+}));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
+
+test('appLifecycle ignores the inactive state of a system prompt', () => {
+  const states = [];
+  createAppLifecycle().subscribe((state) => states.push(state));
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+  ['inactive', 'active', 'inactive', 'background', 'active'].forEach(emitState);
+  expect(states).toEqual(['background', 'active']);
+});
+
+test('clock follows a change of the time zone', () => {
+  const clock = createClock();
+  for (const timeZone of ['Europe/Berlin', 'America/Los_Angeles']) {
+    getCalendars.mockReturnValue([{ timeZone }]);
+    expect(clock.getTimeZone()).toBe(timeZone);
+  }
+});
+
+test.each([
+  ['Sunday', 1, 7],
+  ['Monday', 2, 1],
+  ['Saturday', 7, 6],
+])(
+  'locale converts the first weekday %s to its ISO number',
+  (name, nativeWeekday, firstWeekday) => {
+    getCalendars.mockReturnValue([{ firstWeekday: nativeWeekday, uses24hourClock: true }]);
+    expect(createLocale().getSettings()).toEqual({
+      languageTag: 'de-DE',
+      firstWeekday,
+      uses24HourClock: true,
+    });
+  },
+);
+
+describe('networkMonitor', () => {
+  const emitState = (isConnected) => addNetworkStateListener.mock.lastCall[0]({ isConnected });
+
+  test('reports the initial state and each change until unsubscribed', async () => {
+    getNetworkStateAsync.mockResolvedValue({ isConnected: false });
+    const monitor = createNetworkMonitor();
+    const onChange = jest.fn();
+    const unsubscribe = monitor.subscribe(onChange);
+    await getNetworkStateAsync();
+    expect(monitor.isOnline()).toBe(false);
+    [true, true].forEach(emitState);
+    unsubscribe();
+    emitState(false);
+    expect(onChange.mock.calls).toEqual([[false], [true]]);
+  });
+
+  test('prefers an event to an initial state that arrives after it', async () => {
+    getNetworkStateAsync.mockResolvedValue({ isConnected: false });
+    const monitor = createNetworkMonitor();
+    emitState(true);
+    await getNetworkStateAsync();
+    expect(monitor.isOnline()).toBe(true);
+  });
+});
+
+describe('localAuthentication', () => {
+  test.each([
+    ['no screen lock', 0, false],
+    ['only a passcode', 1, true],
+    ['biometrics', 3, true],
+  ])('isAvailable on a device with %s', async (description, securityLevel, expected) => {
+    getEnrolledLevelAsync.mockResolvedValue(securityLevel);
+    expect(await createLocalAuthentication().isAvailable()).toBe(expected);
+  });
+
+  test.each([[{ success: true }], [{ success: false, error: 'user_cancel' }]])(
+    'authenticate reduces %j to a boolean',
+    async (result) => {
+      authenticateAsync.mockResolvedValue(result);
+      const options = { promptMessage: 'Unlock' };
+      expect(await createLocalAuthentication().authenticate(options)).toBe(result.success);
+      expect(authenticateAsync).toHaveBeenLastCalledWith(options);
+    },
+  );
+});
+
+describe('fileSystem.pickFile', () => {
+  const pickFile = () => createFileSystem().pickFile({ mimeTypes: ['text/calendar'] });
+
+  function stubCachedCopy(size) {
+    const cachedCopy = { size, bytes: jest.fn(async () => Uint8Array.of(1, 2)), delete: jest.fn() };
+    getDocumentAsync.mockResolvedValue({ assets: [{ name: 'a.ics', uri: 'file:///cache/a.ics' }] });
+    File.mockImplementation(() => cachedCopy);
+    return cachedCopy;
+  }
+
+  test('gives null when the picker is cancelled', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+    expect(await pickFile()).toBeNull();
+  });
+
+  test('gives the bytes and leaves no copy in the cache', async () => {
+    const cachedCopy = stubCachedCopy(2);
+    const file = await pickFile();
+    expect(cachedCopy.delete).toHaveBeenCalledTimes(1);
+    expect(file).toMatchObject({ name: 'a.ics', byteCount: 2 });
+    expect(await file.readBytes()).toEqual(Uint8Array.of(1, 2));
+  });
+
+  test('reports the size of an oversized file without reading it', async () => {
+    const cachedCopy = stubCachedCopy(LIMITS.importFileBytes + 1);
+    const file = await pickFile();
+    expect(file.byteCount).toBe(cachedCopy.size);
+    await expect(file.readBytes()).rejects.toMatchObject({ reason: 'invalidArgument' });
+    expect(cachedCopy.bytes).not.toHaveBeenCalled();
+  });
+
+  test('rejects with fileUnreadable, and still deletes the copy', async () => {
+    const cachedCopy = stubCachedCopy(2);
+    cachedCopy.bytes.mockRejectedValue(new Error('Permission denied.'));
+    await expect(pickFile()).rejects.toMatchObject({ reason: 'fileUnreadable' });
+    expect(cachedCopy.delete).toHaveBeenCalledTimes(1);
+  });
+});
