@@ -1,5 +1,4 @@
 import { PROVIDER_SIGN_IN } from '@daysheaf/config';
-import { createURL } from 'expo-linking';
 import { DESTINATIONS, SETTINGS_ID } from './destinations.js';
 
 const createDestinationPaths = (id) => ({
@@ -10,7 +9,7 @@ const createDestinationPaths = (id) => ({
 
 /** Maps URL paths, such as `/tasks` and `/today/task/<id>`, to routes. */
 export const LINKING = {
-  prefixes: [createURL('/')],
+  prefixes: ['daysheaf://'],
   // Android also delivers the result of a browser sign-in as a link.
   filter: (url) => !url.startsWith(PROVIDER_SIGN_IN.returnUrl),
   config: {

@@ -6,6 +6,10 @@ const MESSAGES_BY_REASON = {
   unauthenticated: 'Sign in again to continue.',
   storageFull: 'This device is out of space, so that wasn’t saved. Free some up and try again.',
   storageFailed: 'The storage on this device isn’t working. Try again, or restart Daysheaf.',
+  unsupportedFormat:
+    'Your data was saved by a newer version of Daysheaf. Update the app to open it.',
+  serverBehind:
+    'The server has older data than this device, so sync is paused. Your data here is safe.',
   fileUnreadable: 'That file couldn’t be read. Save it to this device and try again.',
   accountDeleted: 'This account has been deleted.',
   mailUnavailable: 'We couldn’t send an email to that address. Check it and try again.',

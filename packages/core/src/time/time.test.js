@@ -1,6 +1,6 @@
-import { groupOccurrencesByDay } from './groupOccurrencesByDay.js';
 import { createFormatter } from './createFormatter.js';
-import { listMonthWeeks } from './localDates.js';
+import { groupOccurrencesByDay } from './groupOccurrencesByDay.js';
+import { getDateRange, listMonthWeeks } from './localDates.js';
 import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay.js';
 
 describe('parseTimeOfDay', () => {

@@ -4,7 +4,9 @@ import { getEventTitle } from './occurrenceTexts.js';
 
 const MAX_SKIPPED_ROW_COUNT = 20;
 
-function describeResult({ calendar, eventCount, newEventCount }, { formatCount, formatNumber }) {
+function describeResult(summary, { formatCount, formatNumber }) {
+  const { calendar, eventCount, newEventCount } = summary;
+  if (eventCount === 0) return 'That calendar has no events to add.';
   const events = formatCount(eventCount, 'event');
   if (calendar.isNew) return `Added ${events} to “${calendar.name}”.`;
   return `Updated “${calendar.name}” from ${events}, ${formatNumber(newEventCount)} of them new.`;
@@ -20,6 +22,7 @@ const ImportSummaryDialog = ({ summary, onClose }) => {
   const formatter = useFormatter();
   const { openTool } = useAppNavigation();
   const { skipped, warnings } = summary;
+  const hasEvents = summary.eventCount > 0;
   const hiddenCount = skipped.length - MAX_SKIPPED_ROW_COUNT;
 
   const showEvents = () => {
@@ -29,10 +32,10 @@ const ImportSummaryDialog = ({ summary, onClose }) => {
 
   return (
     <Dialog
-      title="Calendar imported"
+      title={hasEvents ? 'Calendar imported' : 'No events added'}
       message={describeResult(summary, formatter)}
       actions={[
-        { label: 'Show events', onPress: showEvents },
+        ...(hasEvents ? [{ label: 'Show events', onPress: showEvents }] : []),
         { label: 'Done', onPress: onClose },
       ]}
       onClose={onClose}

@@ -7,17 +7,18 @@ import { describeFailure } from '../../shared/describeFailure.js';
 export function useSyncSummary() {
   const { formatNumber } = useFormatter();
   const { state, pendingCount, errorReason } = useSelector(selectSyncStatus);
-  const hasProblems = useSelector(selectSyncProblems).length > 0;
+  const [firstProblem] = useSelector(selectSyncProblems);
   const pendingLabel = pendingCount > 0 && `${formatNumber(pendingCount)} pending`;
 
-  if (state === 'error' || hasProblems) {
+  if (state === 'error') {
     return {
       icon: 'alert-circle-outline',
       tone: 'error',
       label: 'Needs attention',
-      explanation: errorReason
-        ? describeFailure({ reason: errorReason })
-        : 'The items below couldn’t be synced. Everything else syncs as usual.',
+      explanation:
+        errorReason === firstProblem?.kind
+          ? 'The items below couldn’t be synced. Everything else syncs as usual.'
+          : describeFailure({ reason: errorReason }),
     };
   }
   if (state === 'offline') {

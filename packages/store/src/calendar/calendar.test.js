@@ -1,0 +1,78 @@
+import { selectRecords, updateRecord } from '../../index.js';
+import { createServer, signInDevice, useFakeTime } from '../testSupport/testDevices.js';
+import {
+  deleteOccurrence,
+  importCalendarFile,
+  restoreOccurrence,
+  selectTodayOccurrences,
+} from './index.js';
+
+useFakeTime();
+
+function createFile(text) {
+  const bytes = new TextEncoder().encode(text);
+  return { name: 'club.ics', byteCount: bytes.length, readBytes: async () => bytes };
+}
+
+const createCalendarFile = (...eventLines) =>
+  createFile(
+    [
+      'BEGIN:VCALENDAR',
+      'VERSION:2.0',
+      'BEGIN:VEVENT',
+      'UID:training',
+      'DTSTART;TZID=Europe/Berlin:20270125T180000',
+      'DURATION:PT1H',
+      'RRULE:FREQ=WEEKLY',
+      ...eventLines,
+      'END:VEVENT',
+      'END:VCALENDAR',
+    ].join('\r\n'),
+  );
+
+const listTodayTitles = (device) =>
+  device.select(selectTodayOccurrences).occurrences.map(({ title }) => title);
+
+test('an imported series reaches another device, and a second import updates it', async () => {
+  const { backend } = createServer();
+  const [laptop, phone] = [await signInDevice({ backend }), await signInDevice({ backend })];
+
+  await laptop.run(importCalendarFile(createCalendarFile('SUMMARY:Training')));
+  expect(listTodayTitles(phone)).toEqual(['Training']);
+
+  const summary = await phone.run(importCalendarFile(createCalendarFile('SUMMARY:Match')));
+  expect(summary).toMatchObject({ calendar: { isNew: false }, eventCount: 1, newEventCount: 0 });
+  expect(listTodayTitles(laptop)).toEqual(['Match']);
+  expect(laptop.select(selectRecords, 'calendars')).toHaveLength(1);
+});
+
+test('an event that a later export marks as cancelled is deleted', async () => {
+  const device = await signInDevice();
+  await device.run(importCalendarFile(createCalendarFile('SUMMARY:Training')));
+  await device.run(importCalendarFile(createCalendarFile('SUMMARY:Training', 'STATUS:CANCELLED')));
+  expect(listTodayTitles(device)).toEqual([]);
+});
+
+test('a file that is no calendar stores nothing', async () => {
+  const device = await signInDevice();
+  await expect(device.run(importCalendarFile(createFile('name,amount')))).rejects.toMatchObject({
+    reason: 'invalidFile',
+  });
+  expect(device.select(selectRecords, 'calendars')).toEqual([]);
+  expect(device.select(selectRecords, 'events')).toEqual([]);
+});
+
+test('a deleted occurrence and a hidden calendar leave Today until they are restored', async () => {
+  const device = await signInDevice();
+  const { calendar } = await device.run(importCalendarFile(createCalendarFile('SUMMARY:Training')));
+  const [occurrence] = device.select(selectTodayOccurrences).occurrences;
+
+  await device.run(deleteOccurrence(occurrence));
+  expect(listTodayTitles(device)).toEqual([]);
+  await device.run(restoreOccurrence(occurrence));
+  expect(listTodayTitles(device)).toEqual(['Training']);
+
+  const changes = { visible: false };
+  await device.run(updateRecord({ collection: 'calendars', id: calendar.id, changes }));
+  expect(listTodayTitles(device)).toEqual([]);
+});

@@ -1,0 +1,3 @@
+export * from './calendarSelectors.js';
+export * from './importCalendarFile.js';
+export * from './occurrenceThunks.js';

@@ -1,0 +1,2 @@
+export * from './taskSelectors.js';
+export * from './taskThunks.js';
