@@ -2,7 +2,11 @@ import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { defineCollection } from '../records/defineCollection.js';
 import { createTextSchema, recordIdSchema } from '../records/fieldSchemas.js';
-import { getEventPartition, isStartupEventPartition } from './eventPartitions.js';
+import {
+  getEventPartition,
+  isPastEventPartition,
+  isStartupEventPartition,
+} from './eventPartitions.js';
 
 const EVENT_TIME_PATTERN =
   /^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])(T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]Z?)?$/;
@@ -103,4 +107,5 @@ export const eventCollection = defineCollection({
   itemListFields: ['extraDates', 'excludedDates', 'overrides'],
   getPartition: getEventPartition,
   isStartupPartition: isStartupEventPartition,
+  isPastPartition: isPastEventPartition,
 });

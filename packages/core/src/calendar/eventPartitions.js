@@ -39,3 +39,14 @@ export function isStartupEventPartition(partition, nowMs) {
     nowMs + 2 * MAX_CALENDAR_DAY_MS,
   );
 }
+
+/**
+ * Tests whether a partition holds only events that ended before today in every zone.
+ * @param {string} partition
+ * @param {number} nowMs
+ * @returns {boolean}
+ */
+export function isPastEventPartition(partition, nowMs) {
+  const endMs = partition.split('_')[1] * WEEK_MS;
+  return !isStartupEventPartition(partition, nowMs) && endMs < nowMs;
+}

@@ -1,6 +1,9 @@
-import { DAY_MS } from '@daysheaf/config';
+import { DAY_MS, HOUR_MS } from '@daysheaf/config';
 import { convertLocalPeriod, createOccurrence, resolvePeriod } from './createOccurrence.js';
 import { floorToDay, formatEventTime, formatRecurrenceId } from './eventTimes.js';
+
+// A period that spans a clock change is longer than its local times say, by at most this much.
+const MAX_CLOCK_CHANGE_MS = 2 * HOUR_MS;
 
 function getSegmentPeriod(series, segment, originalStartMs) {
   const { event, converter, viewerConverter } = series;
@@ -47,46 +50,55 @@ function isExcluded({ excludedStarts, excludedDays }, originalStartMs) {
   return excludedStarts.has(originalStartMs) || excludedDays.has(floorToDay(originalStartMs));
 }
 
+function hasException(series, originalStartMs) {
+  return isExcluded(series, originalStartMs) || series.overrides.has(originalStartMs);
+}
+
+// A start in a daylight-saving gap is the same instant as a later local time, which can be an
+// occurrence of its own or the id of an exception that the source gave in UTC.
+function isReplacedAfterGap(series, starts, startMs) {
+  const { event, converter } = series;
+  const movedMs = event.allDay ? startMs : converter.toLocalMs(converter.toEpochMs(startMs));
+  return movedMs !== startMs && (starts.has(movedMs) || hasException(series, movedMs));
+}
+
 // Lists the original starts from `firstMs` to `lastMs` that are neither excluded nor overridden.
 function listRegularStarts(series, firstMs, lastMs, budget) {
-  if (firstMs > lastMs) return { starts: [], isComplete: true };
-  const { event, converter } = series;
-  const ruleResults = series.rules.map((rule) => rule.listStarts(firstMs, lastMs, budget));
-  const starts = new Set(ruleResults.flatMap((result) => result.starts));
+  const result = { starts: [], isComplete: true };
+  if (firstMs > lastMs) return result;
+  const starts = new Set();
+  for (const rule of series.rules) {
+    const isComplete = rule.visitStarts(firstMs, lastMs, budget, (startMs) => starts.add(startMs));
+    result.isComplete &&= isComplete;
+  }
   for (const startMs of series.explicitStarts.keys()) {
     if (startMs >= firstMs && startMs <= lastMs) starts.add(startMs);
   }
-  const hasException = (startMs) => isExcluded(series, startMs) || series.overrides.has(startMs);
-
-  // A start in a daylight-saving gap is the same instant as a later local time, which can be an
-  // occurrence of its own or the id of an exception that the source gave in UTC.
-  function isReplacedAfterGap(startMs) {
-    const movedMs = event.allDay ? startMs : converter.toLocalMs(converter.toEpochMs(startMs));
-    return movedMs !== startMs && (starts.has(movedMs) || hasException(movedMs));
+  for (const startMs of starts) {
+    if (hasException(series, startMs) || isReplacedAfterGap(series, starts, startMs)) continue;
+    result.starts.push(startMs);
   }
-
-  return {
-    starts: [...starts].filter((startMs) => !hasException(startMs) && !isReplacedAfterGap(startMs)),
-    isComplete: ruleResults.every((result) => result.isComplete),
-  };
+  return result;
 }
 
 // Returns the original starts between which a segment's occurrences can overlap a range.
 function getSegmentWindow(series, segment, fromMs, toMs) {
-  const period = getSegmentPeriod(series, segment, segment.localStartMs - segment.shiftMs);
-  const durationMs = Math.max(
-    0,
-    period.endMs - period.startMs,
-    segment.localEndMs - segment.localStartMs,
+  const { allDay } = segment.source;
+  const localDurationMs = segment.localEndMs - segment.localStartMs;
+  const durationMs = allDay
+    ? Math.max(localDurationMs, DAY_MS)
+    : localDurationMs + MAX_CLOCK_CHANGE_MS;
+  const { getOffsetMs } = allDay ? series.viewerConverter : series.converter;
+  const earliestMs = fromMs - durationMs;
+  const minOffsetMs = Math.min(
+    getOffsetMs(earliestMs - DAY_MS),
+    getOffsetMs(earliestMs + DAY_MS),
+    getOffsetMs(fromMs),
   );
-  const { getOffsetMs } = period.allDay ? series.viewerConverter : series.converter;
-  const offsets = [fromMs - durationMs, fromMs, toMs].flatMap((epochMs) => [
-    getOffsetMs(epochMs - DAY_MS),
-    getOffsetMs(epochMs + DAY_MS),
-  ]);
+  const maxOffsetMs = Math.max(getOffsetMs(toMs - DAY_MS), getOffsetMs(toMs + DAY_MS));
   return {
-    firstMs: fromMs + Math.min(...offsets) - durationMs - segment.shiftMs,
-    lastMs: toMs + Math.max(...offsets) + (period.allDay ? DAY_MS : 0) - segment.shiftMs,
+    firstMs: earliestMs + minOffsetMs - segment.shiftMs,
+    lastMs: toMs + maxOffsetMs + (allDay ? DAY_MS : 0) - segment.shiftMs,
   };
 }
 
@@ -110,12 +122,17 @@ export function expandSeries(series, { fromMs, toMs, isNear }, budget) {
       budget,
     );
   });
-  const starts = results.flatMap((result) => result.starts);
+  const starts = new Set(results.flatMap((result) => result.starts));
+  // An extra date with its own end can begin before the window of the series' usual length.
+  for (const [startMs, end] of series.explicitStarts) {
+    const isCandidate = end && isNear({ start: formatEventTime(startMs, false), end });
+    if (isCandidate && !isExcluded(series, startMs)) starts.add(startMs);
+  }
   for (const [startMs, override] of series.overrides) {
-    if (isNear(override) && !isExcluded(series, startMs)) starts.push(startMs);
+    if (isNear(override) && !isExcluded(series, startMs)) starts.add(startMs);
   }
   return {
-    occurrences: starts.map((startMs) => createSeriesOccurrence(series, startMs)),
+    occurrences: [...starts].map((startMs) => createSeriesOccurrence(series, startMs)),
     isComplete: results.every((result) => result.isComplete),
   };
 }

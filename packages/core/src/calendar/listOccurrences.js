@@ -1,10 +1,9 @@
-import { DAY_MS, LIMITS } from '@daysheaf/config';
+import { LIMITS } from '@daysheaf/config';
 import { compileSeries } from './compileSeries.js';
 import { createOccurrence, resolvePeriod } from './createOccurrence.js';
-import { canOverlapRange, getEventBounds, MAX_OFFSET_MS } from './eventBounds.js';
-import { formatEventTime, MAX_EVENT_TIME_MS, MIN_EVENT_TIME_MS } from './eventTimes.js';
 import { expandSeries } from './expandSeries.js';
-import { getSeriesStepCount } from './expansionBudget.js';
+import { getQueryStepCount, MAX_SERIES_STEP_COUNT } from './expansionBudget.js';
+import { createSeriesFilter, createTimesFilter } from './rangeFilters.js';
 import { getZoneConverter } from './zoneConverters.js';
 
 const lastExpansionByEvent = new WeakMap();
@@ -18,15 +17,6 @@ function compareOccurrences(left, right) {
     compareStrings(left.title, right.title) ||
     compareStrings(left.key, right.key)
   );
-}
-
-// Stored times sort as strings, so most single events are rejected without parsing a date.
-function createProximityTest(fromMs, toMs) {
-  const [minDate, maxDate] = [fromMs - MAX_OFFSET_MS - DAY_MS, toMs + MAX_OFFSET_MS].map((timeMs) =>
-    formatEventTime(Math.min(Math.max(timeMs, MIN_EVENT_TIME_MS), MAX_EVENT_TIME_MS), true),
-  );
-  const maxTime = `${maxDate}T24`;
-  return ({ start, end }) => start < maxTime && (end >= minDate || start >= minDate);
 }
 
 function listCandidates(event, range, viewerConverter, budget) {
@@ -60,20 +50,24 @@ function expandEvent(event, range, viewerConverter, budget) {
  * equals. Repeating a query returns the same occurrence objects for records that kept their
  * identity, so neither records nor occurrences may be mutated.
  * @param {object[]} events Event records.
- * @param {{fromMs: number, toMs: number, timeZone: string}} query `toMs` is exclusive, and
- *   `timeZone` is the viewer's.
+ * @param {{fromMs: number, toMs: number, timeZone: string, queryStepCount?: number}} query `toMs`
+ *   is exclusive, `timeZone` is the viewer's, and `queryStepCount` replaces the work budget.
  * @returns {{
  *   occurrences: import('./createOccurrence.js').Occurrence[],
  *   incompleteEventIds: string[],
  * }} An event is incomplete when it failed to expand, exceeded `LIMITS.seriesOccurrenceCount`
  *   or spent its share of the query's work budget.
  */
-export function listOccurrences(events, { fromMs, toMs, timeZone }) {
+export function listOccurrences(
+  events,
+  { fromMs, toMs, timeZone, queryStepCount = getQueryStepCount(toMs - fromMs) },
+) {
   const viewerConverter = getZoneConverter({ timeZone });
-  const range = { fromMs, toMs, isNear: createProximityTest(fromMs, toMs) };
+  const range = { fromMs, toMs, isNear: createTimesFilter(fromMs, toMs) };
+  const isSeriesNear = createSeriesFilter(fromMs, toMs);
   const queryKey = `${fromMs} ${toMs} ${timeZone}`;
   const candidates = events.filter((event) =>
-    event.recurrence ? canOverlapRange(getEventBounds(event), fromMs, toMs) : range.isNear(event),
+    event.recurrence ? isSeriesNear(event) : range.isNear(event),
   );
   const isIncomplete = (event) => !lastExpansionByEvent.get(event).isComplete;
 
@@ -84,7 +78,7 @@ export function listOccurrences(events, { fromMs, toMs, timeZone }) {
   let previousStepCount = 0;
   for (let passIndex = 0; passIndex < 2; passIndex += 1) {
     const seriesCount = pending.filter((event) => event.recurrence).length;
-    const stepCount = getSeriesStepCount(seriesCount, toMs - fromMs);
+    const stepCount = Math.min(queryStepCount / seriesCount, MAX_SERIES_STEP_COUNT);
     if (stepCount === previousStepCount) break;
     for (const event of pending) {
       const expansion = expandEvent(event, range, viewerConverter, { stepCount });

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@daysheaf/config';
 import { getEventBounds, MAX_OFFSET_MS } from './eventBounds.js';
 import { MAX_EVENT_TIME_MS, MIN_EVENT_TIME_MS } from './eventTimes.js';
+import { MIN_QUERY_STEP_COUNT } from './expansionBudget.js';
 import { listOccurrences } from './listOccurrences.js';
 
 const FIRST_WINDOW_MS = 8 * DAY_MS;
@@ -23,7 +24,8 @@ export function listOutermostOccurrences(events, side, timeZone) {
 
   for (let windowMs = FIRST_WINDOW_MS; ; windowMs *= WINDOW_GROWTH_FACTOR) {
     const fromMs = side === 'first' ? minMs : maxMs - windowMs;
-    const result = listOccurrences(events, { fromMs, toMs: fromMs + windowMs, timeZone });
+    const range = { fromMs, toMs: fromMs + windowMs, timeZone };
+    const result = listOccurrences(events, { ...range, queryStepCount: MIN_QUERY_STEP_COUNT });
     const isEmpty = result.occurrences.length + result.incompleteEventIds.length === 0;
     if (!isEmpty || windowMs >= maxMs - minMs) return result;
   }

@@ -55,14 +55,12 @@ function listTransitions({ start, rule, offsetFromMinutes, offsetToMinutes }, en
   const converter = createFixedConverter(offsetFromMinutes);
   const localOnsets = [parseEventTime(start)];
   if (rule) {
-    const { untilMs, listStarts } = compileRule(rule, localOnsets[0], converter);
+    const { untilMs, visitStarts } = compileRule(rule, localOnsets[0], converter);
     const lastMs = Math.min(untilMs, endMs + DAY_MS);
     const firstMs = rule.includes('COUNT=') ? -Infinity : lastMs - 3 * YEAR_MS;
-    const { starts, isComplete } = listStarts(firstMs, lastMs, {
-      stepCount: OBSERVANCE_STEP_COUNT,
-    });
+    const budget = { stepCount: OBSERVANCE_STEP_COUNT };
+    const isComplete = visitStarts(firstMs, lastMs, budget, (localMs) => localOnsets.push(localMs));
     if (!isComplete) throw new RangeError(`Observance rule '${rule}' exceeds the expansion limit`);
-    localOnsets.push(...starts);
   }
   return localOnsets.map((localMs) => ({
     epochMs: converter.toEpochMs(localMs),

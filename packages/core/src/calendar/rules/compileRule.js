@@ -1,10 +1,13 @@
 import { DAY_MS } from '@daysheaf/config';
 import { MAX_EVENT_TIME_MS, parseBasicTime } from '../eventTimes.js';
+import { getOrCompute } from '../getOrCompute.js';
 import { createRuleScanner } from './createRuleScanner.js';
 import { parseRule } from './parseRule.js';
 
-/** The budget steps charged for a listed start, which the caller turns into an occurrence. */
+/** The budget steps charged for a visited start, which the caller turns into an occurrence. */
 export const STEPS_PER_START = 50;
+
+const rulesByText = new Map();
 
 function getLocalUntilMs(until, converter) {
   if (until === undefined) return MAX_EVENT_TIME_MS;
@@ -20,14 +23,14 @@ function getLocalUntilMs(until, converter) {
  * @param {import('../zoneConverters.js').ZoneConverter | null} converter Reads a UTC UNTIL.
  * @returns {{
  *   untilMs: number,
- *   listStarts: (fromMs: number, toMs: number, budget: import('./createRuleScanner.js').Budget)
- *     => {starts: number[], isComplete: boolean},
- * }} Times are local milliseconds and bounds are inclusive. A list is incomplete when the budget
- *   was spent.
+ *   visitStarts: (fromMs: number, toMs: number, budget: import('./createRuleScanner.js').Budget,
+ *     visit: (localMs: number) => void) => boolean,
+ * }} Times are local milliseconds and bounds are inclusive. `visitStarts` returns false when the
+ *   budget was spent before the end of the range.
  * @throws {RangeError} When the rule is not valid.
  */
 export function compileRule(ruleText, startMs, converter) {
-  const rule = parseRule(ruleText);
+  const rule = getOrCompute(rulesByText, ruleText, parseRule);
   const untilMs = getLocalUntilMs(rule.UNTIL, converter);
   const scanStarts = createRuleScanner(rule, startMs);
 
@@ -44,20 +47,24 @@ export function compileRule(ruleText, startMs, converter) {
     if (hasReachedEnd) countedToMs = lastMs;
   }
 
-  function listStarts(fromMs, toMs, budget) {
+  const isCountedUpTo = (lastMs) => remainingCount === 0 || countedToMs >= lastMs;
+
+  function visitStarts(fromMs, toMs, budget, visit) {
     const firstMs = Math.max(fromMs, startMs);
     const lastMs = Math.min(toMs, untilMs);
-    const starts = [];
-    if (firstMs > lastMs) return { starts, isComplete: true };
-    const isCounted = () => remainingCount === 0 || countedToMs >= lastMs;
-    if (!isCounted()) countStartsUpTo(lastMs, budget);
+    if (firstMs > lastMs) return true;
+    if (!isCountedUpTo(lastMs)) {
+      const hasNoMatch = scanStarts(firstMs, lastMs, budget, () => false);
+      if (hasNoMatch) return true;
+      countStartsUpTo(lastMs, budget);
+    }
     const hasReachedEnd = scanStarts(firstMs, Math.min(lastMs, countedToMs), budget, (localMs) => {
-      starts.push(localMs);
       budget.stepCount -= STEPS_PER_START;
+      visit(localMs);
       return true;
     });
-    return { starts, isComplete: hasReachedEnd && isCounted() };
+    return hasReachedEnd && isCountedUpTo(lastMs);
   }
 
-  return { untilMs, listStarts };
+  return { untilMs, visitStarts };
 }

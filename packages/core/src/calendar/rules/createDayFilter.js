@@ -18,14 +18,10 @@ const includesEither = (values, [first, second]) =>
   values.includes(first) || values.includes(second);
 
 function matchesWeekday({ FREQ, BYDAY, BYMONTH }, dayMs) {
-  const dayWeekday = getWeekday(dayMs);
-  const hasPositions = FREQ === 'MONTHLY' || FREQ === 'YEARLY';
-  const monthCount = FREQ === 'YEARLY' && !BYMONTH ? 12 : 1;
-  return BYDAY.some(
-    ({ weekday, position }) =>
-      weekday === dayWeekday &&
-      (!hasPositions || position === 0 || getPositions(dayMs, monthCount, 7).includes(position)),
-  );
+  const positions = BYDAY[getWeekday(dayMs)];
+  if (!positions) return false;
+  if (positions.includes(0) || (FREQ !== 'MONTHLY' && FREQ !== 'YEARLY')) return true;
+  return includesEither(positions, getPositions(dayMs, FREQ === 'YEARLY' && !BYMONTH ? 12 : 1, 7));
 }
 
 // A week belongs to the year of its fourth day.
@@ -38,8 +34,7 @@ function matchesWeekNumber({ BYWEEKNO, WKST }, dayMs) {
 function getImpliedParts({ FREQ, BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO, BYMONTH }, startMs) {
   if (BYDAY || BYMONTHDAY || BYYEARDAY) return {};
   const start = new Date(startMs);
-  if (FREQ === 'WEEKLY' || BYWEEKNO)
-    return { BYDAY: [{ weekday: start.getUTCDay(), position: 0 }] };
+  if (FREQ === 'WEEKLY' || BYWEEKNO) return { BYDAY: { [start.getUTCDay()]: [0] } };
   if (FREQ === 'MONTHLY') return { BYMONTHDAY: [start.getUTCDate()] };
   if (FREQ !== 'YEARLY') return {};
   return { BYMONTHDAY: [start.getUTCDate()], BYMONTH: BYMONTH ?? [start.getUTCMonth() + 1] };

@@ -9,7 +9,7 @@ import { MAX_PERIOD_MS, splitRule, WEEKDAY_CODES } from './ruleParts.js';
  * @property {number} WKST 0 for Sunday to 6 for Saturday.
  * @property {number} [COUNT]
  * @property {string} [UNTIL]
- * @property {{weekday: number, position: number}[]} [BYDAY] `position` 0 selects every week.
+ * @property {Record<number, number[]>} [BYDAY] Positions by weekday; 0 selects every week.
  * @property {number[]} [BYMONTH]
  * @property {number[]} [BYWEEKNO]
  * @property {number[]} [BYYEARDAY]
@@ -30,21 +30,21 @@ const parsePositiveInteger = (text) => parseInteger(text, 1, Number.MAX_SAFE_INT
 const parsePosition = (text, max) => parseInteger(text, -max, max) || null;
 const parseWeekday = (text) => (WEEKDAY_CODES.includes(text) ? WEEKDAY_CODES.indexOf(text) : null);
 
-function parsePositionedWeekday(text) {
-  const weekday = parseWeekday(text.slice(-2));
-  const position = text.length > 2 ? parsePosition(text.slice(0, -2), 53) : 0;
-  return weekday === null || position === null ? null : { weekday, position };
-}
-
-function parseList(text, parseItem) {
-  const items = text.split(',').map(parseItem);
-  return items.includes(null) ? null : items;
+function parsePositionsByWeekday(text) {
+  const positionsByWeekday = {};
+  for (const item of new Set(text.split(','))) {
+    const weekday = parseWeekday(item.slice(-2));
+    const position = item.length > 2 ? parsePosition(item.slice(0, -2), 53) : 0;
+    if (weekday === null || position === null) return null;
+    (positionsByWeekday[weekday] ??= []).push(position);
+  }
+  return positionsByWeekday;
 }
 
 function createNumberListParser(parseItem, ...bounds) {
   return (text) => {
-    const numbers = parseList(text, (item) => parseItem(item, ...bounds));
-    return numbers && [...new Set(numbers)].sort((left, right) => left - right);
+    const numbers = new Set(text.split(',').map((item) => parseItem(item, ...bounds)));
+    return numbers.has(null) ? null : [...numbers].sort((left, right) => left - right);
   };
 }
 
@@ -54,7 +54,7 @@ const PART_PARSERS = {
   COUNT: parsePositiveInteger,
   UNTIL: (text) => (Number.isNaN(parseBasicTime(text)) ? null : text),
   WKST: parseWeekday,
-  BYDAY: (text) => parseList(text, parsePositionedWeekday),
+  BYDAY: parsePositionsByWeekday,
   BYMONTH: createNumberListParser(parseInteger, 1, 12),
   BYWEEKNO: createNumberListParser(parsePosition, 53),
   BYYEARDAY: createNumberListParser(parsePosition, 366),

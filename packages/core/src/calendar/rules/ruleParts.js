@@ -20,7 +20,12 @@ export const MAX_PERIOD_MS = {
  * @returns {Record<string, string>} Values by part name.
  */
 export function splitRule(rule) {
-  return Object.fromEntries(rule.split(';').map((part) => part.split('=')));
+  const parts = {};
+  for (const part of rule.split(';')) {
+    const nameLength = part.includes('=') ? part.indexOf('=') : part.length;
+    parts[part.slice(0, nameLength)] = part.slice(nameLength + 1);
+  }
+  return parts;
 }
 
 /**
