@@ -44,7 +44,6 @@ export async function inspectCalendar(args) {
   const { records, skipped, warnings } = parseCalendarFile({ bytes, fileName: basename(filePath) });
   for (const { title, explanation } of skipped) console.error(`Skipped '${title}': ${explanation}`);
   for (const warning of warnings) console.error(warning);
-  if (records.length === 0 && skipped.length > 0) throw new Error('No event could be imported.');
 
   const events = records
     .filter(({ collection }) => collection === 'events')

@@ -1,6 +1,7 @@
 import {
   formatEventTime,
   formatRecurrenceId,
+  getZoneConverter,
   joinRule,
   parseBasicTime,
   splitRule,
@@ -17,7 +18,9 @@ function mergeItems(items) {
 }
 
 function formatTimes(span, title, report) {
-  return formatSpan(span, () => report.addWarning('An end before the start was ignored in', title));
+  return formatSpan(span, () =>
+    report.addWarning('Events that end before they start, imported without their end', title),
+  );
 }
 
 function getRecurrenceId(time, fields) {
@@ -44,13 +47,24 @@ function createSingleFields(entry, report) {
   };
 }
 
-// A series stores its start as written, since its rules follow that wall-clock time.
+// An instant in the second pass of a repeated hour has no local form, and stays in UTC.
+function convertToLocalTime(time, zone) {
+  const converter = getZoneConverter(zone);
+  if (!converter) return time;
+  const epochMs = Date.parse(time);
+  const localMs = converter.toLocalMs(epochMs);
+  return converter.toEpochMs(localMs) === epochMs ? formatEventTime(localMs, false) : time;
+}
+
+// A series stores local times, since its rules follow the wall clock.
 function createSeriesFields(entry, report) {
   const { start, duration, rules, title } = entry;
+  const singleFields = createSingleFields(entry, report);
   const fields = {
-    ...createSingleFields(entry, report),
+    ...singleFields,
     ...start.zone,
     start: formatEventTime(start.localMs, start.isDate),
+    end: convertToLocalTime(singleFields.end, start.zone),
     recurrence: { rules, hasNominalDuration: !start.isDate && duration?.nominalMs > 0 },
   };
   const extraDates = entry.extraDates.map((span) => ({
@@ -83,8 +97,11 @@ function createOverride(exception, fields, report) {
 }
 
 function endSeriesBefore(fields, recurrenceId) {
-  const UNTIL = formatRecurrenceId(parseBasicTime(recurrenceId) - 1_000, fields.allDay);
-  const rules = fields.recurrence.rules.map((rule) => joinRule({ ...splitRule(rule), UNTIL }));
+  const cutoff = formatRecurrenceId(parseBasicTime(recurrenceId) - 1_000, fields.allDay);
+  const rules = fields.recurrence.rules.map((rule) => {
+    const parts = splitRule(rule);
+    return joinRule({ ...parts, UNTIL: parts.UNTIL < cutoff ? parts.UNTIL : cutoff });
+  });
   const isEarlier = ({ id }) => id < recurrenceId;
   return {
     ...fields,
@@ -104,7 +121,10 @@ function applyExceptions(fields, exceptions, report) {
     if (exception.isCancelled) excludedIds.add(id);
     else overrides.push(createOverride(exception, fields, report));
     if (exception.includesFuture && exception.rules?.length > 0) {
-      report.addWarning('Later dates still follow the original repeat rule in', fields.title);
+      report.addWarning(
+        'Events whose repeat rule changes part-way, imported with their first rule',
+        fields.title,
+      );
     }
   }
   const series = {

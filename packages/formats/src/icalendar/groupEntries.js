@@ -34,12 +34,15 @@ function groupVersions(uid, entries, report) {
 
   const latestMasters = masters.filter(({ sequence }) => sequence === master.sequence);
   if (latestMasters.length < masters.length) {
-    report.addWarning('Only the latest version in the file was imported of', master.title);
+    report.addWarning(
+      'Events with several versions, of which the latest is imported',
+      master.title,
+    );
   }
   // Some generators give unrelated events the same UID.
   const groups = groupByContent(uid, latestMasters);
   if (groups.length === 1) return [{ externalId, master, exceptions }];
-  report.addWarning('Different events share an identifier and were all imported', master.title);
+  report.addWarning('Different events with the same identifier, imported separately', master.title);
   const series = groups.find((group) => group.master.rules?.length > 0) ?? groups[0];
   series.exceptions = exceptions;
   return groups;

@@ -37,14 +37,16 @@ function createEventRecords(groups, calendarId, existingEvents, report) {
   for (const group of groups) {
     const { externalId, master, exceptions } = group;
     const storedEvent = storedEvents.get(externalId);
+    const { title } = master ?? exceptions[0];
     const isCancelled = master
       ? master.isCancelled
       : !storedEvent && exceptions.every((exception) => exception.isCancelled);
     if (isCancelled) {
       if (storedEvent) result.cancelledEventIds.push(storedEvent.id);
+      else report.skipped.push({ title, explanation: 'It is cancelled.' });
       continue;
     }
-    report.readOrSkip((master ?? exceptions[0]).title, () => {
+    report.readOrSkip(title, () => {
       const storedFields = storedEvent && !master ? pickContentFields(storedEvent) : undefined;
       const fields = { calendarId, externalId, ...createEventFields(group, storedFields, report) };
       // Only a series has parts whose size is not limited while it is read.

@@ -7,14 +7,18 @@ import { ItemError, quoteText } from '../importErrors.js';
  * @property {string} value As written in the file.
  */
 
-// Without value types, ical.js leaves values as written. Files often omit or misstate VALUE, so
-// the type of a value is taken from its form.
+// Files often omit or misstate VALUE, so a value's type is taken from its form, not from ical.js.
 const UNTYPED_DESIGN = { value: {}, param: {}, property: {} };
+// eslint-disable-next-line no-control-regex -- RFC 5545 forbids exactly these in text.
+const CONTROL_CHARACTERS = /[\x00-\x08\x0a-\x1f\x7f]/g;
+// Matches the name and parameters. It is bounded, since ical.js is quadratic in their number.
+const HEADER_PATTERN = /^[^":]{1,1000}(?:"[^"]*"[^":]{0,1000}){0,20}:/;
 
 function parseProperty(line) {
   try {
-    const [, parameters, , value] = ICAL.parse.property(line, UNTYPED_DESIGN);
-    return { parameters, value: value.trim() };
+    const [header] = HEADER_PATTERN.exec(line);
+    const parameters = header.includes('=') ? ICAL.parse.property(header, UNTYPED_DESIGN)[1] : {};
+    return { parameters, value: line.slice(header.length).trim() };
   } catch {
     throw new ItemError(`The line ${quoteText(line)} cannot be read.`);
   }
@@ -28,8 +32,8 @@ function parseProperty(line) {
  * @throws {ItemError}
  */
 export function listProperties(component, name) {
-  const lines = component.lines.get(name) ?? [];
-  return lines.map(parseProperty).filter(({ value }) => value !== '');
+  const lines = component.lines.get(name);
+  return lines ? lines.map(parseProperty).filter(({ value }) => value !== '') : [];
 }
 
 /**
@@ -48,5 +52,7 @@ export function readText(component, name) {
       `Its text is encoded as ${quoteText(encoding)}. Export it as iCalendar 2.0 (.ics).`,
     );
   }
-  return ICAL.design.icalendar.value.text.fromICAL(property.value).trim();
+  return ICAL.design.icalendar.value.text
+    .fromICAL(property.value.replace(CONTROL_CHARACTERS, ''))
+    .trim();
 }

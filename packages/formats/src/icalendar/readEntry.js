@@ -45,6 +45,7 @@ function parseSpan(text, getZone) {
 }
 
 function readSpans(component, name, resolveZone) {
+  if (!component.lines.has(name)) return [];
   const properties = listProperties(component, name).map(rejoinZoneId);
   if (properties.reduce((length, { value }) => length + value.length, 0) > MAX_TIME_LIST_LENGTH) {
     throw new ItemError('It lists too many dates.');
@@ -78,10 +79,16 @@ function applyAllDayFlag(component, start) {
  * @throws {ItemError}
  */
 export function readEntry(component, { title, isCancellation, resolveZone, report }) {
-  const readTime = (name) => readSpans(component, name, resolveZone)[0]?.start;
+  function readTime(name) {
+    const property = listProperties(component, name)[0];
+    if (!property) return undefined;
+    const { zoneId, value } = rejoinZoneId(property);
+    return parseTimeValue(value, () => resolveZone(zoneId));
+  }
   function limitText(text, maxLength) {
     const limitedText = truncateText(text, maxLength);
-    if (limitedText !== text) report.addWarning('Very long text was shortened in', title);
+    if (limitedText !== text)
+      report.addWarning('Events whose text was too long and was shortened', title);
     return limitedText;
   }
 

@@ -21,7 +21,7 @@ export const FLOATING_ZONE = { timeZone: null, customZone: null };
 export const UTC_ZONE = { timeZone: 'UTC', customZone: null };
 
 // Besides the standard form, this accepts ISO 8601 separators and a time without seconds.
-const TIME_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?)?(Z)?$/i;
+const TIME_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:T?(\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?)?(Z)?$/i;
 const DURATION_PATTERN = /^[+-]?P(?=T?\d)(\d+W)?(\d+D)?(T(\d+H)?(\d+M)?(\d+S)?)?$/;
 const EASTERNMOST_OFFSET_MS = 13 * HOUR_MS;
 
@@ -34,7 +34,7 @@ const EASTERNMOST_OFFSET_MS = 13 * HOUR_MS;
  */
 export function parseTimeValue(text, getZone = () => FLOATING_ZONE) {
   const [, year, month, day, hour, minute, second = '00', utcSuffix] =
-    TIME_PATTERN.exec(text.trim()) ?? [];
+    TIME_PATTERN.exec(text.replace(/\s/g, '')) ?? [];
   const isDate = hour === undefined;
   const localMs = parseBasicTime(
     `${year}${month}${day}${isDate ? '' : `T${hour}${minute}${second}`}`,
