@@ -11,6 +11,7 @@ export function generateIndexes(syncedCollectionNames, expiringCollectionNames) 
     indexes: [],
     fieldOverrides: [
       ...syncedCollectionNames.flatMap((collectionGroup) => [
+        // Firestore refuses a wildcard override that has a `ttl` key, even a false one.
         { collectionGroup, fieldPath: '*', indexes: [] },
         { collectionGroup, fieldPath: 'revision', indexes: revisionIndexes },
       ]),

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { formatLiteral, translateEntries } from './translateSchema.js';
 
 const joinLines = (conditions, indentWidth) => conditions.join(`\n${' '.repeat(indentWidth)}&& `);
@@ -8,7 +9,18 @@ function getMetadataEntries({ recordSchema, fields }) {
   );
 }
 
-function generateCollectionRules({ name, writer, fields }) {
+/** An older app omits the fields added since; devices complete such a record from `defaults`. */
+function getContentEntries({ fields, defaults }) {
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, schema]) => [
+      name,
+      name in defaults ? v.optional(schema) : schema,
+    ]),
+  );
+}
+
+function generateCollectionRules(collection) {
+  const { name, writer, fields } = collection;
   if (writer === 'server') {
     return `
       match /${name}/{id} {
@@ -17,7 +29,7 @@ function generateCollectionRules({ name, writer, fields }) {
   }
   const conditions = [
     `hasOnlyFields(data, ${formatLiteral(Object.keys(fields))})`,
-    ...translateEntries(fields, 'data'),
+    ...translateEntries(getContentEntries(collection), 'data'),
   ];
   return `
       match /${name}/{id} {
