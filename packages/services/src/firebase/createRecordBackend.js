@@ -14,7 +14,7 @@ import {
 } from 'firebase/firestore/lite';
 import { getCollectionPath, getHeadPath } from './firestorePaths.js';
 import { runAsUser } from './runAsUser.js';
-import { runRequest } from './runRequest.js';
+import { createAdaptiveRunner } from './runRequest.js';
 
 /**
  * @typedef {object} Head
@@ -47,16 +47,10 @@ import { runRequest } from './runRequest.js';
  *   that can miss changes.
  */
 
-const HEAD_TIMEOUT_MS = 10_000;
-const MIN_PUSH_TIMEOUT_MS = 20_000;
-// A page or a push can hold megabytes, which a slow connection must be able to transfer.
-const PAGE_TIMEOUT_MS = 120_000;
-const MIN_UPLOAD_CHARACTERS_PER_MS = 10;
+const MIN_HEAD_TIMEOUT_MS = 10_000;
+const MIN_TRANSFER_TIMEOUT_MS = 30_000;
 const REFUSAL_CODES = ['failed-precondition', 'permission-denied'];
 const STALE_RESULT = Object.freeze({ status: 'stale' });
-
-const getPushTimeoutMs = ({ writes }) =>
-  MIN_PUSH_TIMEOUT_MS + Math.ceil(JSON.stringify(writes).length / MIN_UPLOAD_CHARACTERS_PER_MS);
 
 function throwHeadError(cause) {
   if (cause.code !== 'permission-denied') throw cause;
@@ -135,12 +129,12 @@ export function createRecordBackend({ auth, liteFirestore }) {
     }
   }
 
-  const runUserRequest = (uid, timeoutMs, sendRequest) =>
-    runRequest(timeoutMs, () => runAsUser(auth, uid, sendRequest));
-
+  const runHeadRequest = createAdaptiveRunner(MIN_HEAD_TIMEOUT_MS);
+  const runPull = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
+  const runPush = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
   return {
-    readHead: (uid) => runUserRequest(uid, HEAD_TIMEOUT_MS, () => readHead(uid)),
-    pullPage: (request) => runUserRequest(request.uid, PAGE_TIMEOUT_MS, () => pullPage(request)),
-    push: (request) => runUserRequest(request.uid, getPushTimeoutMs(request), () => push(request)),
+    readHead: (uid) => runHeadRequest(() => runAsUser(auth, uid, () => readHead(uid))),
+    pullPage: (request) => runPull(() => runAsUser(auth, request.uid, () => pullPage(request))),
+    push: (request) => runPush(() => runAsUser(auth, request.uid, () => push(request))),
   };
 }

@@ -1,4 +1,4 @@
-import { runRequest } from './runRequest.js';
+import { createAdaptiveRunner, runRequest } from './runRequest.js';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -29,4 +29,17 @@ test.each([
     reason,
     message: expect.not.stringContaining('Biopsy'),
   });
+});
+
+test('an adaptive timeout grows until a slow transfer fits, and shrinks after a fast one', async () => {
+  const runAdaptiveRequest = createAdaptiveRunner(1_000);
+  const outcomes = [];
+  for (const durationMs of [3_000, 3_000, 3_000, 3_000, 10, 3_000]) {
+    const outcome = runAdaptiveRequest(
+      () => new Promise((resolve) => setTimeout(resolve, durationMs, 'done')),
+    ).catch(({ reason }) => reason);
+    await jest.runAllTimersAsync();
+    outcomes.push(await outcome);
+  }
+  expect(outcomes).toEqual(['offline', 'offline', 'done', 'done', 'done', 'offline']);
 });

@@ -67,6 +67,9 @@ export async function openClient({ uid, identityProvider } = {}) {
 
 /** Closes each test's clients, and the Admin SDK's connection after the last test. */
 export function registerClientCleanup() {
+  // Firebase Auth leaves a 30 s timer running after a failed request, which would delay Jest's exit.
+  const originalSetTimeout = globalThis.setTimeout;
+  globalThis.setTimeout = (...parameters) => originalSetTimeout(...parameters).unref();
   afterEach(async () => {
     await Promise.all(getApps().map(deleteApp));
     await Promise.all(openProxies.splice(0).map((proxy) => proxy.stop()));

@@ -1,0 +1,23 @@
+import { signInWithPopup } from 'firebase/auth';
+import { signInWithPlatformProvider } from './platformAuth.web.js';
+
+jest.mock('firebase/auth', () => ({
+  ...jest.requireActual('firebase/auth'),
+  browserPopupRedirectResolver: 'resolver',
+  signInWithPopup: jest.fn(),
+}));
+
+test.each([
+  ['apple', {}],
+  ['google', { prompt: 'select_account' }],
+])('the popup for %s asks for the e-mail address', (provider, customParameters) => {
+  signInWithPlatformProvider('auth', provider);
+  const [auth, authProvider, resolver] = signInWithPopup.mock.lastCall;
+  expect([auth, authProvider.providerId, resolver]).toEqual([
+    'auth',
+    `${provider}.com`,
+    'resolver',
+  ]);
+  expect(authProvider.getScopes()).toContain('email');
+  expect(authProvider.getCustomParameters()).toEqual(customParameters);
+});

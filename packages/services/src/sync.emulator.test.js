@@ -1,0 +1,151 @@
+import {
+  createRecord,
+  createStore,
+  deleteRecords,
+  purchasePlan,
+  requestSignInCode,
+  restoreSession,
+  saveRecords,
+  selectAccess,
+  selectRecord,
+  selectRecords,
+  selectSession,
+  selectSyncStatus,
+  signInWithCode,
+  signInWithProvider,
+  startBackgroundWork,
+  stopBackgroundWork,
+  syncNow,
+  updateRecord,
+} from '@daysheaf/store';
+import { requestControl } from '../../../dev/control/requestControl.js';
+import { createFakeBilling } from '../../../dev/fakes/createFakeBilling.js';
+import { createFakeIdentityProvider } from '../../../dev/fakes/createFakeIdentityProvider.js';
+import { DEFAULT_FAKE_STATES } from '../../../dev/fakes/createFakeStates.js';
+import { createMemoryServices } from '../../../dev/fakes/memoryServices.js';
+import {
+  admin,
+  createEmail,
+  openClient,
+  ports,
+  registerClientCleanup,
+} from './testSupport/emulatorClients.js';
+import { waitUntil } from './testSupport/waitUntil.js';
+
+let phone;
+let laptop;
+
+async function startDevice(identityEmail) {
+  const fakeStates = { read: async () => ({ ...DEFAULT_FAKE_STATES, identityEmail }) };
+  const client = await openClient({ identityProvider: createFakeIdentityProvider({ fakeStates }) });
+  const { auth, functionsClient, recordBackend } = client;
+  const billing = createFakeBilling({ fakeStates, ports });
+  const { dispatch, getState } = createStore(
+    createMemoryServices({ auth, billing, functionsClient, recordBackend }),
+  );
+  await dispatch(restoreSession());
+  dispatch(startBackgroundWork());
+  return {
+    ...client,
+    dispatch,
+    select: (selector, ...parameters) => selector(getState(), ...parameters),
+    addTask: (title) => dispatch(createRecord({ collection: 'tasks', fields: { title } })),
+    updateTask: (id, changes) => dispatch(updateRecord({ collection: 'tasks', id, changes })),
+  };
+}
+
+const expectTitles = (device, expectedTitles) =>
+  waitUntil(() => {
+    const titles = device.select(selectRecords, 'tasks').map(({ title }) => title);
+    expect(titles.sort()).toEqual([...expectedTitles].sort());
+  });
+
+const expectStatus = (device, status) =>
+  waitUntil(() => expect(device.select(selectSyncStatus)).toMatchObject(status));
+
+beforeEach(async () => {
+  const email = createEmail();
+  phone = await startDevice(email);
+  laptop = await startDevice(email);
+  await phone.dispatch(requestSignInCode(email));
+  const [{ code }] = await requestControl(ports, 'GET', `/mail?to=${email}`);
+  await phone.dispatch(signInWithCode({ email, code }));
+  await laptop.dispatch(signInWithProvider('google'));
+  for (const device of [phone, laptop]) await expectStatus(device, { state: 'synced' });
+});
+
+afterEach(() => [phone, laptop].forEach((device) => device.dispatch(stopBackgroundWork())));
+registerClientCleanup();
+
+test('a new task and its deletion reach the other device', async () => {
+  const id = await phone.addTask('Milk');
+  await expectTitles(laptop, ['Milk']);
+  await laptop.dispatch(deleteRecords([{ collection: 'tasks', id }]));
+  await expectTitles(phone, []);
+});
+
+test('a trial bought on one device opens the other', async () => {
+  await waitUntil(() => expect(laptop.select(selectAccess)).toBe('denied'));
+  await phone.dispatch(purchasePlan('yearly'));
+  await waitUntil(() => expect(laptop.select(selectAccess)).toBe('granted'));
+});
+
+test('an offline edit merges with an edit to another field of the same task', async () => {
+  const id = await phone.addTask('Milk');
+  await expectTitles(laptop, ['Milk']);
+
+  phone.setReachable(false);
+  await phone.updateTask(id, { title: 'Oat milk' });
+  await expectStatus(phone, { state: 'offline', pendingCount: 1 });
+  await laptop.updateTask(id, { priority: 3 });
+  await expectStatus(laptop, { state: 'synced', pendingCount: 0 });
+
+  phone.setReachable(true);
+  phone.dispatch(syncNow());
+  for (const device of [phone, laptop]) {
+    await waitUntil(() =>
+      expect(device.select(selectRecord, 'tasks', id)).toMatchObject({
+        title: 'Oat milk',
+        priority: 3,
+      }),
+    );
+  }
+});
+
+test('simultaneous imports of several batches lose no record', async () => {
+  const createTitles = (prefix) => Array.from({ length: 250 }, (_, index) => `${prefix}-${index}`);
+  const importTasks = (device, titles) =>
+    device.dispatch(
+      saveRecords(titles.map((title) => ({ collection: 'tasks', id: title, fields: { title } }))),
+    );
+  await Promise.all([
+    importTasks(phone, createTitles('a')),
+    importTasks(laptop, createTitles('b')),
+  ]);
+  for (const device of [phone, laptop]) {
+    await expectTitles(device, [...createTitles('a'), ...createTitles('b')]);
+    await expectStatus(device, { state: 'synced', pendingCount: 0 });
+  }
+});
+
+test('offline edits survive a revoked session and sync after the next sign-in', async () => {
+  const { uid } = phone.select(selectSession).user;
+  const titles = ['One', 'Two', 'Three'];
+  laptop.setReachable(false);
+  phone.setReachable(false);
+  for (const title of titles) await phone.addTask(title);
+
+  await admin.auth.updateUser(uid, { disabled: true });
+  phone.expireIdToken();
+  phone.setReachable(true);
+  phone.dispatch(syncNow());
+  await waitUntil(() => expect(phone.select(selectSession).needsSignIn).toBe(true));
+  await expectStatus(phone, { pendingCount: titles.length });
+
+  await admin.auth.updateUser(uid, { disabled: false });
+  await phone.dispatch(signInWithProvider('apple'));
+  await expectStatus(phone, { state: 'synced', pendingCount: 0 });
+  laptop.setReachable(true);
+  laptop.dispatch(syncNow());
+  await expectTitles(laptop, titles);
+});
