@@ -193,10 +193,10 @@ describe('items that cannot be imported as written', () => {
     [/EXRULE/, createBrokenEvent(START, 'EXRULE:FREQ=DAILY')],
     [/QUOTED-PRINTABLE/, createBrokenEvent(START, 'LOCATION;ENCODING=QUOTED-PRINTABLE:Caf=C3=A9')],
     [/limit of 900 kB/, createBrokenEvent(START, `EXDATE:${manyDates}`)],
-    [
-      /too many clock changes/,
-      `${createEasternZone('X', 'FREQ=SECONDLY')}\r\n${createBrokenEvent('DTSTART;TZID=X:20270310T090000')}`,
-    ],
+    ...['FREQ=SECONDLY', 'FREQ=YEARLY;COUNT=5000'].map((rule) => [
+      /clock-change rules/,
+      `${createEasternZone('X', rule)}\r\n${createBrokenEvent('DTSTART;TZID=X:20270310T090000')}`,
+    ]),
     [/is a task/, createComponent('VTODO', 'SUMMARY:Broken')],
   ])('one is skipped with %s and the rest is imported', (explanation, item) => {
     expect(importFile(createFile(item, SERIES))).toMatchObject({

@@ -6,7 +6,7 @@ import { parseTimeValue } from './timeValues.js';
 
 const OFFSET_PATTERN = /^([+-]?)([01]\d|2[0-3]):?([0-5]\d)([0-5]\d)?$/;
 const MAX_OBSERVANCE_COUNT = 1_000;
-const MAX_RULE_COUNT = 50;
+const MAX_RULE_COUNT = 24;
 const TIME_PART_NAMES = ['BYHOUR', 'BYMINUTE', 'BYSECOND'];
 
 function readOffsetMinutes(component, propertyName) {
@@ -33,9 +33,14 @@ function readObservances(component) {
   ];
 }
 
+// Each look-up in a new year expands these rules, so their cost must not depend on their age.
 function isYearlyTransition({ rule }) {
   const parts = parseRule(rule);
-  return parts.FREQ === 'YEARLY' && !TIME_PART_NAMES.some((name) => parts[name]?.length > 1);
+  return (
+    parts.FREQ === 'YEARLY' &&
+    !parts.COUNT &&
+    !TIME_PART_NAMES.some((name) => parts[name]?.length > 1)
+  );
 }
 
 /**
@@ -55,7 +60,7 @@ export function readCustomZone(component) {
     repeatingObservances.length > MAX_RULE_COUNT ||
     !repeatingObservances.every(isYearlyTransition)
   ) {
-    throw new ItemError(`Its time zone ${quoteText(name)} has too many clock changes.`);
+    throw new ItemError(`Its time zone ${quoteText(name)} has unsupported clock-change rules.`);
   }
   return observances.length > 0 ? { name, observances } : null;
 }
