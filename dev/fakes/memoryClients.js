@@ -55,12 +55,13 @@ export function createMemoryClients(
     return account;
   }
 
-  function getOwnAccount(uid) {
+  function getOwnAccount(uid, deletedAccountReason = 'permissionDenied') {
     assertOnline();
     const account = credentials.session?.account;
-    if (account?.user.uid !== uid || account.isDeleted) {
+    if (account?.user.uid !== uid) {
       throw new ServiceError('unauthenticated', 'The session cannot read the records of uid.');
     }
+    if (account.isDeleted) throw new ServiceError(deletedAccountReason, 'The rules refuse uid.');
     return getCaller();
   }
 
@@ -89,7 +90,7 @@ export function createMemoryClients(
     recordBackend: {
       readHead: async (uid) => getOwnAccount(uid).head,
       pullPage: async (request) => getOwnAccount(request.uid).pullPage(request),
-      push: async (request) => getOwnAccount(request.uid).push(request),
+      push: async (request) => getOwnAccount(request.uid, 'unauthenticated').push(request),
       subscribeToHead(uid, onHead) {
         const unsubscribe = credentials.session?.account.subscribeToHead((head) => {
           if (networkMonitor.isOnline()) onHead(head);

@@ -29,6 +29,8 @@ export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
  *   slash, with which a record is stored on the device.
  * @property {(partition: string, nowMs: number) => boolean} [isStartupPartition] Whether Today
  *   needs a partition. The others load after the first paint.
+ * @property {(partition: string, nowMs: number) => boolean} [isPastPartition] Whether Today will
+ *   never need a partition again. The records of all such partitions are stored together.
  */
 
 /**
@@ -50,6 +52,7 @@ export function defineCollection(definition) {
     itemListFields: [],
     getPartition: () => 'all',
     isStartupPartition: () => true,
+    isPastPartition: () => false,
     ...definition,
     mergeUnits: [...mergeGroups, ...ungroupedFieldNames.map((fieldName) => [fieldName])],
     recordSchema: v.looseObject({ ...METADATA_FIELDS, ...fields }),

@@ -2,7 +2,7 @@ import { LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { defineCollection } from '../records/defineCollection.js';
 import { createTextSchema, timestampSchema } from '../records/fieldSchemas.js';
-import { getTaskPartition, isStartupTaskPartition } from './taskPartitions.js';
+import { getTaskPartition, isPastTaskPartition, isStartupTaskPartition } from './taskPartitions.js';
 
 const DUE_AT_PATTERN =
   /^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])(T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]Z)?$/;
@@ -27,4 +27,5 @@ export const taskCollection = defineCollection({
   conflictCopy: { field: 'notes', titleField: 'title' },
   getPartition: getTaskPartition,
   isStartupPartition: isStartupTaskPartition,
+  isPastPartition: isPastTaskPartition,
 });

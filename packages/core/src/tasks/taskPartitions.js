@@ -16,6 +16,17 @@ export function getTaskPartition({ done, doneAt, dueAt }) {
 }
 
 /**
+ * Tests whether a partition holds only tasks that were completed before today.
+ * @param {string} partition
+ * @param {number} nowMs
+ * @returns {boolean}
+ */
+export function isPastTaskPartition(partition, nowMs) {
+  const [kind, weekIndex] = partition.split('_');
+  return kind === 'done' && Number(weekIndex) < getWeekIndex(nowMs - TODAY_MARGIN_MS);
+}
+
+/**
  * Tests whether a partition can hold a task that is overdue, due today or completed today.
  * @param {string} partition
  * @param {number} nowMs
@@ -23,6 +34,6 @@ export function getTaskPartition({ done, doneAt, dueAt }) {
  */
 export function isStartupTaskPartition(partition, nowMs) {
   const [kind, weekIndex] = partition.split('_');
-  if (kind === 'done') return Number(weekIndex) >= getWeekIndex(nowMs - TODAY_MARGIN_MS);
+  if (kind === 'done') return !isPastTaskPartition(partition, nowMs);
   return kind === 'due' && Number(weekIndex) <= getWeekIndex(nowMs + TODAY_MARGIN_MS);
 }

@@ -17,14 +17,16 @@ import {
 export class LeaderWriter {
   #replica;
   #leaderId;
+  #clock;
 
   /**
    * @param {import('./Replica.js').Replica} replica
-   * @param {string} leaderId A fencing token that no other writer has used.
+   * @param {{idGenerator: object, clock: object}} services
    */
-  constructor(replica, leaderId) {
+  constructor(replica, { idGenerator, clock }) {
     this.#replica = replica;
-    this.#leaderId = leaderId;
+    this.#leaderId = idGenerator.createId();
+    this.#clock = clock;
   }
 
   /** Invalidates every earlier writer, then loads all that they wrote. */
@@ -72,7 +74,10 @@ export class LeaderWriter {
   commit({ writes = [], cursors, rejectedEdit, discardedChunks = [], ...manifestChanges }) {
     const { mutex, view } = this.#replica;
     return mutex.runExclusive(async () => {
-      const plan = planChunkWrites(view.serverCopies, writes, view.manifest.nextChunkNumber);
+      const plan = planChunkWrites(view.serverCopies, writes, {
+        firstChunkNumber: view.manifest.nextChunkNumber,
+        nowMs: this.#clock.now(),
+      });
       const generation = view.manifest.generation + 1;
       const manifest = {
         ...view.manifest,

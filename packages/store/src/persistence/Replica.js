@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { appendEdits } from './outboxOperations.js';
 import { ReplicaView } from './ReplicaView.js';
 import {
-  DELETED_PARTITION,
+  ARCHIVE_PARTITION,
   getSegmentKey,
   INVALID_PARTITION,
   MANIFEST_KEY,
@@ -20,7 +20,7 @@ const MAX_UNPUBLISHED_RECORD_COUNT = 8_000;
 
 function isStartupChunk(chunkKey, nowMs) {
   const { collection, partition } = parseChunkKey(chunkKey);
-  if (partition === DELETED_PARTITION || partition === INVALID_PARTITION) return false;
+  if (partition === ARCHIVE_PARTITION || partition === INVALID_PARTITION) return false;
   return COLLECTIONS[collection].isStartupPartition(partition, nowMs);
 }
 

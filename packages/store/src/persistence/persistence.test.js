@@ -1,3 +1,4 @@
+import { DAY_MS } from '@daysheaf/config';
 import { createMemoryStorage } from '../../../../dev/fakes/memoryServices.js';
 import {
   saveRecords,
@@ -69,6 +70,26 @@ describe('format version', () => {
     });
     expect(device.services.storage.dump()).toEqual(scopes);
   });
+});
+
+test('past tasks and events share one chunk each, and a future event loads at start on its day', async () => {
+  const { backend, account } = createServer();
+  const createEvent = (date) => ({
+    collection: 'events',
+    id: date,
+    fields: { calendarId: 'home', title: date, start: date, end: date, allDay: true },
+  });
+  account.writeRecords([
+    ...createTaskEntries(50, (index) => ({ done: true, doneAt: index * 30 * DAY_MS })),
+    ...['2020-01-01', '2026-12-01', '2027-06-01'].map(createEvent),
+  ]);
+  const device = await signInDevice({ backend });
+  expect(listKeys(device, 'records/tasks/')).toHaveLength(1);
+  expect(listKeys(device, 'records/events/')).toHaveLength(2);
+
+  jest.setSystemTime(Date.parse('2027-06-01T08:00:00Z'));
+  const nextRun = await restoreDevice(device.persistentOptions);
+  expect(nextRun.select(selectRecords, 'events')).toMatchObject([{ title: '2027-06-01' }]);
 });
 
 describe('with 2,000 tasks', () => {

@@ -1,6 +1,6 @@
 import { addMissingDefaults, COLLECTIONS, isValidRecord } from '@daysheaf/core';
 import {
-  DELETED_PARTITION,
+  ARCHIVE_PARTITION,
   getChunkKey,
   INVALID_PARTITION,
   MAX_VALUE_LENGTH,
@@ -10,9 +10,11 @@ const ENVELOPE_LENGTH = JSON.stringify({ generation: Number.MAX_SAFE_INTEGER, re
 
 const getStoredLength = (record) => JSON.stringify(record).length + ','.length;
 
-function getPartition(collection, record) {
+function getPartition(collection, record, nowMs) {
   if (!isValidRecord(collection, record)) return INVALID_PARTITION;
-  return record.deleted ? DELETED_PARTITION : collection.getPartition(record);
+  if (record.deleted) return ARCHIVE_PARTITION;
+  const partition = collection.getPartition(record);
+  return collection.isPastPartition(partition, nowMs) ? ARCHIVE_PARTITION : partition;
 }
 
 /**
@@ -20,10 +22,11 @@ function getPartition(collection, record) {
  * A record changes at most two chunks, and `serverCopies` is not modified.
  * @param {import('./ServerCopies.js').ServerCopies} serverCopies With every chunk loaded.
  * @param {{collection: string, record: object}[]} writes At most one per record.
- * @param {number} firstChunkNumber The lowest unused chunk number.
+ * @param {{firstChunkNumber: number, nowMs: number}} options `firstChunkNumber` is the lowest
+ *   unused chunk number.
  * @returns {{chunks: object[], nextChunkNumber: number}} The changed chunks, including emptied ones.
  */
-export function planChunkWrites(serverCopies, writes, firstChunkNumber) {
+export function planChunkWrites(serverCopies, writes, { firstChunkNumber, nowMs }) {
   let nextChunkNumber = firstChunkNumber;
   const drafts = new Map();
   const keysByPartition = new Map();
@@ -60,7 +63,10 @@ export function planChunkWrites(serverCopies, writes, firstChunkNumber) {
       source.length -= getStoredLength(previousCopy.record);
     }
 
-    const location = { collection, partition: getPartition(COLLECTIONS[collection], record) };
+    const location = {
+      collection,
+      partition: getPartition(COLLECTIONS[collection], record, nowMs),
+    };
     const recordLength = getStoredLength(record);
     const keyWithRoom = getPartitionKeys(location).find(
       (key) => ENVELOPE_LENGTH + getChunk(key).length + recordLength <= MAX_VALUE_LENGTH,

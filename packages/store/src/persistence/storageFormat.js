@@ -13,8 +13,8 @@ export const OUTBOX_KEY = 'outbox';
 /** Prefix of the keys of rejected edits, which end with the edit's sequence. */
 export const REJECTED_EDIT_PREFIX = 'rejectedEdits/';
 
-/** Partition of deleted records. */
-export const DELETED_PARTITION = '$deleted';
+/** Partition of deleted records and of those that Today will never need again. */
+export const ARCHIVE_PARTITION = '$archive';
 /** Partition of pulled records that failed validation. */
 export const INVALID_PARTITION = '$invalid';
 

@@ -55,18 +55,16 @@ export class SyncSession {
   async #ensureWriter() {
     if (this.#writer) return;
     const { replica, services } = this.#context;
-    const writer = new LeaderWriter(replica, services.idGenerator.createId());
+    const writer = new LeaderWriter(replica, services);
     await writer.claimStorage();
     this.#writer = writer;
   }
 
-  async #readOrCreateHead({ services: { auth, recordBackend }, replica: { uid } }) {
-    const head = await recordBackend.readHead(uid).catch(async (error) => {
-      // A session that cannot read its own head may be of a deleted account, which the function
+  async #readOrCreateHead({ services: { recordBackend }, replica: { uid } }) {
+    const head = await recordBackend.readHead(uid).catch((error) => {
+      // A session that may not read its own head can be of a deleted account, which the function
       // call below confirms.
-      const mayBeDeleted =
-        error.reason === 'unauthenticated' && (await auth.getCurrentUser())?.uid === uid;
-      if (!mayBeDeleted) throw error;
+      if (error.reason !== 'permissionDenied') throw error;
     });
     if (head) return head;
     await this.#initializeAccount();

@@ -5,25 +5,23 @@ const PAGE_RECORD_COUNT = 1_000;
 async function pullCollection({ services, replica, writer }, collection, head) {
   const cursor = replica.view.manifest.cursors[collection];
   const afterRevision = cursor?.revision ?? 0;
-  let pageCursor = cursor?.pageCursor ?? null;
-  do {
-    const { records, nextPageCursor } = await services.recordBackend.pullPage({
-      uid: replica.uid,
-      collection,
-      afterRevision,
-      pageCursor,
-      limit: PAGE_RECORD_COUNT,
-    });
-    pageCursor = nextPageCursor;
-    await writer.commit({
+  const request = { uid: replica.uid, collection, afterRevision, limit: PAGE_RECORD_COUNT };
+  const fetchPage = (pageCursor) => services.recordBackend.pullPage({ ...request, pageCursor });
+  const storePage = ({ records }, nextCursor) =>
+    writer.commit({
       writes: records.map((record) => ({ collection, record })),
-      cursors: {
-        [collection]: pageCursor
-          ? { revision: afterRevision, pageCursor }
-          : { revision: head.revision },
-      },
+      cursors: { [collection]: nextCursor },
     });
-  } while (pageCursor);
+
+  let page = await fetchPage(cursor?.pageCursor ?? null);
+  while (page.nextPageCursor) {
+    const pageCursor = page.nextPageCursor;
+    [page] = await Promise.all([
+      fetchPage(pageCursor),
+      storePage(page, { revision: afterRevision, pageCursor }),
+    ]);
+  }
+  await storePage(page, { revision: head.revision });
 }
 
 async function getAcknowledgementChanges({ replica, writer, services }, head) {

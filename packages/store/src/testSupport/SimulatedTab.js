@@ -8,7 +8,7 @@ import {
 } from '../../index.js';
 
 const STORAGE_LATENCY_MS = 1;
-const LOCK_LATENCY_MS = 20;
+const TAB_LATENCY_MS = 100;
 const LATE_COMMIT_DELAY_MS = 700;
 
 const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
@@ -118,16 +118,15 @@ export class SimulatedTab {
     };
   }
 
+  // The latency lets a resumed tab act for a while as the leader that it no longer is.
   #wrapCoordinator({ broadcast, subscribe, requestLeadership }) {
+    const delayCallback = (callback) =>
+      this.#wrapCallback(this.#wrapCall(TAB_LATENCY_MS, async (value) => callback(value)));
     return {
       broadcast,
-      subscribe: (onMessage) => subscribe(this.#wrapCallback(onMessage)),
-      // The latency lets a resumed tab act for a while as the leader that it no longer is.
+      subscribe: (onMessage) => subscribe(delayCallback(onMessage)),
       requestLeadership: ({ onAcquire, onLose }) =>
-        requestLeadership({
-          onAcquire: this.#wrapCallback(this.#wrapCall(LOCK_LATENCY_MS, async () => onAcquire())),
-          onLose: this.#wrapCallback(this.#wrapCall(LOCK_LATENCY_MS, async () => onLose())),
-        }),
+        requestLeadership({ onAcquire: delayCallback(onAcquire), onLose: delayCallback(onLose) }),
     };
   }
 }
