@@ -1,5 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
-import { COLLECTIONS, isValidRecord, ServiceError } from '@daysheaf/core';
+import { advanceHead, COLLECTIONS, isValidRecord, ServiceError } from '@daysheaf/core';
 
 const clone = (value) => JSON.parse(JSON.stringify(value));
 
@@ -38,7 +38,6 @@ export class MemoryAccount {
 
   /** Writes `[{collection, id, fields}]` in one revision without validation, as a function can. */
   writeRecords(records, nowMs = 0) {
-    this.head ??= { revision: 0, collectionRevisions: {}, acknowledgedSequences: {} };
     const metadata = {
       userId: this.user.uid,
       createdAt: nowMs,
@@ -100,13 +99,12 @@ export class MemoryAccount {
   }
 
   #commit(writes, acknowledgedSequences) {
-    const head = clone(this.head);
-    head.revision += 1;
-    Object.assign(head.acknowledgedSequences, acknowledgedSequences);
+    const collectionNames = writes.map(({ collection }) => collection);
+    const head = advanceHead(this.head ?? undefined, collectionNames);
+    head.acknowledgedSequences = { ...head.acknowledgedSequences, ...acknowledgedSequences };
     for (const { collection, record } of clone(writes)) {
       record.revision = head.revision;
       this.#recordsByCollection.get(collection).set(record.id, record);
-      head.collectionRevisions[collection] = head.revision;
     }
     this.head = head;
     this.#headListeners.forEach((onHead) => this.#notify(onHead));
