@@ -7,19 +7,19 @@ import { startBackend } from './startBackend.js';
  * Checks prerequisites and ports, then starts the backend and a web server in parallel.
  * @param {{servers: object, signal: AbortSignal}} command The context that `runCommand` gives.
  * @param {object} [options] Also takes the options of `startBackend`.
- * @param {(options: {port: number, signal: AbortSignal}) => Promise<object>} [options.startWebServer]
+ * @param {(command: object, ports: object) => Promise<void>} [options.startWebServer]
  * @returns {Promise<Record<string, number>>} The ports.
  */
-export async function startStack({ servers, signal }, { startWebServer, ...backendOptions } = {}) {
+export async function startStack(command, { startWebServer, ...backendOptions } = {}) {
   assertEmulatorPrerequisites();
   const ports = getStackPorts();
   await assertPortsFree(ports);
 
   console.log('Starting the emulators…');
-  // Both starts settle before an error is thrown, so that `servers` holds whatever must be stopped.
+  // Both starts settle before an error is thrown, so that every started server is stopped.
   const results = await Promise.allSettled([
-    startBackend({ servers, signal }, { ports, ...backendOptions }),
-    startWebServer?.({ port: ports.web, signal }).then(servers.add),
+    startBackend(command, { ports, ...backendOptions }),
+    startWebServer?.(command, ports),
   ]);
   const rejection = results.find(({ status }) => status === 'rejected');
   if (rejection) throw rejection.reason;

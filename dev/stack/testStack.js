@@ -25,9 +25,9 @@ export async function exportTestApp(signal) {
  */
 export function startTestStack(command) {
   return startStack(command, {
-    async startWebServer({ port, signal }) {
+    async startWebServer({ servers, signal }, ports) {
       await exportTestApp(signal);
-      return startStaticServer({ port, directory: getStackPath('web') });
+      servers.add(await startStaticServer({ port: ports.web, directory: getStackPath('web') }));
     },
   });
 }

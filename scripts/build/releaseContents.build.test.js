@@ -1,0 +1,52 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { DEVELOPMENT_SIGN_IN_KEY } from '../../dev/control/signInKey.js';
+import { DEFAULT_FAKE_STATES } from '../../dev/fakes/createFakeStates.js';
+import { TEST_LOGIN_EMAIL } from '../../dev/sampleData/index.js';
+
+const releaseDirectory = process.env.DAYSHEAF_RELEASE_DIRECTORY;
+const DEVELOPMENT_PATH_PATTERN =
+  /^(dev|e2e|bench|scripts|test)\/|@daysheaf\/dev|\/testSupport\/|\.test\.js$/;
+
+function listFiles(directoryName) {
+  return readdirSync(path.join(releaseDirectory, directoryName), {
+    recursive: true,
+    withFileTypes: true,
+  })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+}
+
+function readSources(sourceMapPath) {
+  return JSON.parse(readFileSync(path.join(releaseDirectory, sourceMapPath))).sources;
+}
+
+function expectOnlyProductionModules(modulePaths, entryPath) {
+  expect(modulePaths).toContain(entryPath);
+  expect(modulePaths.filter((modulePath) => DEVELOPMENT_PATH_PATTERN.test(modulePath))).toEqual([]);
+}
+
+test.each(['web', 'ios', 'android'])('no %s bundle has a module from dev/', (platform) => {
+  const modulePaths = listFiles(`${platform}/_expo/static/js`)
+    .flatMap((bundle) => readSources(`source-maps/${platform}/${path.basename(bundle)}.map`))
+    .map((source) => source.replace(/^\//, ''));
+  expectOnlyProductionModules(modulePaths, 'apps/daysheaf/index.js');
+});
+
+test('the functions have no module from dev/', () => {
+  const modulePaths = readSources('functions/index.js.map').map((source) =>
+    path.relative('', path.resolve(releaseDirectory, 'functions', source)),
+  );
+  expectOnlyProductionModules(modulePaths, 'functions/index.js');
+});
+
+test.each([TEST_LOGIN_EMAIL, DEFAULT_FAKE_STATES.identityEmail, DEVELOPMENT_SIGN_IN_KEY])(
+  'no file contains the development value %s',
+  (value) => {
+    expect(listFiles('.').filter((filePath) => readFileSync(filePath).includes(value))).toEqual([]);
+  },
+);
+
+test('the web directory publishes no source map', () => {
+  expect(listFiles('web').filter((filePath) => filePath.endsWith('.map'))).toEqual([]);
+});
