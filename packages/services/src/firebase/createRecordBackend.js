@@ -1,4 +1,4 @@
-import { ServiceError } from '@daysheaf/core';
+import { advanceHead, getCollectionPath, getHeadPath, ServiceError } from '@daysheaf/core';
 import {
   collection as getCollection,
   doc,
@@ -12,7 +12,6 @@ import {
   startAfter,
   where,
 } from 'firebase/firestore/lite';
-import { getCollectionPath, getHeadPath } from './firestorePaths.js';
 import { runAsUser } from './runAsUser.js';
 import { createAdaptiveRunner } from './runRequest.js';
 
@@ -57,18 +56,6 @@ function throwHeadError(cause) {
   throw new ServiceError('unauthenticated', 'The session cannot read its own head.', { cause });
 }
 
-function advanceHead(head, { deviceId, acknowledgedSequence, writes }) {
-  const revision = head.revision + 1;
-  return {
-    revision,
-    collectionRevisions: {
-      ...head.collectionRevisions,
-      ...Object.fromEntries(writes.map(({ collection }) => [collection, revision])),
-    },
-    acknowledgedSequences: { ...head.acknowledgedSequences, [deviceId]: acknowledgedSequence },
-  };
-}
-
 /**
  * Creates the request methods of the record backend.
  * @param {import('./initializeFirebase.js').Firebase} firebase
@@ -99,13 +86,17 @@ export function createRecordBackend({ auth, liteFirestore }) {
   }
 
   async function writeIfCurrent(transaction, request) {
-    const { uid, baseRevision, writes } = request;
+    const { uid, baseRevision, deviceId, acknowledgedSequence, writes } = request;
     const head = (await transaction.get(getHeadReference(uid))).data();
     if (head?.revision !== baseRevision) return STALE_RESULT;
     for (const { collection, record } of writes) {
       transaction.set(doc(getCollectionReference(uid, collection), record.id), record);
     }
-    const nextHead = advanceHead(head, request);
+    const collectionNames = writes.map(({ collection }) => collection);
+    const nextHead = {
+      ...advanceHead(head, collectionNames),
+      acknowledgedSequences: { ...head.acknowledgedSequences, [deviceId]: acknowledgedSequence },
+    };
     transaction.update(getHeadReference(uid), nextHead);
     return { status: 'committed', revision: nextHead.revision };
   }

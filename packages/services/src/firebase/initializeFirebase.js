@@ -1,7 +1,10 @@
-import { initializeApp, setLogLevel } from 'firebase/app';
+import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
-import { initializeFirestore } from 'firebase/firestore';
-import { initializeFirestore as initializeLiteFirestore } from 'firebase/firestore/lite';
+import { initializeFirestore, setLogLevel } from 'firebase/firestore';
+import {
+  initializeFirestore as initializeLiteFirestore,
+  setLogLevel as setLiteLogLevel,
+} from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 const FUNCTIONS_REGION = 'us-central1';
@@ -29,8 +32,10 @@ function getFirestoreSettings(origin) {
  */
 export function initializeFirebase(configuration, { persistence, appName }) {
   const { authOrigin, firestoreOrigin, functionsOrigin, ...appOptions } = configuration;
-  // At its default level, Firestore logs the whole body of a failed write.
+  // At its default level, Firestore logs the whole body of a failed write. The `setLogLevel` of
+  // firebase/app is not enough: a phone bundle holds two copies of Firebase's logger.
   setLogLevel('silent');
+  setLiteLogLevel('silent');
   const app = initializeApp(appOptions, appName);
   const auth = initializeAuth(app, { persistence });
   if (authOrigin) connectAuthEmulator(auth, authOrigin, { disableWarnings: true });

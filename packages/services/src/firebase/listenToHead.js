@@ -1,6 +1,6 @@
+import { getHeadPath } from '@daysheaf/core';
 import { onAuthStateChanged } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
-import { getHeadPath } from './firestorePaths.js';
 
 /**
  * Listens to a user's sync head whenever that user has the session.
