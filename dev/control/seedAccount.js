@@ -1,6 +1,11 @@
-import { COLLECTIONS, emailSchema, profileCollection, ServiceError } from '@daysheaf/core';
 import {
   advanceHead,
+  COLLECTIONS,
+  emailSchema,
+  profileCollection,
+  ServiceError,
+} from '@daysheaf/core';
+import {
   createAccountRecords,
   createRecordVersion,
   getHeadReference,

@@ -3,5 +3,5 @@ export { getAddressId } from './auth/signInHashes.js';
 export { grantPlan, revokeGrant } from './billing/grants.js';
 export { savePurchase } from './billing/subscriptions.js';
 export * from './database/references.js';
-export { advanceHead, createRecordVersion } from './database/serverRecords.js';
+export { createRecordVersion } from './database/serverRecords.js';
 export { createAccountRecords } from './user/createAccountRecords.js';

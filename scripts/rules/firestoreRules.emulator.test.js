@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { LIMITS } from '@daysheaf/config';
-import { addMissingDefaults, COLLECTIONS, isValidRecord } from '@daysheaf/core';
-import { advanceHead, SERVER_COLLECTIONS } from '@daysheaf/functions/administration';
+import { addMissingDefaults, advanceHead, COLLECTIONS, isValidRecord } from '@daysheaf/core';
+import { SERVER_COLLECTIONS } from '@daysheaf/functions/administration';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import * as v from 'valibot';
 import { createRulesFixture, FIRST_HEAD } from './testSupport/createRulesFixture.js';

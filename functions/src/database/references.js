@@ -1,3 +1,5 @@
+import { getCollectionPath, getHeadPath } from '@daysheaf/core';
+
 /** Top-level collections, which no client can read or write. */
 export const SERVER_COLLECTIONS = Object.freeze({
   deletedAccounts: 'deletedAccounts',
@@ -19,12 +21,12 @@ export const EXPIRING_COLLECTIONS = Object.freeze([
 
 /** Returns the reference of a synced record. */
 export function getRecordReference(firestore, uid, collectionName, id) {
-  return firestore.collection('users').doc(uid).collection(collectionName).doc(id);
+  return firestore.collection(getCollectionPath(uid, collectionName)).doc(id);
 }
 
 /** Returns the reference of a user's sync head. */
 export function getHeadReference(firestore, uid) {
-  return getRecordReference(firestore, uid, 'metadata', 'syncState');
+  return firestore.doc(getHeadPath(uid));
 }
 
 /** Returns the reference of the document whose existence marks an account as deleted. */

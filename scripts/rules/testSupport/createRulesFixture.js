@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { advanceHead, createRecordVersion } from '@daysheaf/functions/administration';
+import { advanceHead } from '@daysheaf/core';
+import { createRecordVersion } from '@daysheaf/functions/administration';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
