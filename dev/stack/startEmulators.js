@@ -31,6 +31,8 @@ async function writeFirebaseConfiguration({ workingDirectory, ports, watchSource
       eventarc: getAddress('eventarc'),
       tasks: getAddress('tasks'),
       ui: { enabled: false },
+      // The rules tests use a project id of their own.
+      singleProjectMode: false,
     },
   };
   await writeFile(path.join(workingDirectory, 'firebase.json'), JSON.stringify(configuration));
@@ -89,6 +91,9 @@ export async function startEmulators({
       XDG_CONFIG_HOME: workingDirectory,
       TMPDIR: await createTemporaryDirectory(workingDirectory),
       NO_UPDATE_NOTIFIER: '1',
+      // The CLI runs `npm show firebase-functions` at every start.
+      npm_config_offline: 'true',
+      npm_config_update_notifier: 'false',
       // Without this, functions are discovered through a server that listens on all interfaces.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
