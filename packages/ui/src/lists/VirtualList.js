@@ -1,36 +1,25 @@
 import { LAYOUT, SPACING } from '@daysheaf/config';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-const getRowKey = (row) => row.key;
-const getRowType = (row) => row.type;
-// Without this, the list follows a visible row that moves to another section.
-const FIXED_SCROLL_OFFSET = { disabled: true };
+import WindowedList from './WindowedList';
 
 /** A centred list that mounts only its visible `rows`. Each row has a `key` and a `type`. */
-const VirtualList = ({ rows, renderRow, header, initialRowIndex }) => {
-  const renderItem = useCallback(
-    ({ item }) => <View style={styles.row}>{renderRow(item)}</View>,
+const VirtualList = ({ rows, renderRow, initialRowIndex }) => {
+  const renderCentredRow = useCallback(
+    (row) => <View style={styles.row}>{renderRow(row)}</View>,
     [renderRow],
   );
   return (
-    <FlashList
-      data={rows}
-      initialScrollIndex={initialRowIndex}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
-      renderItem={renderItem}
-      ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : undefined}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+    <WindowedList
+      rows={rows}
+      renderRow={renderCentredRow}
+      initialRowIndex={initialRowIndex}
+      paddingBottom={2 * SPACING.xxl}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 2 * SPACING.xxl },
   row: {
     width: '100%',
     maxWidth: LAYOUT.contentMaxWidth,

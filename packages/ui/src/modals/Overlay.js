@@ -1,13 +1,23 @@
-import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 
 /** While its value is true, overlays render nothing. Modals draw above any covering view. */
 export const OverlaysHiddenContext = createContext(false);
 
+// On the web, a modal that another one covers stays exposed to screen readers unless it is hidden.
+const SetParentCoveredContext = createContext(null);
+
 /** A modal layer with a backdrop. Escape and the Android back button call `onClose`. */
 const Overlay = ({ label, style, closesOnBackdrop = false, onClose, children }) => {
   const styles = useStyles();
+  const [isCovered, setIsCovered] = useState(false);
+  const setParentCovered = useContext(SetParentCoveredContext);
+  useEffect(() => {
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [setParentCovered]);
+
   if (useContext(OverlaysHiddenContext)) return null;
   return (
     <Modal
@@ -15,6 +25,7 @@ const Overlay = ({ label, style, closesOnBackdrop = false, onClose, children }) 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       <View
@@ -23,7 +34,7 @@ const Overlay = ({ label, style, closesOnBackdrop = false, onClose, children }) 
         onResponderRelease={() => onClose()}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
-        {children}
+        <SetParentCoveredContext value={setIsCovered}>{children}</SetParentCoveredContext>
       </KeyboardAvoidingView>
     </Modal>
   );

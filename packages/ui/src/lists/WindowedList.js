@@ -1,0 +1,24 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+// Without this, the list follows a visible row that moves to another section.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+/** Scrolls `rows` with recycled native views. */
+const WindowedList = ({ rows, renderRow, initialRowIndex, paddingBottom }) => (
+  <FlashList
+    data={rows}
+    initialScrollIndex={initialRowIndex}
+    keyExtractor={getRowKey}
+    getItemType={getRowType}
+    renderItem={useCallback(({ item }) => renderRow(item), [renderRow])}
+    maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+    keyboardShouldPersistTaps="handled"
+    keyboardDismissMode="on-drag"
+    contentContainerStyle={{ paddingBottom }}
+  />
+);
+
+export default WindowedList;
