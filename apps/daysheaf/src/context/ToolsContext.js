@@ -9,6 +9,14 @@ import { createContext, useContext } from 'react';
  */
 
 /**
+ * @typedef {object} TodayCard
+ * @property {string} id
+ * @property {Function} Card
+ * @property {Record<string, number>} orderByFocus The card's sort key for each profile `focus`.
+ * @property {'schedule' | 'tasks'} [column] Its column in wide windows; without one it spans both.
+ */
+
+/**
  * @typedef {object} ToolManifest
  * @property {string} id The route name and URL path.
  * @property {string} title
@@ -17,7 +25,7 @@ import { createContext, useContext } from 'react';
  * @property {Function} Screen
  * @property {() => string | null} useSummary The status line of the tool's tile on Today.
  * @property {RecordType[]} [recordTypes]
- * @property {{id: string, Card: Function, orderByFocus: Record<string, number>}[]} [todayCards]
+ * @property {TodayCard[]} [todayCards]
  * @property {{id: string, Row: Function}[]} [settingsRows]
  */
 

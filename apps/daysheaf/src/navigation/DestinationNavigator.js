@@ -4,7 +4,7 @@ import {
   useIsFocused,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import ErrorBoundary from '../shared/ErrorBoundary.js';
 import RecordScreen from './RecordScreen.js';
 
@@ -15,7 +15,7 @@ const SplitNavigator = (props) => {
   const renderRoute = (index) => descriptors[state.routes[index].key].render();
   return (
     <NavigationContent>
-      <View role="main" style={styles.split}>
+      <View role="main" style={[styles.split, !isFocused && styles.inactive]}>
         <View style={styles.main}>
           <ErrorBoundary>{renderRoute(0)}</ErrorBoundary>
         </View>
@@ -38,6 +38,8 @@ const DestinationNavigator = ({ destination: { title, Screen } }) => (
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
+  // A browser keeps the controls of a covered tab in the focus order unless they are hidden.
+  inactive: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
 });
 
 export default DestinationNavigator;

@@ -16,6 +16,18 @@ const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · Daysheaf` : 'Daysheaf'),
 };
 
+const ROUTES = {
+  Welcome: { component: OnboardingScreen, options: { title: 'Welcome' } },
+  SignIn: { component: SignInScreen, options: { title: 'Sign in' } },
+  Tabs: { component: TabNavigator },
+};
+
+/** The first name is the default route. */
+function listRouteNames({ status, needsSignIn }, hasSignedIn) {
+  if (status === 'signedIn') return needsSignIn ? ['Tabs', 'SignIn'] : ['Tabs'];
+  return hasSignedIn ? ['SignIn', 'Welcome'] : ['Welcome', 'SignIn'];
+}
+
 const createNavigationTheme = (colours) => ({
   ...DefaultTheme,
   colors: {
@@ -32,35 +44,18 @@ const createNavigationTheme = (colours) => ({
 const RootNavigator = () => {
   const colours = useColours();
   const theme = useMemo(() => createNavigationTheme(colours), [colours]);
-  const { status, needsSignIn } = useSelector(selectSession);
+  const session = useSelector(selectSession);
   const hasSignedIn = useSelector((state) => selectDevicePreference(state, 'hasSignedIn'));
-  const isSignedIn = status === 'signedIn';
-  const signedOutRouteName = hasSignedIn ? 'SignIn' : 'Welcome';
 
   return (
     <NavigationContainer theme={theme} linking={LINKING} documentTitle={DOCUMENT_TITLE}>
       <RootStack.Navigator
-        initialRouteName={isSignedIn ? 'Tabs' : signedOutRouteName}
         screenOptions={SCREEN_OPTIONS}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
-        {isSignedIn ? (
-          <RootStack.Screen name="Tabs" component={TabNavigator} />
-        ) : (
-          <RootStack.Screen
-            name="Welcome"
-            component={OnboardingScreen}
-            options={{ title: 'Welcome' }}
-          />
-        )}
-        {(!isSignedIn || needsSignIn) && (
-          <RootStack.Screen
-            name="SignIn"
-            navigationKey={status}
-            component={SignInScreen}
-            options={{ title: 'Sign in' }}
-          />
-        )}
+        {listRouteNames(session, hasSignedIn).map((name) => (
+          <RootStack.Screen key={name} name={name} {...ROUTES[name]} />
+        ))}
       </RootStack.Navigator>
     </NavigationContainer>
   );

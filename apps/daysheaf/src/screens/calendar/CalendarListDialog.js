@@ -25,7 +25,7 @@ const CalendarListDialog = ({ calendars, onClose }) => {
             leading={<ColourDot colour={colour} />}
             title={name}
             aria-label={`Edit ${name}`}
-            trailingIcon="pencil-outline"
+            trailingIcon="create-outline"
             onPress={() => editCalendar(id)}
             accessory={
               <Toggle

@@ -54,7 +54,11 @@ const CalendarScreen = ({ route, navigation }) => {
             onPress={() => showMonth(today)}
           />
         </Stack>
-        <MonthAgenda monthStart={monthStart} hasHiddenCalendars={hiddenCount > 0} />
+        <MonthAgenda
+          key={`${monthStart}:${calendars.length - hiddenCount}`}
+          monthStart={monthStart}
+          hasHiddenCalendars={hiddenCount > 0}
+        />
       </>
     );
   };

@@ -62,15 +62,14 @@ const MonthAgenda = ({ monthStart, hasHiddenCalendars }) => {
   }
   const todayRowIndex = rows.findIndex(({ date }) => date >= today);
   return (
-    <VirtualList
-      key={monthStart}
-      rows={rows}
-      renderRow={renderRow}
-      header={
-        incompleteEventIds.length > 0 && <IncompleteSeriesNotice eventIds={incompleteEventIds} />
-      }
-      initialRowIndex={todayRowIndex > 0 ? todayRowIndex : undefined}
-    />
+    <>
+      <IncompleteSeriesNotice eventIds={incompleteEventIds} />
+      <VirtualList
+        rows={rows}
+        renderRow={renderRow}
+        initialRowIndex={todayRowIndex > 0 ? todayRowIndex : undefined}
+      />
+    </>
   );
 };
 

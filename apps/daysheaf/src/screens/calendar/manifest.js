@@ -32,7 +32,12 @@ export const calendarManifest = {
     },
   ],
   todayCards: [
-    { id: 'schedule', Card: ScheduleCard, orderByFocus: { work: 10, personal: 30, both: 20 } },
+    {
+      id: 'schedule',
+      Card: ScheduleCard,
+      column: 'schedule',
+      orderByFocus: { work: 10, personal: 30, both: 20 },
+    },
   ],
   settingsRows: [{ id: 'importCalendar', Row: ImportSettingsRow }],
 };

@@ -6,7 +6,11 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useAsyncAction } from '../../shared/useAsyncAction.js';
 import ImportSummaryDialog from './ImportSummaryDialog.js';
 
-const FILE_TYPES = { mimeTypes: ['text/calendar'], extensions: ['.ics', '.ical'] };
+// Android filters by type alone, and mail apps save attachments under any of these.
+const FILE_TYPES = {
+  mimeTypes: ['text/calendar', 'application/ics', 'application/octet-stream'],
+  extensions: ['.ics', '.ical'],
+};
 
 /** @returns {{startImport: () => void, importDialog: import('react').ReactNode}} */
 export function useCalendarImport() {

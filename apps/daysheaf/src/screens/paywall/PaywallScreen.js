@@ -1,4 +1,4 @@
-import { purchasePlan, restorePurchase, selectEntitlement } from '@daysheaf/store';
+import { purchasePlan, restorePurchase, selectEntitlement, selectSession } from '@daysheaf/store';
 import { Button, FlowPage, IconButton, Notice, Spinner, Stack } from '@daysheaf/ui';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -20,6 +20,7 @@ const ENDED_PLAN_TEXTS = {
 const PaywallScreen = ({ onOpenSettings }) => {
   const dispatch = useDispatch();
   const { billing } = useServices();
+  const { user } = useSelector(selectSession);
   const entitlement = useSelector(selectEntitlement);
   const planRequest = useAsyncAction();
   const { runAction, pendingName, failure: purchaseFailure } = useAsyncAction();
@@ -27,7 +28,7 @@ const PaywallScreen = ({ onOpenSettings }) => {
   const failure = purchaseFailure ?? planRequest.failure;
 
   const loadPlans = useEffectEvent(() =>
-    planRequest.runAction('plans', async () => setPlans(await billing.getPlans())),
+    planRequest.runAction('plans', async () => setPlans(await billing.getPlans({ user }))),
   );
   useEffect(() => {
     loadPlans();

@@ -31,7 +31,7 @@ const SORT_OPTIONS = [
 ];
 
 function listRows(sections) {
-  const rows = [];
+  const rows = [{ key: 'sort:', type: 'sort' }];
   for (const sectionId of TASK_SECTION_IDS) {
     const tasks = sections[sectionId];
     if (tasks.length === 0) continue;
@@ -40,13 +40,6 @@ function listRows(sections) {
   }
   return rows;
 }
-
-const renderRow = ({ type, sectionId, count, task }) =>
-  type === 'heading' ? (
-    <SectionHeading {...SECTION_HEADINGS[sectionId]} count={count} />
-  ) : (
-    <TaskRow task={task} isOverdue={sectionId === 'overdue'} />
-  );
 
 const SortChoice = () => {
   const dispatch = useReportingDispatch();
@@ -68,12 +61,17 @@ const SortChoice = () => {
   );
 };
 
+function renderRow({ type, sectionId, count, task }) {
+  if (type === 'sort') return <SortChoice />;
+  if (type === 'heading') return <SectionHeading {...SECTION_HEADINGS[sectionId]} count={count} />;
+  return <TaskRow task={task} isOverdue={sectionId === 'overdue'} />;
+}
+
 const TaskList = () => {
   const sections = useSelector(selectSortedTaskSections);
   const rows = useMemo(() => listRows(sections), [sections]);
   const isFirstSyncRunning = useIsFirstSyncRunning();
-  if (rows.length > 0)
-    return <VirtualList rows={rows} renderRow={renderRow} header={<SortChoice />} />;
+  if (rows.length > 1) return <VirtualList rows={rows} renderRow={renderRow} />;
   if (isFirstSyncRunning) return <StatusMessage title="Fetching your tasks" />;
   return (
     <StatusMessage

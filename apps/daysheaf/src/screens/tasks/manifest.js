@@ -20,7 +20,17 @@ export const tasksManifest = {
   ],
   todayCards: [
     { id: 'quickAdd', Card: QuickAddCard, orderByFocus: { work: 0, personal: 0, both: 0 } },
-    { id: 'overdueTasks', Card: OverdueCard, orderByFocus: { work: 20, personal: 10, both: 10 } },
-    { id: 'dueTasks', Card: DueTodayCard, orderByFocus: { work: 30, personal: 20, both: 30 } },
+    {
+      id: 'overdueTasks',
+      Card: OverdueCard,
+      column: 'tasks',
+      orderByFocus: { work: 20, personal: 10, both: 10 },
+    },
+    {
+      id: 'dueTasks',
+      Card: DueTodayCard,
+      column: 'tasks',
+      orderByFocus: { work: 30, personal: 20, both: 30 },
+    },
   ],
 };

@@ -1,14 +1,34 @@
 import { SPACING } from '@daysheaf/config';
 import { selectProfile } from '@daysheaf/store';
-import { ScrollPage, Stack, TitleBar, useFormatter } from '@daysheaf/ui';
+import { ScrollPage, Stack, TitleBar, useFormatter, useIsWideLayout } from '@daysheaf/ui';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useToolEntries } from '../../context/ToolsContext.js';
 import ToolGrid from './ToolGrid.js';
 
-const PAGE_MAX_WIDTH = 1060;
+const PAGE_MAX_WIDTH = 1200;
 
-/** The tools' cards in the order of the user's focus, and the tool grid beside or below them. */
+const renderCards = (cards) => cards.map(({ id, Card }) => <Card key={id} />);
+
+/** Columns appear in the order of their first cards. */
+const CardColumns = ({ cards }) => {
+  const columnIds = [...new Set(cards.map(({ column }) => column))].filter(Boolean);
+  const renderColumn = (columnId) => renderCards(cards.filter(({ column }) => column === columnId));
+  return (
+    <>
+      {renderColumn(undefined)}
+      <View style={styles.columns}>
+        {columnIds.map((columnId) => (
+          <Stack key={columnId} gap="ms" style={styles.column}>
+            {renderColumn(columnId)}
+          </Stack>
+        ))}
+      </View>
+    </>
+  );
+};
+
+/** The tools' cards in the order of the user's focus, then the tool grid. */
 const TodayScreen = () => {
   const { today, formatDate } = useFormatter();
   const focus = useSelector((state) => selectProfile(state).focus);
@@ -19,23 +39,18 @@ const TodayScreen = () => {
     <>
       <TitleBar title="Today" subtitle={formatDate(today, 'long')} />
       <ScrollPage maxWidth={PAGE_MAX_WIDTH}>
-        <View style={styles.columns}>
-          <Stack gap="ms" style={styles.cards}>
-            {cards.map(({ id, Card }) => (
-              <Card key={id} />
-            ))}
-          </Stack>
-          <ToolGrid style={styles.tools} />
-        </View>
+        <Stack gap="ms">
+          {useIsWideLayout() ? <CardColumns cards={cards} /> : renderCards(cards)}
+          <ToolGrid />
+        </Stack>
       </ScrollPage>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, rowGap: SPACING.ms },
-  cards: { flexGrow: 10, flexShrink: 1, flexBasis: 480 },
-  tools: { flexGrow: 1, flexBasis: 240 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.ms },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });
 
 export default TodayScreen;

@@ -32,12 +32,12 @@ const ToolTile = ({ tool: { id, title, description, icon, useSummary }, isPinned
 };
 
 /** A tile for each tool, pinned ones first. */
-const ToolGrid = ({ style }) => {
+const ToolGrid = () => {
   const { pinnedTools } = useSelector(selectProfile);
   const isPinned = (tool) => pinnedTools.includes(tool.id);
   const tools = [...useTools()].sort((left, right) => isPinned(right) - isPinned(left));
   return (
-    <Section title="Tools" style={style}>
+    <Section title="Tools">
       <Stack direction="wrap" style={styles.grid}>
         {tools.map((tool) => (
           <ToolTile key={tool.id} tool={tool} isPinned={isPinned(tool)} />
