@@ -1,0 +1,117 @@
+import {
+  expect,
+  expectAccessible,
+  expectSyncStatus,
+  getButton,
+  getDialog,
+  getHeading,
+  getRadio,
+  getRegion,
+  getSwitch,
+  getTextbox,
+  openTab,
+  SAMPLE_WEEK,
+  test,
+} from '../pages/app.js';
+import { getEventRows, importCalendar } from '../pages/calendar.js';
+
+const createFile = (name, lines) => ({
+  name,
+  mimeType: 'text/calendar',
+  buffer: Buffer.from(lines.join('\r\n')),
+});
+
+const CHOIR_FILE = createFile('choir.ics', [
+  'BEGIN:VCALENDAR',
+  'VERSION:2.0',
+  'X-WR-CALNAME:Choir',
+  'BEGIN:VEVENT',
+  'UID:rehearsal',
+  'SUMMARY:Rehearsal',
+  'DTSTART;TZID=Europe/Berlin:20270308T190000',
+  'DURATION:PT2H',
+  'RRULE:FREQ=WEEKLY;COUNT=3',
+  'END:VEVENT',
+  'END:VCALENDAR',
+]);
+
+test('a file that is no calendar gets a message and stores nothing', async ({
+  page,
+  seedAccount,
+  signIn,
+}) => {
+  await seedAccount();
+  await signIn(page);
+  await openTab(page, 'Calendar');
+  await importCalendar(page, createFile('budget.ics', ['item,amount', 'rent,900']));
+  await expect(getDialog(page, 'That file wasn’t imported')).toContainText(/n(o|’)t a calendar/);
+  await expectAccessible(page);
+
+  await page.reload();
+  await expectSyncStatus(page, 'Synced');
+  await expect(getHeading(page, 'No events yet')).toBeVisible();
+  await expect(getButton(page, 'Calendars')).toBeHidden();
+});
+
+test('an imported series shows in the device’s zone, once, and loses one occurrence', async ({
+  page,
+  seedAccount,
+  signIn,
+}) => {
+  await seedAccount();
+  await signIn(page);
+  await importCalendar(page, CHOIR_FILE);
+  await expect(page.getByText('Added 1 event to “Choir”.')).toBeVisible();
+  await getButton(page, 'Show events').click();
+  await expect(page).toHaveURL('/calendar?month=2027-03');
+  await importCalendar(page, CHOIR_FILE);
+  await getButton(page, 'Done').click();
+
+  // New York starts daylight saving on 14 March, two weeks before Berlin.
+  await expect(getEventRows(page, 'Rehearsal, 1:00 PM')).toHaveCount(1);
+  await expect(getEventRows(page, 'Rehearsal, 2:00 PM')).toHaveCount(2);
+
+  await getEventRows(page, 'Rehearsal, 1:00 PM').click();
+  await expect(getDialog(page, 'Event')).toContainText('Monday, March 8, 2027');
+  await expectAccessible(page);
+  await getButton(page, 'Delete event').click();
+  await getButton(page, 'Only this one').click();
+  await expect(getEventRows(page, 'Rehearsal')).toHaveCount(2);
+  await getButton(page, 'Undo').click();
+  await expect(getEventRows(page, 'Rehearsal')).toHaveCount(3);
+
+  await getButton(page, 'Next month').click();
+  await expect(getHeading(page, 'No events in April 2027')).toBeVisible();
+});
+
+test('a calendar can be hidden, edited and deleted with its events', async ({
+  page,
+  seedAccount,
+  signIn,
+}) => {
+  await seedAccount({ records: SAMPLE_WEEK });
+  await signIn(page);
+  await expectAccessible(page);
+  await openTab(page, 'Calendar');
+  await expect(getHeading(page, 'Today · Tuesday, October 20')).toBeInViewport();
+  await expectAccessible(page);
+
+  await getButton(page, 'Calendars').click();
+  await getSwitch(page, 'Show Personal').click();
+  await getButton(page, 'Edit Work').click();
+  await getTextbox(page, 'Name').fill('Office');
+  await getRadio(page, 'Purple').click();
+  await expectAccessible(page);
+  await getButton(page, 'Save').click();
+  await expect(getEventRows(page, 'Design review.*Office')).toBeVisible();
+  await expect(getEventRows(page, 'Lunch at the market')).toBeHidden();
+
+  await page.goto('/today/calendar/sample-work');
+  await getButton(page, 'Delete calendar').click();
+  await expect(getDialog(page, 'Delete “Office”?')).toContainText('its 7 events');
+  await getButton(page, 'Delete').click();
+  const review = getEventRows(getRegion(page, 'Schedule'), 'Design review');
+  await expect(review).toBeHidden();
+  await getButton(page, 'Undo').click();
+  await expect(review).toBeVisible();
+});

@@ -1,0 +1,68 @@
+import {
+  chooseMenuItem,
+  expect,
+  expectAccessible,
+  expectLabels,
+  expectScreen,
+  expectSyncStatus,
+  getButton,
+  getRadio,
+  getRegion,
+  getSwitch,
+  getTextbox,
+  openTab,
+  SAMPLE_WEEK,
+  setFakeStates,
+  test,
+} from '../pages/app.js';
+import { openTaskEditor } from '../pages/tasks.js';
+
+test.beforeEach(async ({ page, seedAccount, signIn }) => {
+  await seedAccount({ records: SAMPLE_WEEK });
+  await signIn(page);
+  await chooseMenuItem(page, 'Settings');
+});
+
+test('focus, pinned tools and wake time take effect', async ({ page }) => {
+  await getRadio(page, 'Work').click();
+  await getSwitch(page, 'Pin Tasks').click();
+  await getButton(page, /^Wake time/).click();
+  await getTextbox(page, 'Wake time').fill('6:45');
+  await getButton(page, 'Save').click();
+  await expectAccessible(page);
+
+  await openTab(page, 'Today');
+  await expectLabels(page.getByRole('region'), ['Schedule', 'Overdue', 'Due today', 'Tools']);
+  await expect(getRegion(page, 'Tools').getByRole('button').first()).toHaveAccessibleName(/^Tasks/);
+  await expect(getRadio(await openTaskEditor(page, 'Water the plants'), /^6:45/)).toBeVisible();
+});
+
+test('the dark appearance survives a reload and keeps its contrast', async ({ page }) => {
+  await getRadio(page, 'Dark').click();
+  await expectAccessible(page);
+  await page.reload();
+  await expect(page.getByRole('banner')).toHaveCSS('background-color', 'rgb(30, 30, 30)');
+  for (const name of ['Today', 'Calendar', 'Tasks']) {
+    await openTab(page, name);
+    await expectAccessible(page);
+  }
+});
+
+test('the app lock hides the app until the user authenticates', async ({ page }) => {
+  await getSwitch(page, 'App lock').click();
+  await expect(getSwitch(page, 'App lock')).toBeChecked();
+  await expectSyncStatus(page, 'Synced');
+  await setFakeStates(page, { biometrics: 'failure' });
+  await chooseMenuItem(page, 'Lock');
+  await expectScreen(page, 'Daysheaf is locked');
+
+  await page.goto('/today/task/sample-task-1');
+  await expect(page.getByRole('alert')).toHaveText(/couldn’t confirm/);
+  await expect(page.getByText('Design review')).toBeHidden();
+  await expect(getTextbox(page, 'Title')).toBeHidden();
+  await expectAccessible(page);
+
+  await setFakeStates(page, { biometrics: 'success' });
+  await getButton(page, 'Unlock').click();
+  await expect(getTextbox(page, 'Title')).toHaveValue('Return the library books');
+});
