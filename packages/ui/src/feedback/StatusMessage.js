@@ -1,5 +1,5 @@
 import { LAYOUT, SPACING } from '@daysheaf/config';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
 import Stack from '../layout/Stack.js';
@@ -7,7 +7,7 @@ import Spinner from './Spinner.js';
 
 /** An empty, loading or error state. Without `icon` it shows a spinner; `children` are actions. */
 const StatusMessage = ({ icon, title, description, children }) => (
-  <Stack gap="md" style={styles.container}>
+  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
     {icon ? <Icon name={icon} size={64} tone="controlBorder" /> : <Spinner size="large" />}
     <Stack gap="xs" style={styles.texts}>
       {title && (
@@ -22,11 +22,17 @@ const StatusMessage = ({ icon, title, description, children }) => (
       )}
     </Stack>
     {children}
-  </Stack>
+  </ScrollView>
 );
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+  },
   texts: { width: '100%', maxWidth: LAYOUT.formMaxWidth },
 });
 

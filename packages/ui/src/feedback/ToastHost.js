@@ -32,9 +32,11 @@ const ToastCard = ({ message, isError, action }) => {
   };
   return (
     <View style={[styles.card, isError && styles.errorCard]}>
-      <Text role="alert" variant="small" numberOfLines={3} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.message}>
+        <Text role="alert" variant="small" numberOfLines={3}>
+          {message}
+        </Text>
+      </View>
       {action && <Button variant="plain" label={action.label} onPress={handleAction} />}
     </View>
   );

@@ -2,12 +2,14 @@ import { selectTodayOccurrences } from '@daysheaf/store';
 import { useFormatter } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { createLazyComponent } from '../../shared/createLazyComponent.js';
+import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
 import ImportSettingsRow from './ImportSettingsRow.js';
 import ScheduleCard from './ScheduleCard.js';
 
 function useEventCountText() {
   const { formatCount } = useFormatter();
   const { occurrences } = useSelector(selectTodayOccurrences);
+  if (useIsFirstSyncRunning()) return null;
   return `${occurrences.length > 0 ? formatCount(occurrences.length, 'event') : 'No events'} today`;
 }
 
