@@ -23,6 +23,7 @@ export { default as Text } from './src/general/Text.js';
 export { default as BrandBar } from './src/headers/BrandBar.js';
 export { default as SectionHeading } from './src/headers/SectionHeading.js';
 export { default as TitleBar } from './src/headers/TitleBar.js';
+export { default as ContentColumn } from './src/layout/ContentColumn.js';
 export { default as FlowPage } from './src/layout/FlowPage.js';
 export { default as NavigationBar } from './src/layout/NavigationBar.js';
 export { default as ScrollPage } from './src/layout/ScrollPage.js';

@@ -1,12 +1,13 @@
-import { LAYOUT, SPACING } from '@daysheaf/config';
+import { SPACING } from '@daysheaf/config';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import ContentColumn from '../layout/ContentColumn.js';
 import WindowedList from './WindowedList';
 
 /** A centred list that mounts only its visible `rows`. Each row has a `key` and a `type`. */
 const VirtualList = ({ rows, renderRow, initialRowIndex }) => {
   const renderCentredRow = useCallback(
-    (row) => <View style={styles.row}>{renderRow(row)}</View>,
+    (row) => <ContentColumn style={styles.row}>{renderRow(row)}</ContentColumn>,
     [renderRow],
   );
   return (
@@ -21,9 +22,6 @@ const VirtualList = ({ rows, renderRow, initialRowIndex }) => {
 
 const styles = StyleSheet.create({
   row: {
-    width: '100%',
-    maxWidth: LAYOUT.contentMaxWidth,
-    alignSelf: 'center',
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.sm,
   },

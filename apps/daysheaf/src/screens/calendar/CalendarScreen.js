@@ -1,7 +1,14 @@
-import { LAYOUT, SPACING } from '@daysheaf/config';
+import { SPACING } from '@daysheaf/config';
 import { getMonthStart } from '@daysheaf/core';
 import { selectIsFullyLoaded, selectRecords } from '@daysheaf/store';
-import { Button, MonthStepper, Stack, StatusMessage, TitleBar, useFormatter } from '@daysheaf/ui';
+import {
+  Button,
+  ContentColumn,
+  MonthStepper,
+  StatusMessage,
+  TitleBar,
+  useFormatter,
+} from '@daysheaf/ui';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -45,7 +52,7 @@ const CalendarScreen = ({ route, navigation }) => {
     }
     return (
       <>
-        <Stack direction="row" style={styles.toolbar}>
+        <ContentColumn direction="row" style={styles.toolbar}>
           <MonthStepper monthStart={monthStart} style={styles.stepper} onChange={showMonth} />
           <Button
             variant="plain"
@@ -53,7 +60,7 @@ const CalendarScreen = ({ route, navigation }) => {
             isDisabled={monthStart === getMonthStart(today)}
             onPress={() => showMonth(today)}
           />
-        </Stack>
+        </ContentColumn>
         <MonthAgenda
           key={`${monthStart}:${calendars.length - hiddenCount}`}
           monthStart={monthStart}
@@ -93,9 +100,6 @@ const CalendarScreen = ({ route, navigation }) => {
 
 const styles = StyleSheet.create({
   toolbar: {
-    width: '100%',
-    maxWidth: LAYOUT.contentMaxWidth,
-    alignSelf: 'center',
     justifyContent: 'space-between',
     padding: SPACING.xs,
   },

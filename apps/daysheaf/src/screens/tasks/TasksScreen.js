@@ -1,4 +1,4 @@
-import { LAYOUT, SPACING } from '@daysheaf/config';
+import { SPACING } from '@daysheaf/config';
 import { TASK_SECTION_IDS } from '@daysheaf/core';
 import {
   selectIsFullyLoaded,
@@ -6,7 +6,15 @@ import {
   selectTaskSortOrder,
   setTaskSortOrder,
 } from '@daysheaf/store';
-import { Chip, SectionHeading, Stack, StatusMessage, Text, TitleBar } from '@daysheaf/ui';
+import {
+  Chip,
+  ContentColumn,
+  SectionHeading,
+  Stack,
+  StatusMessage,
+  Text,
+  TitleBar,
+} from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -92,9 +100,9 @@ const TasksScreen = () => {
         subtitle={useRemainingText()}
         actions={[{ icon: 'add', label: 'New task', isPrimary: true, onPress: openNewTask }]}
       />
-      <Stack style={styles.toolbar}>
+      <ContentColumn style={styles.toolbar}>
         <QuickAddField draftId="tasksQuickAdd" placeholder="Add a task" />
-      </Stack>
+      </ContentColumn>
       {useSelector(selectIsFullyLoaded) ? <TaskList /> : <StatusMessage />}
     </>
   );
@@ -102,9 +110,6 @@ const TasksScreen = () => {
 
 const styles = StyleSheet.create({
   toolbar: {
-    width: '100%',
-    maxWidth: LAYOUT.contentMaxWidth,
-    alignSelf: 'center',
     padding: SPACING.md,
     paddingBottom: SPACING.ms,
   },
