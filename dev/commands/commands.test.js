@@ -25,6 +25,11 @@ function expectOneLineFailure({ script, programs = {}, environment }, messagePat
 }
 
 test.each([
+  [
+    'an old Node',
+    { script: 'checkNodeVersion', environment: { npm_package_engines_node: '>=100.2' } },
+    /install Node 100\.2 or later/,
+  ],
   ['missing Java', {}, /^Java 11 or later/],
   ['an old Java', { programs: { java: JAVA_8 } }, /^Java 11 or later/],
   ['a missing Firebase CLI', { programs: { java: JAVA_17 } }, /^The Firebase CLI/],

@@ -1,7 +1,6 @@
 import { ExecaError } from 'execa';
 import { CommandError } from '../stack/CommandError.js';
 import { createServerGroup } from '../stack/createServerGroup.js';
-import { assertNodeVersion } from '../stack/prerequisites.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const INTERRUPTED_EXIT_CODE = 130;
@@ -24,7 +23,6 @@ export async function runCommand(runBody) {
   const servers = createServerGroup();
   let exitCode;
   try {
-    assertNodeVersion();
     exitCode = await runBody({ servers, signal });
   } catch (error) {
     const isExpected = error instanceof CommandError || error instanceof ExecaError;

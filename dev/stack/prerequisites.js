@@ -1,22 +1,8 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { execaSync } from 'execa';
 import which from 'which';
 import { CommandError } from './CommandError.js';
-import { ROOT_DIRECTORY } from './paths.js';
 
 const MIN_JAVA_VERSION = 11;
-
-/** Throws a one-line message if Node is older than `engines.node` in package.json. */
-export function assertNodeVersion() {
-  const { engines } = JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, 'package.json')));
-  const minVersion = engines.node.replace('>=', '');
-  if (process.versions.node.localeCompare(minVersion, 'en', { numeric: true }) < 0) {
-    throw new CommandError(
-      `Node ${process.versions.node} is too old: install Node ${minVersion} or later.`,
-    );
-  }
-}
 
 /** Throws a one-line message if Java or the Firebase CLI is missing. */
 export function assertEmulatorPrerequisites() {

@@ -32,14 +32,9 @@ export async function startBackend(
   });
 
   servers.add(await startControlServer({ ports, stateDirectory, onMail }));
-  servers.add(
-    await startEmulators({
-      workingDirectory,
-      ports,
-      watchSources,
-      importDirectory: exportDirectory,
-      signal,
-    }),
+  await startEmulators(
+    { servers, signal },
+    { workingDirectory, ports, watchSources, importDirectory: exportDirectory },
   );
   if (exportDirectory) servers.add(startDataExport({ hubPort: ports.hub, exportDirectory }));
 }

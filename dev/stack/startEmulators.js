@@ -1,13 +1,10 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { LOOPBACK_HOST, PROJECT_ID } from '../ports.js';
 import { ROOT_DIRECTORY } from './paths.js';
 import { startServerProcess } from './startServerProcess.js';
-
-// A Unix socket path has at most 103 bytes on macOS, and a function worker's socket name adds 31.
-const MAX_SOCKET_DIRECTORY_BYTES = 72;
 
 async function writeFirebaseConfiguration({ workingDirectory, ports, watchSources }) {
   const sourceRulesPath = path.join(ROOT_DIRECTORY, 'firestore.rules');
@@ -47,36 +44,26 @@ async function writeCliSettings(workingDirectory) {
   );
 }
 
-/** Creates the directory of the hub locator file and of the function workers' sockets. */
-async function createTemporaryDirectory(workingDirectory) {
-  const directory = path.join(workingDirectory, 'tmp');
-  if (Buffer.byteLength(directory) > MAX_SOCKET_DIRECTORY_BYTES) {
-    return mkdtemp(path.join(os.tmpdir(), 'daysheaf-'));
-  }
-  await mkdir(directory);
-  return directory;
-}
-
 /**
  * Starts the Auth, Firestore and Functions emulators on loopback.
+ * @param {{servers: object, signal: AbortSignal}} command The context that `runCommand` gives.
  * @param {object} options
  * @param {string} options.workingDirectory An empty directory for configuration and logs.
  * @param {Record<string, number>} options.ports
  * @param {boolean} options.watchSources Whether a changed file reloads the rules and functions.
  * @param {string} [options.importDirectory] An earlier export, loaded if it exists.
- * @param {AbortSignal} [options.signal]
- * @returns {ReturnType<typeof startServerProcess>}
  */
-export async function startEmulators({
-  workingDirectory,
-  ports,
-  watchSources,
-  importDirectory,
-  signal,
-}) {
+export async function startEmulators(
+  { servers, signal },
+  { workingDirectory, ports, watchSources, importDirectory },
+) {
   await writeFirebaseConfiguration({ workingDirectory, ports, watchSources });
   await writeCliSettings(workingDirectory);
-  return startServerProcess({
+  // Holds this stack's hub locator file and worker sockets, whose paths must be short.
+  const temporaryDirectory = await mkdtemp(path.join(os.tmpdir(), 'daysheaf-'));
+  servers.add({ stop: () => rm(temporaryDirectory, { recursive: true, force: true }) });
+
+  const emulators = await startServerProcess({
     name: 'The Firebase emulators',
     command: [
       'firebase',
@@ -89,7 +76,7 @@ export async function startEmulators({
     cwd: workingDirectory,
     environment: {
       XDG_CONFIG_HOME: workingDirectory,
-      TMPDIR: await createTemporaryDirectory(workingDirectory),
+      TMPDIR: temporaryDirectory,
       NO_UPDATE_NOTIFIER: '1',
       // The CLI runs `npm show firebase-functions` at every start.
       npm_config_offline: 'true',
@@ -104,4 +91,5 @@ export async function startEmulators({
     failurePattern: /Failed to load function definition/,
     signal,
   });
+  servers.add(emulators);
 }
