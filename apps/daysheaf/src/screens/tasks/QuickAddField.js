@@ -2,7 +2,6 @@ import { taskCollection, validateFields } from '@daysheaf/core';
 import { createRecord } from '@daysheaf/store';
 import { IconButton, showToast, Stack, TextField } from '@daysheaf/ui';
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../context/ServicesContext.js';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { useDraft } from '../../shared/useDraft.js';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
@@ -10,22 +9,21 @@ import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
 /** Adds a task from its title alone and keeps the focus for the next one. */
 const QuickAddField = ({ draftId, placeholder, dueAt = null }) => {
   const dispatch = useReportingDispatch();
-  const { idGenerator } = useServices();
   const { openRecordEditor } = useAppNavigation();
   const [text = '', setText] = useDraft(draftId);
   const title = text.trim();
   const error = title === '' ? undefined : validateFields(taskCollection, { title }).title;
 
+  const createTask = async (storeDispatch) => {
+    const id = await storeDispatch(createRecord({ collection: 'tasks', fields: { title, dueAt } }));
+    const action = { label: 'Edit', onPress: () => openRecordEditor({ collection: 'tasks', id }) };
+    showToast({ message: `Added “${title}”`, action });
+  };
+
   const addTask = async () => {
     if (title === '' || error) return;
-    const reference = { collection: 'tasks', id: idGenerator.createId() };
     setText(undefined);
-    if (await dispatch(createRecord({ ...reference, fields: { title, dueAt } }))) {
-      const action = { label: 'Edit', onPress: () => openRecordEditor(reference) };
-      showToast({ message: `Added “${title}”`, action });
-    } else {
-      setText(text);
-    }
+    if (!(await dispatch(createTask))) setText(text);
   };
 
   return (
