@@ -1,10 +1,7 @@
 import { DAY_MS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
+import { PLANS } from './billingTerms.js';
 
-const PLANS = [
-  { id: 'monthly', price: 4.99, currencyCode: 'USD', trialDays: 0 },
-  { id: 'yearly', price: 39.99, currencyCode: 'USD', trialDays: 7 },
-];
 const MONTH_DAY_COUNT = 30;
 
 function createBilling(backend, { clock, assertOnline }) {

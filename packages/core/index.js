@@ -13,3 +13,5 @@ export * from './src/time/createFormatter.js';
 export * from './src/time/localDates.js';
 export { parseTimeOfDay } from './src/time/timeOfDay.js';
 export * from './src/time/groupOccurrencesByDay.js';
+export * from './src/byteCounts.js';
+export * from './src/getOrCompute.js';

@@ -126,3 +126,18 @@ test('signing in again after a refused session sends the pending edit', async ()
     expect.objectContaining({ title: 'Water the plants', done: true }),
   );
 });
+
+test('Today shows five overdue tasks and links to the rest', async () => {
+  const { backend } = await renderSubscriberApp();
+  backend.getAccount(EMAIL).writeRecords(
+    Array.from({ length: 6 }, (_, index) => ({
+      collection: 'tasks',
+      id: `old-${index}`,
+      fields: { title: `Old task ${index}`, dueAt: '2027-01-01' },
+    })),
+  );
+  await advanceTime();
+  expect(screen.getAllByRole('checkbox', { name: /^Old task/ })).toHaveLength(5);
+  await pressControl('button', '3 more in Tasks');
+  expect(getHeading('Tasks')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@daysheaf/config';
 import { parseBasicTime, parseEventTime } from './eventTimes.js';
-import { getOrCompute } from './getOrCompute.js';
+import { getOrCompute } from '../getOrCompute.js';
 import { MAX_PERIOD_MS, splitRule } from './rules/ruleParts.js';
 
 /** Upper bound of the difference between a local time and UTC. */

@@ -13,7 +13,6 @@ export {
 } from './eventTimes.js';
 export { findOccurrence } from './findOccurrence.js';
 export * from './getEventDateRange.js';
-export * from './getOrCompute.js';
 export * from './listOccurrences.js';
 export { parseRule } from './rules/parseRule.js';
 export { joinRule, MAX_PERIOD_MS, splitRule } from './rules/ruleParts.js';

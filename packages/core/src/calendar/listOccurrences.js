@@ -1,4 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
+import { overlapsRange } from '../time/overlapsRange.js';
 import { compileSeries } from './compileSeries.js';
 import { createOccurrence, resolvePeriod } from './createOccurrence.js';
 import { expandSeries } from './expandSeries.js';
@@ -34,10 +35,9 @@ function listCandidates(event, range, viewerConverter, budget) {
 }
 
 function expandEvent(event, range, viewerConverter, budget) {
-  const { fromMs, toMs } = range;
   const candidates = listCandidates(event, range, viewerConverter, budget);
   const occurrences = candidates.occurrences
-    .filter(({ startMs, endMs }) => startMs < toMs && (endMs > fromMs || startMs >= fromMs))
+    .filter((occurrence) => overlapsRange(occurrence, range))
     .sort(compareOccurrences);
   return {
     occurrences: occurrences.slice(0, LIMITS.seriesOccurrenceCount),

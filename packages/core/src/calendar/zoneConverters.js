@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@daysheaf/config';
 import { IANAZone } from 'luxon';
 import { compileRule } from './rules/compileRule.js';
 import { floorToDay, parseEventTime } from './eventTimes.js';
-import { getOrCompute } from './getOrCompute.js';
+import { getOrCompute } from '../getOrCompute.js';
 
 /**
  * @typedef {object} ZoneConverter

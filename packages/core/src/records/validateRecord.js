@@ -1,16 +1,15 @@
 import { LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
+import { exceedsByteCount, getByteCount } from '../byteCounts.js';
 import { tombstoneSchema } from './defineCollection.js';
 import { isPurgedRecord } from './recordContent.js';
-
-const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /**
  * @param {object} record
  * @returns {number} The size of `record` as UTF-8 JSON.
  */
 export function getRecordByteCount(record) {
-  return new TextEncoder().encode(JSON.stringify(record)).length;
+  return getByteCount(JSON.stringify(record));
 }
 
 /**
@@ -36,9 +35,7 @@ export function findRecordIssue(collection, record) {
   const { issues } = v.safeParse(collection.recordSchema, record, { abortEarly: true });
   if (issues) return { fieldName: issues[0].path[0].key, message: issues[0].message };
 
-  const mayBeTooLarge =
-    JSON.stringify(record).length * MAX_BYTES_PER_CODE_UNIT > LIMITS.recordBytes;
-  if (mayBeTooLarge && getRecordByteCount(record) > LIMITS.recordBytes) {
+  if (exceedsByteCount(JSON.stringify(record), LIMITS.recordBytes)) {
     return { fieldName: null, message: `One item can hold up to ${LIMITS.recordBytes / 1000} kB.` };
   }
   return null;

@@ -1,3 +1,4 @@
+import { getOrCompute } from '../getOrCompute.js';
 import { getInstantMs } from '../time/localDates.js';
 import { hasDueTime } from './dueDates.js';
 
@@ -15,11 +16,9 @@ const dayEndCache = new Map();
 function getDueMs(dueAt, timeZone) {
   if (dueAt === null) return Number.MAX_SAFE_INTEGER;
   if (hasDueTime(dueAt)) return Date.parse(dueAt);
-  const cacheKey = dueAt + timeZone;
-  if (!dayEndCache.has(cacheKey)) {
-    dayEndCache.set(cacheKey, getInstantMs(dueAt, '23:59:59.999', timeZone));
-  }
-  return dayEndCache.get(cacheKey);
+  return getOrCompute(dayEndCache, dueAt + timeZone, () =>
+    getInstantMs(dueAt, '23:59:59.999', timeZone),
+  );
 }
 
 /**

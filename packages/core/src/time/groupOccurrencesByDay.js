@@ -1,4 +1,5 @@
 import { getDateRange, getLocalDate, shiftDate } from './localDates.js';
+import { overlapsRange } from './overlapsRange.js';
 
 /**
  * Lists the days of a range that have occurrences. One that spans several days appears on each.
@@ -13,10 +14,7 @@ export function groupOccurrencesByDay(occurrences, { fromMs, toMs, timeZone }) {
   for (; date < endDate; date = shiftDate(date, { days: 1 })) {
     const dayRange = getDateRange(date, { days: 1 }, timeZone);
     const dayOccurrences = occurrences
-      .filter(
-        ({ startMs, endMs }) =>
-          startMs < dayRange.toMs && (endMs > dayRange.fromMs || startMs >= dayRange.fromMs),
-      )
+      .filter((occurrence) => overlapsRange(occurrence, dayRange))
       .sort((left, right) => right.allDay - left.allDay);
     if (dayOccurrences.length > 0) days.push({ date, dayRange, occurrences: dayOccurrences });
   }

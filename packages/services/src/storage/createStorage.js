@@ -1,3 +1,4 @@
+import { exceedsByteCount, getByteCount } from '@daysheaf/core';
 import { deleteKeys, getKeys, getMany } from './asyncStorageOperations.js';
 import { createScopedStorage } from './createScopedStorage.js';
 import { createTaskQueue } from './createTaskQueue.js';
@@ -5,14 +6,12 @@ import { deleteBackups, rollBackIncompleteWrite, writeAtomically } from './rollb
 
 // Android stores a row that exceeds its 2 MiB cursor window, but can never read it again.
 const MAX_VALUE_BYTES = 2_000_000;
-const MAX_BYTES_PER_CODE_UNIT = 3;
 // SQLite's message on Android; the POSIX and Cocoa errors on iOS.
 const STORAGE_FULL_PATTERN = /disk is full|No space left|NSCocoaErrorDomain Code=640/;
 
 function assertValueSize(value) {
-  if (value === null || value.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return;
-  const byteCount = new TextEncoder().encode(value).length;
-  if (byteCount > MAX_VALUE_BYTES) {
+  if (value !== null && exceedsByteCount(value, MAX_VALUE_BYTES)) {
+    const byteCount = getByteCount(value);
     throw new RangeError(`A value has ${byteCount} bytes; the limit is ${MAX_VALUE_BYTES}.`);
   }
 }

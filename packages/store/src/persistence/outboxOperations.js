@@ -1,7 +1,5 @@
 import { coalesceEdits, getRecordKey } from '@daysheaf/core';
-import { MAX_VALUE_LENGTH } from './storageFormat.js';
-
-const getStoredLength = (edit) => JSON.stringify(edit).length + ','.length;
+import { getStoredLength, MAX_VALUE_LENGTH } from './storageFormat.js';
 
 /**
  * Gives edits their sequence numbers and appends them to the outbox. An edit is coalesced with the

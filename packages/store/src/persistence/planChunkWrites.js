@@ -1,14 +1,13 @@
-import { addMissingDefaults, COLLECTIONS, isValidRecord } from '@daysheaf/core';
+import { addMissingDefaults, COLLECTIONS, getOrCompute, isValidRecord } from '@daysheaf/core';
 import {
   ARCHIVE_PARTITION,
   getChunkKey,
+  getStoredLength,
   INVALID_PARTITION,
   MAX_VALUE_LENGTH,
 } from './storageFormat.js';
 
 const ENVELOPE_LENGTH = JSON.stringify({ generation: Number.MAX_SAFE_INTEGER, records: [] }).length;
-
-const getStoredLength = (record) => JSON.stringify(record).length + ','.length;
 
 function getPartition(collection, record, nowMs) {
   if (!isValidRecord(collection, record)) return INVALID_PARTITION;
@@ -34,9 +33,7 @@ export function planChunkWrites(serverCopies, writes, { firstChunkNumber, nowMs 
   const getChunk = (key) => drafts.get(key) ?? serverCopies.chunks.get(key);
 
   function getPartitionKeys({ collection, partition }) {
-    const path = `${collection}/${partition}`;
-    if (!keysByPartition.has(path)) keysByPartition.set(path, []);
-    return keysByPartition.get(path);
+    return getOrCompute(keysByPartition, `${collection}/${partition}`, () => []);
   }
 
   function getDraft(chunk) {

@@ -69,3 +69,11 @@ export function parseManifest(value) {
 export function parseOutbox(value) {
   return JSON.parse(value) ?? { nextSequence: 1, sealedSequence: 0, segmentEnds: [], tail: [] };
 }
+
+/**
+ * @param {object} entry A record or an edit.
+ * @returns {number} The characters that it adds to a chunk or a segment.
+ */
+export function getStoredLength(entry) {
+  return JSON.stringify(entry).length + ','.length;
+}

@@ -1,13 +1,12 @@
 import { selectRecords, selectTodayOccurrences, selectTodayRange } from '@daysheaf/store';
-import { Button, ListGroup, ListRow, Section, Spinner, useFormatter } from '@daysheaf/ui';
+import { ListGroup, ListRow, Section, Spinner } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
+import TodayRows from '../../shared/TodayRows.js';
 import EventRow from './EventRow.js';
 import IncompleteSeriesNotice from './IncompleteSeriesNotice.js';
 import { useCalendarImport } from './useCalendarImport.js';
-
-const MAX_ROW_COUNT = 12;
 
 const NoEventsRow = ({ onImport }) => {
   const { openTool } = useAppNavigation();
@@ -36,26 +35,20 @@ const NoEventsRow = ({ onImport }) => {
 
 /** Today's events from all visible calendars. */
 const ScheduleCard = () => {
-  const { formatNumber } = useFormatter();
-  const { openTool } = useAppNavigation();
   const { startImport, importDialog } = useCalendarImport();
   const dayRange = useSelector(selectTodayRange);
   const { occurrences, incompleteEventIds } = useSelector(selectTodayOccurrences);
-  const hiddenCount = occurrences.length - MAX_ROW_COUNT;
 
   return (
     <Section title="Schedule" count={occurrences.length}>
       <IncompleteSeriesNotice eventIds={incompleteEventIds} />
-      {occurrences.slice(0, MAX_ROW_COUNT).map((occurrence) => (
-        <EventRow key={occurrence.key} occurrence={occurrence} dayRange={dayRange} />
-      ))}
-      {hiddenCount > 0 && (
-        <Button
-          variant="plain"
-          label={`${formatNumber(hiddenCount)} more in Calendar`}
-          onPress={() => openTool('calendar')}
-        />
-      )}
+      <TodayRows
+        toolId="calendar"
+        items={occurrences}
+        renderItem={(occurrence) => (
+          <EventRow key={occurrence.key} occurrence={occurrence} dayRange={dayRange} />
+        )}
+      />
       {occurrences.length === 0 && (
         <ListGroup>
           <NoEventsRow onImport={startImport} />

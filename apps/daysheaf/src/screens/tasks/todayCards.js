@@ -1,33 +1,12 @@
 import { selectDoneTodayCount, selectDueTodayTasks, selectOverdueTasks } from '@daysheaf/store';
-import { Button, ListGroup, ListRow, Section, Spinner, useFormatter } from '@daysheaf/ui';
+import { ListGroup, ListRow, Section, Spinner, useFormatter } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
-import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
+import TodayRows from '../../shared/TodayRows.js';
 import QuickAddField from './QuickAddField.js';
 import TaskRow from './TaskRow.js';
 
 const MAX_OVERDUE_ROW_COUNT = 5;
-const MAX_DUE_ROW_COUNT = 12;
-
-const TaskRows = ({ tasks, maxRowCount, isOverdue }) => {
-  const { formatNumber } = useFormatter();
-  const { openTool } = useAppNavigation();
-  const hiddenCount = tasks.length - maxRowCount;
-  return (
-    <>
-      {tasks.slice(0, maxRowCount).map((task) => (
-        <TaskRow key={task.id} task={task} isOverdue={isOverdue} />
-      ))}
-      {hiddenCount > 0 && (
-        <Button
-          variant="plain"
-          label={`${formatNumber(hiddenCount)} more in Tasks`}
-          onPress={() => openTool('tasks')}
-        />
-      )}
-    </>
-  );
-};
 
 export const QuickAddCard = () => (
   <QuickAddField
@@ -42,7 +21,12 @@ export const OverdueCard = () => {
   if (tasks.length === 0) return null;
   return (
     <Section title="Overdue" count={tasks.length} tone="error">
-      <TaskRows tasks={tasks} maxRowCount={MAX_OVERDUE_ROW_COUNT} isOverdue />
+      <TodayRows
+        toolId="tasks"
+        items={tasks}
+        maxRowCount={MAX_OVERDUE_ROW_COUNT}
+        renderItem={(task) => <TaskRow key={task.id} task={task} isOverdue />}
+      />
     </Section>
   );
 };
@@ -71,7 +55,11 @@ export const DueTodayCard = () => {
   return (
     <Section title="Due today" count={tasks.length}>
       {tasks.length > 0 ? (
-        <TaskRows tasks={tasks} maxRowCount={MAX_DUE_ROW_COUNT} />
+        <TodayRows
+          toolId="tasks"
+          items={tasks}
+          renderItem={(task) => <TaskRow key={task.id} task={task} />}
+        />
       ) : (
         <ListGroup>
           <NothingDueRow />

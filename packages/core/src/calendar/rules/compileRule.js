@@ -1,6 +1,6 @@
 import { DAY_MS } from '@daysheaf/config';
 import { MAX_EVENT_TIME_MS, parseBasicTime } from '../eventTimes.js';
-import { getOrCompute } from '../getOrCompute.js';
+import { getOrCompute } from '../../getOrCompute.js';
 import { createRuleScanner } from './createRuleScanner.js';
 import { parseRule } from './parseRule.js';
 
