@@ -16,6 +16,9 @@ const BASE_PORTS = {
   eventarc: 4608,
   tasks: 4609,
   firestoreWebSocket: 4610,
+  google: 4611,
+  microsoft: 4612,
+  caldav: 4613,
   // Nothing listens here: requests that a tool cannot be told to skip are refused at this port.
   closed: 4619,
 };

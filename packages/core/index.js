@@ -1,3 +1,4 @@
+export * from './src/accounts/accountCollection.js';
 export * from './src/calendar/index.js';
 export * from './src/entitlement/entitlementCollection.js';
 export * from './src/entitlement/hasToolAccess.js';

@@ -13,6 +13,12 @@ export const LIMITS = Object.freeze({
   eventTitleLength: 1_000,
   eventLocationLength: 1_000,
   eventNotesLength: 100_000,
+  eventAlertCount: 5,
+  eventAlertMinutes: 40_320,
+  eventAttendeeCount: 200,
+  accountCount: 20,
+  accountLabelLength: 100,
+  urlLength: 2_000,
   pinnedToolCount: 30,
   emailLength: 254,
   recordBytes: 900_000,
@@ -41,6 +47,17 @@ export const OFFLINE_TOLERANCE_MS = 3 * DAY_MS;
 export const LOCK_TIMEOUT_MS = MINUTE_MS;
 /** How long Undo is offered. */
 export const UNDO_TIMEOUT_MS = 6_000;
+
+/** Parameters of the sync of connected calendars. */
+export const CALENDAR_SYNC = Object.freeze({
+  pastMonthCount: 3,
+  futureMonthCount: 12,
+  scheduleIntervalMs: 15 * MINUTE_MS,
+  staleAfterMs: HOUR_MS,
+});
+
+/** Where a phone's browser returns after the user has answered a provider's consent page. */
+export const ACCOUNT_RETURN_URL = 'daysheaf://account-callback';
 
 /** Parameters of Apple and Google sign-in through a phone's browser. */
 export const PROVIDER_SIGN_IN = Object.freeze({

@@ -1,7 +1,7 @@
 import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { defineCollection } from '../records/defineCollection.js';
-import { createTextSchema, recordIdSchema } from '../records/fieldSchemas.js';
+import { colourSchema, createTextSchema, recordIdSchema } from '../records/fieldSchemas.js';
 import {
   getEventPartition,
   isPastEventPartition,
@@ -52,7 +52,7 @@ export const calendarCollection = defineCollection({
       maxLength: LIMITS.calendarNameLength,
       isRequired: true,
     }),
-    colour: v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/)),
+    colour: colourSchema,
     visible: v.boolean(),
     sourceName: v.nullable(identifierSchema),
   },

@@ -14,6 +14,7 @@ export {
 export { findOccurrence } from './findOccurrence.js';
 export * from './getEventDateRange.js';
 export * from './listOccurrences.js';
+export * from './providerCollections.js';
 export { parseRule } from './rules/parseRule.js';
 export { joinRule, MAX_PERIOD_MS, splitRule } from './rules/ruleParts.js';
 export * from './zoneConverters.js';

@@ -14,6 +14,13 @@ export const profileCollection = defineCollection({
     wakeTime: v.pipe(v.string(), v.regex(/^([01][0-9]|2[0-3]):[0-5][0-9]$/)),
     pinnedTools: v.pipe(v.array(recordIdSchema), v.maxLength(LIMITS.pinnedToolCount)),
     lockEnabled: v.boolean(),
+    holidayCountry: v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/))),
   },
-  defaults: { focus: 'both', wakeTime: '07:00', pinnedTools: [], lockEnabled: false },
+  defaults: {
+    focus: 'both',
+    wakeTime: '07:00',
+    pinnedTools: [],
+    lockEnabled: false,
+    holidayCountry: null,
+  },
 });

@@ -1,4 +1,9 @@
+import { accountCollection } from '../accounts/accountCollection.js';
 import { calendarCollection, eventCollection } from '../calendar/calendarCollections.js';
+import {
+  calendarSettingsCollection,
+  providerCalendarCollection,
+} from '../calendar/providerCollections.js';
 import { entitlementCollection } from '../entitlement/entitlementCollection.js';
 import { profileCollection } from '../profile/profileCollection.js';
 import { taskCollection } from '../tasks/taskCollection.js';
@@ -10,6 +15,9 @@ export const COLLECTIONS = Object.freeze(
       entitlementCollection,
       profileCollection,
       calendarCollection,
+      calendarSettingsCollection,
+      providerCalendarCollection,
+      accountCollection,
       taskCollection,
       eventCollection,
     ].map((collection) => [collection.name, collection]),

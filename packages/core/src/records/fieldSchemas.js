@@ -6,6 +6,9 @@ export const timestampSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 /** A record id that is also a valid Firestore document id and URL path segment. */
 export const recordIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/));
 
+/** An upper-case `#RRGGBB` colour. */
+export const colourSchema = v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/));
+
 /**
  * Creates the schema of a text field, with messages for the person typing.
  * @param {{label: string, maxLength: number, isRequired?: boolean}} options
