@@ -2,7 +2,13 @@ import { getCollectionPath, getHeadPath } from '@daysheaf/core';
 
 /** Top-level collections, which no client can read or write. */
 export const SERVER_COLLECTIONS = Object.freeze({
+  accountAuthorizations: 'accountAuthorizations',
+  accountCredentials: 'accountCredentials',
+  accountGrants: 'accountGrants',
+  calendarSyncStates: 'calendarSyncStates',
+  commandResults: 'commandResults',
   deletedAccounts: 'deletedAccounts',
+  holidays: 'holidays',
   providerAuthorizations: 'providerAuthorizations',
   providerResults: 'providerResults',
   purchaseOwners: 'purchaseOwners',
@@ -13,6 +19,10 @@ export const SERVER_COLLECTIONS = Object.freeze({
 
 /** Server collections whose documents a TTL policy removes after their `deleteAt`. */
 export const EXPIRING_COLLECTIONS = Object.freeze([
+  SERVER_COLLECTIONS.accountAuthorizations,
+  SERVER_COLLECTIONS.accountGrants,
+  SERVER_COLLECTIONS.holidays,
+  SERVER_COLLECTIONS.commandResults,
   SERVER_COLLECTIONS.providerAuthorizations,
   SERVER_COLLECTIONS.providerResults,
   SERVER_COLLECTIONS.signInCodes,

@@ -1,3 +1,5 @@
+/** Milliseconds in one second. */
+export const SECOND_MS = 1_000;
 /** Milliseconds in one minute. */
 export const MINUTE_MS = 60_000;
 /** Milliseconds in one hour. */
@@ -52,6 +54,11 @@ export const UNDO_TIMEOUT_MS = 6_000;
 export const CALENDAR_SYNC = Object.freeze({
   pastMonthCount: 3,
   futureMonthCount: 12,
+  maxRequestMonthCount: 3,
+  maxExtraMonthCount: 6,
+  extraMonthLifetimeMs: DAY_MS,
+  maxCalendarCount: 200,
+  timeoutMs: 5 * MINUTE_MS,
   scheduleIntervalMs: 15 * MINUTE_MS,
   staleAfterMs: HOUR_MS,
 });

@@ -2,6 +2,9 @@ export * from './calendarCollections.js';
 export * from './createExclusionChanges.js';
 export { convertLocalPeriod } from './createOccurrence.js';
 export * from './describeRecurrence.js';
+export { getSeriesChanges, shiftRecurrenceId, splitSeries } from './editing/seriesChanges.js';
+export * from './eventFields.js';
+export * from './eventFieldSchemas.js';
 export {
   floorToDay,
   formatEventTime,
@@ -11,10 +14,13 @@ export {
   MIN_EVENT_TIME_MS,
   parseBasicTime,
 } from './eventTimes.js';
+export * from './findMeetingUrl.js';
 export { findOccurrence } from './findOccurrence.js';
 export * from './getEventDateRange.js';
 export * from './listOccurrences.js';
+export * from './listUtcMonths.js';
 export * from './providerCollections.js';
+export * from './repeatOptions.js';
 export { parseRule } from './rules/parseRule.js';
 export { joinRule, MAX_PERIOD_MS, splitRule } from './rules/ruleParts.js';
 export * from './zoneConverters.js';

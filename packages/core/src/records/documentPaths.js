@@ -12,3 +12,19 @@ export const getHeadPath = (uid) => `users/${uid}/metadata/syncState`;
  * @returns {string}
  */
 export const getCollectionPath = (uid, collectionName) => `users/${uid}/${collectionName}`;
+
+/**
+ * Returns the path of the index of a connected account's cached events.
+ * @param {string} uid
+ * @param {string} accountId
+ * @returns {string}
+ */
+export const getEventIndexPath = (uid, accountId) => `users/${uid}/eventIndexes/${accountId}`;
+
+/**
+ * Returns the path of a chunk of cached events.
+ * @param {string} uid
+ * @param {string} chunkId
+ * @returns {string}
+ */
+export const getEventChunkPath = (uid, chunkId) => `users/${uid}/eventChunks/${chunkId}`;
