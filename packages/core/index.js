@@ -16,3 +16,4 @@ export { parseTimeOfDay } from './src/time/timeOfDay.js';
 export * from './src/time/groupOccurrencesByDay.js';
 export * from './src/byteCounts.js';
 export * from './src/getOrCompute.js';
+export * from './src/time/overlapsRange.js';

@@ -23,6 +23,17 @@ const locationSchema = v.nullable(
 const notesSchema = v.nullable(
   createTextSchema({ label: 'Notes', maxLength: LIMITS.eventNotesLength }),
 );
+const alertsSchema = v.pipe(
+  v.array(
+    v.pipe(
+      v.number(),
+      v.integer(),
+      v.minValue(0, 'An alert cannot be after the start.'),
+      v.maxValue(LIMITS.eventAlertMinutes, 'An alert can be up to 4 weeks before the start.'),
+    ),
+  ),
+  v.maxLength(LIMITS.eventAlertCount, `An event can have up to ${LIMITS.eventAlertCount} alerts.`),
+);
 
 const observanceSchema = v.object({
   start: eventTimeSchema,
@@ -31,13 +42,15 @@ const observanceSchema = v.object({
   offsetToMinutes: offsetMinutesSchema,
 });
 
-// In `title`, `location` and `notes`, null inherits the series' text and '' clears it.
+// In `title`, `location` and `notes`, null inherits the series' text and '' clears it. Without
+// `alerts`, the series' alerts apply.
 const overrideSchema = v.object({
   id: recurrenceIdSchema,
   includesFuture: v.boolean(),
   title: v.nullable(titleSchema),
   location: locationSchema,
   notes: notesSchema,
+  alerts: v.optional(alertsSchema),
   start: eventTimeSchema,
   end: eventTimeSchema,
   allDay: v.boolean(),
@@ -74,6 +87,7 @@ export const eventCollection = defineCollection({
     title: titleSchema,
     location: locationSchema,
     notes: notesSchema,
+    alerts: alertsSchema,
     start: eventTimeSchema,
     end: eventTimeSchema,
     allDay: v.boolean(),
@@ -95,6 +109,7 @@ export const eventCollection = defineCollection({
     externalId: null,
     location: null,
     notes: null,
+    alerts: [],
     allDay: false,
     timeZone: null,
     customZone: null,

@@ -7,8 +7,10 @@ export const MAX_SERIES_STEP_COUNT = 4 * LIMITS.seriesOccurrenceCount * STEPS_PE
 /** The steps that all series of a query may spend together, however short its range. */
 export const MIN_QUERY_STEP_COUNT = 1_000_000;
 
+/** The same, however long its range. */
+export const MAX_QUERY_STEP_COUNT = 25_000_000;
+
 const QUERY_STEPS_PER_DAY = 100_000;
-const MAX_QUERY_STEP_COUNT = 25_000_000;
 
 /**
  * Returns the work budget of a query, which bounds its duration whatever its series' rules.

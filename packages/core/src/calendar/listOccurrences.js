@@ -11,7 +11,13 @@ const lastExpansionByEvent = new WeakMap();
 
 const compareStrings = (left, right) => Number(left > right) - Number(left < right);
 
-function compareOccurrences(left, right) {
+/**
+ * Orders occurrences by start, then all-day ones first, then by title.
+ * @param {import('./createOccurrence.js').Occurrence} left
+ * @param {import('./createOccurrence.js').Occurrence} right
+ * @returns {number}
+ */
+export function compareOccurrences(left, right) {
   return (
     left.startMs - right.startMs ||
     right.allDay - left.allDay ||

@@ -30,8 +30,15 @@ function matchesWeekNumber({ BYWEEKNO, WKST }, dayMs) {
   return includesEither(BYWEEKNO, getPositions(fourthDayMs, 12, 7));
 }
 
-// A rule that names no day takes it from the series' start.
-function getImpliedParts({ FREQ, BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO, BYMONTH }, startMs) {
+/**
+ * @param {import('./parseRule.js').Rule} rule
+ * @param {number} startMs The series' start in local milliseconds.
+ * @returns {object} The parts that a rule which names no day takes from the start.
+ */
+export function getImpliedParts(
+  { FREQ, BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO, BYMONTH },
+  startMs,
+) {
   if (BYDAY || BYMONTHDAY || BYYEARDAY) return {};
   const start = new Date(startMs);
   if (FREQ === 'WEEKLY' || BYWEEKNO) return { BYDAY: { [start.getUTCDay()]: [0] } };

@@ -11,13 +11,16 @@ import { MAX_PERIOD_MS } from './ruleParts.js';
 
 const EPOCH_WEEKDAY = 4;
 const MONTHS_PER_PERIOD = { MONTHLY: 1, YEARLY: 12 };
-const TIME_FIELDS = [
+
+/** The rule parts that select a time of day. */
+export const TIME_FIELDS = [
   { partName: 'BYHOUR', unitMs: HOUR_MS, valueCount: 24 },
   { partName: 'BYMINUTE', unitMs: MINUTE_MS, valueCount: 60 },
   { partName: 'BYSECOND', unitMs: 1_000, valueCount: 60 },
 ];
 
-const getFieldValue = (localMs, { unitMs, valueCount }) =>
+/** Returns the hour, minute or second of local milliseconds, for one of `TIME_FIELDS`. */
+export const getFieldValue = (localMs, { unitMs, valueCount }) =>
   Math.floor((localMs - floorToDay(localMs)) / unitMs) % valueCount;
 
 // Numbers the periods of a frequency, so that a scan can begin at any of them.
