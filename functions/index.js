@@ -1,23 +1,49 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { getFunctions } from 'firebase-admin/functions';
 import { defineSecret, defineString, projectID } from 'firebase-functions/params';
 import { refusingPurchaseVerifier } from './src/billing/refusingPurchaseVerifier.js';
-import { createFunctions, createSmtpTransport, REGION } from './src/index.js';
+import {
+  createFunctions,
+  createHostPolicy,
+  createSmtpTransport,
+  createTaskQueue,
+  PROVIDER_ENDPOINTS,
+  REGION,
+  SYSTEM_NETWORK,
+} from './src/index.js';
 
 const smtpUrl = defineSecret('SMTP_URL');
 const signInKey = defineSecret('SIGN_IN_KEY');
+const credentialKey = defineSecret('CREDENTIAL_KEY');
+const googleClientSecret = defineSecret('GOOGLE_OAUTH_CLIENT_SECRET');
+const microsoftClientSecret = defineSecret('MICROSOFT_OAUTH_CLIENT_SECRET');
 const mailFrom = defineString('MAIL_FROM', { description: 'Sender address of sign-in codes' });
-const googleClientId = defineString('GOOGLE_SIGN_IN_CLIENT_ID', {
+const googleSignInClientId = defineString('GOOGLE_SIGN_IN_CLIENT_ID', {
   description: 'Web client id for Google sign-in on phones; empty turns it off',
   default: '',
 });
-const appleClientId = defineString('APPLE_SIGN_IN_SERVICES_ID', {
+const appleSignInClientId = defineString('APPLE_SIGN_IN_SERVICES_ID', {
   description: 'Services ID for Apple sign-in on Android; empty turns it off',
+  default: '',
+});
+const googleClientId = defineString('GOOGLE_OAUTH_CLIENT_ID', {
+  description: 'Web client id for connecting Google accounts; empty turns it off',
+  default: '',
+});
+const microsoftClientId = defineString('MICROSOFT_OAUTH_CLIENT_ID', {
+  description: 'Application id for connecting Microsoft accounts; empty turns it off',
+  default: '',
+});
+const customWebOrigins = defineString('CUSTOM_WEB_ORIGINS', {
+  description: "Comma-separated origins of the web app, besides Firebase Hosting's",
   default: '',
 });
 
 const app = initializeApp();
+const getFunctionUrl = (functionName) =>
+  `https://${REGION}-${projectID.value()}.cloudfunctions.net/${functionName}`;
 
 export const {
   requestSignInCode,
@@ -31,6 +57,7 @@ export const {
 } = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),
+  taskQueue: createTaskQueue(getFunctions(app)),
   clock: { now: Date.now },
   mailTransport: createSmtpTransport(() => ({
     url: smtpUrl.value(),
@@ -38,17 +65,38 @@ export const {
     requireTLS: true,
   })),
   purchaseVerifier: refusingPurchaseVerifier,
+  hostPolicy: createHostPolicy(SYSTEM_NETWORK),
   getSignInKey: () => signInKey.value(),
+  getCredentialKey: () => credentialKey.value(),
   getProviderSettings: () => ({
-    callbackUrl: `https://${REGION}-${projectID.value()}.cloudfunctions.net/handleProviderCallback`,
+    callbackUrl: getFunctionUrl('handleProviderCallback'),
     apple: {
-      clientId: appleClientId.value(),
+      clientId: appleSignInClientId.value(),
       authorizationEndpoint: 'https://appleid.apple.com/auth/authorize',
     },
     google: {
-      clientId: googleClientId.value(),
+      clientId: googleSignInClientId.value(),
       authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
     },
   }),
-  secrets: { smtpUrl, signInKey },
+  getConnectionSettings: () => ({
+    callbackUrl: getFunctionUrl('handleAccountCallback'),
+    webOrigins: [
+      `https://${projectID.value()}.web.app`,
+      `https://${projectID.value()}.firebaseapp.com`,
+      ...(customWebOrigins.value().match(/[^\s,]+/g) ?? []),
+    ],
+    google: {
+      ...PROVIDER_ENDPOINTS.google,
+      clientId: googleClientId.value(),
+      clientSecret: googleClientSecret.value(),
+    },
+    microsoft: {
+      ...PROVIDER_ENDPOINTS.microsoft,
+      clientId: microsoftClientId.value(),
+      clientSecret: microsoftClientSecret.value(),
+    },
+    icloudUrl: PROVIDER_ENDPOINTS.icloudUrl,
+  }),
+  secrets: { smtpUrl, signInKey, credentialKey, googleClientSecret, microsoftClientSecret },
 });

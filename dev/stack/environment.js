@@ -1,4 +1,5 @@
-import { getPorts, LOOPBACK_HOST, PROJECT_ID } from '../ports.js';
+import { REGION } from '../../functions/src/callables/functionOptions.js';
+import { getOrigin, getPorts, LOOPBACK_HOST, PROJECT_ID } from '../ports.js';
 import { CommandError } from './CommandError.js';
 
 const MAX_PORT_OFFSET = 65_535 - Math.max(...Object.values(getPorts()));
@@ -26,6 +27,15 @@ export function getStackPorts() {
 }
 
 /**
+ * Returns the URL of a function in this stack's emulator.
+ * @param {string} functionName
+ * @returns {string}
+ */
+export function getFunctionUrl(functionName) {
+  return `${getOrigin(getStackPorts().functions)}/${PROJECT_ID}/${REGION}/${functionName}`;
+}
+
+/**
  * Returns the variables that direct Google's libraries to this stack's emulators and nowhere else.
  * @returns {Record<string, string>}
  */
@@ -36,6 +46,7 @@ export function getEmulatorEnvironment() {
     GCLOUD_PROJECT: PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+    CLOUD_TASKS_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.tasks}`,
     METADATA_SERVER_DETECTION: 'none',
     // google-auth-library ignores METADATA_SERVER_DETECTION on a host that looks like a cloud VM.
     GCE_METADATA_HOST: `${LOOPBACK_HOST}:${ports.closed}`,

@@ -1,6 +1,7 @@
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { startControlServer } from '../control/startControlServer.js';
+import { generateCredentialKey } from './credentialKey.js';
 import { getEmulatorEnvironment } from './environment.js';
 import { getStackPath } from './paths.js';
 import { startDataExport } from './startDataExport.js';
@@ -16,10 +17,11 @@ import { startEmulators } from './startEmulators.js';
  *   starts empty.
  * @param {boolean} [options.watchSources] Whether a changed file reloads the rules and functions.
  * @param {(message: object) => void} [options.onMail] Receives each message sent by SMTP.
+ * @param {object | null} [options.realAccountSettings] Without it, the functions reach only loopback.
  */
 export async function startBackend(
   { servers, signal },
-  { ports, dataDirectory, watchSources = false, onMail },
+  { ports, dataDirectory, watchSources = false, onMail, realAccountSettings = null },
 ) {
   const workingDirectory = getStackPath('backend');
   const stateDirectory = path.join(dataDirectory ?? workingDirectory, 'fakes');
@@ -27,8 +29,10 @@ export async function startBackend(
   await rm(workingDirectory, { recursive: true, force: true });
   await mkdir(workingDirectory, { recursive: true });
   await mkdir(stateDirectory, { recursive: true });
+  generateCredentialKey(stateDirectory);
   Object.assign(process.env, getEmulatorEnvironment(), {
     DAYSHEAF_STATE_DIRECTORY: stateDirectory,
+    DAYSHEAF_REAL_ACCOUNT_SETTINGS: JSON.stringify(realAccountSettings),
   });
 
   servers.add(await startControlServer({ ports, stateDirectory, onMail }));

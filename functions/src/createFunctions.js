@@ -39,7 +39,12 @@ export const CALLABLES = {
  * @property {{send: (message: {to: string, subject: string, text: string}) => Promise<void>}} mailTransport
  * @property {{verify: (purchaseToken: string) => Promise<VerifiedPurchase>}} purchaseVerifier
  *   Rejects with a ServiceError whose reason is `purchaseRefused` or `purchasesUnavailable`.
+ * @property {{enqueue: (functionName: string, data: object) => Promise<void>}} taskQueue
+ * @property {import('./network/createHostPolicy.js').HostPolicy} hostPolicy
  * @property {() => string} getSignInKey Key of the hashes of codes and addresses.
+ * @property {() => string} getCredentialKey Key of the accounts' credentials: 32 bytes in Base64.
+ * @property {() => object} getConnectionSettings `callbackUrl`, `webOrigins`, and the entries of
+ *   `PROVIDER_ENDPOINTS` with `clientId` and `clientSecret` under `google` and `microsoft`.
  * @property {() => object} getProviderSettings `callbackUrl`, and `{clientId,
  *   authorizationEndpoint}` under `apple` and `google`.
  * @property {Record<string, object>} secrets Secret parameters by the names in `secretNames`.

@@ -1,3 +1,11 @@
+/** Large fields outside the synced collections, which no query uses. */
+const UNINDEXED_FIELDS = [
+  { collectionGroup: 'accountCredentials', fieldPath: 'ciphertext' },
+  { collectionGroup: 'calendarSyncStates', fieldPath: '*' },
+  { collectionGroup: 'eventChunks', fieldPath: '*' },
+  { collectionGroup: 'eventIndexes', fieldPath: '*' },
+];
+
 /**
  * Generates the content of firestore.indexes.json. Synced records are queried only by `revision`,
  * so their other fields are exempt from indexing and from its limit of 40,000 entries per document.
@@ -15,6 +23,7 @@ export function generateIndexes(syncedCollectionNames, expiringCollectionNames) 
         { collectionGroup, fieldPath: '*', indexes: [] },
         { collectionGroup, fieldPath: 'revision', indexes: revisionIndexes },
       ]),
+      ...UNINDEXED_FIELDS.map((field) => ({ ...field, indexes: [] })),
       ...expiringCollectionNames.map((collectionGroup) => ({
         collectionGroup,
         fieldPath: 'deleteAt',

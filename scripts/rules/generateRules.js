@@ -102,6 +102,15 @@ service cloud.firestore {
         allow get: if isOwner();
         allow update: if isOwner() && isValidHead(request.resource.data);
       }
+
+      // The server's cache of provider events, which is outside the sync head.
+      match /eventIndexes/{accountId} {
+        allow get: if isOwner();
+      }
+
+      match /eventChunks/{chunkId} {
+        allow get: if isOwner();
+      }
 ${collections.map(generateCollectionRules).join('\n')}
     }
   }

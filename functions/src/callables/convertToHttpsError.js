@@ -4,6 +4,7 @@ import { logError } from './logError.js';
 
 const CODES_BY_REASON = {
   accountDeleted: 'permission-denied',
+  entitlementRequired: 'permission-denied',
   invalidArgument: 'invalid-argument',
   mailUnavailable: 'unavailable',
   purchasesUnavailable: 'unavailable',

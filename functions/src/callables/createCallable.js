@@ -4,13 +4,16 @@ import * as v from 'valibot';
 import { getDeletionMarkerReference } from '../database/references.js';
 import { assertAccountNotDeleted } from '../database/serverRecords.js';
 import { convertToHttpsError } from './convertToHttpsError.js';
-import { FUNCTION_OPTIONS } from './functionOptions.js';
+import { getFunctionOptions } from './functionOptions.js';
 import { getClientAddress } from './getClientAddress.js';
+import { hasEntitlement } from './hasEntitlement.js';
 
 /**
  * @typedef {object} CallableDefinition
  * @property {object} schema Valibot schema of the argument.
  * @property {boolean} [allowsSignedOut] Without it, the caller needs an account that is not deleted.
+ * @property {boolean} [requiresEntitlement] Whether the caller needs a current plan.
+ * @property {object} [options] Deployment options, such as `timeoutSeconds` and `memory`.
  * @property {string[]} [secretNames] Keys of `dependencies.secrets` that the function may read.
  * @property {(dependencies: object, call: {data: object, uid?: string, clientAddress: string | null})
  *   => Promise<object>} handle Reports expected failures as ServiceError.
@@ -36,18 +39,20 @@ function parseArgument(schema, data) {
  * @param {import('../createFunctions.js').Dependencies} dependencies
  * @returns {Function}
  */
-export function createCallable(
-  { schema, allowsSignedOut = false, secretNames = [], handle },
-  dependencies,
-) {
-  const secrets = secretNames.flatMap((name) => dependencies.secrets[name] ?? []);
-  return onCall({ ...FUNCTION_OPTIONS, secrets }, async ({ auth, data, rawRequest }) => {
+export function createCallable(definition, dependencies) {
+  const { schema, allowsSignedOut = false, requiresEntitlement = false, handle } = definition;
+  const options = getFunctionOptions(dependencies, definition);
+  return onCall(options, async ({ auth, data, rawRequest }) => {
     try {
-      return await handle(dependencies, {
+      const call = {
         uid: allowsSignedOut ? undefined : await authenticateCaller(dependencies.firestore, auth),
         data: parseArgument(schema, data),
         clientAddress: getClientAddress(rawRequest.headers['x-forwarded-for']),
-      });
+      };
+      if (requiresEntitlement && !(await hasEntitlement(dependencies, call.uid))) {
+        throw new ServiceError('entitlementRequired', 'The caller has no current entitlement.');
+      }
+      return await handle(dependencies, call);
     } catch (error) {
       throw convertToHttpsError(error);
     }

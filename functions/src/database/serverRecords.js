@@ -6,7 +6,7 @@ import { getDeletionMarkerReference, getHeadReference } from './references.js';
  * @param {object} options
  * @param {string} options.uid
  * @param {string} options.id
- * @param {object} options.fields
+ * @param {object | null} options.fields Null builds a tombstone without content.
  * @param {number} options.revision
  * @param {number} options.nowMs
  * @param {object} [options.previousRecord] The version that this one replaces.
@@ -14,14 +14,14 @@ import { getDeletionMarkerReference, getHeadReference } from './references.js';
  */
 export function createRecordVersion({ uid, id, fields, revision, nowMs, previousRecord }) {
   const updatedAt = previousRecord ? Math.max(nowMs, previousRecord.updatedAt + 1) : nowMs;
-  const editedFieldNames = previousRecord ? Object.keys(fields) : [];
+  const editedFieldNames = previousRecord ? Object.keys(fields ?? { deleted: true }) : [];
   return {
     ...fields,
     id,
     userId: uid,
     createdAt: previousRecord?.createdAt ?? nowMs,
     updatedAt,
-    deleted: false,
+    deleted: fields === null,
     revision,
     fieldUpdatedAt: Object.fromEntries(editedFieldNames.map((name) => [name, updatedAt])),
   };
@@ -36,29 +36,40 @@ export function assertAccountNotDeleted(deletionMarker) {
 }
 
 /**
- * Writes a synced record and advances the head, so that devices pull it. It reads documents, so
- * it must precede the transaction's other writes.
+ * Writes synced records and advances the head once, so that devices pull them. It reads documents,
+ * so it must precede the transaction's other writes.
  * @param {{firestore: object, clock: object}} dependencies
  * @param {import('firebase-admin/firestore').Transaction} transaction
- * @param {{uid: string, snapshot: object, fields: object}} write `snapshot` is the record as read
- *   in this transaction.
- * @returns {Promise<object>} The record written.
+ * @param {{uid: string, writes: {snapshot: object, fields: object | null}[]}} options Each
+ *   `snapshot` is the record as read in this transaction. Without writes, the head is unchanged.
+ * @returns {Promise<object[]>} The records written.
  */
-export async function writeRecord({ firestore, clock }, transaction, { uid, snapshot, fields }) {
+export async function writeRecords({ firestore, clock }, transaction, { uid, writes }) {
+  if (writes.length === 0) return [];
   const [headSnapshot, deletionMarker] = await transaction.getAll(
     getHeadReference(firestore, uid),
     getDeletionMarkerReference(firestore, uid),
   );
   assertAccountNotDeleted(deletionMarker);
-  const head = advanceHead(headSnapshot.data(), [snapshot.ref.parent.id]);
-  const record = createRecordVersion({
-    uid,
-    id: snapshot.id,
-    fields,
-    revision: head.revision,
-    nowMs: clock.now(),
-    previousRecord: snapshot.data(),
+  const collectionNames = writes.map(({ snapshot }) => snapshot.ref.parent.id);
+  const head = advanceHead(headSnapshot.data(), collectionNames);
+  transaction.set(headSnapshot.ref, head);
+  return writes.map(({ snapshot, fields }) => {
+    const record = createRecordVersion({
+      uid,
+      id: snapshot.id,
+      fields,
+      revision: head.revision,
+      nowMs: clock.now(),
+      previousRecord: snapshot.data(),
+    });
+    transaction.set(snapshot.ref, record);
+    return record;
   });
-  transaction.set(headSnapshot.ref, head).set(snapshot.ref, record);
+}
+
+/** Calls `writeRecords` for one record, and returns the record written. */
+export async function writeRecord(dependencies, transaction, { uid, ...write }) {
+  const [record] = await writeRecords(dependencies, transaction, { uid, writes: [write] });
   return record;
 }

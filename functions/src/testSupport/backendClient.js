@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { connectToEmulators } from '../../../dev/control/connectToEmulators.js';
 import { requestControl } from '../../../dev/control/requestControl.js';
-import { getOrigin, PROJECT_ID } from '../../../dev/ports.js';
-import { getStackPorts } from '../../../dev/stack/environment.js';
-import { REGION } from '../callables/functionOptions.js';
+import { getOrigin } from '../../../dev/ports.js';
+import { getFunctionUrl, getStackPorts } from '../../../dev/stack/environment.js';
 import { getDeletionMarkerReference, getHeadReference } from '../database/references.js';
 
+export { getFunctionUrl };
 export const ports = getStackPorts();
 export const { auth, firestore } = connectToEmulators(ports);
 
 export const callControl = (method, path, body) => requestControl(ports, method, path, body);
 export const setClockOffset = (offsetMs) => callControl('PUT', '/clock', { offsetMs });
 export const createEmail = () => `${randomUUID()}@example.test`;
-export const getFunctionUrl = (name) =>
-  `${getOrigin(ports.functions)}/${PROJECT_ID}/${REGION}/${name}`;
 export const markAccountDeleted = (uid) => getDeletionMarkerReference(firestore, uid).set({});
 export const readHead = async (uid) => (await getHeadReference(firestore, uid).get()).data();
 export const readRecord = async (uid, path) =>

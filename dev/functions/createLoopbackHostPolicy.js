@@ -1,0 +1,21 @@
+import { createHostPolicy, SYSTEM_NETWORK } from '../../functions/src/network/createHostPolicy.js';
+import { LOOPBACK_HOST } from '../ports.js';
+
+const refuseRequest = () =>
+  Promise.reject(Object.assign(new Error('Only loopback is reachable.'), { code: 'ENETUNREACH' }));
+const offlinePolicy = createHostPolicy({ resolve: refuseRequest, connect: refuseRequest });
+
+/**
+ * Creates a host policy that allows plain HTTP to the given loopback ports.
+ * @param {number[]} ports
+ * @param {object} [fallbackPolicy] Handles every other target. The default is the production
+ *   policy without a resolver or a connector.
+ * @returns {import('../../functions/src/network/createHostPolicy.js').HostPolicy}
+ */
+export function createLoopbackHostPolicy(ports, fallbackPolicy = offlinePolicy) {
+  const isAllowed = ({ protocol, hostname, port }) =>
+    protocol === 'http:' && hostname === LOOPBACK_HOST && ports.includes(Number(port));
+  return {
+    connect: (target) => (isAllowed(target) ? SYSTEM_NETWORK : fallbackPolicy).connect(target),
+  };
+}
