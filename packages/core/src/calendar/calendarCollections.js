@@ -43,7 +43,7 @@ const observanceSchema = v.object({
 });
 
 // In `title`, `location` and `notes`, null inherits the series' text and '' clears it. Without
-// `alerts`, the series' alerts apply.
+// `alerts`, the series' alerts apply. `timeZone` is only the zone that the editor shows.
 const overrideSchema = v.object({
   id: recurrenceIdSchema,
   includesFuture: v.boolean(),
@@ -54,6 +54,7 @@ const overrideSchema = v.object({
   start: eventTimeSchema,
   end: eventTimeSchema,
   allDay: v.boolean(),
+  timeZone: v.nullish(identifierSchema),
 });
 
 /** The user's own calendars. `sourceName` is the name that an imported one had in its file. */

@@ -9,6 +9,8 @@ import { getZoneConverter } from './zoneConverters.js';
  * @property {import('./zoneConverters.js').ZoneConverter} converter Reads the series' local times.
  * @property {import('./zoneConverters.js').ZoneConverter} viewerConverter
  * @property {boolean} isFloating
+ * @property {(time: string, allDay: boolean) => number} getLocalMs Reads a stored time.
+ * @property {(item: {id: string}) => number} getOriginalStartMs
  * @property {ReturnType<typeof compileRule>[]} rules
  * @property {Map<number, string | null>} explicitStarts The first start and the extra dates, each
  *   with its own end or null.
@@ -70,6 +72,8 @@ function createSeries(event, viewerConverter) {
     converter,
     viewerConverter,
     isFloating: !ownConverter,
+    getLocalMs,
+    getOriginalStartMs,
     rules: event.recurrence.rules.map((rule) => compileRule(rule, startMs, ownConverter)),
     explicitStarts: new Map([
       [startMs, null],

@@ -1,5 +1,5 @@
 import { describeRecurrence } from './describeRecurrence.js';
-import { createStoredFields } from './editing/createStoredFields.js';
+import { createStoredFields } from './editing/storedFields.js';
 import { formatWallTime, readWallTime } from './editing/wallClock.js';
 import { parseBasicTime } from './eventTimes.js';
 import { listOccurrences } from './listOccurrences.js';

@@ -5,7 +5,13 @@ import { floorToDay, formatEventTime, formatRecurrenceId } from './eventTimes.js
 // A period that spans a clock change is longer than its local times say, by at most this much.
 const MAX_CLOCK_CHANGE_MS = 2 * HOUR_MS;
 
-function getSegmentPeriod(series, segment, originalStartMs) {
+/** Returns the segment of a series that holds an original start. */
+export function findSegment({ segments }, originalStartMs) {
+  return segments.findLast(({ firstMs }) => firstMs <= originalStartMs);
+}
+
+/** Returns the period of an occurrence that takes its times from `segment`. */
+export function getSegmentPeriod(series, segment, originalStartMs) {
   const { event, converter, viewerConverter } = series;
   const sourcePeriod = resolvePeriod(segment.source, event, viewerConverter);
   const localStartMs = originalStartMs + segment.shiftMs;
@@ -29,7 +35,7 @@ function getSegmentPeriod(series, segment, originalStartMs) {
 
 function createSeriesOccurrence(series, originalStartMs) {
   const { event, viewerConverter } = series;
-  const segment = series.segments.findLast(({ firstMs }) => firstMs <= originalStartMs);
+  const segment = findSegment(series, originalStartMs);
   const override = series.overrides.get(originalStartMs);
   const ownEnd = series.explicitStarts.get(originalStartMs);
   let period;
@@ -62,8 +68,8 @@ function isReplacedAfterGap(series, starts, startMs) {
   return movedMs !== startMs && (starts.has(movedMs) || hasException(series, movedMs));
 }
 
-// Lists the original starts from `firstMs` to `lastMs` that are neither excluded nor overridden.
-function listRegularStarts(series, firstMs, lastMs, budget) {
+/** Lists the original starts from `firstMs` to `lastMs` that are neither excluded nor overridden. */
+export function listRegularStarts(series, firstMs, lastMs, budget) {
   const result = { starts: [], isComplete: true };
   if (firstMs > lastMs) return result;
   const starts = new Set();

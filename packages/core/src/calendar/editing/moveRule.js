@@ -4,7 +4,7 @@ import { compileRule } from '../rules/compileRule.js';
 import { createDayFilter } from '../rules/createDayFilter.js';
 import { getFieldValue, TIME_FIELDS } from '../rules/createRuleScanner.js';
 import { parseRule } from '../rules/parseRule.js';
-import { joinRule, splitRule, WEEKDAY_CODES } from '../rules/ruleParts.js';
+import { joinRule, MAX_PERIOD_MS, splitRule, WEEKDAY_CODES } from '../rules/ruleParts.js';
 import { repeatsWithinDay } from './divideRule.js';
 import { formatUntil } from './wallClock.js';
 
@@ -65,7 +65,8 @@ function moveDayParts(parts, oldDayMs, newDayMs) {
 }
 
 function moveTimeParts(parts, oldStart, newStart) {
-  const moved = { ...parts };
+  const isTooFrequent = newStart.allDay && MAX_PERIOD_MS[parts.FREQ] < DAY_MS;
+  const moved = { ...parts, ...(isTooFrequent && { FREQ: 'DAILY', INTERVAL: 1 }) };
   for (const field of TIME_FIELDS.filter(({ partName }) => parts[partName])) {
     const shift = getFieldValue(newStart.localMs, field) - getFieldValue(oldStart.localMs, field);
     const moveValue = (value) => wrap(Number(value) + shift, field.valueCount);
@@ -105,7 +106,8 @@ export function advanceToRule(localMs, rule, startMs) {
  * @param {import('./wallClock.js').WallTime} move.oldStart The series' start.
  * @param {import('./wallClock.js').WallTime} move.newStart The same, shifted like the anchor.
  * @param {number} move.anchorMs The original local start of the occurrence that the user moved.
- * @returns {{rule: string, startMs: number}} `startMs` is `newStart` on a day of the new rule.
+ * @returns {{rule: string, moveRuleStart: (localMs: number) => number | null}} `moveRuleStart`
+ *   maps a start of the old rule to one of the new rule, and any other time to null.
  */
 export function moveRule(rule, { oldStart, newStart, anchorMs }) {
   const shiftMs = newStart.localMs - oldStart.localMs;
@@ -126,8 +128,7 @@ export function moveRule(rule, { oldStart, newStart, anchorMs }) {
       : floorToDay(moveStart(lastMs)) + DAY_MS - SECOND_MS;
     parts.UNTIL = formatUntil(Math.min(newUntilMs, MAX_EVENT_TIME_MS - DAY_MS), newStart);
   }
-  const startMs = isOldDay(floorToDay(oldStart.localMs))
-    ? advanceToRule(moveStart(oldStart.localMs), pattern, newDayMs)
-    : newStart.localMs;
-  return { rule: joinRule(parts), startMs };
+  const moveRuleStart = (localMs) =>
+    isOldDay(floorToDay(localMs)) ? advanceToRule(moveStart(localMs), pattern, newDayMs) : null;
+  return { rule: joinRule(parts), moveRuleStart };
 }

@@ -44,11 +44,10 @@ export function getSeriesChanges({ series, occurrence, changes }) {
   const from = readWallTime({ ...occurrence.times, timeZone: oldZone });
   const newStart = shiftWallTime(oldStart, from, readWallTime(newTimes));
   const anchorMs = readWallTime(oldTimes, occurrence.recurrenceId ?? oldTimes.start).localMs;
-  const { rule, startMs } = series.rule
-    ? moveRule(series.rule, { oldStart, newStart, anchorMs })
-    : { rule: series.rule, startMs: newStart.localMs };
+  const moved = series.rule && moveRule(series.rule, { oldStart, newStart, anchorMs });
+  const startMs = moved?.moveRuleStart(oldStart.localMs) ?? newStart.localMs;
   return {
-    ...(rule !== series.rule && { rule }),
+    ...(moved && moved.rule !== series.rule && { rule: moved.rule }),
     ...changes,
     times: moveTimes(newTimes, formatWallTime({ ...newStart, localMs: startMs })),
   };
