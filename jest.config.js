@@ -10,7 +10,7 @@ export const nodeProject = {
       { presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!@noble|lowdb|steno)'],
+  transformIgnorePatterns: ['/node_modules/(?!@noble|p-limit|yocto-queue|lowdb|steno)'],
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/', '<rootDir>/.data/'],
 };
 

@@ -6,6 +6,7 @@ export * from './editing/planEventEdits.js';
 export { readOccurrenceFields } from './editing/seriesParts.js';
 export { createStoredFields } from './editing/storedFields.js';
 export { getSeriesChanges, shiftRecurrenceId, splitSeries } from './editing/seriesChanges.js';
+export { formatUntil, formatWallTime, readWallTime } from './editing/wallClock.js';
 export * from './eventFields.js';
 export * from './eventFieldSchemas.js';
 export {
@@ -24,6 +25,8 @@ export * from './listOccurrences.js';
 export * from './listUtcMonths.js';
 export * from './providerCollections.js';
 export * from './repeatOptions.js';
+export { compileRule } from './rules/compileRule.js';
+export { getImpliedParts } from './rules/createDayFilter.js';
 export { parseRule } from './rules/parseRule.js';
-export { joinRule, MAX_PERIOD_MS, splitRule } from './rules/ruleParts.js';
+export { joinRule, MAX_PERIOD_MS, splitRule, WEEKDAY_CODES } from './rules/ruleParts.js';
 export * from './zoneConverters.js';

@@ -5,6 +5,6 @@ export * from './createEdit.js';
 export * from './createConflictCopy.js';
 export * from './documentPaths.js';
 export * from './mergeEdits.js';
-export { addMissingDefaults, getRecordKey, isPurgedRecord } from './recordContent.js';
+export { addMissingDefaults, getRecordKey, isPurgedRecord, pickFields } from './recordContent.js';
 export * from './validateFields.js';
 export * from './validateRecord.js';

@@ -1,0 +1,33 @@
+import escapeHtml from 'escape-html';
+import { compile } from 'html-to-text';
+
+const NO_BREAK_SPACE = '\u00a0';
+const SINGLE_LINE_BREAKS = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+
+const formatHtml = compile({
+  wordwrap: false,
+  limits: { maxDepth: 200 },
+  selectors: [
+    { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['(', ')'] } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'ul', options: { itemPrefix: '• ' } },
+    ...['p', 'td', 'th', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({
+      selector,
+      format: 'block',
+      options: SINGLE_LINE_BREAKS,
+    })),
+  ],
+});
+
+/** Converts HTML to plain text that keeps its lines and the targets of its links. */
+export function convertHtmlToText(html) {
+  return formatHtml(html).replaceAll(NO_BREAK_SPACE, ' ').trim();
+}
+
+/** Converts plain text to HTML that keeps its lines and its indentation. */
+export function convertTextToHtml(text) {
+  const lines = escapeHtml(text)
+    .replace(/^ | (?= |$)/gm, '&nbsp;')
+    .split(/\r?\n/);
+  return `<div>${lines.join('<br>')}</div>`;
+}

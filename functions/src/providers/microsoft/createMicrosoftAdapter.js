@@ -1,0 +1,45 @@
+import { createJsonClient } from '../http/createJsonClient.js';
+import { createRestAdapter } from '../http/createRestAdapter.js';
+import { createStatusError } from '../http/createStatusError.js';
+import { parseColour } from '../http/providerValues.js';
+import { CALENDARS_PATH, ID_PREFERENCE, openGraphCalendar } from './openGraphCalendar.js';
+
+const REASONS_BY_GRAPH_CODE = {
+  ErrorIrresolvableConflict: 'versionMismatch',
+  ErrorOccurrenceCrossingBoundary: 'occurrenceOverlap',
+  ErrorOccurrenceTimeSpanTooBig: 'occurrenceOverlap',
+  MailboxNotEnabledForRESTAPI: 'notCalendarServer',
+};
+
+const GRAPH_DIALECT = {
+  headers: { Prefer: ID_PREFERENCE },
+  createError(response, { code, '@event.existingEventId': existingEventId }) {
+    // A missing scope and a read-only calendar have one code, but only the first denies the list.
+    const lacksScope =
+      response.status === 403 && response.url.split('?')[0].endsWith(CALENDARS_PATH);
+    const reason = lacksScope ? 'needsReauth' : REASONS_BY_GRAPH_CODE[code];
+    return Object.assign(createStatusError(response, reason), { existingEventId });
+  },
+  readPage: (page) => ({ items: page.value, nextUrl: page['@odata.nextLink'] }),
+};
+
+/**
+ * Creates the calendar adapter for Microsoft Graph v1.0.
+ * @param {{address: string, baseUrl: string, fetch: Function}} connection
+ */
+export function createMicrosoftAdapter(connection) {
+  const client = createJsonClient(connection, GRAPH_DIALECT);
+  return createRestAdapter({
+    openCalendar: (calendarId) => openGraphCalendar(client, calendarId, connection.address),
+    async listCalendars() {
+      const { items } = await client.listItems(CALENDARS_PATH, { query: { $top: 100 } });
+      return items.map((calendar) => ({
+        externalId: calendar.id,
+        name: calendar.name,
+        colour: parseColour(calendar.hexColor),
+        writable: calendar.canEdit === true,
+        isPrimary: calendar.isDefaultCalendar === true,
+      }));
+    },
+  });
+}

@@ -1,0 +1,70 @@
+import { pickFields } from '@daysheaf/core';
+import { applyGuests } from '../http/attendeeLists.js';
+import { readRecipient } from './createGraphConverter.js';
+import { copyBody, formatBody } from './graphBodies.js';
+import { convertRecurrenceToRule, convertRuleToRecurrence } from './graphRecurrence.js';
+import { formatTimes, readTimes } from './graphTimes.js';
+
+/** The writable properties that the second part of a split series takes from the first. */
+export const COPIED_PROPERTY_NAMES = [
+  ...['subject', 'location', 'locations', 'categories', 'importance', 'sensitivity', 'showAs'],
+  ...['attendees', 'hideAttendees', 'responseRequested', 'allowNewTimeProposals'],
+  ...['isReminderOn', 'reminderMinutesBeforeStart', 'isOnlineMeeting', 'onlineMeetingProvider'],
+];
+
+function formatAttendees(guests, { attendees, organizer }) {
+  return applyGuests(attendees ?? [], guests, {
+    readAttendee(attendee) {
+      const { email } = readRecipient(attendee);
+      return { email, isSelf: email === readRecipient(organizer).email };
+    },
+    createAttendee: (address) => ({ emailAddress: { address }, type: 'required' }),
+  });
+}
+
+// An Outlook event has one reminder.
+function formatReminder([minutes]) {
+  return { isReminderOn: minutes !== undefined, reminderMinutesBeforeStart: minutes };
+}
+
+// The range holds the start's date and zone, so new times need a new recurrence too.
+function formatRecurrence(resource, changes) {
+  if (!changes.times && changes.rule === undefined) return undefined;
+  const { recurrence } = resource;
+  const {
+    times = readTimes(resource),
+    rule = recurrence && convertRecurrenceToRule(recurrence, readTimes(resource)),
+  } = changes;
+  if (rule) return convertRuleToRecurrence(rule, times, recurrence?.pattern);
+  return recurrence ? null : undefined;
+}
+
+/**
+ * Creates the body of a PATCH request, with only the changed properties.
+ * @param {import('../http/createRestAdapter.js').Write} write
+ */
+export function createGraphPatch({ resource, changes }) {
+  const { title, location, notes, times, alerts, guests } = changes;
+  return {
+    ...(title !== undefined && { subject: title }),
+    // `location` replaces `locations`, unless both are sent.
+    ...(location !== undefined && { location: { displayName: location }, locations: undefined }),
+    ...(notes !== undefined && { body: formatBody(notes, resource) }),
+    ...(times && formatTimes(times)),
+    ...(alerts && formatReminder(alerts)),
+    ...(guests && { attendees: formatAttendees(guests, resource) }),
+    recurrence: formatRecurrence(resource, changes),
+  };
+}
+
+/**
+ * Creates the body of a POST request: the changes over the writable properties of the resource.
+ * @param {import('../http/createRestAdapter.js').Write} write
+ */
+export function createGraphCopy({ resource = {}, changes }) {
+  return {
+    ...pickFields(resource, COPIED_PROPERTY_NAMES),
+    body: copyBody(resource),
+    ...createGraphPatch({ resource, changes }),
+  };
+}
