@@ -7,6 +7,7 @@ import { connectToEmulators } from './connectToEmulators.js';
 import { createAdjustableClock } from './createAdjustableClock.js';
 import { createBillingRouter } from './createBillingRouter.js';
 import { createBillingStandIn } from './createBillingStandIn.js';
+import { createProviderRouter } from './createProviderRouter.js';
 import { openStateFile } from './openStateFile.js';
 import { seedAccount } from './seedAccount.js';
 import { DEVELOPMENT_SIGN_IN_KEY } from './signInKey.js';
@@ -41,11 +42,11 @@ function sendError(error, request, response, next) {
 }
 
 /**
- * Creates the control server's HTTP routes; docs/backend.md lists them.
- * @param {{ports: object, stateDirectory: string, mailServer: object}} options
+ * Creates the control server's HTTP routes; docs/stand-ins.md lists them.
+ * @param {{ports: object, stateDirectory: string, mailServer: object, drivers: object}} options
  * @returns {import('express').Express}
  */
-export function createControlApp({ ports, stateDirectory, mailServer }) {
+export function createControlApp({ ports, stateDirectory, mailServer, drivers }) {
   const clock = createAdjustableClock(stateDirectory);
   const { auth, firestore } = connectToEmulators(ports);
   const fakesFile = openStateFile(stateDirectory, 'fakes');
@@ -57,6 +58,7 @@ export function createControlApp({ ports, stateDirectory, mailServer }) {
   return express()
     .use(requireLoopbackOrigin, cors({ origin: true }), express.json({ limit: '200mb' }))
     .use('/billing', createBillingRouter(billing, { auth, firestore, clock }))
+    .use('/providers', createProviderRouter(drivers))
     .get('/mail', (request, response) => {
       response.json(mailServer.listMessages(v.parse(optionalEmailSchema, request.query.to)));
     })

@@ -19,3 +19,13 @@ export async function requestControl(ports, method, path, body) {
   if (response.ok) return reply;
   throw new ServiceError(reply.reason, `${method} ${path}: ${reply.message}`);
 }
+
+/**
+ * Calls a driver method of a provider stand-in; docs/stand-ins.md lists them.
+ * @param {Record<string, number>} ports
+ * @param {'google' | 'microsoft' | 'caldav'} provider
+ * @param {string} methodName
+ * @param {{email: string}} argument
+ */
+export const callProvider = (ports, provider, methodName, argument) =>
+  requestControl(ports, 'POST', `/providers/${provider}/${methodName}`, argument);

@@ -1,10 +1,19 @@
-import { once } from 'node:events';
-import { LOOPBACK_HOST } from '../ports.js';
+import { startCaldavStandIn } from '../providers/caldav/startCaldavStandIn.js';
+import { startGoogleStandIn } from '../providers/google/startGoogleStandIn.js';
+import { startMicrosoftStandIn } from '../providers/microsoft/startMicrosoftStandIn.js';
+import { createServerGroup } from '../stack/createServerGroup.js';
 import { createControlApp } from './createControlApp.js';
+import { startLoopbackServer } from './startLoopbackServer.js';
 import { startMailServer } from './startMailServer.js';
 
+const PROVIDER_STAND_INS = {
+  google: startGoogleStandIn,
+  microsoft: startMicrosoftStandIn,
+  caldav: startCaldavStandIn,
+};
+
 /**
- * Starts the control server on `ports.control` and the SMTP server on `ports.smtp`.
+ * Starts the control server, the SMTP server and the provider stand-ins, each on its port.
  * @param {object} options
  * @param {Record<string, number>} options.ports
  * @param {string} options.stateDirectory An existing directory for the stand-ins' state.
@@ -12,20 +21,21 @@ import { startMailServer } from './startMailServer.js';
  * @returns {Promise<{stop: () => Promise<void>}>}
  */
 export async function startControlServer({ ports, stateDirectory, onMail }) {
-  const mailServer = await startMailServer({ port: ports.smtp, onMail });
+  const servers = createServerGroup();
   try {
-    const app = createControlApp({ ports, stateDirectory, mailServer });
-    const server = app.listen(ports.control, LOOPBACK_HOST);
-    await once(server, 'listening');
-    return {
-      async stop() {
-        const closed = once(server.close(), 'close');
-        server.closeAllConnections();
-        await Promise.all([closed, mailServer.stop()]);
-      },
-    };
+    const mailServer = await startMailServer({ port: ports.smtp, onMail });
+    servers.add(mailServer);
+    const drivers = {};
+    for (const [provider, startStandIn] of Object.entries(PROVIDER_STAND_INS)) {
+      const standIn = await startStandIn({ port: ports[provider], stateDirectory });
+      servers.add(standIn);
+      drivers[provider] = standIn.driver;
+    }
+    const app = createControlApp({ ports, stateDirectory, mailServer, drivers });
+    servers.add(await startLoopbackServer(app, ports.control));
+    return { stop: servers.stop };
   } catch (error) {
-    await mailServer.stop();
+    await servers.stop();
     throw error;
   }
 }

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
-import { requestControl } from '../../dev/control/requestControl.js';
+import { callProvider, requestControl } from '../../dev/control/requestControl.js';
 import { createActivePlan } from '../../dev/stack/createActivePlan.js';
 import { getStackPorts } from '../../dev/stack/environment.js';
 
-/** Creates a client of the control server, whose routes docs/backend.md lists. */
+/** Creates a client of the control server, whose routes docs/stand-ins.md lists. */
 export function createControlClient() {
   const request = (method, path, body) => requestControl(getStackPorts(), method, path, body);
   const listMail = (email) => request('GET', `/mail?to=${encodeURIComponent(email)}`);
@@ -33,5 +33,7 @@ export function createControlClient() {
     setBillingMode: (email, mode, { notifyBackend } = {}) =>
       request('PUT', getBillingPath(email), { mode, notifyBackend }),
     getPurchase: (email) => request('GET', `${getBillingPath(email)}/purchase`),
+    callProvider: (provider, methodName, argument) =>
+      callProvider(getStackPorts(), provider, methodName, argument),
   };
 }

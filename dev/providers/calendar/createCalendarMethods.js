@@ -1,0 +1,101 @@
+import { ServiceError } from '@daysheaf/core';
+import { addEvent, expandEvents, getItem, isActive, updateItem } from './items.js';
+import { findIanaZone, formatDate, formatInstant, parseInstantMs } from './times.js';
+
+function parseSeedTimes({ start, end }, timeZone) {
+  const [startMs, endMs] = [start, end].map((text) => parseInstantMs(text, timeZone));
+  if (!timeZone || !(startMs <= endMs)) {
+    throw new ServiceError('invalidArgument', `Invalid start ${start}, end ${end} or timeZone.`);
+  }
+  return { allDay: !start.includes('T'), startMs, endMs, timeZone };
+}
+
+function formatTimes({ allDay, startMs, endMs, timeZone }) {
+  const format = (instantMs) =>
+    allDay ? formatDate(instantMs, timeZone) : formatInstant(instantMs);
+  return { allDay, start: format(startMs), end: format(endMs) };
+}
+
+function assertFound(value, description) {
+  if (!value) throw new ServiceError('notFound', `${description} does not exist.`);
+  return value;
+}
+
+/**
+ * Creates the driver methods that read and change calendars as the provider's own app would.
+ * @param {object} accounts The result of `openAccountStore`.
+ * @param {object} seedFormat Converts between seeds and the provider's format:
+ *   `createCalendarId(account)`, `createEvent(seed, {account, calendar, times})`,
+ *   `createTextProperties({title, location})` and `readProperties(properties)`.
+ */
+export function createCalendarMethods(accounts, seedFormat) {
+  function getCalendar({ email, calendarName }) {
+    const calendar = accounts.get(email).calendars.find(({ name }) => name === calendarName);
+    return assertFound(calendar, `Calendar "${calendarName}"`);
+  }
+
+  function getItemByTitle({ title, ...reference }) {
+    const event = getCalendar(reference)
+      .events.filter(isActive)
+      .find(({ properties }) => seedFormat.readProperties(properties).title === title);
+    return getItem(assertFound(event, `Event "${title}"`));
+  }
+
+  function addSeed(account, calendar, seed) {
+    const { excludedStarts = [], overrides = [], isMalformed } = seed;
+    const timeZone = findIanaZone(seed.timeZone ?? 'UTC');
+    const times = parseSeedTimes(seed, timeZone);
+    const fields = seedFormat.createEvent(seed, { account, calendar, times });
+    const { event } = addEvent(calendar, { ...fields, times, isMalformed });
+    const getInstance = (start) => getItem(event, parseInstantMs(start, timeZone));
+    for (const start of excludedStarts) updateItem(getInstance(start), { isCancelled: true });
+    for (const override of overrides) {
+      updateItem(getInstance(override.originalStart), {
+        times: parseSeedTimes(override, timeZone),
+        properties: seedFormat.createTextProperties(override),
+      });
+    }
+  }
+
+  return {
+    addCalendar({ email, name, colour, writable = true, events = [] }) {
+      const account = accounts.get(email);
+      const calendar = {
+        id: seedFormat.createCalendarId(account),
+        name,
+        colour,
+        writable,
+        events: [],
+      };
+      account.calendars.push(calendar);
+      for (const seed of events) addSeed(account, calendar, seed);
+    },
+    removeCalendar(reference) {
+      const { calendars } = accounts.get(reference.email);
+      calendars.splice(calendars.indexOf(getCalendar(reference)), 1);
+    },
+    addEvents({ events, ...reference }) {
+      for (const seed of events)
+        addSeed(accounts.get(reference.email), getCalendar(reference), seed);
+    },
+    changeEvent({ changes, ...reference }) {
+      const item = getItemByTitle(reference);
+      updateItem(item, {
+        times: parseSeedTimes({ ...formatTimes(item.times), ...changes }, item.times.timeZone),
+        properties: seedFormat.createTextProperties(changes),
+      });
+    },
+    removeEvent(reference) {
+      updateItem(getItemByTitle(reference), { isCancelled: true });
+    },
+    listInstances({ from, to, ...reference }) {
+      const events = getCalendar(reference).events.filter(({ isMalformed }) => !isMalformed);
+      return expandEvents(events, { fromMs: Date.parse(from), toMs: Date.parse(to) })
+        .filter(isActive)
+        .map(({ properties, times }) => ({
+          ...seedFormat.readProperties(properties),
+          ...formatTimes(times),
+        }));
+    },
+  };
+}

@@ -1,0 +1,6 @@
+/** The address of the sample account at each provider stand-in. */
+export const SAMPLE_EMAILS = {
+  google: 'sample@gmail.test',
+  microsoft: 'sample@company.test',
+  caldav: 'sample@icloud.test',
+};
