@@ -1,4 +1,7 @@
+import { DAY_MS } from '@daysheaf/config';
 import { DateTime } from 'luxon';
+import { formatEventTime } from '../calendar/eventTimes.js';
+import { getZoneConverter } from '../calendar/zoneConverters.js';
 
 const parseDate = (date) => DateTime.fromISO(date, { zone: 'utc' });
 
@@ -8,7 +11,18 @@ const parseDate = (date) => DateTime.fromISO(date, { zone: 'utc' });
  * @returns {string} The `YYYY-MM-DD` date of the instant in `timeZone`.
  */
 export function getLocalDate(instantMs, timeZone) {
-  return DateTime.fromMillis(instantMs, { zone: timeZone }).toISODate();
+  return formatEventTime(getZoneConverter({ timeZone }).toLocalMs(instantMs), true);
+}
+
+/**
+ * @param {number} instantMs
+ * @param {string} timeZone
+ * @returns {boolean} Whether another instant has the same wall-clock time, as clocks go back.
+ */
+export function isRepeatedTime(instantMs, timeZone) {
+  const { getOffsetMs } = getZoneConverter({ timeZone });
+  const shiftMs = getOffsetMs(instantMs - DAY_MS) - getOffsetMs(instantMs + DAY_MS);
+  return shiftMs > 0 && getOffsetMs(instantMs - shiftMs) !== getOffsetMs(instantMs + shiftMs);
 }
 
 /**

@@ -5,29 +5,33 @@ import Text from '../general/Text.js';
 import Card from '../lists/Card.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 
-/** One event in a list: a time column, the title and details, and an edge in `colour`. */
+/**
+ * One event in a list: a time column, the title and details, and an edge in `colour`. `dayText` is
+ * only for screen readers.
+ */
 const AgendaRow = ({
   title,
   timeText,
   timeCaption,
+  dayText,
   details,
   colour,
   isCurrent,
   isPast,
+  isDeclined,
   onPress,
 }) => {
   const styles = useStyles();
   const timeWidth = 72 * useWindowDimensions().fontScale;
-  const tone = isPast ? 'textMuted' : 'text';
+  const tone = isPast || isDeclined ? 'textMuted' : 'text';
   return (
     <Card style={[styles.card, isCurrent && styles.current]}>
-      <View style={[styles.edge, colour && { backgroundColor: colour }]} />
       <Touchable
-        aria-label={[title, isCurrent && 'now', timeText, timeCaption, details]
+        aria-label={[title, isCurrent && 'now', timeText, timeCaption, dayText, details]
           .filter(Boolean)
           .join(', ')}
         onPress={onPress}
-        style={styles.content}
+        style={[styles.content, colour && { borderLeftColor: colour }]}
       >
         <View style={{ width: timeWidth }}>
           <Text variant="smallLabel" tone={tone} style={styles.time}>
@@ -40,7 +44,9 @@ const AgendaRow = ({
           )}
         </View>
         <View style={styles.texts}>
-          <Text tone={tone}>{title}</Text>
+          <Text tone={tone} style={isDeclined && styles.declined}>
+            {title}
+          </Text>
           <Text variant="small" tone="textMuted" numberOfLines={2}>
             {details}
           </Text>
@@ -58,11 +64,18 @@ const AgendaRow = ({
 const useStyles = createStylesHook((colours) => ({
   card: { flexDirection: 'row' },
   current: { backgroundColor: colours.accentFaintFill },
-  edge: { width: 4, backgroundColor: colours.controlBorder },
-  content: { flex: 1, flexDirection: 'row', gap: SPACING.ms, padding: SPACING.ms },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACING.ms,
+    padding: SPACING.ms,
+    borderLeftWidth: 4,
+    borderLeftColor: colours.controlBorder,
+  },
   time: { lineHeight: 24 },
   timeCaption: { lineHeight: 20 },
   texts: { flex: 1 },
+  declined: { textDecorationLine: 'line-through' },
 }));
 
 export default AgendaRow;

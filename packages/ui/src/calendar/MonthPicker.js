@@ -11,7 +11,7 @@ import MonthStepper from './MonthStepper.js';
 /** A month grid that selects one `YYYY-MM-DD` date. */
 const MonthPicker = ({ value, onChange }) => {
   const styles = useStyles();
-  const { today, firstWeekday, formatDate, formatNumber } = useFormatter();
+  const { today, firstWeekday, formatDate, formatDayNumber } = useFormatter();
   const [monthStart, setMonthStart] = useState(getMonthStart(value ?? today));
   const weeks = listMonthWeeks(monthStart, firstWeekday);
 
@@ -29,7 +29,7 @@ const MonthPicker = ({ value, onChange }) => {
         activeStyle={isSelected && styles.selected}
       >
         <Text tone={isSelected ? 'textOnAccent' : 'text'} maxFontSizeMultiplier={1.6}>
-          {formatNumber(Number(date.slice(8)))}
+          {formatDayNumber(date)}
         </Text>
       </Touchable>
     );

@@ -1,0 +1,4 @@
+export * from './dragTimes.js';
+export * from './layoutDayGrid.js';
+export * from './layoutTimeGrid.js';
+export * from './periods.js';

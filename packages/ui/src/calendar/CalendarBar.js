@@ -1,0 +1,123 @@
+import { RADII, SPACING } from '@daysheaf/config';
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import IconButton from '../buttons/IconButton.js';
+import Touchable from '../buttons/Touchable.js';
+import SegmentedControl from '../forms/SegmentedControl.js';
+import Icon from '../general/Icon.js';
+import Text from '../general/Text.js';
+import { useFormatter } from '../theme/FormatterContext.js';
+import { createStylesHook } from '../theme/ThemeProvider.js';
+import { useLayoutSize } from './useLayoutSize.js';
+
+const SINGLE_ROW_WIDTH = 672;
+const SPACIOUS_WIDTH = 860;
+const VIEW_OPTIONS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'agenda', label: 'Agenda' },
+];
+
+// The controls are memoised so that a change of period renders only the title.
+const StepButton = memo(function StepButton({ view, direction, onStep }) {
+  const unit = view === 'agenda' ? 'month' : view;
+  return (
+    <IconButton
+      icon={direction > 0 ? 'chevron-forward' : 'chevron-back'}
+      label={`${direction > 0 ? 'Next' : 'Previous'} ${unit}`}
+      onPress={() => onStep(direction)}
+    />
+  );
+});
+const ViewSwitch = memo(SegmentedControl);
+const ActionButton = memo(IconButton);
+
+/**
+ * The calendar's title bar: the month of `date`, navigation, the choice of view, and `actions`, each
+ * with the props of an `IconButton`. It takes a second row when it is narrow.
+ */
+const CalendarBar = ({ view, date, actions, onChangeView, onStep, onShowToday, onPickDate }) => {
+  const styles = useStyles();
+  const { formatDate } = useFormatter();
+  const window = useWindowDimensions();
+  const [size, handleLayout] = useLayoutSize();
+  const width = (size ?? window).width / window.fontScale;
+  const isSingleRow = width >= SINGLE_ROW_WIDTH;
+  const isSpacious = width >= SPACIOUS_WIDTH;
+
+  const previousButton = <StepButton view={view} direction={-1} onStep={onStep} />;
+  const nextButton = <StepButton view={view} direction={1} onStep={onStep} />;
+  const viewSwitch = (
+    <View
+      style={isSingleRow ? { width: (isSpacious ? 300 : 240) * window.fontScale } : styles.fill}
+    >
+      <ViewSwitch
+        label="View"
+        options={VIEW_OPTIONS}
+        value={view}
+        isCompact
+        onChange={onChangeView}
+      />
+    </View>
+  );
+
+  return (
+    <View style={styles.bar} onLayout={handleLayout}>
+      <Text headingLevel={1} style={styles.heading}>
+        Calendar
+      </Text>
+      <View style={[styles.row, styles.titleRow, isSpacious && styles.spaciousRow]}>
+        <View style={[styles.row, styles.fill]}>
+          <Touchable aria-label="Go to date" onPress={onPickDate} style={styles.title}>
+            <Text variant="title" aria-live="polite" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {formatDate(date, isSpacious ? 'month' : 'shortMonth')}
+            </Text>
+            <Icon name="chevron-down" size={16} tone="textMuted" />
+          </Touchable>
+        </View>
+        {isSingleRow && previousButton}
+        <Touchable onPress={onShowToday} style={styles.today}>
+          <Text variant="smallLabel" tone="accent" maxFontSizeMultiplier={1.2}>
+            Today
+          </Text>
+        </Touchable>
+        {isSingleRow && nextButton}
+        {isSingleRow && viewSwitch}
+        {actions.map((action) => (
+          <ActionButton key={action.label} {...action} />
+        ))}
+      </View>
+      {!isSingleRow && (
+        <View style={styles.row}>
+          {previousButton}
+          {viewSwitch}
+          {nextButton}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colours) => {
+  const row = { flexDirection: 'row', alignItems: 'center' };
+  const textButton = { ...row, paddingHorizontal: SPACING.sm, borderRadius: RADII.card };
+  return {
+    bar: {
+      gap: SPACING.xs,
+      padding: SPACING.xs,
+      borderBottomWidth: 3,
+      borderBottomColor: colours.headerRule,
+      backgroundColor: colours.surface,
+    },
+    heading: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+    row,
+    titleRow: { paddingHorizontal: SPACING.xs },
+    spaciousRow: { gap: SPACING.sm, paddingRight: SPACING.ms },
+    fill: { flex: 1 },
+    title: { ...textButton, flexShrink: 1, gap: SPACING.xs },
+    today: textButton,
+  };
+});
+
+export default CalendarBar;

@@ -1,0 +1,52 @@
+import { RADII, SPACING } from '@daysheaf/config';
+import { memo, useContext } from 'react';
+import { Text } from 'react-native';
+import { useFormatter } from '../../theme/FormatterContext.js';
+import { createStylesHook, getFontFamily } from '../../theme/ThemeProvider.js';
+import EventBlock from './EventBlock.js';
+import { GridContext } from './GridContext.js';
+import { MAX_GRID_FONT_SCALE, NARROW_DAY_WIDTH, useGridMetrics } from './gridMetrics.js';
+
+/** The events and overflow controls of a grid. Keys are indexes, so periods reuse the elements. */
+const GridItems = ({ items }) => {
+  const styles = useStyles();
+  const { scale } = useGridMetrics();
+  const { formatDate } = useFormatter();
+  const { describeOccurrence, onOpen, onOpenOverflow } = useContext(GridContext);
+
+  return items.map((item, index) => {
+    const { left, top, width, height, day, occurrence, hiddenOccurrences } = item;
+    if (occurrence) {
+      const description = describeOccurrence(occurrence);
+      return <EventBlock key={index} {...{ item, description, scale, onOpen }} />;
+    }
+    const countText = `+${hiddenOccurrences.length}`;
+    return (
+      <Text
+        key={index}
+        role="button"
+        aria-label={`${countText} more, ${formatDate(day.date, 'long')}`}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        onPress={() => onOpenOverflow(item)}
+        style={[styles.overflow, { left, top, width, height }]}
+      >
+        {width < NARROW_DAY_WIDTH * scale ? countText : `${countText} more`}
+      </Text>
+    );
+  });
+};
+
+const useStyles = createStylesHook((colours) => ({
+  overflow: {
+    position: 'absolute',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.tag,
+    fontFamily: getFontFamily('semibold'),
+    fontSize: 11,
+    lineHeight: 16,
+    textAlign: 'center',
+    color: colours.textMuted,
+  },
+}));
+
+export default memo(GridItems);

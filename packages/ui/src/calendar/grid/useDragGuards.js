@@ -1,0 +1,2 @@
+/** On phones, an active gesture already suspends scrolling and presses. */
+export function useDragGuards() {}
