@@ -1,86 +1,126 @@
-import { ServiceError } from '@daysheaf/core';
-import { DateTime } from 'luxon';
+import { HOUR_MS } from '@daysheaf/config';
+import {
+  assertFieldsUnchanged,
+  createStoredFields,
+  eventCollection,
+  findOccurrence,
+  formatUtcTime,
+  getDateRange,
+  getInstantMs,
+  getLocalDate,
+  listOccurrences,
+  planEventDeletion,
+  planEventUpdate,
+  readOccurrenceFields,
+  ServiceError,
+  shiftDate,
+} from '@daysheaf/core';
 
-const MAX_RANGE = { years: 4 };
+const TIME_SCOPES = ['this', 'following'];
 const CALENDARS = [
-  { id: 'home', name: 'Home', colour: '#10B981', writable: true },
-  { id: 'club', name: 'Running club', colour: '#F59E0B', writable: false },
-];
+  { id: 'home', name: 'Home', colour: '#10B981', writable: true, isPrimary: true },
+  { id: 'club', name: 'Running club', colour: '#F59E0B', writable: false, isPrimary: false },
+].map((calendar) => ({ ...calendar, accountName: 'On this device', ownerAddress: null }));
 
-function createInitialEvents(clock) {
-  const today = DateTime.fromMillis(clock.now(), { zone: clock.getTimeZone() }).startOf('day');
-  const createEvent = (id, calendarId, title, days, hour) => {
-    const start = today.plus({ days }).set({ hour });
-    const end = start.plus({ hours: 1 });
-    return { id, calendarId, title, startMs: start.toMillis(), endMs: end.toMillis() };
-  };
+function createSampleRequests(clock) {
+  const timeZone = clock.getTimeZone();
+  function createRequest(calendarId, title, days, time, rule) {
+    const date = shiftDate(getLocalDate(clock.now(), timeZone), { days });
+    const startMs = getInstantMs(date, time, timeZone);
+    const [start, end] = [startMs, startMs + HOUR_MS].map(formatUtcTime);
+    return { calendarId, fields: { title, times: { allDay: false, start, end, timeZone }, rule } };
+  }
   return [
-    createEvent('boiler', 'home', 'Boiler service', 1, 9),
-    ...[0, 7, 14, 21].map((days) => createEvent('track', 'club', 'Track session', days, 19)),
+    createRequest('home', 'Boiler service', 1, '09:00'),
+    createRequest('club', 'Track session', 0, '19:00', 'FREQ=WEEKLY;COUNT=4'),
   ];
 }
 
 /**
- * Creates an in-memory device calendar with the limits of expo-calendar: every call needs the
- * permission, an empty `calendarIds` is refused, a range is cut to 4 years without error, the
- * occurrences of a series share one id, and a read-only calendar refuses changes.
- * An event is `{id, calendarId, title, startMs, endMs}`.
+ * Creates a `DeviceCalendar` in memory, with the scopes that iOS offers. A permission request is
+ * granted while `calendarPermission` is undetermined, and otherwise leaves that state.
  * @param {{fakeStates: {read: Function}, clock: object}} options
  * @returns {object}
  */
 export function createFakeDeviceCalendar({ fakeStates, clock }) {
-  let events = createInitialEvents(clock);
-  let createdEventCount = 0;
+  const records = new Map();
+  let recordCount = 0;
+  let hasRequested = false;
 
-  const permissionState = async () => (await fakeStates.read()).calendarPermission;
+  function addRecord(content) {
+    const id = `event-${++recordCount}`;
+    records.set(id, { ...eventCollection.defaults, ...content, id });
+    return id;
+  }
+  const addEvent = ({ calendarId, fields }) =>
+    addRecord({ ...createStoredFields(fields), calendarId });
+  createSampleRequests(clock).forEach(addEvent);
 
-  async function assertPermission() {
-    const state = await permissionState();
-    if (state !== 'granted') {
-      throw new ServiceError('permissionDenied', `calendarPermission is ${state}.`);
-    }
+  async function getPermission() {
+    const { calendarPermission } = await fakeStates.read();
+    return hasRequested && calendarPermission === 'undetermined' ? 'granted' : calendarPermission;
   }
 
-  function assertWritable(calendarId) {
-    if (!CALENDARS.find(({ id }) => id === calendarId)?.writable) {
-      throw new ServiceError('readOnlyCalendar', `calendarId "${calendarId}" is not writable.`);
+  const requirePermission = (operation) => async (request) => {
+    if ((await getPermission()) !== 'granted') {
+      throw new ServiceError('permissionDenied', 'calendarPermission is not granted.');
     }
+    if (CALENDARS.some(({ id, writable }) => id === request?.calendarId && !writable)) {
+      throw new ServiceError('readOnly', `calendarId "${request.calendarId}" is not writable.`);
+    }
+    return operation(request);
+  };
+
+  const listMonth = (month) =>
+    listOccurrences([...records.values()], getDateRange(`${month}-01`, { months: 1 }, 'UTC'))
+      .occurrences;
+
+  function convertOccurrence(occurrence) {
+    const { calendarId, eventId, recurrenceId, start } = occurrence;
+    const { times, guests, ...fields } = readOccurrenceFields(
+      records.get(eventId),
+      occurrence,
+      'UTC',
+    );
+    return {
+      ...{ calendarId, eventId, recurrenceId: recurrenceId && start, instanceId: null, uid: null },
+      ...fields,
+      ...times,
+      ...{ attendees: [], meetingUrl: null, isBusy: true, canEdit: true, canDelete: true },
+      scopes: recurrenceId ? [...TIME_SCOPES, 'all'] : [],
+      timeScopes: recurrenceId ? TIME_SCOPES : [],
+    };
   }
 
-  function removeEvent(eventId) {
-    const event = events.find(({ id }) => id === eventId);
-    if (!event) throw new ServiceError('notFound', `No event has the id "${eventId}".`);
-    assertWritable(event.calendarId);
-    events = events.filter(({ id }) => id !== eventId);
+  function openTarget({ target: { eventId, recurrenceId }, scope, changes, base }) {
+    const record = records.get(eventId);
+    const isTarget = (item) => item.eventId === eventId && item.start === recurrenceId;
+    const occurrence = recurrenceId
+      ? listMonth(recurrenceId.slice(0, 7)).find(isTarget)
+      : record && findOccurrence(record, null, 'UTC');
+    if (!occurrence) throw new ServiceError('notFound', `eventId "${eventId}" has no such target.`);
+    assertFieldsUnchanged(readOccurrenceFields(record, occurrence, 'UTC'), { base, changes });
+    return [record, { recurrenceId: occurrence.recurrenceId, scope, changes, timeZone: 'UTC' }];
   }
 
   return {
-    permissionState,
-    async listCalendars() {
-      await assertPermission();
-      return CALENDARS;
+    getPermission,
+    requestPermission() {
+      hasRequested = true;
+      return getPermission();
     },
-    async listEvents({ calendarIds, fromMs, toMs }) {
-      await assertPermission();
-      if (calendarIds.length === 0)
-        throw new ServiceError('invalidArgument', 'calendarIds is empty.');
-      const limitMs = Math.min(toMs, DateTime.fromMillis(fromMs).plus(MAX_RANGE).toMillis());
-      return events.filter(
-        ({ calendarId, startMs, endMs }) =>
-          calendarIds.includes(calendarId) && startMs < limitMs && endMs > fromMs,
-      );
-    },
-    async saveEvent(event) {
-      await assertPermission();
-      assertWritable(event.calendarId);
-      if (event.id) removeEvent(event.id);
-      const id = event.id ?? `created-${++createdEventCount}`;
-      events.push({ ...event, id });
-      return id;
-    },
-    async deleteEvent(eventId) {
-      await assertPermission();
-      removeEvent(eventId);
-    },
+    listCalendars: requirePermission(() => CALENDARS),
+    listEvents: requirePermission((month) => listMonth(month).map(convertOccurrence)),
+    createEvent: requirePermission(addEvent),
+    updateEvent: requirePermission((request) => {
+      const { event, remainder } = planEventUpdate(...openTarget(request));
+      records.set(event.id, remainder ?? event);
+      return remainder ? addRecord(event) : event.id;
+    }),
+    deleteEvent: requirePermission((request) => {
+      const remainder = planEventDeletion(...openTarget(request));
+      if (remainder) records.set(remainder.id, remainder);
+      else records.delete(request.target.eventId);
+    }),
   };
 }

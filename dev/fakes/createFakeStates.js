@@ -8,7 +8,7 @@ export const FAKE_STATE_CHOICES = {
   identityResult: ['success', 'cancelled', 'popupBlocked', 'providerUnavailable', 'useEmailCode'],
   purchaseSheet: ['confirmed', 'cancelled'],
   notificationPermission: PERMISSION_STATES,
-  calendarPermission: PERMISSION_STATES,
+  calendarPermission: [...PERMISSION_STATES, 'blocked', 'unavailable'],
 };
 
 /** The states until the panel or a test sets others. */

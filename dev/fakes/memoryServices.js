@@ -3,6 +3,7 @@ import { createMemoryClients } from './memoryClients.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { createMemoryTabGroup } from './memoryTabs.js';
 
+export { MemoryProvider } from './memoryProvider.js';
 export { createMemoryBackend, createMemoryStorage, createMemoryTabGroup };
 
 let createdIdCount = 0;
@@ -83,6 +84,7 @@ export function createMemoryServices({
       getSettings: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
     },
     idGenerator: { createId: () => `id-${++createdIdCount}` },
+    deviceCalendar: { getPermission: async () => 'unavailable' },
     fileSystem: { pickFile: async () => null },
     localAuthentication: { isAvailable: async () => true, authenticate: async () => true },
     logger: createLogger(),

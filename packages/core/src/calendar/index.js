@@ -1,3 +1,4 @@
+export * from './assertFieldsUnchanged.js';
 export * from './calendarCollections.js';
 export * from './createExclusionChanges.js';
 export { convertLocalPeriod } from './createOccurrence.js';
@@ -7,6 +8,7 @@ export { readOccurrenceFields } from './editing/seriesParts.js';
 export { createStoredFields } from './editing/storedFields.js';
 export { getSeriesChanges, shiftRecurrenceId, splitSeries } from './editing/seriesChanges.js';
 export { formatUntil, formatWallTime, readWallTime } from './editing/wallClock.js';
+export { moveTimes } from './editing/wallClock.js';
 export * from './eventFields.js';
 export * from './eventFieldSchemas.js';
 export {

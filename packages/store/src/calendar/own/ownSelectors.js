@@ -11,11 +11,10 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 import { selectClock } from '../../clock/clockSlice.js';
 import { selectRecords } from '../../records/recordSelectors.js';
+import { SERIES_SCOPES } from '../externalEvents.js';
 
 /** The calendar that is created on first use. With a fixed id, two devices create the same one. */
 export const DEFAULT_CALENDAR = { id: 'default', name: 'My calendar' };
-
-const SERIES_SCOPES = ['this', 'following', 'all'];
 
 const selectEvents = (state) => selectRecords(state, 'events');
 const selectCalendarRecords = (state) => selectRecords(state, 'calendars');
