@@ -1,4 +1,5 @@
 import { ServiceError } from '@daysheaf/core';
+import { getCalendar, removeCalendar } from './calendars.js';
 import { addEvent, expandEvents, getItem, isActive, updateItem } from './items.js';
 import { findIanaZone, formatDate, formatInstant, parseInstantMs } from './times.js';
 
@@ -16,11 +17,6 @@ function formatTimes({ allDay, startMs, endMs, timeZone }) {
   return { allDay, start: format(startMs), end: format(endMs) };
 }
 
-function assertFound(value, description) {
-  if (!value) throw new ServiceError('notFound', `${description} does not exist.`);
-  return value;
-}
-
 /**
  * Creates the driver methods that read and change calendars as the provider's own app would.
  * @param {object} accounts The result of `openAccountStore`.
@@ -29,16 +25,12 @@ function assertFound(value, description) {
  *   `createTextProperties({title, location})` and `readProperties(properties)`.
  */
 export function createCalendarMethods(accounts, seedFormat) {
-  function getCalendar({ email, calendarName }) {
-    const calendar = accounts.get(email).calendars.find(({ name }) => name === calendarName);
-    return assertFound(calendar, `Calendar "${calendarName}"`);
-  }
-
   function getItemByTitle({ title, ...reference }) {
-    const event = getCalendar(reference)
+    const event = getCalendar(accounts, reference)
       .events.filter(isActive)
       .find(({ properties }) => seedFormat.readProperties(properties).title === title);
-    return getItem(assertFound(event, `Event "${title}"`));
+    if (!event) throw new ServiceError('notFound', `No event has the title ${title}.`);
+    return getItem(event);
   }
 
   function addSeed(account, calendar, seed) {
@@ -70,13 +62,10 @@ export function createCalendarMethods(accounts, seedFormat) {
       account.calendars.push(calendar);
       for (const seed of events) addSeed(account, calendar, seed);
     },
-    removeCalendar(reference) {
-      const { calendars } = accounts.get(reference.email);
-      calendars.splice(calendars.indexOf(getCalendar(reference)), 1);
-    },
+    removeCalendar: (reference) => removeCalendar(accounts, reference),
     addEvents({ events, ...reference }) {
       for (const seed of events)
-        addSeed(accounts.get(reference.email), getCalendar(reference), seed);
+        addSeed(accounts.get(reference.email), getCalendar(accounts, reference), seed);
     },
     changeEvent({ changes, ...reference }) {
       const item = getItemByTitle(reference);
@@ -89,7 +78,9 @@ export function createCalendarMethods(accounts, seedFormat) {
       updateItem(getItemByTitle(reference), { isCancelled: true });
     },
     listInstances({ from, to, ...reference }) {
-      const events = getCalendar(reference).events.filter(({ isMalformed }) => !isMalformed);
+      const events = getCalendar(accounts, reference).events.filter(
+        ({ isMalformed }) => !isMalformed,
+      );
       return expandEvents(events, { fromMs: Date.parse(from), toMs: Date.parse(to) })
         .filter(isActive)
         .map(({ properties, times }) => ({
