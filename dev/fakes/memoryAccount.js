@@ -19,6 +19,10 @@ export class MemoryAccount {
   sessionGeneration = 0;
   /** The app store's view of the subscription: `{plan, status, expiresAt}` or null. */
   purchase = null;
+  /** The documents outside the head's revisions, by path. */
+  cacheDocuments = new Map();
+  /** The `MemoryProvider` of each connected account, by id. */
+  providers = new Map();
   /** Replace it to refuse writes that the schemas accept, as stricter rules would. */
   isWriteAllowed = () => true;
 

@@ -1,6 +1,7 @@
 import { SIGN_IN_CODE } from '@daysheaf/config';
 import { ENTITLEMENT_ID, parseEmailAddress, PROFILE_ID, ServiceError } from '@daysheaf/core';
 import { MemoryAccount } from './memoryAccount.js';
+import { createCalendarCallables } from './memoryCalendarCallables.js';
 
 function createSignInCallables({ getAccount, codesByEmail, getNowMs }) {
   let sentCodeCount = 0;
@@ -95,6 +96,7 @@ export function createMemoryBackend({ getNowMs = () => Date.now() } = {}) {
     callables: {
       ...createSignInCallables({ getAccount, codesByEmail, getNowMs }),
       ...createAccountCallables({ getNowMs }),
+      ...createCalendarCallables({ getNowMs }),
     },
   };
 }

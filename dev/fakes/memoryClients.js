@@ -88,6 +88,8 @@ export function createMemoryClients(
       readHead: async (uid) => getOwnAccount(uid).head,
       pullPage: async (request) => getOwnAccount(request.uid).pullPage(request),
       push: async (request) => getOwnAccount(request.uid, 'unauthenticated').push(request),
+      readCacheDocument: async ({ uid, path }) =>
+        getOwnAccount(uid).cacheDocuments.get(path) ?? null,
       subscribeToHead(uid, onHead) {
         const unsubscribe = credentials.session?.account.subscribeToHead((head) => {
           if (networkMonitor.isOnline()) onHead(head);

@@ -1,7 +1,14 @@
+export { selectAccounts } from './src/accounts/accountSelectors.js';
+export * from './src/accounts/accountThunks.js';
 export { startBackgroundWork, stopBackgroundWork } from './src/background/backgroundWork.js';
 export { selectAccess, selectEntitlement } from './src/billing/billingSlice.js';
 export { purchasePlan, restorePurchase } from './src/billing/billingThunks.js';
 export { selectClock } from './src/clock/clockSlice.js';
+export {
+  selectRefusedCommands,
+  selectUnsentCommandCount,
+} from './src/commands/commandSelectors.js';
+export { discardCommand, retryCommand } from './src/commands/commandThunks.js';
 export { createStore } from './src/createStore.js';
 export {
   selectDevicePreference,

@@ -63,7 +63,7 @@ export function createLazyBackend(importBackend, options) {
     ]),
     functionsClient: createProxy('functionsClient', ['call']),
     recordBackend: {
-      ...createProxy('recordBackend', ['readHead', 'pullPage', 'push']),
+      ...createProxy('recordBackend', ['readHead', 'pullPage', 'push', 'readCacheDocument']),
       subscribeToHead,
     },
   };

@@ -1,17 +1,25 @@
 import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { reduceAccountData } from './accounts/accountDataReducer.js';
 import { billingSlice } from './billing/billingSlice.js';
+import { requestedMonthsSlice } from './calendar/requestedMonths.js';
+import { reduceDeviceCalendar } from './calendar/device/deviceCalendarState.js';
 import { clockSlice, readClock } from './clock/clockSlice.js';
 import { preferencesSlice } from './preferences/preferencesSlice.js';
 import { reduceReplica } from './records/replicaReducer.js';
+import { requestsSlice } from './requests/requestsSlice.js';
 import { createRuntime } from './runtime.js';
 import { sessionSlice, userDataCleared } from './session/sessionSlice.js';
 import { syncSlice } from './sync/syncSlice.js';
 
 const reduceSlices = combineReducers({
+  accountData: reduceAccountData,
   billing: billingSlice.reducer,
   clock: clockSlice.reducer,
+  deviceCalendar: reduceDeviceCalendar,
   preferences: preferencesSlice.reducer,
   replica: reduceReplica,
+  requestedMonths: requestedMonthsSlice.reducer,
+  requests: requestsSlice.reducer,
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
 });

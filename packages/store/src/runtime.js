@@ -11,8 +11,14 @@ export function createRuntime({ storage }) {
     deviceScope: storage.openScope('device'),
     /** Serialises restoring, signing in and signing out. */
     sessionMutex: new Mutex(),
+    /** Serialises reads of the device calendar, so that an older one never finishes last. */
+    deviceCalendarMutex: new Mutex(),
     /** The signed-in user's `Replica`. */
     replica: null,
+    /** The signed-in user's `AccountStorage`. */
+    accountStorage: null,
+    /** Serialises the syncs of each connected account. */
+    accountSyncMutexes: new Map(),
     /** The `SyncScheduler`, while this tab leads. */
     syncScheduler: null,
     /** `{restartUserWork, stop}` between `startBackgroundWork` and `stopBackgroundWork`. */
@@ -27,4 +33,13 @@ export function createRuntime({ storage }) {
 export function getReplica({ replica }) {
   if (!replica) throw new ServiceError('unauthenticated', 'No user is signed in.');
   return replica;
+}
+
+/**
+ * @param {object} runtime
+ * @returns {import('./accounts/AccountStorage.js').AccountStorage} Throws as `getReplica` does.
+ */
+export function getAccountStorage(runtime) {
+  getReplica(runtime);
+  return runtime.accountStorage;
 }

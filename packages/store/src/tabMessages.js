@@ -3,6 +3,8 @@ export const TAB_MESSAGE = Object.freeze({
   /** The signed-in user or a preference has changed. */
   sessionChanged: 'sessionChanged',
   replicaChanged: 'replicaChanged',
+  /** The command queue or the event cache has changed. */
+  accountDataChanged: 'accountDataChanged',
   syncRequested: 'syncRequested',
   syncActivity: 'syncActivity',
 });

@@ -4,11 +4,11 @@ import { toServiceError } from './toServiceError.js';
 
 /**
  * @typedef {object} FunctionsClient
- * @property {(name: string, data: object) => Promise<object>} call Invokes a callable. A refusal
- *   rejects with the `reason` and `details` that the function gave.
+ * @property {(name: string, data: object, options?: {timeoutMs?: number}) => Promise<object>} call
+ *   Invokes a callable. A refusal rejects with the `reason` and `details` that the function gave.
  */
 
-const CALL_TIMEOUT_MS = 30_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 
 // When a token refresh fails, the SDK calls without a token, and a network fault would read as
 // `unauthenticated`. A revoked session goes on, because the sign-in callables need none.
@@ -28,10 +28,11 @@ async function refreshExpiredToken(auth) {
  */
 export function createFunctionsClient({ auth, functions }) {
   return {
-    call: (name, data) =>
-      runRequest(CALL_TIMEOUT_MS, async () => {
+    call: (name, data, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) =>
+      runRequest(timeoutMs, async () => {
         await refreshExpiredToken(auth);
-        return (await httpsCallable(functions, name)(data)).data;
+        // The SDK has its own timeout, which defaults to 70 s.
+        return (await httpsCallable(functions, name, { timeout: timeoutMs })(data)).data;
       }),
   };
 }

@@ -42,6 +42,8 @@ import { createAdaptiveRunner } from './runRequest.js';
  *   Records with `revision > afterRevision`, ordered by revision and id.
  * @property {(push: Push) => Promise<{status: 'committed', revision: number} | {status: 'stale'}>} push
  *   Writes the records and the head atomically, unless the head is not at `baseRevision`.
+ * @property {(request: {uid: string, path: string}) => Promise<object | null>} readCacheDocument
+ *   Reads a document that is outside the head's revisions, such as an event index or chunk.
  * @property {(uid: string, onHead: (head: Head) => void) => () => void} subscribeToHead A hint
  *   that can miss changes.
  */
@@ -66,7 +68,8 @@ export function createRecordBackend({ auth, liteFirestore }) {
   const getCollectionReference = (uid, name) =>
     getCollection(liteFirestore, getCollectionPath(uid, name));
 
-  const readHead = async (uid) => (await getDoc(getHeadReference(uid))).data() ?? null;
+  const readDocument = async (path) => (await getDoc(doc(liteFirestore, path))).data() ?? null;
+  const readHead = (uid) => readDocument(getHeadPath(uid));
 
   async function pullPage({ uid, collection, afterRevision, pageCursor, limit }) {
     const { docs } = await getDocs(
@@ -123,9 +126,12 @@ export function createRecordBackend({ auth, liteFirestore }) {
   const runHeadRequest = createAdaptiveRunner(MIN_HEAD_TIMEOUT_MS);
   const runPull = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
   const runPush = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
+  const runCacheRead = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
   return {
     readHead: (uid) => runHeadRequest(() => runAsUser(auth, uid, () => readHead(uid))),
     pullPage: (request) => runPull(() => runAsUser(auth, request.uid, () => pullPage(request))),
     push: (request) => runPush(() => runAsUser(auth, request.uid, () => push(request))),
+    readCacheDocument: ({ uid, path }) =>
+      runCacheRead(() => runAsUser(auth, uid, () => readDocument(path))),
   };
 }

@@ -1,4 +1,7 @@
+import { followAccountData } from '../accounts/followAccountData.js';
+import { startAccountWork } from '../accounts/startAccountWork.js';
 import { watchEntitlementExpiry } from '../billing/watchEntitlementExpiry.js';
+import { startCalendarSources } from '../calendar/calendarThunks.js';
 import { startClock } from '../clock/startClock.js';
 import { restoreSession } from '../session/restoreSession.js';
 import { finishSignOut } from '../session/signOut.js';
@@ -8,7 +11,8 @@ import { combineStopFunctions, subscribeToForeground } from './subscriptions.js'
 
 /**
  * Starts what the first paint does not need: loading the remaining records, sync, clock ticks, the
- * entitlement refresh and following other tabs. It continues across sign-in and sign-out.
+ * entitlement refresh, connected calendars and following other tabs. It continues across sign-in
+ * and sign-out.
  * @returns {Function} A thunk.
  */
 export function startBackgroundWork() {
@@ -21,7 +25,12 @@ export function startBackgroundWork() {
       stopUserWork?.();
       stopUserWork =
         runtime.replica &&
-        combineStopFunctions([dispatch(startSync()), dispatch(watchEntitlementExpiry())]);
+        combineStopFunctions([
+          dispatch(startSync(startAccountWork)),
+          dispatch(watchEntitlementExpiry()),
+          dispatch(followAccountData()),
+          dispatch(startCalendarSources()),
+        ]);
     }
 
     const reloadSession = () => dispatch(restoreSession());

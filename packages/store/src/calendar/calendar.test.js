@@ -1,11 +1,6 @@
 import { selectRecords, updateRecord } from '../../index.js';
 import { createServer, signInDevice, useFakeTime } from '../testSupport/testDevices.js';
-import {
-  deleteOccurrence,
-  importCalendarFile,
-  restoreOccurrence,
-  selectTodayOccurrences,
-} from './index.js';
+import { deleteEvent, importCalendarFile, selectTodayOccurrences } from './index.js';
 
 useFakeTime();
 
@@ -67,9 +62,11 @@ test('a deleted occurrence and a hidden calendar leave Today until they are rest
   const { calendar } = await device.run(importCalendarFile(createCalendarFile('SUMMARY:Training')));
   const [occurrence] = device.select(selectTodayOccurrences).occurrences;
 
-  await device.run(deleteOccurrence(occurrence));
+  const { undoThunk } = await device.run(
+    deleteEvent({ reference: occurrence, scope: 'this', isUndoable: true }),
+  );
   expect(listTodayTitles(device)).toEqual([]);
-  await device.run(restoreOccurrence(occurrence));
+  await device.run(undoThunk);
   expect(listTodayTitles(device)).toEqual(['Training']);
 
   const changes = { visible: false };

@@ -1,13 +1,13 @@
 import {
-  describeRecurrence,
-  eventCollection,
+  describeRule,
   findMeetingUrl,
   getEventFields,
   getOwnResponse,
   getZoneConverter,
 } from '@daysheaf/core';
 
-const SERIES_SCOPES = Object.freeze(['this', 'following', 'all']);
+/** The parts of a series that a change can apply to. */
+export const SERIES_SCOPES = Object.freeze(['this', 'following', 'all']);
 
 /**
  * Creates the occurrence that shows an instance from a provider, the device or the holidays.
@@ -42,18 +42,6 @@ export function createExternalOccurrence(event, calendarId, timeZone) {
   return occurrence;
 }
 
-function describeRule({ rule, allDay, start, end, timeZone }) {
-  const recurrence = rule && { rules: [rule], hasNominalDuration: false };
-  return describeRecurrence({
-    ...eventCollection.defaults,
-    allDay,
-    start,
-    end,
-    timeZone,
-    recurrence,
-  });
-}
-
 /**
  * @param {object} event An `ExternalEvent`.
  * @param {object} calendar Its `CalendarInfo`.
@@ -62,12 +50,15 @@ function describeRule({ rule, allDay, start, end, timeZone }) {
  */
 export function createExternalDetails(event, calendar, timeZone) {
   const response = getOwnResponse(event);
+  const fields = getEventFields(event);
   const canEdit = calendar.writable && event.canEdit;
   return {
     occurrence: createExternalOccurrence(event, calendar.id, timeZone),
     calendar,
-    fields: getEventFields(event),
-    recurrenceText: describeRule(event) ?? (event.recurrenceId ? 'On a custom schedule' : null),
+    fields,
+    recurrenceText:
+      describeRule(fields.rule, fields.times) ??
+      (event.recurrenceId ? 'On a custom schedule' : null),
     attendees: event.attendees,
     response,
     meetingUrl: findMeetingUrl(event),

@@ -12,6 +12,10 @@ export const MANIFEST_KEY = 'manifest';
 export const OUTBOX_KEY = 'outbox';
 /** Prefix of the keys of rejected edits, which end with the edit's sequence. */
 export const REJECTED_EDIT_PREFIX = 'rejectedEdits/';
+/** Key of the command queue. */
+export const COMMANDS_KEY = 'commands';
+/** Key of the indexes of the connected accounts' cached events. */
+export const EVENT_INDEXES_KEY = 'eventIndexes';
 
 /** Partition of deleted records and of those that Today will never need again. */
 export const ARCHIVE_PARTITION = '$archive';
@@ -32,6 +36,15 @@ export function getSegmentKey(lastSequence) {
  */
 export function getChunkKey({ collection, partition, chunkNumber }) {
   return `records/${collection}/${partition}/${chunkNumber}`;
+}
+
+/**
+ * @param {string} accountId
+ * @param {string} chunkId
+ * @returns {string} The key of a chunk of a connected account's cached events.
+ */
+export function getEventChunkKey(accountId, chunkId) {
+  return `eventChunks/${accountId}/${chunkId}`;
 }
 
 /**

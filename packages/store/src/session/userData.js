@@ -1,3 +1,5 @@
+import { AccountStorage } from '../accounts/AccountStorage.js';
+import { accountDataChanged } from '../accounts/accountDataReducer.js';
 import { openUserScope } from '../persistence/openUserScope.js';
 import { Replica } from '../persistence/Replica.js';
 import { loadPreferences } from '../preferences/preferenceThunks.js';
@@ -14,6 +16,8 @@ export function closeUserData(session) {
   return (dispatch, getState, { runtime }) => {
     runtime.replica?.close();
     runtime.replica = null;
+    runtime.accountStorage?.close();
+    runtime.accountStorage = null;
     runtime.backgroundWork?.restartUserWork();
     dispatch(userDataCleared(session));
   };
@@ -26,15 +30,23 @@ export function closeUserData(session) {
  */
 export function openUserData(user) {
   return async (dispatch, getState, { services, runtime }) => {
+    const scope = await openUserScope(services, user.uid);
     runtime.replica = new Replica({
       uid: user.uid,
-      scope: await openUserScope(services, user.uid),
+      scope,
       onChange: (update) => dispatch(replicaChanged(update)),
       onWrite: () => services.tabCoordinator.broadcast({ type: TAB_MESSAGE.replicaChanged }),
+    });
+    runtime.accountStorage = new AccountStorage({
+      scope,
+      getState,
+      onChange: (accountData) => dispatch(accountDataChanged(accountData)),
+      onWrite: () => services.tabCoordinator.broadcast({ type: TAB_MESSAGE.accountDataChanged }),
     });
     await Promise.all([
       dispatch(loadPreferences('user')),
       runtime.replica.loadStartupPartitions(services.clock.now()),
+      runtime.accountStorage.load(),
     ]);
     dispatch(sessionOpened(user));
     runtime.backgroundWork?.restartUserWork();

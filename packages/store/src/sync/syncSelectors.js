@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectPendingCommandCount } from '../commands/commandSelectors.js';
 import { selectUserPreference } from '../preferences/preferencesSlice.js';
 
 const UNREACHABLE_REASONS = ['offline', 'unavailable'];
@@ -47,20 +48,34 @@ export const selectSyncProblems = createSelector(
 );
 
 /**
- * Selects the status to display. `pendingCount` counts records. `errorReason` is the reason of a
- * failed save or sync, or the kind of the first sync problem.
+ * @param {object} state
+ * @returns {boolean} Whether the last attempt to reach the server failed.
+ */
+export function selectIsOffline(state) {
+  return UNREACHABLE_REASONS.includes(state.sync.failureReason);
+}
+
+/**
+ * Selects the status to display. `pendingCount` counts records and commands. `errorReason` is the
+ * reason of a failed save or sync, or the kind of the first sync problem.
  * @type {(state: object) => {state: 'synced' | 'syncing' | 'offline' | 'error',
  *   pendingCount: number, errorReason: string | null, lastSyncedAt: number | null}}
  */
 export const selectSyncStatus = createSelector(
   [
     (state) => state.sync,
-    (state) => state.replica.pendingCount,
+    selectIsOffline,
+    (state) => state.replica.pendingCount + selectPendingCommandCount(state),
     (state) => state.replica.lastSyncedAt,
     selectSyncProblems,
   ],
-  ({ isActive, failureReason, saveFailureReason }, pendingCount, lastSyncedAt, problems) => {
-    const isOffline = UNREACHABLE_REASONS.includes(failureReason);
+  (
+    { isActive, failureReason, saveFailureReason },
+    isOffline,
+    pendingCount,
+    lastSyncedAt,
+    problems,
+  ) => {
     const syncErrorReason = isOffline ? null : failureReason;
     const errorReason = saveFailureReason ?? syncErrorReason ?? problems[0]?.kind ?? null;
     let state = isActive || pendingCount > 0 ? 'syncing' : 'synced';

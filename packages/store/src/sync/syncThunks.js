@@ -34,11 +34,14 @@ export function dismissSyncProblem(key) {
   };
 }
 
-function competeForLeadership(replica) {
+function competeForLeadership(replica, startLeaderWork) {
   return (dispatch, getState, { services, runtime }) => {
     const { tabCoordinator } = services;
+    let stopLeaderWork;
 
     function stopScheduler() {
+      stopLeaderWork?.();
+      stopLeaderWork = null;
       runtime.syncScheduler?.stop();
       runtime.syncScheduler = null;
     }
@@ -55,6 +58,7 @@ function competeForLeadership(replica) {
         },
       });
       runtime.syncScheduler.requestSync();
+      stopLeaderWork = dispatch(startLeaderWork());
     }
 
     return combineStopFunctions([
@@ -67,9 +71,11 @@ function competeForLeadership(replica) {
 /**
  * Loads the rest of the signed-in user's records and keeps them in step with other tabs and, while
  * this tab leads, with the server.
+ * @param {() => Function} startLeaderWork Creates a thunk like this one, which runs while this tab
+ *   leads.
  * @returns {Function} A thunk that returns the function which stops this.
  */
-export function startSync() {
+export function startSync(startLeaderWork) {
   return (dispatch, getState, { services, runtime }) => {
     const replica = getReplica(runtime);
 
@@ -106,6 +112,9 @@ export function startSync() {
     ]);
     reloadReplica();
     handleConnectionChange();
-    return combineStopFunctions([unsubscribe, dispatch(competeForLeadership(replica))]);
+    return combineStopFunctions([
+      unsubscribe,
+      dispatch(competeForLeadership(replica, startLeaderWork)),
+    ]);
   };
 }

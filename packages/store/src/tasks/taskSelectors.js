@@ -1,6 +1,6 @@
 import { groupTasksBySection, sortTasks } from '@daysheaf/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectTodayRange } from '../calendar/calendarSelectors.js';
+import { selectTodayRange } from '../calendar/requestedMonths.js';
 import { selectClock } from '../clock/clockSlice.js';
 import { selectUserPreference } from '../preferences/preferencesSlice.js';
 import { selectRecords } from '../records/recordSelectors.js';

@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectAccess } from '../billing/billingSlice.js';
+import { selectRecord, selectRecords } from '../records/recordSelectors.js';
+
+/** @type {(state: object) => object[]} The connected accounts, oldest first. */
+export const selectAccounts = createSelector(
+  [(state) => selectRecords(state, 'accounts')],
+  (accounts) => [...accounts].sort((left, right) => left.createdAt - right.createdAt),
+);
+
+/**
+ * @param {object} state
+ * @param {string} accountId
+ * @returns {object | null} The account, if it is connected and the user has a plan.
+ */
+export function selectUsableAccount(state, accountId) {
+  const account = selectRecord(state, 'accounts', accountId);
+  return account && !account.deleted && selectAccess(state) === 'granted' ? account : null;
+}
+
+/** @type {(state: object) => string[]} Also disconnected accounts that have data on the device. */
+export const selectKnownAccountIds = createSelector(
+  [
+    selectAccounts,
+    (state) => state.accountData.commands,
+    (state) => state.accountData.eventIndexes,
+  ],
+  (accounts, commands, eventIndexes) => [
+    ...new Set([
+      ...accounts.map(({ id }) => id),
+      ...commands.map(({ accountId }) => accountId),
+      ...Object.keys(eventIndexes),
+    ]),
+  ],
+);

@@ -1,0 +1,65 @@
+import { addListener } from '@reduxjs/toolkit';
+import { RetryingRunner } from '../background/RetryingRunner.js';
+import {
+  combineStopFunctions,
+  subscribeToForeground,
+  subscribeToState,
+} from '../background/subscriptions.js';
+import { selectAccess } from '../billing/billingSlice.js';
+import { selectUnreadableChunkIds } from '../calendar/provider/eventCache.js';
+import { EventCacheWriter } from '../calendar/provider/EventCacheWriter.js';
+import { startAutomaticSync } from '../calendar/provider/startAutomaticSync.js';
+import { updateEventCache } from '../calendar/provider/updateEventCache.js';
+import { removeCommands } from '../commands/commandThunks.js';
+import { sendCommands } from '../commands/sendCommands.js';
+import { selectRecord } from '../records/recordSelectors.js';
+import { retryRequested } from '../requests/requestsSlice.js';
+import { selectIsOffline } from '../sync/syncSelectors.js';
+import { selectAccounts, selectKnownAccountIds } from './accountSelectors.js';
+
+// Only a tombstone counts: an account can also be absent because its records are pulled again.
+function updateDeviceData(accountId, signal) {
+  return async (dispatch, getState, context) => {
+    if (!selectRecord(getState(), 'accounts', accountId)?.deleted) {
+      return dispatch(updateEventCache(accountId, signal));
+    }
+    await dispatch(removeCommands((command) => command.accountId === accountId));
+    const writer = await EventCacheWriter.open(context, accountId, signal);
+    return writer.commit(undefined);
+  };
+}
+
+/**
+ * Syncs each account, sends its commands and keeps its cache current, independently of the others.
+ * @returns {Function} A thunk that returns the function which stops this.
+ */
+export function startAccountWorkers() {
+  return (dispatch, getState, { services }) => {
+    const runners = [sendCommands, updateDeviceData].map(
+      (createThunk) =>
+        new RetryingRunner((accountId, signal) => dispatch(createThunk(accountId, signal))),
+    );
+
+    function requestRuns(options) {
+      for (const accountId of selectKnownAccountIds(getState())) {
+        runners.forEach((runner) => runner.requestRun(accountId, options));
+      }
+    }
+
+    const retryNow = () => requestRuns({ skipsBackoff: true });
+    const selectCommands = (state) => state.accountData.commands;
+    return combineStopFunctions([
+      dispatch(
+        subscribeToState(
+          [selectAccounts, selectAccess, selectCommands, selectUnreadableChunkIds],
+          requestRuns,
+        ),
+      ),
+      dispatch(subscribeToState([selectIsOffline], retryNow)),
+      dispatch(addListener({ actionCreator: retryRequested, effect: retryNow })),
+      subscribeToForeground(services, retryNow),
+      dispatch(startAutomaticSync()),
+      () => runners.forEach((runner) => runner.stop()),
+    ]);
+  };
+}

@@ -1,0 +1,58 @@
+import { MINUTE_MS } from '@daysheaf/config';
+import { selectAccounts } from '../../accounts/accountSelectors.js';
+import { combineStopFunctions, subscribeToState } from '../../background/subscriptions.js';
+import { selectAccess } from '../../billing/billingSlice.js';
+import { selectClock } from '../../clock/clockSlice.js';
+import { selectRequest } from '../../requests/requestsSlice.js';
+import { selectIsOffline } from '../../sync/syncSelectors.js';
+import { extendAccountMonths, MIN_SYNC_INTERVAL_MS, syncCalendarAccount } from './accountSync.js';
+
+const PERIODIC_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
+
+function syncDueAccounts({ intervalMs, retryIntervalMs }) {
+  return (dispatch, getState, { services }) => {
+    for (const { id, status } of selectAccounts(getState())) {
+      const { isActive, failureReason, startedAt } = selectRequest(getState(), 'calendarSync', id);
+      const elapsedMs = Math.abs(services.clock.now() - startedAt);
+      if (isActive || status === 'needsReauth') continue;
+      if (elapsedMs >= (failureReason ? retryIntervalMs : intervalMs))
+        dispatch(syncCalendarAccount(id));
+    }
+  };
+}
+
+/**
+ * Syncs each account at once, periodically while the app is visible, on foreground and on
+ * reconnection.
+ * @returns {Function} A thunk that returns the function which stops this.
+ */
+export function startAutomaticSync() {
+  return (dispatch, getState, { services }) => {
+    let isVisible = true;
+
+    function syncPeriodically() {
+      if (!isVisible) return;
+      dispatch(
+        syncDueAccounts({
+          intervalMs: PERIODIC_SYNC_INTERVAL_MS,
+          retryIntervalMs: MIN_SYNC_INTERVAL_MS,
+        }),
+      );
+    }
+
+    function syncOnResume() {
+      if (selectIsOffline(getState())) return;
+      dispatch(syncDueAccounts({ intervalMs: MIN_SYNC_INTERVAL_MS, retryIntervalMs: 0 }));
+      for (const { id } of selectAccounts(getState())) dispatch(extendAccountMonths(id));
+    }
+
+    return combineStopFunctions([
+      dispatch(subscribeToState([selectIsOffline], syncOnResume)),
+      dispatch(subscribeToState([selectAccounts, selectAccess, selectClock], syncPeriodically)),
+      services.appLifecycle.subscribe((appState) => {
+        isVisible = appState === 'active';
+        if (isVisible) syncOnResume();
+      }),
+    ]);
+  };
+}

@@ -1,0 +1,10 @@
+import { saveRecords } from '../records/recordThunks.js';
+
+/**
+ * Stores the user's choices for a calendar whose record they cannot write.
+ * @param {{calendarId: string, visible?: boolean, colour?: string | null}} request
+ * @returns {Function} A thunk.
+ */
+export function saveCalendarSettings({ calendarId, ...fields }) {
+  return saveRecords([{ collection: 'calendarSettings', id: calendarId, fields }]);
+}

@@ -1,0 +1,62 @@
+/**
+ * A change to a connected account, which a callable applies once per `id`.
+ * @typedef {object} Command
+ * @property {string} id Sent as `commandId`.
+ * @property {string} accountId
+ * @property {string} functionName
+ * @property {object} data The rest of the callable's argument.
+ * @property {number} timeoutMs
+ * @property {object} summary What the user entered.
+ * @property {'queued' | 'sent' | 'answered' | 'settled' | 'refused'} status A `sent` command may
+ *   have been applied. An `answered` one has, but the device's cache does not reflect it yet.
+ * @property {number} [heldUntil] When Undo ends.
+ * @property {{provisionalId: string, resultKey: string}} [creates] Until the command is answered,
+ *   `provisionalId` stands for the property `resultKey` of its result.
+ * @property {string | null} [createdId] That property, once the command is answered.
+ * @property {string} [dependsOn] A provisional id that occurs in `data`.
+ * @property {string} [reason] Why the command was refused.
+ * @property {object} [details]
+ */
+
+const MAX_SETTLED_COMMAND_COUNT = 50;
+
+/** @type {(command: Command) => boolean} */
+export const isUnanswered = ({ status }) => status === 'queued' || status === 'sent';
+
+/**
+ * @param {Command[]} commands
+ * @param {string} provisionalId
+ * @returns {Command | undefined} The command that creates what `provisionalId` stands for.
+ */
+export function findCreatingCommand(commands, provisionalId) {
+  return commands.find(({ creates }) => creates?.provisionalId === provisionalId);
+}
+
+/**
+ * @param {Command[]} commands
+ * @param {string} id
+ * @returns {string} The real id of a provisional one whose command is answered; else `id`.
+ */
+export function resolveId(commands, id) {
+  return findCreatingCommand(commands, id)?.createdId ?? id;
+}
+
+/**
+ * Drops the content of commands that the device's cache reflects. The ids that the latest of them
+ * created remain, because an open screen or a later command can still hold the provisional id.
+ * @param {Command[]} commands
+ * @param {string[]} settledIds
+ * @returns {Command[]}
+ */
+export function settleCommands(commands, settledIds) {
+  const remainingCommands = commands.flatMap((command) => {
+    const { id, accountId, creates, createdId } = command;
+    if (!settledIds.includes(id)) return command;
+    return creates ? { id, accountId, status: 'settled', creates, createdId } : [];
+  });
+  const neededIds = new Set(remainingCommands.map(({ dependsOn }) => dependsOn));
+  const expiredCommands = remainingCommands
+    .filter(({ status, creates }) => status === 'settled' && !neededIds.has(creates.provisionalId))
+    .slice(0, -MAX_SETTLED_COMMAND_COUNT);
+  return remainingCommands.filter((command) => !expiredCommands.includes(command));
+}

@@ -1,0 +1,47 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isUnanswered } from './commandQueue.js';
+
+/** @type {(state: object) => import('./commandQueue.js').Command[]} The queue, oldest first. */
+export const selectCommands = createSelector(
+  [(state) => state.accountData.commands, (state) => state.accountData.unsavedCommands],
+  (commands, unsavedCommands) => [
+    ...commands,
+    ...unsavedCommands.filter(({ id }) => !commands.some((command) => command.id === id)),
+  ],
+);
+
+/**
+ * @param {object} state
+ * @returns {number} The commands that the server has not answered.
+ */
+export function selectPendingCommandCount(state) {
+  return selectCommands(state).filter(isUnanswered).length;
+}
+
+/**
+ * @param {object} state
+ * @param {string} accountId
+ * @returns {number} The pending and refused commands that disconnecting the account would discard.
+ */
+export function selectUnsentCommandCount(state, accountId) {
+  return selectCommands(state)
+    .filter((command) => command.accountId === accountId)
+    .filter((command) => isUnanswered(command) || command.status === 'refused').length;
+}
+
+/**
+ * Selects the commands that were refused for good, until the user retries or discards them.
+ * @type {(state: object) => {id: string, accountId: string, reason: string, details: object,
+ *   summary: object}[]}
+ */
+export const selectRefusedCommands = createSelector([selectCommands], (commands) =>
+  commands
+    .filter(({ status }) => status === 'refused')
+    .map(({ id, accountId, reason, details, summary }) => ({
+      id,
+      accountId,
+      reason,
+      details,
+      summary,
+    })),
+);
