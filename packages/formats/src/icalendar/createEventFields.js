@@ -23,7 +23,12 @@ function formatTimes(span, title, report) {
   );
 }
 
-function getRecurrenceId(time, fields) {
+/**
+ * @param {import('./timeValues.js').TimeValue} time An occurrence's original start, in any zone.
+ * @param {object} fields Of its series.
+ * @returns {string}
+ */
+export function getRecurrenceId(time, fields) {
   if (fields.allDay || time.isDate) return formatRecurrenceId(convertToDate(time), true);
   const isUtc = !fields.timeZone && !fields.customZone && fields.start.endsWith('Z');
   return formatRecurrenceId(convertToZone(time, isUtc ? UTC_ZONE : fields), false);
@@ -35,6 +40,7 @@ function createSingleFields(entry, report) {
     title: entry.title,
     location: entry.location || null,
     notes: entry.notes || null,
+    alerts: entry.alerts,
     start,
     end,
     allDay,
@@ -86,12 +92,16 @@ function createOverride(exception, fields, report) {
     const isInherited = text === (fields[fieldName] ?? '') || (!text && !exception.title);
     return isInherited ? null : text;
   }
+  const { alerts } = exception;
+  const inheritsAlerts =
+    String(alerts) === String(fields.alerts) || (alerts.length === 0 && !exception.title);
   return {
     id: getRecurrenceId(exception.recurrenceId, fields),
     includesFuture: exception.includesFuture,
     title: getOwnText('title'),
     location: getOwnText('location'),
     notes: getOwnText('notes'),
+    ...(!inheritsAlerts && { alerts }),
     ...formatTimes(exception, exception.title, report),
   };
 }

@@ -1,29 +1,11 @@
 import { getOrCompute } from '@daysheaf/core';
-import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
 import { ItemError } from '../importErrors.js';
+import { findIanaZone, findWindowsZone } from '../zoneNames.js';
 import { readText } from './properties.js';
 import { readCustomZone } from './readCustomZone.js';
 import { FLOATING_ZONE } from './timeValues.js';
 
-const WORLD_TERRITORY = '001';
-// Runtimes accept abbreviations but read them differently from people: BST is Asia/Dhaka.
-const AMBIGUOUS_NAME_PATTERN = /^(?!UTC|GMT|[CEW]ET)[A-Z]{3}$|^[^A-Z]/i;
-
-const IANA_NAMES_BY_WINDOWS_NAME = new Map(
-  WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === WORLD_TERRITORY).map(
-    ({ windowsName, iana }) => [windowsName.toLowerCase(), iana[0]],
-  ),
-);
-
-function findIanaZone(name) {
-  if (!name || AMBIGUOUS_NAME_PATTERN.test(name)) return null;
-  try {
-    const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions();
-    return { timeZone, customZone: null };
-  } catch {
-    return null;
-  }
-}
+const createNamedZone = (timeZone) => timeZone && { timeZone, customZone: null };
 
 // Also finds a name behind a vendor's prefix, as in `/mozilla.org/20050126_1/Europe/Berlin`.
 function findRegionalZone(zoneId) {
@@ -57,10 +39,9 @@ export function createZoneResolver(calendar, report) {
   function findZoneOrError(zoneId) {
     try {
       return (
-        findRegionalZone(zoneId) ??
-        findIanaZone(IANA_NAMES_BY_WINDOWS_NAME.get(zoneId.toLowerCase())) ??
+        createNamedZone(findRegionalZone(zoneId) ?? findWindowsZone(zoneId)) ??
         findDefinedZone(zoneId) ??
-        findIanaZone(zoneId)
+        createNamedZone(findIanaZone(zoneId))
       );
     } catch (error) {
       if (error instanceof ItemError) return error;

@@ -30,14 +30,15 @@ function unfoldLines(bytes) {
 /**
  * Decodes an iCalendar file into unfolded lines, separated by `\n`.
  * @param {Uint8Array} bytes
+ * @param {{fatal?: boolean}} [options] Unless `fatal`, invalid bytes become U+FFFD.
  * @returns {string}
  * @throws {import('@daysheaf/core').ServiceError} When `bytes` is not UTF-8.
  */
-export function decodeContentLines(bytes) {
+export function decodeContentLines(bytes, { fatal = true } = {}) {
   const unfoldedBytes = unfoldLines(bytes);
   try {
     // With `stream`, a file that ends inside a character is later reported as truncated.
-    return new TextDecoder('utf-8', { fatal: true }).decode(unfoldedBytes, { stream: true });
+    return new TextDecoder('utf-8', { fatal }).decode(unfoldedBytes, { stream: true });
   } catch {
     throw createFileError(
       'bytes is not valid UTF-8',

@@ -9,19 +9,30 @@ import { ItemError, quoteText } from '../importErrors.js';
 
 // Files often omit or misstate VALUE, so a value's type is taken from its form, not from ical.js.
 const UNTYPED_DESIGN = { value: {}, param: {}, property: {} };
-// eslint-disable-next-line no-control-regex -- RFC 5545 forbids exactly these in text.
-const CONTROL_CHARACTERS = /[\x00-\x08\x0a-\x1f\x7f]/g;
+/** The characters that RFC 5545 forbids in a content line. */
+// eslint-disable-next-line no-control-regex
+export const CONTROL_CHARACTERS = /[\x00-\x08\x0a-\x1f\x7f]/g;
 // Matches the name and parameters. It is bounded, since ical.js is quadratic in their number.
 const HEADER_PATTERN = /^[^":]{1,1000}(?:"[^"]*"[^":]{0,1000}){0,20}:/;
 
-function parseProperty(line) {
+/**
+ * @param {string} line An unfolded content line.
+ * @returns {Property | null} Null when it is malformed.
+ */
+export function parseLine(line) {
   try {
     const [header] = HEADER_PATTERN.exec(line);
     const parameters = header.includes('=') ? ICAL.parse.property(header, UNTYPED_DESIGN)[1] : {};
     return { parameters, value: line.slice(header.length).trim() };
   } catch {
-    throw new ItemError(`The line ${quoteText(line)} cannot be read.`);
+    return null;
   }
+}
+
+function parseProperty(line) {
+  const property = parseLine(line);
+  if (!property) throw new ItemError(`The line ${quoteText(line)} cannot be read.`);
+  return property;
 }
 
 /**

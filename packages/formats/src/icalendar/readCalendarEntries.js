@@ -42,12 +42,15 @@ function readItem(component, { method, resolveZone, report }) {
  * Reads the events of every calendar in a file.
  * @param {import('./readComponents.js').Component} root
  * @param {import('../createImportReport.js').ImportReport} report
- * @returns {{statedName: string, entries: import('./readEntry.js').Entry[]}} `statedName` is the
- *   first calendar name in the file, or empty.
+ * @returns {{
+ *   statedName: string,
+ *   entries: import('./readEntry.js').Entry[],
+ *   componentsByEntry: Map<object, import('./readComponents.js').Component>,
+ * }} `statedName` is the first calendar name in the file, or empty.
  */
 export function readCalendarEntries(root, report) {
   const calendars = [root];
-  const entries = [];
+  const componentsByEntry = new Map();
   let statedName = '';
   for (let index = 0; index < calendars.length; index += 1) {
     const calendar = calendars[index];
@@ -59,8 +62,8 @@ export function readCalendarEntries(root, report) {
       if (component.name === 'VCALENDAR') calendars.push(component);
       if (component.name !== 'VEVENT' && !EXPLANATIONS_BY_COMPONENT.has(component.name)) continue;
       const entry = readItem(component, context);
-      if (entry) entries.push(entry);
+      if (entry) componentsByEntry.set(entry, component);
     }
   }
-  return { statedName, entries };
+  return { statedName, entries: [...componentsByEntry.keys()], componentsByEntry };
 }

@@ -4,6 +4,7 @@ import { ItemError } from '../importErrors.js';
 import { truncateText } from '../truncateText.js';
 import { normaliseRule } from './normaliseRule.js';
 import { listProperties, readText } from './properties.js';
+import { readAlerts } from './readAlerts.js';
 import { FLOATING_ZONE, parseDuration, parseTimeValue } from './timeValues.js';
 
 /** @typedef {import('./timeValues.js').TimeValue} TimeValue */
@@ -21,7 +22,7 @@ import { FLOATING_ZONE, parseDuration, parseTimeValue } from './timeValues.js';
  * @typedef {Span & {
  *   uid: string, sequence: number, isCancelled: boolean,
  *   recurrenceId?: TimeValue, includesFuture: boolean,
- *   title: string, location: string, notes: string,
+ *   title: string, location: string, notes: string, alerts: number[],
  *   rules: string[], extraDates: Span[], excludedDates: TimeValue[],
  * }} Entry
  */
@@ -30,8 +31,12 @@ import { FLOATING_ZONE, parseDuration, parseTimeValue } from './timeValues.js';
 const MAX_TIME_LIST_LENGTH = LIMITS.recordBytes;
 const UNQUOTED_ZONE_PATTERN = /^(.*):(\d{8}[\dTZ,]*)$/i;
 
-// An unquoted TZID such as `(UTC+01:00) Berlin` is split at its colon by the line parser.
-function rejoinZoneId({ parameters: { tzid }, value }) {
+/**
+ * Repairs an unquoted TZID such as `(UTC+01:00) Berlin`, which the line parser splits at its colon.
+ * @param {import('./properties.js').Property} property
+ * @returns {{zoneId: string | undefined, value: string}}
+ */
+export function rejoinZoneId({ parameters: { tzid }, value }) {
   const match = tzid && value.includes(':') && UNQUOTED_ZONE_PATTERN.exec(value);
   return match ? { zoneId: `${tzid}:${match[1]}`, value: match[2] } : { zoneId: tzid, value };
 }
@@ -117,6 +122,7 @@ export function readEntry(component, { title, isCancellation, resolveZone, repor
   return Object.assign(entry, {
     location: limitText(readText(component, 'LOCATION'), LIMITS.eventLocationLength),
     notes: limitText(readText(component, 'DESCRIPTION'), LIMITS.eventNotesLength),
+    alerts: readAlerts(component),
     start,
     end,
     duration: durationText ? parseDuration(durationText) : undefined,

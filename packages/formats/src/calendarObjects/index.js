@@ -1,0 +1,2 @@
+export * from './editObject.js';
+export * from './listEvents.js';
