@@ -34,6 +34,7 @@ test.each([
   ['an old Java', { programs: { java: JAVA_8 } }, /^Java 11 or later/],
   ['a missing Firebase CLI', { programs: { java: JAVA_17 } }, /^The Firebase CLI/],
   ['missing Chromium', { script: 'runBrowserTests' }, /^Chromium was not found/],
+  ['missing Radicale', { script: 'runProtocolTests' }, /^Radicale is not on PATH/],
   ['an invalid port offset', { environment: { DAYSHEAF_PORT_OFFSET: '1e3' } }, /not "1e3"/],
 ])('%s gets a one-line message', (description, options, messagePattern) => {
   expectOneLineFailure({ script: 'startDevelopment', ...options }, messagePattern);
