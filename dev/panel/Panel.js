@@ -3,6 +3,7 @@ import { requestControl } from '../control/requestControl.js';
 import { TEST_LOGIN_EMAIL } from '../sampleData/index.js';
 import BillingSection from './BillingSection.js';
 import FakesSection from './FakesSection.js';
+import ProvidersSection from './ProvidersSection.js';
 import SignInSection from './SignInSection.js';
 import { usePolledValue } from './usePolledValue.js';
 
@@ -30,6 +31,7 @@ export default function Panel({ ports, fakeStates, services }) {
           />
           <BillingSection ports={ports} auth={services.auth} />
           <FakesSection fakeStates={fakeStates} />
+          <ProvidersSection ports={ports} />
         </div>
       )}
     </details>

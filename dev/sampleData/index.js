@@ -1,5 +1,7 @@
+export { createSampleAccounts } from './createSampleAccounts.js';
 export { createSampleWeek } from './createSampleWeek.js';
 export { ACCOUNT_SIZES, generateAccount } from './generateAccount.js';
+export { SAMPLE_EMAILS, SAMPLE_FEED_EMAIL } from './sampleEmails.js';
 
 /** The address of the development account that holds the sample week. */
 export const TEST_LOGIN_EMAIL = 'sample@daysheaf.test';

@@ -4,3 +4,6 @@ export const SAMPLE_EMAILS = {
   microsoft: 'sample@company.test',
   caldav: 'sample@icloud.test',
 };
+
+/** The account at the CalDAV stand-in that publishes the sample feed. */
+export const SAMPLE_FEED_EMAIL = 'fixtures@club.test';

@@ -3,6 +3,25 @@ import { getCalendar, removeCalendar } from './calendars.js';
 import { addEvent, expandEvents, getItem, isActive, updateItem } from './items.js';
 import { findIanaZone, formatDate, formatInstant, parseInstantMs } from './times.js';
 
+/**
+ * @typedef {object} SeedEvent An event as every provider's driver takes it.
+ * @property {string} title
+ * @property {string} start A date, or a local time `YYYY-MM-DDTHH:mm:ss`, as are the other times.
+ * @property {string} end Exclusive.
+ * @property {string} [timeZone] An IANA or Windows name; UTC by default.
+ * @property {string} [location]
+ * @property {string} [notes]
+ * @property {string} [rule] An RRULE value.
+ * @property {string[]} [excludedStarts]
+ * @property {{originalStart: string, start: string, end: string, title?: string}[]} [overrides]
+ * @property {string} [organiser] An e-mail address; the account's by default.
+ * @property {{email: string, name?: string, response?: string}[]} [attendees]
+ * @property {string} [meetingUrl]
+ * @property {number[]} [alerts] Minutes before the start.
+ * @property {string} [extension] The value of a property that the adapters do not know.
+ * @property {boolean} [isMalformed] Whether the event is served with an invalid start or rule.
+ */
+
 function parseSeedTimes({ start, end }, timeZone) {
   const [startMs, endMs] = [start, end].map((text) => parseInstantMs(text, timeZone));
   if (!timeZone || !(startMs <= endMs)) {
