@@ -1,4 +1,14 @@
 import { onRequest } from 'firebase-functions/https';
+import { disconnectAccount } from './accounts/disconnectAccount.js';
+import { handleAccountCallback } from './accounts/handleAccountCallback.js';
+import {
+  finishAccountConnection,
+  getAdminConsentUrl,
+  startAccountConnection,
+} from './accounts/oauthAccounts.js';
+import { CONNECTION_SECRET_NAMES } from './accounts/openConnection.js';
+import { renameAccount } from './accounts/renameAccount.js';
+import { connectPasswordAccount, subscribeToCalendar } from './accounts/serverAccounts.js';
 import {
   finishProviderSignIn,
   handleProviderCallback,
@@ -8,8 +18,14 @@ import { requestSignInCode } from './auth/requestSignInCode.js';
 import { verifySignInCode } from './auth/verifySignInCode.js';
 import { refreshEntitlement } from './billing/refreshEntitlement.js';
 import { verifyPurchase } from './billing/verifyPurchase.js';
+import {
+  createScheduledSync,
+  runCalendarCommand,
+  syncCalendarAccount,
+} from './calendar/calendarFunctions.js';
 import { createCallable } from './callables/createCallable.js';
-import { FUNCTION_OPTIONS } from './callables/functionOptions.js';
+import { FUNCTION_OPTIONS, getFunctionOptions } from './callables/functionOptions.js';
+import { getHolidays, listHolidayCountries } from './holidays/holidayCallables.js';
 import { initializeAccount } from './user/initializeAccount.js';
 
 /** Every callable's definition by function name. */
@@ -21,6 +37,17 @@ export const CALLABLES = {
   initializeAccount,
   verifyPurchase,
   refreshEntitlement,
+  startAccountConnection,
+  finishAccountConnection,
+  getAdminConsentUrl,
+  connectPasswordAccount,
+  subscribeToCalendar,
+  renameAccount,
+  disconnectAccount,
+  listHolidayCountries,
+  getHolidays,
+  syncCalendarAccount,
+  runCalendarCommand,
 };
 
 /**
@@ -63,8 +90,13 @@ export function createFunctions(dependencies) {
   ]);
   return {
     ...Object.fromEntries(callables),
+    ...createScheduledSync(dependencies),
     handleProviderCallback: onRequest(FUNCTION_OPTIONS, (request, response) =>
       handleProviderCallback(dependencies, request, response),
+    ),
+    handleAccountCallback: onRequest(
+      getFunctionOptions(dependencies, { secretNames: CONNECTION_SECRET_NAMES }),
+      (request, response) => handleAccountCallback(dependencies, request, response),
     ),
   };
 }

@@ -7,6 +7,7 @@ import {
 } from './commands.js';
 import { expectEvents } from './openTestCalendar.js';
 import {
+  GUEST,
   MEETING_PROPERTIES,
   SERIES_WITH_EXCEPTIONS,
   SINGLE_EVENT,
@@ -74,7 +75,18 @@ export function describeSeriesCommands(openCalendar) {
       const calendar = await runOnSeries({ ...WEEKLY_SERIES, ...MEETING_PROPERTIES }, (events) =>
         buildUpdateCommand(events[2], { title: 'Renamed' }, scope),
       );
-      expect(await calendar.listSourceEvents()).toMatchObject(Array(4).fill(MEETING_PROPERTIES));
+      // Graph gives a new series its own meeting link, and invites the guests again.
+      const isNewMeeting = calendar.provider === 'microsoft' && scope === 'following';
+      const tail = {
+        ...MEETING_PROPERTIES,
+        ...(isNewMeeting && { meetingUrl: expect.any(String), attendees: [{ email: GUEST }] }),
+      };
+      expect(await calendar.listSourceEvents()).toMatchObject([
+        MEETING_PROPERTIES,
+        MEETING_PROPERTIES,
+        tail,
+        tail,
+      ]);
     },
   );
 

@@ -4,6 +4,7 @@ export * from './collections.js';
 export * from './createEdit.js';
 export * from './createConflictCopy.js';
 export * from './documentPaths.js';
+export { recordIdSchema } from './fieldSchemas.js';
 export * from './mergeEdits.js';
 export { addMissingDefaults, getRecordKey, isPurgedRecord, pickFields } from './recordContent.js';
 export * from './validateFields.js';

@@ -1,0 +1,36 @@
+import { accountCollection, getOrCompute } from '@daysheaf/core';
+import { hasEntitlement } from '../callables/hasEntitlement.js';
+import { logError } from '../callables/logError.js';
+
+const PAGE_ACCOUNT_COUNT = 200;
+
+async function enqueuePage(dependencies, accounts) {
+  const entitlementsByUid = new Map();
+  async function enqueueAccount({ userId: uid, id: accountId, deleted, status }) {
+    if (deleted || status === 'needsReauth') return;
+    if (await getOrCompute(entitlementsByUid, uid, () => hasEntitlement(dependencies, uid))) {
+      await dependencies.taskQueue.enqueue('syncAccountTask', { uid, accountId });
+    }
+  }
+  await Promise.all(
+    accounts.map((account) =>
+      enqueueAccount(account).catch((error) => logError('enqueueFailed', error)),
+    ),
+  );
+}
+
+/**
+ * Enqueues one task for each account that can sync. The query has no filter, so it needs no index.
+ * @param {import('../createFunctions.js').Dependencies} dependencies
+ */
+export async function enqueueAccountSyncs(dependencies) {
+  let query = dependencies.firestore
+    .collectionGroup(accountCollection.name)
+    .limit(PAGE_ACCOUNT_COUNT);
+  while (query) {
+    const { docs } = await query.get();
+    const accounts = docs.map((snapshot) => snapshot.data());
+    await enqueuePage(dependencies, accounts);
+    query = docs.length === PAGE_ACCOUNT_COUNT && query.startAfter(docs.at(-1));
+  }
+}
