@@ -3,7 +3,12 @@ import { CALLABLES } from './src/createFunctions.js';
 
 test('the production entry exports every function', () => {
   expect(Object.keys(productionFunctions).sort()).toEqual(
-    [...Object.keys(CALLABLES), 'handleProviderCallback'].sort(),
+    [
+      ...Object.keys(CALLABLES),
+      'handleProviderCallback', 'handleAccountCallback',
+      'scheduleAccountSyncs',
+      'syncAccountTask',
+    ].sort(),
   );
 });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { CALLABLES } from './createFunctions.js';
 import {
   callFunction,
@@ -51,6 +52,49 @@ const INVALID_ARGUMENTS = {
     { purchaseToken: 'token', status: 'active' },
   ],
   refreshEntitlement: [{ expiresAt: 1 }],
+  startAccountConnection: [{ provider: 'google' }, { provider: 'icloud', returnUrl: '' }],
+  finishAccountConnection: [{}, { code: [digest] }],
+  getAdminConsentUrl: [],
+  connectPasswordAccount: [
+    { provider: 'google', username: email, password: 'password' },
+    { provider: 'icloud', username: ' ', password: 'password' },
+    { provider: 'icloud', username: email, password: '' },
+    { provider: 'icloud', username: email, password: 'a'.repeat(1_001) },
+  ],
+  subscribeToCalendar: [{}, { url: 'a'.repeat(2_001) }],
+  renameAccount: [
+    { accountId: 'account', label: ' ' },
+    { accountId: 'account', label: 'a'.repeat(101) },
+  ],
+  disconnectAccount: [{}, { accountId: '../entitlements/current' }],
+  listHolidayCountries: [],
+  getHolidays: [{ country: 'de', year: 2027 }, { country: null, year: 2027 }, { country: 'DE', year: 2027.5 }],
+  syncCalendarAccount: [
+    { accountId: '../account' },
+    { accountId: 'account', months: ['2027-13'] },
+    { accountId: 'account', months: ['2030-01', '2030-02', '2030-03', '2030-04'] },
+  ],
+  runCalendarCommand: [
+    { type: 'move' },
+    { commandId: '../command' },
+    { target: {} },
+    { base: { colour: 1 } },
+    { changes: { rule: 'FREQ=DAILY' } },
+    { changes: { title: 'a'.repeat(1_001) } },
+    {
+      changes: { times: { allDay: true, start: '2027-03-10', end: '2027-03-09', timeZone: null } },
+    },
+  ].map((invalidEntries) => ({
+    type: 'update',
+    commandId: randomUUID(),
+    accountId: 'account',
+    calendarId: 'calendar',
+    target: { eventId: 'event', recurrenceId: '2027-03-10', instanceId: null, start: '2027-03-10' },
+    scope: 'this',
+    base: {},
+    changes: {},
+    ...invalidEntries,
+  })),
 };
 
 describe.each(ACCOUNT_CALLABLES)('%s', (name) => {
