@@ -3,7 +3,6 @@ export { default as Chip } from './src/buttons/Chip.js';
 export { default as IconButton } from './src/buttons/IconButton.js';
 export { default as Touchable } from './src/buttons/Touchable.js';
 export { default as AgendaRow } from './src/calendar/AgendaRow.js';
-export { default as MonthStepper } from './src/calendar/MonthStepper.js';
 export { default as Notice } from './src/feedback/Notice.js';
 export { default as ProgressMeter } from './src/feedback/ProgressMeter.js';
 export { default as Spinner } from './src/feedback/Spinner.js';
@@ -12,8 +11,10 @@ export { default as ToastHost, hideToast, showToast } from './src/feedback/Toast
 export { default as ChoiceCard } from './src/forms/ChoiceCard.js';
 export { default as ColourField } from './src/forms/ColourField.js';
 export { default as DateField } from './src/forms/DateField.js';
+export { default as DateRow } from './src/forms/DateRow.js';
 export { default as FormField } from './src/forms/FormField.js';
 export { default as SegmentedControl } from './src/forms/SegmentedControl.js';
+export { default as SelectRow } from './src/forms/SelectRow.js';
 export { default as TextField } from './src/forms/TextField.js';
 export { default as TimeField, INVALID_TIME_MESSAGE } from './src/forms/TimeField.js';
 export { default as Toggle } from './src/forms/Toggle.js';

@@ -12,7 +12,8 @@ const DATE_STYLES = {
   full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },
   shortMonth: { year: 'numeric', month: 'short' },
-  weekday: { weekday: 'short' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },
 };
 

@@ -1,22 +1,16 @@
-import { getDateRange, getLocalDate, shiftDate } from './localDates.js';
 import { overlapsRange } from './overlapsRange.js';
 
 /**
- * Lists the days of a range that have occurrences. One that spans several days appears on each.
+ * Lists the days that have occurrences. One that spans several days appears on each.
  * @param {{startMs: number, endMs: number, allDay: boolean}[]} occurrences Sorted by `startMs`.
- * @param {{fromMs: number, toMs: number, timeZone: string}} range Whole local days.
- * @returns {{date: string, dayRange: object, occurrences: object[]}[]} All-day ones come first.
+ * @param {{fromMs: number, toMs: number}[]} days
+ * @returns {{day: object, dayOccurrences: object[]}[]} All-day ones come first.
  */
-export function groupOccurrencesByDay(occurrences, { fromMs, toMs, timeZone }) {
-  const days = [];
-  const endDate = getLocalDate(toMs, timeZone);
-  let date = getLocalDate(fromMs, timeZone);
-  for (; date < endDate; date = shiftDate(date, { days: 1 })) {
-    const dayRange = getDateRange(date, { days: 1 }, timeZone);
+export function groupOccurrencesByDay(occurrences, days) {
+  return days.flatMap((day) => {
     const dayOccurrences = occurrences
-      .filter((occurrence) => overlapsRange(occurrence, dayRange))
+      .filter((occurrence) => overlapsRange(occurrence, day))
       .sort((left, right) => right.allDay - left.allDay);
-    if (dayOccurrences.length > 0) days.push({ date, dayRange, occurrences: dayOccurrences });
-  }
-  return days;
+    return dayOccurrences.length > 0 ? [{ day, dayOccurrences }] : [];
+  });
 }

@@ -1,6 +1,7 @@
+import { getPeriod } from '../calendar/layout/periods.js';
 import { createFormatter } from './createFormatter.js';
 import { groupOccurrencesByDay } from './groupOccurrencesByDay.js';
-import { getDateRange, listMonthWeeks } from './localDates.js';
+import { isRepeatedTime, listMonthWeeks } from './localDates.js';
 import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay.js';
 
 describe('parseTimeOfDay', () => {
@@ -48,6 +49,19 @@ test('createFormatter follows the locale and never shifts a date', () => {
   expect(formatter.formatCount(1200, 'task')).toBe('1.200 tasks');
 });
 
+test('isRepeatedTime is true for both passes of the hour that clocks repeat', () => {
+  const times = [
+    '00:59-04:00',
+    '01:00-04:00',
+    '01:59-04:00',
+    '01:00-05:00',
+    '01:59-05:00',
+    '02:00-05:00',
+  ];
+  const isRepeated = (time) => isRepeatedTime(Date.parse(`2026-11-01T${time}`), 'America/New_York');
+  expect(times.filter(isRepeated)).toEqual(times.slice(1, -1));
+});
+
 test('an occurrence is listed on every local day that it overlaps, after all-day ones', () => {
   const createOccurrence = (title, start, end, allDay = false) => ({
     title,
@@ -60,11 +74,11 @@ test('an occurrence is listed on every local day that it overlaps, after all-day
     createOccurrence('Holiday', '2027-03-28T00:00+01:00', '2027-03-29T00:00+02:00', true),
     createOccurrence('Deadline', '2027-03-31T00:00+02:00', '2027-03-31T00:00+02:00'),
   ];
-  const range = getDateRange('2027-03-01', { months: 1 }, 'Europe/Berlin');
+  const { days } = getPeriod({ view: 'agenda', date: '2027-03-01', timeZone: 'Europe/Berlin' });
   expect(
-    groupOccurrencesByDay(occurrences, range).map((day) => [
+    groupOccurrencesByDay(occurrences, days).map(({ day, dayOccurrences }) => [
       day.date,
-      ...day.occurrences.map(({ title }) => title),
+      ...dayOccurrences.map(({ title }) => title),
     ]),
   ).toEqual([
     ['2027-03-27', 'Night train'],

@@ -9,7 +9,7 @@ import { createStylesHook } from '../theme/ThemeProvider.js';
 import MonthStepper from './MonthStepper.js';
 
 /** A month grid that selects one `YYYY-MM-DD` date. */
-const MonthPicker = ({ value, onChange }) => {
+const MonthPicker = ({ value, hasYearSteps, onChange }) => {
   const styles = useStyles();
   const { today, firstWeekday, formatDate, formatDayNumber } = useFormatter();
   const [monthStart, setMonthStart] = useState(getMonthStart(value ?? today));
@@ -37,7 +37,7 @@ const MonthPicker = ({ value, onChange }) => {
 
   return (
     <View style={styles.picker}>
-      <MonthStepper monthStart={monthStart} onChange={setMonthStart} />
+      <MonthStepper monthStart={monthStart} hasYearSteps={hasYearSteps} onChange={setMonthStart} />
       <View aria-hidden style={styles.week}>
         {weeks[1].map((date) => (
           <Text key={date} variant="smallLabel" tone="textMuted" isCentred style={styles.cell}>

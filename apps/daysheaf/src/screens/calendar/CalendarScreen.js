@@ -1,109 +1,130 @@
-import { SPACING } from '@daysheaf/config';
-import { getMonthStart } from '@daysheaf/core';
-import { selectIsFullyLoaded, selectRecords } from '@daysheaf/store';
 import {
-  Button,
-  ContentColumn,
-  MonthStepper,
-  StatusMessage,
-  TitleBar,
-  useFormatter,
-} from '@daysheaf/ui';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+  loadCalendarRange,
+  refreshCalendars,
+  selectAccounts,
+  selectCalendars,
+  selectIsFullyLoaded,
+  selectOccurrenceReader,
+  selectSyncingAccountIds,
+} from '@daysheaf/store';
+import { Dialog, Notice, StatusMessage, useFormatter } from '@daysheaf/ui';
+import { CalendarBar, MonthPicker, SwipeView } from '@daysheaf/ui/calendar';
+import { useCallback, useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
-import CalendarListDialog from './CalendarListDialog.js';
+import CalendarFilterSheet from './CalendarFilterSheet.js';
+import CalendarNotices from './CalendarNotices.js';
+import IncompleteSeriesNotice from './IncompleteSeriesNotice.js';
 import MonthAgenda from './MonthAgenda.js';
+import NoCalendarsNotice from './NoCalendarsNotice.js';
+import PeriodGrid from './PeriodGrid.js';
 import { useCalendarImport } from './useCalendarImport.js';
+import { useCalendarPeriod } from './useCalendarPeriod.js';
+import { useOpenEvent } from './useOpenEvent.js';
 
-const MONTH_PATTERN = /^[1-8]\d{3}-(0[1-9]|1[0-2])$/;
+const selectHasConnectedSources = (state) =>
+  selectAccounts(state).length > 0 ||
+  selectCalendars(state).some(({ source }) => source === 'device');
 
-/** The month in the `month` route parameter (`YYYY-MM`), or else the current one. */
-const CalendarScreen = ({ route, navigation }) => {
-  const { today, formatCount, formatNumber } = useFormatter();
-  const { startImport, importDialog } = useCalendarImport();
-  const calendars = useSelector((state) => selectRecords(state, 'calendars'));
-  const hasEvents = useSelector((state) => selectRecords(state, 'events').length > 0);
-  const isFullyLoaded = useSelector(selectIsFullyLoaded);
+const PeriodContent = ({ period, onShowPeriod, onStep }) => {
+  const dispatch = useDispatch();
+  const { range } = period;
+  const { occurrences, incompleteEventIds } = useSelector(selectOccurrenceReader)(range);
   const isFirstSyncRunning = useIsFirstSyncRunning();
-  const [isListOpen, setIsListOpen] = useState(false);
+  useEffect(() => {
+    dispatch(loadCalendarRange(range));
+  }, [dispatch, range]);
 
-  const month = route.params?.month;
-  const monthStart = MONTH_PATTERN.test(month) ? `${month}-01` : getMonthStart(today);
-  const showMonth = (date) => navigation.setParams({ month: date.slice(0, 7) });
-  const hasCalendars = calendars.length > 0;
-  const hiddenCount = calendars.filter(({ visible }) => !visible).length;
-  const hiddenText = hiddenCount > 0 ? `, ${formatNumber(hiddenCount)} hidden` : '';
+  return (
+    <>
+      {isFirstSyncRunning ? (
+        <Notice isBanner message="Fetching your events" />
+      ) : (
+        <CalendarNotices range={range} />
+      )}
+      <NoCalendarsNotice />
+      <IncompleteSeriesNotice eventIds={incompleteEventIds} />
+      <SwipeView onSwipe={onStep}>
+        {period.view === 'agenda' ? (
+          <MonthAgenda key={period.date} period={period} occurrences={occurrences} />
+        ) : (
+          <PeriodGrid period={period} occurrences={occurrences} onShowPeriod={onShowPeriod} />
+        )}
+      </SwipeView>
+    </>
+  );
+};
 
-  const renderContent = () => {
-    if (!isFullyLoaded) return <StatusMessage />;
-    if (!hasEvents && isFirstSyncRunning) return <StatusMessage title="Fetching your events" />;
-    if (!hasEvents) {
-      return (
-        <StatusMessage
-          icon="calendar-outline"
-          title="No events yet"
-          description="Export your calendar from Google, Outlook or Apple Calendar as an .ics file, then import it here."
-        >
-          <Button label="Choose a file" onPress={startImport} />
-        </StatusMessage>
-      );
-    }
-    return (
-      <>
-        <ContentColumn direction="row" style={styles.toolbar}>
-          <MonthStepper monthStart={monthStart} style={styles.stepper} onChange={showMonth} />
-          <Button
-            variant="plain"
-            label="This month"
-            isDisabled={monthStart === getMonthStart(today)}
-            onPress={() => showMonth(today)}
-          />
-        </ContentColumn>
-        <MonthAgenda
-          key={`${monthStart}:${calendars.length - hiddenCount}`}
-          monthStart={monthStart}
-          hasHiddenCalendars={hiddenCount > 0}
-        />
-      </>
-    );
+/** The events of all visible calendars as a day, a week, a month or a month's agenda. */
+const CalendarScreen = ({ route, navigation }) => {
+  const dispatch = useDispatch();
+  const { today } = useFormatter();
+  const { period, showPeriod, stepPeriod } = useCalendarPeriod(route, navigation);
+  const { openNewEvent } = useOpenEvent();
+  const { startImport, importDialog } = useCalendarImport();
+  const isFullyLoaded = useSelector(selectIsFullyLoaded);
+  const hasConnectedSources = useSelector(selectHasConnectedSources);
+  const isSyncing = useSelector((state) => selectSyncingAccountIds(state).length > 0);
+  const [overlayName, setOverlayName] = useState(null);
+
+  const changeView = useCallback((view) => showPeriod({ view }), [showPeriod]);
+  const openFilter = useCallback(() => setOverlayName('filter'), []);
+  const refresh = useCallback(() => dispatch(refreshCalendars()), [dispatch]);
+  const closeOverlay = () => setOverlayName(null);
+  const pickDate = (date) => {
+    closeOverlay();
+    showPeriod({ date });
+  };
+  const importFile = () => {
+    closeOverlay();
+    startImport();
   };
 
   return (
     <>
-      <TitleBar
-        title="Calendar"
-        subtitle={hasCalendars && formatCount(calendars.length, 'calendar') + hiddenText}
+      <CalendarBar
+        view={period.view}
+        date={period.date}
         actions={[
-          hasCalendars && {
-            icon: 'options-outline',
-            label: 'Calendars',
-            onPress: () => setIsListOpen(true),
+          hasConnectedSources && {
+            icon: 'refresh',
+            label: 'Refresh',
+            isBusy: isSyncing,
+            onPress: refresh,
           },
+          { icon: 'options-outline', label: 'Calendars', onPress: openFilter },
           {
-            icon: 'download-outline',
-            label: 'Import a calendar',
+            icon: 'add',
+            label: 'New event',
             isPrimary: true,
-            onPress: startImport,
+            onPress: () => openNewEvent({ date: period.date }),
           },
         ].filter(Boolean)}
+        onChangeView={changeView}
+        onStep={stepPeriod}
+        onShowToday={() => showPeriod({ date: today })}
+        onPickDate={() => setOverlayName('datePicker')}
       />
-      {renderContent()}
-      {isListOpen && (
-        <CalendarListDialog calendars={calendars} onClose={() => setIsListOpen(false)} />
+      {isFullyLoaded ? (
+        <PeriodContent period={period} onShowPeriod={showPeriod} onStep={stepPeriod} />
+      ) : (
+        <StatusMessage />
+      )}
+      {overlayName === 'datePicker' && (
+        <Dialog
+          title="Go to date"
+          actions={[{ label: 'Cancel', onPress: closeOverlay }]}
+          onClose={closeOverlay}
+        >
+          <MonthPicker value={period.date} hasYearSteps onChange={pickDate} />
+        </Dialog>
+      )}
+      {overlayName === 'filter' && (
+        <CalendarFilterSheet onImport={importFile} onClose={closeOverlay} />
       )}
       {importDialog}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  toolbar: {
-    justifyContent: 'space-between',
-    padding: SPACING.xs,
-  },
-  stepper: { flex: 1, maxWidth: 280 },
-});
 
 export default CalendarScreen;

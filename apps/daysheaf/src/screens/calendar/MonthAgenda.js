@@ -1,11 +1,10 @@
-import { getDateRange, groupOccurrencesByDay, listOccurrences } from '@daysheaf/core';
-import { selectVisibleEvents } from '@daysheaf/store';
+import { groupOccurrencesByDay } from '@daysheaf/core';
+import { selectCalendars } from '@daysheaf/store';
 import { SectionHeading, StatusMessage, useFormatter } from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import EventRow from './EventRow.js';
-import IncompleteSeriesNotice from './IncompleteSeriesNotice.js';
 
 const DayHeading = ({ date }) => {
   const { today, formatDate } = useFormatter();
@@ -23,53 +22,43 @@ const renderRow = ({ type, date, dayRange, occurrence }) =>
     <EventRow occurrence={occurrence} dayRange={dayRange} />
   );
 
-function createAgenda(events, monthStart, timeZone) {
-  const range = getDateRange(monthStart, { months: 1 }, timeZone);
-  const { occurrences, incompleteEventIds } = listOccurrences(events, range);
-  const rows = groupOccurrencesByDay(occurrences, range).flatMap(({ date, dayRange, ...day }) => [
-    { key: date, type: 'heading', date },
-    ...day.occurrences.map((occurrence) => ({
-      key: `${date}:${occurrence.key}`,
+const listRows = (occurrences, days) =>
+  groupOccurrencesByDay(occurrences, days).flatMap(({ day, dayOccurrences }) => [
+    { key: day.date, type: 'heading', date: day.date },
+    ...dayOccurrences.map((occurrence) => ({
+      key: `${day.date}:${occurrence.key}`,
       type: 'event',
-      dayRange,
+      dayRange: day,
       occurrence,
     })),
   ]);
-  return { rows, incompleteEventIds };
-}
 
-/** The events of one month by day. The current month opens at today. */
-const MonthAgenda = ({ monthStart, hasHiddenCalendars }) => {
-  const { today, timeZone, formatDate } = useFormatter();
-  const events = useSelector(selectVisibleEvents);
-  const { rows, incompleteEventIds } = useMemo(
-    () => createAgenda(events, monthStart, timeZone),
-    [events, monthStart, timeZone],
-  );
+/** The events of one month by day. It opens at the period's date. */
+const MonthAgenda = ({ period, occurrences }) => {
+  const { formatDate } = useFormatter();
+  const hasHiddenCalendars = useSelector(selectCalendars).some(({ visible }) => !visible);
+  const rows = useMemo(() => listRows(occurrences, period.days), [occurrences, period.days]);
 
-  if (rows.length === 0 && incompleteEventIds.length === 0) {
+  if (rows.length === 0) {
     return (
       <StatusMessage
         icon="calendar-clear-outline"
-        title={`No events in ${formatDate(monthStart, 'month')}`}
+        title={`No events in ${formatDate(period.date, 'month')}`}
         description={
           hasHiddenCalendars
             ? 'Some calendars are hidden. Show them under Calendars, or try another month.'
-            : 'Try another month, or import another calendar.'
+            : 'Add an event with the plus button, or try another month.'
         }
       />
     );
   }
-  const todayRowIndex = rows.findIndex(({ date }) => date >= today);
+  const dateRowIndex = rows.findIndex(({ date }) => date >= period.date);
   return (
-    <>
-      <IncompleteSeriesNotice eventIds={incompleteEventIds} />
-      <VirtualList
-        rows={rows}
-        renderRow={renderRow}
-        initialRowIndex={todayRowIndex > 0 ? todayRowIndex : undefined}
-      />
-    </>
+    <VirtualList
+      rows={rows}
+      renderRow={renderRow}
+      initialRowIndex={dateRowIndex > 0 ? dateRowIndex : undefined}
+    />
   );
 };
 

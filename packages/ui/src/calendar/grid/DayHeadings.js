@@ -42,7 +42,7 @@ const DayHeadings = ({ days, isNarrow }) => {
             tone={date === today ? 'accent' : 'textMuted'}
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           >
-            {formatDate(date, 'weekday')}
+            {formatDate(date, 'weekdayShort')}
           </Text>
           <Text
             variant="label"

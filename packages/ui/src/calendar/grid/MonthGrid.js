@@ -76,7 +76,7 @@ const MonthGrid = ({ period, occurrences, size }) => {
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             style={[styles.weekday, isNarrow && styles.narrowWeekday]}
           >
-            {formatDate(date, 'weekday')}
+            {formatDate(date, 'weekdayShort')}
           </Text>
         ))}
       </View>

@@ -73,13 +73,14 @@ export function useGridDrag({ items, getTimes, onTap, scrollTowards }) {
     updateDrag(event);
   };
 
-  const endDrag = (isDrop) => {
+  const endDrag = async (isDrop) => {
     const { isActive, occurrence, times } = dragRef.current;
     dragRef.current.isActive = false;
-    setDraft(null);
-    if (!isActive || !isDrop) return;
-    if (!occurrence) onCreate(pickTimes(times));
-    else if (!hasSameTimes(times, occurrence)) onMove(occurrence, pickTimes(times));
+    if (isActive && isDrop) {
+      if (!occurrence) onCreate(pickTimes(times));
+      else if (!hasSameTimes(times, occurrence)) await onMove(occurrence, pickTimes(times));
+    }
+    if (!dragRef.current.isActive) setDraft(null);
   };
 
   // The point comes from the gesture, since a browser's click has no `locationY`.
@@ -97,8 +98,8 @@ export function useGridDrag({ items, getTimes, onTap, scrollTowards }) {
   useEffect(() => {
     if (!isDragging || !scrollTowards) return undefined;
     const timer = setInterval(() => {
-      const { x, y } = dragRef.current.to;
-      handlersRef.current.updateDrag({ x, y: y + scrollTowards(y) });
+      const { isActive, to } = dragRef.current;
+      if (isActive) handlersRef.current.updateDrag({ x: to.x, y: to.y + scrollTowards(to.y) });
     }, AUTO_SCROLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isDragging, scrollTowards]);
