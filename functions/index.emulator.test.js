@@ -5,7 +5,8 @@ test('the production entry exports every function', () => {
   expect(Object.keys(productionFunctions).sort()).toEqual(
     [
       ...Object.keys(CALLABLES),
-      'handleProviderCallback', 'handleAccountCallback',
+      'handleProviderCallback',
+      'handleAccountCallback',
       'scheduleAccountSyncs',
       'syncAccountTask',
     ].sort(),

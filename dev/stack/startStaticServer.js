@@ -1,6 +1,5 @@
-import { once } from 'node:events';
 import express from 'express';
-import { LOOPBACK_HOST } from '../ports.js';
+import { startLoopbackServer } from '../control/startLoopbackServer.js';
 
 const HASHED_FILE_PATTERN = /^\/(_expo|assets)\//;
 
@@ -9,21 +8,14 @@ const HASHED_FILE_PATTERN = /^\/(_expo|assets)\//;
  * @param {{port: number, directory: string}} options
  * @returns {Promise<{stop: () => Promise<void>}>}
  */
-export async function startStaticServer({ port, directory }) {
-  const server = express()
+export function startStaticServer({ port, directory }) {
+  const app = express()
     .get(
       HASHED_FILE_PATTERN,
       express.static(directory, { maxAge: '1y', immutable: true }),
       (request, response) => response.sendStatus(404),
     )
     .use(express.static(directory))
-    .use((request, response) => response.sendFile('index.html', { root: directory }))
-    .listen(port, LOOPBACK_HOST);
-  await once(server, 'listening');
-  return {
-    async stop() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+    .use((request, response) => response.sendFile('index.html', { root: directory }));
+  return startLoopbackServer(app, port);
 }

@@ -68,7 +68,11 @@ const INVALID_ARGUMENTS = {
   ],
   disconnectAccount: [{}, { accountId: '../entitlements/current' }],
   listHolidayCountries: [],
-  getHolidays: [{ country: 'de', year: 2027 }, { country: null, year: 2027 }, { country: 'DE', year: 2027.5 }],
+  getHolidays: [
+    { country: 'de', year: 2027 },
+    { country: null, year: 2027 },
+    { country: 'DE', year: 2027.5 },
+  ],
   syncCalendarAccount: [
     { accountId: '../account' },
     { accountId: 'account', months: ['2027-13'] },

@@ -27,9 +27,9 @@ export function createCredentialDocument(
   return { uid, accountId, identityId, grantId: randomUUID(), ciphertext };
 }
 
-/** Decrypts the credentials in `snapshot`, provided that they were stored for `owner`. */
-export function decryptCredentials(dependencies, owner, snapshot) {
-  return decryptValue(snapshot.get('ciphertext'), getCipherOptions(dependencies, owner));
+/** Decrypts the credentials in `snapshot`, provided that they were stored for `accountKey`. */
+export function decryptCredentials(dependencies, accountKey, snapshot) {
+  return decryptValue(snapshot.get('ciphertext'), getCipherOptions(dependencies, accountKey));
 }
 
 /** Stores refreshed credentials, unless the account was disconnected or reconnected since `snapshot`. */

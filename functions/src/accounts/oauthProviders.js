@@ -17,6 +17,13 @@ export const OAUTH_PROVIDERS = Object.freeze({
   },
 });
 
+/** The `state` of an administrator's consent page, which belongs to no user and never expires. */
+export const ADMIN_CONSENT_STATE = 'admin-consent';
+
+// Microsoft Entra's codes for: no consent yet, a restricting policy, administrators only, approval
+// requested, and an application that it considers risky.
+const ADMIN_CONSENT_PATTERN = /\bAADSTS(65001|90093|90094|90095|900941)\b/;
+
 const getScopeName = (scope) => scope.split('/').at(-1).toLowerCase();
 
 /** Returns the `scope` parameter of a provider's consent page. */
@@ -34,4 +41,10 @@ export function hasApiScopes(provider, grantedScope = getRequestedScope(provider
   return OAUTH_PROVIDERS[provider].apiScopes.every((scope) =>
     grantedNames.includes(getScopeName(scope)),
   );
+}
+
+/** Returns the reason that the app shows for an OAuth error reply. */
+export function getConsentFailure({ error, error_description: description } = {}) {
+  if (ADMIN_CONSENT_PATTERN.test(description)) return 'adminConsentRequired';
+  return error === 'access_denied' ? 'cancelled' : 'providerUnavailable';
 }

@@ -48,13 +48,13 @@ export function createConnection(dependencies, { provider, address, credentials,
  * @returns {Promise<Connection>} Rejects with `needsReauth` if they are missing or unreadable.
  */
 export async function openConnection(dependencies, { uid, account: { id, provider, address } }) {
-  const owner = { uid, accountId: id };
-  const snapshot = await getCredentialReference(dependencies.firestore, owner).get();
+  const accountKey = { uid, accountId: id };
+  const snapshot = await getCredentialReference(dependencies.firestore, accountKey).get();
   if (!snapshot.exists) throw new ServiceError('needsReauth', 'The account has no credentials.');
   return createConnection(dependencies, {
     provider,
     address,
-    credentials: decryptCredentials(dependencies, owner, snapshot),
+    credentials: decryptCredentials(dependencies, accountKey, snapshot),
     saveTokens: (tokens) => updateCredentials(dependencies, snapshot, tokens),
   });
 }

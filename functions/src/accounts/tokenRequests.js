@@ -46,6 +46,6 @@ export async function requestTokens({ client, clock, timeoutMs }, grant) {
 }
 
 /** Revokes the grant that `refreshToken` belongs to. */
-export async function revokeGrant(client, { refreshToken }) {
+export async function revokeTokens(client, { refreshToken }) {
   await postForm(client.revocationEndpoint, { token: refreshToken });
 }

@@ -21,6 +21,7 @@ export const LIMITS = Object.freeze({
   accountCount: 20,
   accountLabelLength: 100,
   urlLength: 2_000,
+  passwordLength: 1_000,
   pinnedToolCount: 30,
   emailLength: 254,
   recordBytes: 900_000,
