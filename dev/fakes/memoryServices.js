@@ -85,6 +85,12 @@ export function createMemoryServices({
     },
     idGenerator: { createId: () => `id-${++createdIdCount}` },
     deviceCalendar: { getPermission: async () => 'unavailable' },
+    browser: {
+      accountReturnUrl: 'daysheaf://account-callback',
+      openConsentPage: async () => ({ connection: 'code' }),
+      openUrl: async () => {},
+    },
+    clipboard: { copyText: async () => true },
     fileSystem: { pickFile: async () => null },
     localAuthentication: { isAvailable: async () => true, authenticate: async () => true },
     logger: createLogger(),

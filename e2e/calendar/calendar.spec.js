@@ -14,6 +14,7 @@ import {
   test,
 } from '../pages/app.js';
 import { getEventRows, importCalendar } from '../pages/calendar.js';
+import { openCalendar } from '../pages/calendarGrid.js';
 
 const createFile = (name, lines) => ({
   name,
@@ -43,14 +44,14 @@ test('a file that is no calendar gets a message and stores nothing', async ({
   await seedAccount();
   await signIn(page);
   await openTab(page, 'Calendar');
+  await getButton(page, 'Calendars').click();
   await importCalendar(page, createFile('budget.ics', ['item,amount', 'rent,900']));
   await expect(getDialog(page, 'That file wasn’t imported')).toContainText(/n(o|’)t a calendar/);
   await expectAccessible(page);
 
   await page.reload();
   await expectSyncStatus(page, 'Synced');
-  await expect(getHeading(page, 'No events yet')).toBeVisible();
-  await expect(getButton(page, 'Calendars')).toBeHidden();
+  await expect(page.getByText('No calendars yet.')).toBeVisible();
 });
 
 test('an imported series shows in the device’s zone, once, and loses one occurrence', async ({
@@ -64,6 +65,7 @@ test('an imported series shows in the device’s zone, once, and loses one occur
   await expect(page.getByText('Added 1 event to “Choir”.')).toBeVisible();
   await getButton(page, 'Show events').click();
   await expect(page).toHaveURL('/calendar?month=2027-03');
+  await getButton(page, 'Calendars').click();
   await importCalendar(page, CHOIR_FILE);
   await getButton(page, 'Done').click();
 
@@ -75,7 +77,7 @@ test('an imported series shows in the device’s zone, once, and loses one occur
   await expect(getDialog(page, 'Event')).toContainText('Monday, March 8, 2027');
   await expectAccessible(page);
   await getButton(page, 'Delete event').click();
-  await getButton(page, 'Only this one').click();
+  await getButton(page, 'This event').click();
   await expect(getEventRows(page, 'Rehearsal')).toHaveCount(2);
   await getButton(page, 'Undo').click();
   await expect(getEventRows(page, 'Rehearsal')).toHaveCount(3);
@@ -93,6 +95,7 @@ test('a calendar can be hidden, edited and deleted with its events', async ({
   await signIn(page);
   await expectAccessible(page);
   await openTab(page, 'Calendar');
+  await getRadio(page, 'Agenda').click();
   await expect(getHeading(page, 'Today · Tuesday, October 20')).toBeInViewport();
   await expectAccessible(page);
 
@@ -114,4 +117,28 @@ test('a calendar can be hidden, edited and deleted with its events', async ({
   await expect(review).toBeHidden();
   await getButton(page, 'Undo').click();
   await expect(review).toBeVisible();
+});
+
+test('public holidays of the chosen country show, also offline', async ({
+  page,
+  seedAccount,
+  signIn,
+  setBackendReachable,
+}) => {
+  await seedAccount();
+  await signIn(page);
+  await openCalendar(page, 'week', '2026-11-26');
+  await getButton(page, 'Calendars').click();
+  await getButton(page, 'Public holidays: None').click();
+  await getTextbox(page, 'Country').fill('united states');
+  await expect(page.getByRole('link')).toContainText('date-holidays');
+  await expectAccessible(page);
+  await getRadio(page, 'United States of America').click();
+  await page.keyboard.press('Escape');
+  await expect(getEventRows(page, 'Thanksgiving Day.*November 26')).toBeVisible();
+
+  await setBackendReachable(page, false);
+  await page.reload();
+  await getEventRows(page, 'Thanksgiving Day').click();
+  await expect(getDialog(page, 'Event')).toContainText('Read-only');
 });

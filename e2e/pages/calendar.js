@@ -1,4 +1,6 @@
-/** Imports `file`, a path or `{name, mimeType, buffer}`, with the screen's import button. */
+import { getButton, getRadio, getTextbox } from './app.js';
+
+/** Imports `file`, a path or `{name, mimeType, buffer}`, from Today or the calendar list. */
 export async function importCalendar(page, file) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Import a calendar' }).click();
@@ -7,3 +9,17 @@ export async function importCalendar(page, file) {
 
 export const getEventRows = (scope, namePrefix) =>
   scope.getByRole('button', { name: new RegExp(`^${namePrefix.replaceAll(' ', '\\s')}`) });
+
+/** Expands the row `label` and selects its option `name`. */
+export async function chooseOption(page, label, name) {
+  await getButton(page, new RegExp(`^${label}: `)).click();
+  await getRadio(page, name).click();
+}
+
+/** Opens an event's editor, fills text fields by label and saves. */
+export async function editEvent(page, namePrefix, values) {
+  await getEventRows(page, namePrefix).click();
+  await getButton(page, 'Edit event').click();
+  for (const [label, value] of Object.entries(values)) await getTextbox(page, label).fill(value);
+  await getButton(page, 'Save').click();
+}

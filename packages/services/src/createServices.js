@@ -2,6 +2,8 @@ import { createBilling } from './createBilling.js';
 import { createLazyBackend } from './createLazyBackend.js';
 import { createLogger } from './createLogger.js';
 import { createAppLifecycle } from './device/createAppLifecycle.js';
+import { createBrowser } from './device/createBrowser';
+import { createClipboard } from './device/createClipboard.js';
 import { createClock } from './device/createClock.js';
 import { createLocalAuthentication } from './device/createLocalAuthentication';
 import { createNetworkMonitor } from './device/createNetworkMonitor';
@@ -9,6 +11,7 @@ import { createTabCoordinator } from './device/createTabCoordinator';
 import { createFileSystem } from './device/createFileSystem';
 import { createIdGenerator } from './device/createIdGenerator.js';
 import { createLocale } from './device/createLocale';
+import { createDeviceCalendar } from './deviceCalendar/createDeviceCalendar';
 import { createSecureStorage } from './storage/createSecureStorage';
 import { createStorage } from './storage/createStorage';
 
@@ -22,6 +25,7 @@ import { createStorage } from './storage/createStorage';
  * @returns {object} The `services` argument of `createApp` and `createStore`.
  */
 export function createServices(configuration, { identityProvider } = {}) {
+  const clock = createClock();
   const logger = createLogger(console);
   const storage = createStorage();
   const secureStorage = createSecureStorage(storage);
@@ -35,7 +39,10 @@ export function createServices(configuration, { identityProvider } = {}) {
     ...backend,
     appLifecycle: createAppLifecycle(),
     billing: createBilling(),
-    clock: createClock(),
+    browser: createBrowser(),
+    clipboard: createClipboard(),
+    clock,
+    deviceCalendar: createDeviceCalendar(clock),
     fileSystem: createFileSystem(),
     idGenerator: createIdGenerator(),
     localAuthentication: createLocalAuthentication(secureStorage),

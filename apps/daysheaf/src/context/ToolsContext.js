@@ -6,6 +6,8 @@ import { createContext, useContext } from 'react';
  * @property {string} noun The record's name in messages and URL paths.
  * @property {Function} Editor Receives `record` (undefined for a new one), `params` and `onClose`.
  * @property {boolean} [isCreatable] Whether `Editor` can create a record.
+ * @property {boolean} [isExternal] Whether the item is no synced record, so that `Editor` finds it
+ *   from `params`.
  */
 
 /**

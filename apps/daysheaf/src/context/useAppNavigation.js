@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useToolEntries } from './ToolsContext.js';
+import { useMemo } from 'react';
+import { useTools } from './ToolsContext.js';
 
 /** The `id` route parameter of an editor that creates a record. */
 export const NEW_RECORD_ID = 'new';
@@ -12,13 +13,18 @@ export const NEW_RECORD_ID = 'new';
  */
 export function useAppNavigation() {
   const navigation = useNavigation();
-  const recordTypes = useToolEntries('recordTypes');
-  return {
-    openTool: (toolId, params) =>
-      navigation.navigate(toolId, { screen: 'Main', params, pop: true }),
-    openRecordEditor: ({ collection, id = NEW_RECORD_ID, params }) => {
-      const { noun } = recordTypes.find((recordType) => recordType.collection === collection);
-      navigation.navigate('Record', { ...params, noun, id });
-    },
-  };
+  const tools = useTools();
+  return useMemo(
+    () => ({
+      openTool: (toolId, params) =>
+        navigation.navigate(toolId, { screen: 'Main', params, pop: true }),
+      openRecordEditor: ({ collection, id = NEW_RECORD_ID, params }) => {
+        const { noun } = tools
+          .flatMap(({ recordTypes = [] }) => recordTypes)
+          .find((recordType) => recordType.collection === collection);
+        navigation.navigate('Record', { ...params, noun, id });
+      },
+    }),
+    [navigation, tools],
+  );
 }

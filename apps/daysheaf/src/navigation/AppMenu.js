@@ -4,8 +4,9 @@ import { useSelector } from 'react-redux';
 import { useAppLock } from '../context/AppLockContext.js';
 import { useSignOut } from '../shared/useSignOut.js';
 import { useThemeMode } from '../shared/useThemeMode.js';
+import { DESTINATIONS } from './destinations.js';
 
-const AppMenu = ({ onOpenSettings, onClose }) => {
+const AppMenu = ({ onOpenDestination, onClose }) => {
   const { user } = useSelector(selectSession);
   const { scheme, setThemeMode } = useThemeMode();
   const { isEnabled: isLockEnabled, lockApp } = useAppLock();
@@ -29,7 +30,14 @@ const AppMenu = ({ onOpenSettings, onClose }) => {
           />
         }
       />
-      <ListRow icon="settings-outline" title="Settings" onPress={closeBefore(onOpenSettings)} />
+      {DESTINATIONS.filter(({ isInMenu }) => isInMenu).map(({ id, icon, title }) => (
+        <ListRow
+          key={id}
+          icon={`${icon}-outline`}
+          title={title}
+          onPress={closeBefore(() => onOpenDestination(id))}
+        />
+      ))}
       {isLockEnabled && (
         <ListRow icon="lock-closed-outline" title="Lock" onPress={closeBefore(lockApp)} />
       )}

@@ -9,7 +9,7 @@ import PlanCheckScreen from '../screens/paywall/PlanCheckScreen.js';
 import SyncStatusButton from '../screens/sync/SyncStatusButton.js';
 import ReauthenticationNotice from '../shared/ReauthenticationNotice.js';
 import AppMenu from './AppMenu.js';
-import { SETTINGS_ID } from './destinations.js';
+import { DESTINATIONS } from './destinations.js';
 
 /**
  * Frames the tabs and guards the tools. The paywall replaces a tool without changing the route, so
@@ -18,13 +18,13 @@ import { SETTINGS_ID } from './destinations.js';
 const AppShell = ({ state, navigation, children }) => {
   const access = useSelector(selectAccess);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const openSettings = () => navigation.navigate(SETTINGS_ID);
+  const openDestination = (id) => navigation.navigate(id);
 
-  if (access !== 'granted' && state.routes[state.index].name !== SETTINGS_ID) {
+  if (access !== 'granted' && !DESTINATIONS[state.index].isInMenu) {
     return access === 'unknown' ? (
       <PlanCheckScreen />
     ) : (
-      <PaywallScreen onOpenSettings={openSettings} />
+      <PaywallScreen onOpenSettings={() => openDestination('settings')} />
     );
   }
   return (
@@ -33,13 +33,15 @@ const AppShell = ({ state, navigation, children }) => {
         <SyncStatusButton />
         <IconButton icon="menu" label="Menu" onPress={() => setIsMenuOpen(true)} />
       </BrandBar>
-      <ReauthenticationNotice style={styles.banner} />
+      <ReauthenticationNotice isBanner />
       {children}
-      {isMenuOpen && <AppMenu onOpenSettings={openSettings} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <AppMenu onOpenDestination={openDestination} onClose={() => setIsMenuOpen(false)} />
+      )}
     </SafeAreaView>
   );
 };
 
-const styles = StyleSheet.create({ shell: { flex: 1 }, banner: { borderRadius: 0 } });
+const styles = StyleSheet.create({ shell: { flex: 1 } });
 
 export default AppShell;

@@ -35,13 +35,15 @@ const UnavailableRecord = ({ recordType, record }) => {
 const RecordScreen = ({ route, navigation }) => {
   const { noun, id, ...params } = route.params;
   const recordType = useToolEntries('recordTypes').find((entry) => entry.noun === noun);
-  const record = useSelector(
-    (state) => recordType && selectRecord(state, recordType.collection, id),
+  const record = useSelector((state) =>
+    !recordType || recordType.isExternal
+      ? undefined
+      : selectRecord(state, recordType.collection, id),
   );
   const closeRecord = () => navigation.popToTop();
 
   const isNew = id === NEW_RECORD_ID && recordType?.isCreatable;
-  if (isNew || record?.deleted === false) {
+  if (isNew || recordType?.isExternal || record?.deleted === false) {
     return <recordType.Editor key={id} record={record} params={params} onClose={closeRecord} />;
   }
   return (

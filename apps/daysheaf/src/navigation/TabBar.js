@@ -1,7 +1,7 @@
 import { NavigationBar, useIsWideLayout } from '@daysheaf/ui';
-import { DESTINATIONS, SETTINGS_ID } from './destinations.js';
+import { DESTINATIONS } from './destinations.js';
 
-const NARROW_DESTINATIONS = DESTINATIONS.filter(({ id }) => id !== SETTINGS_ID);
+const NARROW_DESTINATIONS = DESTINATIONS.filter(({ isInMenu }) => !isInMenu);
 
 const TabBar = ({ state, navigation }) => (
   <NavigationBar

@@ -2,17 +2,25 @@ import TodayScreen from '../screens/today/TodayScreen.js';
 import { createLazyComponent } from '../shared/createLazyComponent.js';
 import { TOOLS } from '../toolRegistry.js';
 
-/** The only destination that opens without a plan. Narrow windows reach it through the menu. */
-export const SETTINGS_ID = 'settings';
-
-/** The top-level screens, in the order of the tab bar and the sidebar. */
+/**
+ * The top-level screens, in the order of the tab bar and the sidebar. Those with `isInMenu` open
+ * without a plan, and narrow windows reach them only through the menu.
+ */
 export const DESTINATIONS = [
   { id: 'today', title: 'Today', icon: 'sunny', Screen: TodayScreen },
   ...TOOLS,
   {
-    id: SETTINGS_ID,
+    id: 'accounts',
+    title: 'Accounts',
+    icon: 'link',
+    isInMenu: true,
+    Screen: createLazyComponent(() => import('../screens/accounts/AccountsScreen.js')),
+  },
+  {
+    id: 'settings',
     title: 'Settings',
     icon: 'settings',
+    isInMenu: true,
     Screen: createLazyComponent(() => import('../screens/settings/SettingsScreen.js')),
   },
 ];

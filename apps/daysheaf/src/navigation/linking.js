@@ -1,23 +1,26 @@
-import { PROVIDER_SIGN_IN } from '@daysheaf/config';
-import { DESTINATIONS, SETTINGS_ID } from './destinations.js';
+import { ACCOUNT_RETURN_URL, PROVIDER_SIGN_IN } from '@daysheaf/config';
+import { DESTINATIONS } from './destinations.js';
 
-const createDestinationPaths = (id) => ({
+const createDestinationPaths = ({ id, isInMenu }) => ({
   path: id,
   initialRouteName: 'Main',
-  screens: { Main: '', ...(id !== SETTINGS_ID && { Record: ':noun/:id' }) },
+  screens: { Main: '', ...(!isInMenu && { Record: ':noun/:id' }) },
 });
 
 /** Maps URL paths, such as `/tasks` and `/today/task/<id>`, to routes. */
 export const LINKING = {
   prefixes: ['daysheaf://'],
-  // Android also delivers the result of a browser sign-in as a link.
-  filter: (url) => !url.startsWith(PROVIDER_SIGN_IN.returnUrl),
+  // Android also delivers the result of a browser session as a link.
+  filter: (url) =>
+    !url.startsWith(PROVIDER_SIGN_IN.returnUrl) && !url.startsWith(ACCOUNT_RETURN_URL),
   config: {
     screens: {
       Welcome: 'welcome/:question?',
       SignIn: 'sign-in',
       Tabs: {
-        screens: Object.fromEntries(DESTINATIONS.map(({ id }) => [id, createDestinationPaths(id)])),
+        screens: Object.fromEntries(
+          DESTINATIONS.map((destination) => [destination.id, createDestinationPaths(destination)]),
+        ),
       },
     },
   },

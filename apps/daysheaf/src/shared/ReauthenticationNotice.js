@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 /** Asks for a new sign-in after the server has refused the session; otherwise renders nothing. */
-const ReauthenticationNotice = ({ style }) => {
+const ReauthenticationNotice = ({ isBanner }) => {
   const navigation = useNavigation();
   if (!useSelector(selectSession).needsSignIn) return null;
   return (
@@ -12,7 +12,7 @@ const ReauthenticationNotice = ({ style }) => {
       severity="warning"
       message="Sign in again to keep syncing. Your changes are safe on this device."
       action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
-      style={style}
+      isBanner={isBanner}
     />
   );
 };

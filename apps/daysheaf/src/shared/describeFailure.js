@@ -25,6 +25,15 @@ const MESSAGES_BY_REASON = {
   purchaseOwnedByAnotherAccount:
     'That purchase belongs to another Daysheaf account. Sign in to that account to use it.',
   nothingToRestore: 'No active subscription was found for this account.',
+  notFound: 'It has been moved or deleted somewhere else.',
+  conflict: 'It was changed somewhere else in the meantime, so your change wasn’t saved.',
+  alreadySent: 'That change has already been sent, so it can’t be undone.',
+  readOnly: 'You don’t have permission to change that event.',
+  unsupportedRule: 'Daysheaf can’t save or change this repeat pattern in that calendar.',
+  unsupportedChange: 'This device can’t make that change. Use its own calendar app.',
+  permissionDenied: 'Daysheaf doesn’t have permission to do that.',
+  deviceCalendarFailed: 'This device’s calendar refused that change.',
+  occurrenceOverlap: 'That calendar can’t move a repeating event onto or past the next one.',
 };
 const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
 

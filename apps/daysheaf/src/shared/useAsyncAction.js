@@ -9,7 +9,7 @@ const IDLE_STATE = { pendingName: null, failure: null };
  * @returns {{
  *   runAction: (name: string, action: () => Promise<unknown>) => Promise<void>,
  *   pendingName: string | null,
- *   failure: {name: string, message: string, retry: () => void} | null,
+ *   failure: {name: string, reason?: string, message: string, retry: () => void} | null,
  *   clearFailure: () => void,
  * }} An action that the user cancelled is not a failure.
  */
@@ -28,7 +28,12 @@ export function useAsyncAction() {
     } catch (error) {
       if (error.reason !== 'cancelled') {
         logger.warn('actionFailed', error);
-        failure = { name, message: describeFailure(error), retry: () => runAction(name, action) };
+        failure = {
+          name,
+          reason: error.reason,
+          message: describeFailure(error),
+          retry: () => runAction(name, action),
+        };
       }
     }
     isPendingRef.current = false;

@@ -5,13 +5,13 @@ import { useReportingDispatch } from './useReportingDispatch.js';
 
 /**
  * Like `useState`, for unsaved input that must survive a reload, the lock and the paywall.
- * @param {string} draftId Constant for the component's lifetime.
+ * @param {string} draftId Only its first value counts.
  * @returns {[unknown, (draft: unknown) => void]} Setting `undefined` discards the draft.
  */
 export function useDraft(draftId) {
   const store = useStore();
   const dispatch = useReportingDispatch();
-  const key = `draft:${draftId}`;
+  const [key] = useState(`draft:${draftId}`);
   const [draft, setDraft] = useState(() => selectUserPreference(store.getState(), key));
   const saveDraft = (value) => {
     setDraft(value);

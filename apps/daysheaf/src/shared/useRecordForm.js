@@ -1,18 +1,11 @@
 import { validateFields } from '@daysheaf/core';
 import { createRecord, updateRecord } from '@daysheaf/store';
-import { useFormik } from 'formik';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { NEW_RECORD_ID } from '../context/useAppNavigation.js';
-import { useAsyncAction } from './useAsyncAction.js';
-import { useDraft } from './useDraft.js';
-
-const filterEntries = (object, predicate) =>
-  Object.fromEntries(Object.entries(object).filter(([name, value]) => predicate(name, value)));
+import { useDraftForm } from './useDraftForm.js';
 
 /**
- * The state of a record's editor. The form follows the stored record until the first edit; from
- * then on it keeps that version as its base and saves only the fields that differ from it.
+ * The state of a synced record's editor, which saves only the fields that the user changed.
  * @param {object} options
  * @param {object} options.collection The collection definition.
  * @param {object} [options.record] Undefined for a new record.
@@ -31,62 +24,21 @@ export function useRecordForm({
   onClose,
 }) {
   const dispatch = useDispatch();
-  const { runAction, pendingName, failure } = useAsyncAction();
-  const [draft, setDraft] = useDraft(`${collection.name}:${record?.id ?? NEW_RECORD_ID}`);
-  const [isDraftRestored] = useState(Boolean(draft));
-  const baseRecord = draft ? draft.baseRecord : record;
-  const baseValues = convertToValues(baseRecord ?? collection.defaults);
-
-  const discardAndClose = () => {
-    setDraft(undefined);
-    onClose();
-  };
-
-  const saveFields = (fields) => {
-    if (!record) return dispatch(createRecord({ collection: collection.name, fields }));
-    const baseFields = convertToFields(baseValues);
-    const changes = filterEntries(fields, (name, value) => value !== baseFields[name]);
-    return dispatch(
-      updateRecord({ collection: collection.name, id: record.id, changes, baseRecord }),
-    );
-  };
-
-  // Formik's values hold only the edited inputs.
-  const formik = useFormik({
-    initialValues: draft?.edits ?? {},
-    validate: (edits) => {
-      const values = { ...baseValues, ...edits };
-      return {
-        ...validateFields(collection, convertToFields(values)),
-        ...validateValues?.(values),
-      };
-    },
-    onSubmit: async (edits) => {
-      await saveFields(convertToFields({ ...baseValues, ...edits }));
-      discardAndClose();
-    },
+  return useDraftForm({
+    draftId: `${collection.name}:${record?.id ?? NEW_RECORD_ID}`,
+    record,
+    convertToValues: (baseRecord) => convertToValues(baseRecord ?? collection.defaults),
+    convertToFields,
+    validate: ({ changes, values }) => ({
+      ...validateFields(collection, changes),
+      ...validateValues?.(values),
+    }),
+    onSave: ({ fields, changes, baseRecord }) =>
+      dispatch(
+        record
+          ? updateRecord({ collection: collection.name, id: record.id, changes, baseRecord })
+          : createRecord({ collection: collection.name, fields }),
+      ),
+    onClose,
   });
-  const hasSubmitted = formik.submitCount > 0;
-
-  const setValues = (changes) => {
-    const edits = filterEntries(
-      { ...formik.values, ...changes },
-      (name, value) => value !== baseValues[name],
-    );
-    formik.setValues(edits);
-    setDraft(Object.keys(edits).length > 0 ? { baseRecord, edits } : undefined);
-  };
-
-  return {
-    values: { ...baseValues, ...formik.values },
-    errors: filterEntries(formik.errors, (name) => hasSubmitted || name in formik.values),
-    hasSubmitted,
-    isDirty: Boolean(draft),
-    isDraftRestored,
-    isSaving: pendingName !== null,
-    failure,
-    setValues,
-    submit: () => runAction('save', formik.submitForm),
-    discardAndClose,
-  };
 }

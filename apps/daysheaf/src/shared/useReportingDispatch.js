@@ -1,4 +1,5 @@
 import { showToast } from '@daysheaf/ui';
+import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../context/ServicesContext.js';
 import { describeFailure } from './describeFailure.js';
@@ -10,14 +11,17 @@ import { describeFailure } from './describeFailure.js';
 export function useReportingDispatch() {
   const dispatch = useDispatch();
   const { logger } = useServices();
-  return async (thunk) => {
-    try {
-      await dispatch(thunk);
-      return true;
-    } catch (error) {
-      logger.warn('actionFailed', error);
-      showToast({ message: describeFailure(error), isError: true });
-      return false;
-    }
-  };
+  return useCallback(
+    async (thunk) => {
+      try {
+        await dispatch(thunk);
+        return true;
+      } catch (error) {
+        logger.warn('actionFailed', error);
+        showToast({ message: describeFailure(error), isError: true });
+        return false;
+      }
+    },
+    [dispatch, logger],
+  );
 }

@@ -1,4 +1,9 @@
-import { selectSyncProblems, selectSyncStatus, signOut } from '@daysheaf/store';
+import {
+  selectRefusedCommands,
+  selectSyncProblems,
+  selectSyncStatus,
+  signOut,
+} from '@daysheaf/store';
 import { Dialog, hideToast, useFormatter } from '@daysheaf/ui';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -6,6 +11,7 @@ import { useReportingDispatch } from './useReportingDispatch.js';
 
 const selectUnsyncedCount = (state) =>
   selectSyncStatus(state).pendingCount +
+  selectRefusedCommands(state).length +
   selectSyncProblems(state).filter(({ kind }) => kind === 'rejectedEdit').length;
 
 /**

@@ -1,6 +1,6 @@
 import { PROVIDER_SIGN_IN } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { runBrowserSession } from '../device/runBrowserSession.js';
 
 /**
  * Signs in at the provider in the system browser. The provider redirects to a function, which
@@ -18,15 +18,9 @@ export async function requestIdTokenInBrowser(
     provider,
     codeChallenge: hashedNonce,
   });
-  const { type, url } = await openAuthSessionAsync(authorizationUrl, PROVIDER_SIGN_IN.returnUrl);
-  if (type !== 'success') {
-    throw new ServiceError('cancelled', `The browser session ended with type ${type}.`);
-  }
-
-  const { searchParams } = new URL(url);
-  const code = searchParams.get('code');
+  const { code, error } = await runBrowserSession(authorizationUrl, PROVIDER_SIGN_IN.returnUrl);
   if (!code) {
-    const reason = searchParams.get('error') === 'cancelled' ? 'cancelled' : 'providerUnavailable';
+    const reason = error === 'cancelled' ? 'cancelled' : 'providerUnavailable';
     throw new ServiceError(reason, 'The return URL has no code.');
   }
   const { idToken } = await functionsClient.call('finishProviderSignIn', {

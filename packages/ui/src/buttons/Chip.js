@@ -4,12 +4,12 @@ import Text from '../general/Text.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import Touchable from './Touchable.js';
 
-/** One compact choice of a radio group. */
-const Chip = ({ label, isSelected, onPress }) => {
+/** One compact choice. With the role `checkbox`, several of a group can be selected. */
+const Chip = ({ role = 'radio', label, isSelected, onPress }) => {
   const styles = useStyles();
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}

@@ -1,10 +1,11 @@
 import { RADII } from '@daysheaf/config';
+import Spinner from '../feedback/Spinner.js';
 import Icon from '../general/Icon.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import Touchable from './Touchable.js';
 
 /** A round button with an icon. `label` is its accessible name. */
-const IconButton = ({ icon, label, isPrimary = false, onPress }) => {
+const IconButton = ({ icon, label, isPrimary = false, isBusy = false, onPress }) => {
   const styles = useStyles();
   return (
     <Touchable
@@ -13,7 +14,7 @@ const IconButton = ({ icon, label, isPrimary = false, onPress }) => {
       style={styles.button}
       activeStyle={isPrimary && styles.primary}
     >
-      <Icon name={icon} tone={isPrimary ? 'textOnAccent' : 'text'} />
+      {isBusy ? <Spinner /> : <Icon name={icon} tone={isPrimary ? 'textOnAccent' : 'text'} />}
     </Touchable>
   );
 };

@@ -12,12 +12,18 @@ const SEVERITIES = {
   error: { role: 'alert', icon: 'alert-circle', tone: 'error', fill: 'errorFill' },
 };
 
-/** An inline message. `action` holds the `label` and `onPress` of an optional button. */
-const Notice = ({ severity = 'info', message, action, style }) => {
+/**
+ * An inline message. `action` holds the `label` and `onPress` of an optional button. With
+ * `isBanner` it has square corners, to span its container.
+ */
+const Notice = ({ severity = 'info', message, action, isBanner, style }) => {
   const { role, icon, tone, fill } = SEVERITIES[severity];
   const backgroundColor = useColours()[fill];
   return (
-    <Stack direction="row" style={[styles.notice, { backgroundColor }, style]}>
+    <Stack
+      direction="row"
+      style={[styles.notice, !isBanner && styles.rounded, { backgroundColor }, style]}
+    >
       <Icon name={icon} size={20} tone={tone} />
       <Text role={role} variant="small" style={styles.message}>
         {message}
@@ -28,7 +34,8 @@ const Notice = ({ severity = 'info', message, action, style }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: { paddingLeft: SPACING.md, paddingRight: SPACING.sm, borderRadius: RADII.card },
+  notice: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  rounded: { borderRadius: RADII.card },
   message: { flex: 1, paddingVertical: SPACING.ms },
 });
 

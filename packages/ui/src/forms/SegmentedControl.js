@@ -5,7 +5,7 @@ import Text from '../general/Text.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 
 /** A single choice among a few `options`, each `{value, label}`. */
-const SegmentedControl = ({ label, options, value, onChange }) => {
+const SegmentedControl = ({ label, options, value, isCompact, onChange }) => {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -17,7 +17,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isCompact && styles.compactSegment]}
             activeStyle={isSelected && styles.selected}
           >
             <Text variant="smallLabel" tone={isSelected ? 'accent' : 'textMuted'}>
@@ -46,6 +46,7 @@ const useStyles = createStylesHook((colours) => ({
     borderColor: colours.transparent,
     borderRadius: RADII.card,
   },
+  compactSegment: { paddingHorizontal: SPACING.xs },
   selected: { borderColor: colours.accent, backgroundColor: colours.accentFill },
 }));
 

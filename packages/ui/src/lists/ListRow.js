@@ -4,10 +4,14 @@ import Touchable from '../buttons/Touchable.js';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
 
-/** A row with an icon, a title and a description. `accessory` is a separate trailing control. */
+/**
+ * A row with an icon and a title between an optional `overline` and `description`. `accessory` is
+ * a separate trailing control.
+ */
 const ListRow = ({
   icon,
   leading,
+  overline,
   title,
   description,
   tone,
@@ -21,7 +25,16 @@ const ListRow = ({
       <Container style={styles.content} {...containerProps}>
         {icon ? <Icon name={icon} size={20} tone={tone ?? 'textMuted'} /> : leading}
         <View style={styles.texts}>
-          <Text tone={tone}>{title}</Text>
+          {overline && (
+            <Text variant="caption" tone="textMuted">
+              {overline}
+            </Text>
+          )}
+          {title !== undefined && (
+            <Text tone={tone} selectable={!containerProps.onPress}>
+              {title}
+            </Text>
+          )}
           {description && (
             <Text variant="small" tone="textMuted">
               {description}

@@ -6,8 +6,11 @@ import Stack from '../layout/Stack.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import Overlay from './Overlay.js';
 
-/** A centred dialog, open while mounted. Each of `actions` holds the props of a `Button`. */
-const Dialog = ({ title, message, actions = [], onClose, children }) => {
+/**
+ * A centred dialog, open while mounted. Each of `actions` holds the props of a `Button`. `footer`
+ * stays in view above them.
+ */
+const Dialog = ({ title, message, footer, actions = [], onClose, children }) => {
   const styles = useStyles();
   return (
     <Overlay label={title} style={styles.overlay} onClose={onClose}>
@@ -19,6 +22,7 @@ const Dialog = ({ title, message, actions = [], onClose, children }) => {
           {message && <Text tone="textMuted">{message}</Text>}
           {children}
         </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
         <Stack direction="wrap" style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} variant="plain" {...action} />
@@ -40,6 +44,7 @@ const useStyles = createStylesHook((colours) => ({
     boxShadow: `0 2px 8px ${colours.shadow}`,
   },
   content: { gap: SPACING.ms, padding: SPACING.lg, paddingBottom: SPACING.xs },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   actions: { justifyContent: 'flex-end', padding: SPACING.ms },
 }));
 

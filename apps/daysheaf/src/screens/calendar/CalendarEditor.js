@@ -40,17 +40,18 @@ const CalendarEditor = ({ record, onClose }) => {
   const form = useRecordForm({
     collection: calendarCollection,
     record,
-    convertToValues: ({ name, colour }) => ({ name, colour }),
+    convertToValues: ({ name = '', colour }) => ({ name, colour }),
     convertToFields: ({ name, colour }) => ({ name: name.trim(), colour }),
     onClose,
   });
 
   return (
-    <RecordForm title="Edit calendar" form={form}>
+    <RecordForm title={record ? 'Edit calendar' : 'New calendar'} form={form}>
       <TextField
         label="Name"
         value={form.values.name}
         error={form.errors.name}
+        autoFocus={!record}
         autoComplete="off"
         onChangeText={(name) => form.setValues({ name })}
         onSubmitEditing={form.submit}
@@ -60,12 +61,14 @@ const CalendarEditor = ({ record, onClose }) => {
         value={form.values.colour}
         onChange={(colour) => form.setValues({ colour })}
       />
-      <Button
-        variant="destructive"
-        icon="trash-outline"
-        label="Delete calendar"
-        onPress={() => setIsConfirmingDeletion(true)}
-      />
+      {record && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label="Delete calendar"
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      )}
       {isConfirmingDeletion && (
         <DeleteCalendarDialog
           calendar={record}

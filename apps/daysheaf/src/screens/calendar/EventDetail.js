@@ -1,103 +1,93 @@
-import { describeRecurrence, findOccurrence } from '@daysheaf/core';
-import { deleteOccurrence, restoreOccurrence, selectRecord } from '@daysheaf/store';
 import {
   Button,
   ColourDot,
   DetailPane,
-  Dialog,
   FormField,
   ListGroup,
   ListRow,
-  StatusMessage,
+  Notice,
+  SegmentedControl,
   Text,
   useFormatter,
 } from '@daysheaf/ui';
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { useUndoableActions } from '../../shared/useUndoableActions.js';
+import { useServices } from '../../context/ServicesContext.js';
+import AttendeeList from './AttendeeList.js';
+import { describeLeadTime } from './describeLeadTime.js';
 import { describePeriod, getEventTitle } from './occurrenceTexts.js';
+import { describeForeignTime } from './timeZones.js';
+import { useEventChanges } from './useEventChanges.js';
 
-const DeleteEventButton = ({ occurrence, onDelete }) => {
-  const { dispatchWithUndo, deleteWithUndo } = useUndoableActions();
-  const [isChoosingScope, setIsChoosingScope] = useState(false);
-  const closeDialog = () => setIsChoosingScope(false);
-  const message = `Deleted “${getEventTitle(occurrence)}”`;
+const REPLY_OPTIONS = [
+  { value: 'accepted', label: 'Accept' },
+  { value: 'tentative', label: 'Maybe' },
+  { value: 'declined', label: 'Decline' },
+];
 
-  const deleteSeries = () => {
-    onDelete();
-    deleteWithUndo([{ collection: 'events', id: occurrence.eventId }], message);
-  };
-  const deleteThisOccurrence = () => {
-    onDelete();
-    dispatchWithUndo({
-      thunk: deleteOccurrence(occurrence),
-      undoThunk: restoreOccurrence(occurrence),
-      message,
-    });
-  };
-
+const EventFacts = ({ details: { occurrence, calendar, fields, recurrenceText } }) => {
+  const formatter = useFormatter();
+  const foreignTimeText = describeForeignTime(fields.times, formatter);
+  const alertTexts = fields.alerts.map(
+    (minutes) => describeLeadTime(minutes, formatter) + (minutes === 0 ? '' : ' before'),
+  );
   return (
-    <>
-      <Button
-        variant="destructive"
-        icon="trash-outline"
-        label="Delete event"
-        onPress={occurrence.recurrenceId ? () => setIsChoosingScope(true) : deleteSeries}
-      />
-      {isChoosingScope && (
-        <Dialog
-          title="Delete a repeating event"
-          actions={[{ label: 'Cancel', onPress: closeDialog }]}
-          onClose={closeDialog}
-        >
-          <Button variant="secondary" label="Only this one" onPress={deleteThisOccurrence} />
-          <Button variant="secondary" label="The whole series" onPress={deleteSeries} />
-        </Dialog>
+    <ListGroup>
+      <ListRow icon="time-outline" {...describePeriod(occurrence, formatter)} />
+      {foreignTimeText && <ListRow icon="globe-outline" title={foreignTimeText} />}
+      {recurrenceText && <ListRow icon="repeat-outline" title={recurrenceText} />}
+      {fields.location !== '' && <ListRow icon="location-outline" title={fields.location} />}
+      {alertTexts.length > 0 && (
+        <ListRow icon="notifications-outline" title={alertTexts.join('\n')} />
       )}
-    </>
+      <ListRow
+        leading={<ColourDot colour={calendar.colour} size={20} />}
+        title={calendar.name}
+        description={calendar.groupLabel + (calendar.writable ? '' : ' · Read-only')}
+      />
+    </ListGroup>
   );
 };
 
-/** The occurrence of an event that the `occurrence` route parameter names, or else its first. */
-const EventDetail = ({ record, params, onClose }) => {
-  const formatter = useFormatter();
-  const calendar = useSelector((state) => selectRecord(state, 'calendars', record.calendarId));
-  const occurrence = findOccurrence(record, params.occurrence ?? null, formatter.timeZone);
-  const recurrenceText = describeRecurrence(record);
+/** One occurrence with the actions that its source allows. */
+const EventDetail = ({ details, onEdit, onClose }) => {
+  const { occurrence, fields, attendees, response, meetingUrl } = details;
+  const { browser } = useServices();
+  const { deleteOccurrence, replyToInvitation, changeDialog } = useEventChanges();
+  const actions = [
+    details.canEdit && { icon: 'create-outline', label: 'Edit event', onPress: onEdit },
+    details.canDelete && {
+      icon: 'trash-outline',
+      label: 'Delete event',
+      onPress: () => deleteOccurrence(details, onClose),
+    },
+  ];
 
-  if (!occurrence) {
-    return (
-      <DetailPane title="Event" onClose={onClose}>
-        <StatusMessage
-          icon="trash-outline"
-          title="This event was deleted"
-          description={`“${getEventTitle(record)}” no longer takes place on that day.`}
-        />
-      </DetailPane>
-    );
-  }
   return (
-    <DetailPane title="Event" onClose={onClose}>
+    <DetailPane title="Event" actions={actions.filter(Boolean)} onClose={onClose}>
       <Text variant="title" headingLevel={3} selectable>
         {getEventTitle(occurrence)}
       </Text>
-      <ListGroup>
-        <ListRow icon="time-outline" {...describePeriod(occurrence, formatter)} />
-        {recurrenceText && <ListRow icon="repeat-outline" title={recurrenceText} />}
-        {occurrence.location && <ListRow icon="location-outline" title={occurrence.location} />}
-        {calendar?.name && (
-          <ListRow
-            leading={<ColourDot colour={calendar.colour} size={20} />}
-            title={calendar.name}
+      {occurrence.isPending && <Notice message="Your change is waiting to be sent." />}
+      {meetingUrl && (
+        <Button icon="videocam-outline" label="Join" onPress={() => browser.openUrl(meetingUrl)} />
+      )}
+      {details.canReply && (
+        <FormField label="Your reply">
+          <SegmentedControl
+            label="Your reply"
+            options={REPLY_OPTIONS}
+            value={response}
+            onChange={(value) => value !== response && replyToInvitation(details, value)}
           />
-        )}
-      </ListGroup>
-      {occurrence.notes && (
-        <FormField label="Notes">
-          <Text selectable>{occurrence.notes}</Text>
         </FormField>
       )}
-      <DeleteEventButton occurrence={occurrence} onDelete={onClose} />
+      <EventFacts details={details} />
+      {attendees.length > 0 && <AttendeeList attendees={attendees} />}
+      {fields.notes !== '' && (
+        <FormField label="Notes">
+          <Text selectable>{fields.notes}</Text>
+        </FormField>
+      )}
+      {changeDialog}
     </DetailPane>
   );
 };

@@ -1,35 +1,60 @@
-import { selectRecords, selectTodayOccurrences, selectTodayRange } from '@daysheaf/store';
+import { selectSourceProblems, selectTodayOccurrences, selectTodayRange } from '@daysheaf/store';
 import { ListGroup, ListRow, Section, Spinner } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
 import TodayRows from '../../shared/TodayRows.js';
+import CalendarNotices from './CalendarNotices.js';
 import EventRow from './EventRow.js';
 import IncompleteSeriesNotice from './IncompleteSeriesNotice.js';
+import { selectHasCalendars } from './NoCalendarsNotice.js';
 import { useCalendarImport } from './useCalendarImport.js';
 
-const NoEventsRow = ({ onImport }) => {
+const NoCalendarsGroup = ({ onImport }) => {
   const { openTool } = useAppNavigation();
-  const hasCalendars = useSelector((state) => selectRecords(state, 'calendars').length > 0);
+  return (
+    <ListGroup>
+      <ListRow
+        icon="link-outline"
+        tone="accent"
+        title="Connect a calendar"
+        description="Google, Outlook, iCloud and others"
+        trailingIcon="chevron-forward"
+        onPress={() => openTool('accounts')}
+      />
+      <ListRow
+        icon="download-outline"
+        tone="accent"
+        title="Import a calendar"
+        description="From an .ics file"
+        trailingIcon="chevron-forward"
+        onPress={onImport}
+      />
+    </ListGroup>
+  );
+};
+
+const NoEventsGroup = ({ dayRange, onImport }) => {
+  const { openTool } = useAppNavigation();
+  const hasCalendars = useSelector(selectHasCalendars);
+  const isComplete = useSelector((state) => selectSourceProblems(state, dayRange).length === 0);
   if (useIsFirstSyncRunning())
-    return <ListRow leading={<Spinner />} title="Fetching your events" />;
-  return hasCalendars ? (
-    <ListRow
-      icon="calendar-clear-outline"
-      title="No events today"
-      description="See the other days in Calendar."
-      trailingIcon="chevron-forward"
-      onPress={() => openTool('calendar')}
-    />
-  ) : (
-    <ListRow
-      icon="download-outline"
-      tone="accent"
-      title="Import a calendar"
-      description="No events yet. Bring them in from an .ics file."
-      trailingIcon="chevron-forward"
-      onPress={onImport}
-    />
+    return (
+      <ListGroup>
+        <ListRow leading={<Spinner />} title="Fetching your events" />
+      </ListGroup>
+    );
+  if (!hasCalendars) return <NoCalendarsGroup onImport={onImport} />;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="calendar-clear-outline"
+        title={isComplete ? 'No events today' : 'Today’s events may be missing'}
+        description="See the other days in Calendar."
+        trailingIcon="chevron-forward"
+        onPress={() => openTool('calendar')}
+      />
+    </ListGroup>
   );
 };
 
@@ -41,6 +66,7 @@ const ScheduleCard = () => {
 
   return (
     <Section title="Schedule" count={occurrences.length}>
+      <CalendarNotices range={dayRange} isBanner={false} />
       <IncompleteSeriesNotice eventIds={incompleteEventIds} />
       <TodayRows
         toolId="calendar"
@@ -49,11 +75,7 @@ const ScheduleCard = () => {
           <EventRow key={occurrence.key} occurrence={occurrence} dayRange={dayRange} />
         )}
       />
-      {occurrences.length === 0 && (
-        <ListGroup>
-          <NoEventsRow onImport={startImport} />
-        </ListGroup>
-      )}
+      {occurrences.length === 0 && <NoEventsGroup dayRange={dayRange} onImport={startImport} />}
       {importDialog}
     </Section>
   );

@@ -1,15 +1,20 @@
-import { selectTodayOccurrences } from '@daysheaf/store';
+import { selectSourceProblems, selectTodayOccurrences, selectTodayRange } from '@daysheaf/store';
 import { useFormatter } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { createLazyComponent } from '../../shared/createLazyComponent.js';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
+import HolidayCountryRow from './HolidayCountryRow.js';
 import ImportSettingsRow from './ImportSettingsRow.js';
 import ScheduleCard from './ScheduleCard.js';
+import { EXTERNAL_EVENTS } from './useOpenEvent.js';
+
+const EventScreen = createLazyComponent(() => import('./EventScreen.js'));
 
 function useEventCountText() {
   const { formatCount } = useFormatter();
   const { occurrences } = useSelector(selectTodayOccurrences);
-  if (useIsFirstSyncRunning()) return null;
+  const problems = useSelector((state) => selectSourceProblems(state, selectTodayRange(state)));
+  if (useIsFirstSyncRunning() || (occurrences.length === 0 && problems.length > 0)) return null;
   return `${occurrences.length > 0 ? formatCount(occurrences.length, 'event') : 'No events'} today`;
 }
 
@@ -22,15 +27,13 @@ export const calendarManifest = {
   Screen: createLazyComponent(() => import('./CalendarScreen.js')),
   useSummary: useEventCountText,
   recordTypes: [
-    {
-      collection: 'events',
-      noun: 'event',
-      Editor: createLazyComponent(() => import('./EventDetail.js')),
-    },
+    { collection: 'events', noun: 'event', Editor: EventScreen, isCreatable: true },
+    { collection: EXTERNAL_EVENTS, noun: 'external-event', Editor: EventScreen, isExternal: true },
     {
       collection: 'calendars',
       noun: 'calendar',
       Editor: createLazyComponent(() => import('./CalendarEditor.js')),
+      isCreatable: true,
     },
   ],
   todayCards: [
@@ -41,5 +44,8 @@ export const calendarManifest = {
       orderByFocus: { work: 10, personal: 30, both: 20 },
     },
   ],
-  settingsRows: [{ id: 'importCalendar', Row: ImportSettingsRow }],
+  settingsRows: [
+    { id: 'holidayCountry', Row: HolidayCountryRow },
+    { id: 'importCalendar', Row: ImportSettingsRow },
+  ],
 };

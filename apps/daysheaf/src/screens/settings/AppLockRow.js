@@ -2,7 +2,7 @@ import { ListRow, showToast, Toggle } from '@daysheaf/ui';
 import { useAppLock } from '../../context/AppLockContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAsyncAction } from '../../shared/useAsyncAction.js';
-import { useProfile } from './useProfile.js';
+import { useProfile } from '../../shared/useProfile.js';
 
 const AppLockRow = () => {
   const { localAuthentication } = useServices();

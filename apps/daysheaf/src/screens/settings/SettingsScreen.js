@@ -5,18 +5,16 @@ import {
   Section,
   SegmentedControl,
   Text,
-  TitleBar,
   Toggle,
-  useIsWideLayout,
 } from '@daysheaf/ui';
 import Constants from 'expo-constants';
 import { useToolEntries, useTools } from '../../context/ToolsContext.js';
-import { useAppNavigation } from '../../context/useAppNavigation.js';
+import MenuScreenTitleBar from '../../shared/MenuScreenTitleBar.js';
 import { FOCUS_OPTIONS, togglePinnedTool } from '../../shared/profileOptions.js';
+import { useProfile } from '../../shared/useProfile.js';
 import { useThemeMode } from '../../shared/useThemeMode.js';
 import AccountGroup from './AccountGroup.js';
 import AppLockRow from './AppLockRow.js';
-import { useProfile } from './useProfile.js';
 import WakeTimeRow from './WakeTimeRow.js';
 
 const THEME_OPTIONS = [
@@ -25,15 +23,13 @@ const THEME_OPTIONS = [
   { value: 'dark', label: 'Dark' },
 ];
 
-const SettingsScreen = ({ navigation }) => {
-  const { openTool } = useAppNavigation();
+const SettingsScreen = () => {
   const { themeMode, setThemeMode } = useThemeMode();
   const [{ focus, pinnedTools }, updateProfile] = useProfile();
-  const leaveSettings = () => (navigation.canGoBack() ? navigation.goBack() : openTool('today'));
 
   return (
     <>
-      <TitleBar title="Settings" onBack={useIsWideLayout() ? undefined : leaveSettings} />
+      <MenuScreenTitleBar title="Settings" />
       <ScrollPage>
         <AccountGroup />
         <Section title="Appearance">

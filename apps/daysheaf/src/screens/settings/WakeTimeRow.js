@@ -1,7 +1,7 @@
 import { parseTimeOfDay } from '@daysheaf/core';
 import { Dialog, INVALID_TIME_MESSAGE, ListRow, TimeField, useFormatter } from '@daysheaf/ui';
 import { useState } from 'react';
-import { useProfile } from './useProfile.js';
+import { useProfile } from '../../shared/useProfile.js';
 
 const TIME_PRESETS = ['06:00', '07:00', '08:00'];
 

@@ -1,7 +1,7 @@
 import { PROFILE_ID, profileCollection } from '@daysheaf/core';
 import { saveRecords, selectProfile } from '@daysheaf/store';
 import { useSelector } from 'react-redux';
-import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
+import { useReportingDispatch } from './useReportingDispatch.js';
 
 /** @returns {[object, (changes: object) => Promise<boolean>]} The profile and its update function. */
 export function useProfile() {

@@ -1,0 +1,66 @@
+import { LIMITS } from '@daysheaf/config';
+
+const USERNAME_FIELD = { name: 'username', inputMode: 'email', limit: LIMITS.emailLength };
+const URL_FIELD = { inputMode: 'url', limit: LIMITS.urlLength };
+const APP_PASSWORD_FIELD = {
+  name: 'password',
+  label: 'App password',
+  secureTextEntry: true,
+  limit: LIMITS.passwordLength,
+};
+
+/**
+ * The kinds of account by `provider`. One with a `form` connects through its fields; the others
+ * through the provider's consent page.
+ */
+export const PROVIDERS = {
+  google: { title: 'Google', description: 'Gmail or Google Workspace', icon: 'logo-google' },
+  microsoft: {
+    title: 'Outlook',
+    description: 'Outlook.com or Microsoft 365',
+    icon: 'logo-microsoft',
+  },
+  icloud: {
+    title: 'iCloud',
+    description: 'Apple Calendar, with an app password',
+    icon: 'logo-apple',
+    form: {
+      title: 'Connect iCloud',
+      guidance:
+        'Apple needs a separate password for Daysheaf. Sign in at account.apple.com, choose Sign-In and Security, then App-Specific Passwords, and paste the new password here.',
+      link: { label: 'Open account.apple.com', url: 'https://account.apple.com/' },
+      fields: [{ ...USERNAME_FIELD, label: 'Apple Account email' }, APP_PASSWORD_FIELD],
+    },
+  },
+  caldav: {
+    title: 'CalDAV',
+    description: 'Fastmail, Nextcloud and others',
+    icon: 'server-outline',
+    form: {
+      title: 'Connect a CalDAV account',
+      guidance:
+        'Your provider’s help pages list its CalDAV address. Create an app password in your account’s security settings there, rather than using your own password.',
+      fields: [
+        {
+          ...URL_FIELD,
+          name: 'serverUrl',
+          label: 'Server address',
+          placeholder: 'caldav.example.com',
+        },
+        { ...USERNAME_FIELD, label: 'User name' },
+        APP_PASSWORD_FIELD,
+      ],
+    },
+  },
+  subscription: {
+    title: 'Calendar link',
+    description: 'Follow a published calendar, read-only',
+    icon: 'globe-outline',
+    form: {
+      title: 'Follow a calendar link',
+      guidance:
+        'Paste the link of a published calendar. It usually starts with webcal or ends in .ics.',
+      fields: [{ ...URL_FIELD, name: 'url', label: 'Link' }],
+    },
+  },
+};

@@ -1,0 +1,111 @@
+import {
+  eventFieldSchemas,
+  formatRepeatRule,
+  parseEmailAddress,
+  parseRepeatOptions,
+  validateFields,
+} from '@daysheaf/core';
+import isEqual from 'fast-deep-equal';
+import { convertToSchedule, convertToTimes, findScheduleError } from './scheduleValues.js';
+
+const MAX_REPEAT_NUMBER = 999;
+
+/** Splits typed or pasted addresses. In a list with `Name <address>` entries, names are dropped. */
+function splitAddresses(text) {
+  const words = text.match(/[^\s,;<>"]+/g) ?? [];
+  return text.includes('<')
+    ? words.filter((word) => word.includes('@') || text.includes(`<${word}`))
+    : words;
+}
+
+/** @returns {string[]} The added guests, with the valid addresses that are still in the input. */
+export const listGuests = ({ guests, guestText }) =>
+  [...new Set([...guests, ...splitAddresses(guestText).map(parseEmailAddress)])]
+    .filter(Boolean)
+    .sort();
+
+/** @returns {string | undefined} The message for the first typed address that is invalid. */
+export function findGuestError(guestText) {
+  const invalidAddress = splitAddresses(guestText).find((text) => !parseEmailAddress(text));
+  return invalidAddress && `“${invalidAddress}” isn’t an email address.`;
+}
+
+/** @returns {object | null} Repeat options with numbers as text, or null if none fit the rule. */
+export function convertToRepeat({ rule, times, isSeries }) {
+  const options = isSeries && !rule ? null : parseRepeatOptions(rule, times);
+  return options && { ...options, interval: `${options.interval}`, count: `${options.count}` };
+}
+
+function findRepeatError({ repeat, schedule }) {
+  if (!repeat || repeat.frequency === 'none') return undefined;
+  const numberTexts = [repeat.interval, ...(repeat.endMode === 'count' ? [repeat.count] : [])];
+  const isInRange = (value) => Number.isInteger(value) && value >= 1 && value <= MAX_REPEAT_NUMBER;
+  if (!numberTexts.map(Number).every(isInRange)) {
+    return `Enter a whole number from 1 to ${MAX_REPEAT_NUMBER}.`;
+  }
+  const endsTooEarly = repeat.endMode === 'date' && repeat.endDate < schedule.startDate;
+  return endsTooEarly ? 'The repeat can’t end before the event starts.' : undefined;
+}
+
+const isRepeatEdited = (values, baseFields) => !isEqual(values.repeat, convertToRepeat(baseFields));
+
+// An untouched repeat keeps the stored rule, also when the event moves to another weekday.
+function convertToRule(values, times, baseFields) {
+  const { repeat } = values;
+  if (!repeat || !isRepeatEdited(values, baseFields) || findRepeatError(values)) {
+    return baseFields.rule;
+  }
+  const options = { ...repeat, interval: Number(repeat.interval), count: Number(repeat.count) };
+  return formatRepeatRule(options, times);
+}
+
+/**
+ * @param {object} fields Event fields, `calendarId` and `isSeries`.
+ * @param {object} formatter
+ * @returns {object} The editor's input values.
+ */
+export function convertToValues({ times, rule, isSeries, ...fields }, formatter) {
+  return {
+    ...fields,
+    schedule: convertToSchedule(times, formatter),
+    repeat: convertToRepeat({ rule, times, isSeries }),
+    guestText: '',
+  };
+}
+
+/**
+ * @param {object} values
+ * @param {object} baseFields The fields on which the editor was opened.
+ * @returns {object} Event fields and `calendarId`. An invalid input leaves its field unchanged.
+ */
+export function convertToFields(values, baseFields) {
+  const { calendarId, title, location, notes, alerts, schedule } = values;
+  const times = convertToTimes(schedule, baseFields.times) ?? baseFields.times;
+  return {
+    calendarId,
+    title: title.trim(),
+    location: location.trim(),
+    notes,
+    times,
+    rule: convertToRule(values, times, baseFields),
+    alerts,
+    guests: listGuests(values),
+  };
+}
+
+/**
+ * @param {object} changes
+ * @param {object} values
+ * @param {object} baseFields
+ * @returns {Record<string, string>} Messages by the name of the input value.
+ */
+export function validateEventForm(changes, values, baseFields) {
+  const { times, rule, ...fieldErrors } = validateFields({ fields: eventFieldSchemas }, changes);
+  const errors = {
+    ...fieldErrors,
+    schedule: findScheduleError(values.schedule) ?? times,
+    repeat: (isRepeatEdited(values, baseFields) && findRepeatError(values)) || rule,
+    guestText: findGuestError(values.guestText),
+  };
+  return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
+}

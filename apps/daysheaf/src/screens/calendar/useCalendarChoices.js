@@ -1,0 +1,47 @@
+import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
+import { selectCalendars, selectUserPreference } from '@daysheaf/store';
+import { useSelector } from 'react-redux';
+
+/** The preference that holds the calendar in which the user last created an event. */
+export const LAST_CALENDAR_KEY = 'lastEventCalendarId';
+
+// The store creates this calendar with the first event that is saved in it.
+const FIRST_OWN_CALENDAR = {
+  id: null,
+  source: 'own',
+  name: 'My calendar',
+  groupLabel: 'Daysheaf',
+  colour: CALENDAR_COLOURS[0].hex,
+  visible: true,
+  maxAlertCount: LIMITS.eventAlertCount,
+};
+
+/**
+ * Lists the calendars that an event can be saved in. An existing event moves only between own
+ * calendars, because another source would not keep all of its properties.
+ * @param {object} [currentCalendar] The calendar of an existing event.
+ * @returns {{calendars: object[], defaultCalendar: object}}
+ */
+export function useCalendarChoices(currentCalendar) {
+  const writableCalendars = useSelector(selectCalendars).filter(({ writable }) => writable);
+  const lastCalendarId = useSelector((state) => selectUserPreference(state, LAST_CALENDAR_KEY));
+  const ownCalendars = writableCalendars.filter(({ source }) => source === 'own');
+
+  if (currentCalendar) {
+    const otherCalendars = ownCalendars.filter(
+      ({ id }) => currentCalendar.source === 'own' && id !== currentCalendar.id,
+    );
+    return { calendars: [currentCalendar, ...otherCalendars], defaultCalendar: currentCalendar };
+  }
+  const calendars = [
+    ...writableCalendars,
+    ...(ownCalendars.length > 0 ? [] : [FIRST_OWN_CALENDAR]),
+  ];
+  const visibleCalendars = calendars.filter(({ visible }) => visible);
+  const defaultCalendar =
+    visibleCalendars.find(({ id }) => id === lastCalendarId) ??
+    visibleCalendars.find(({ isPrimary }) => isPrimary) ??
+    visibleCalendars[0] ??
+    calendars[0];
+  return { calendars, defaultCalendar };
+}
