@@ -1,7 +1,7 @@
 import { findMeetingUrl, formatEventTime, formatUtcTime } from '@daysheaf/core';
+import { findIanaZone } from '@daysheaf/formats/zoneNames';
 import { addOrganiser } from '../http/attendeeLists.js';
 import { convertHtmlToText } from '../http/htmlText.js';
-import { findCanonicalZone } from '../http/providerValues.js';
 import { readRule } from './recurrenceLines.js';
 
 const WRITER_ROLES = ['owner', 'writer', 'writerWithoutPrivateAccess'];
@@ -28,7 +28,7 @@ export function readTime({ date, dateTime }) {
 export function readTimes({ start, end }, calendar) {
   const allDay = Boolean(start.date);
   if (allDay !== Boolean(end.date)) throw new RangeError('Only one of start and end is a date.');
-  const timeZone = [start.timeZone, calendar.timeZone].find(findCanonicalZone) ?? null;
+  const timeZone = [start.timeZone, calendar.timeZone].find(findIanaZone) ?? null;
   return { allDay, start: readTime(start), end: readTime(end), timeZone: allDay ? null : timeZone };
 }
 

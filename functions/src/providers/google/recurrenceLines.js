@@ -6,7 +6,7 @@ import {
   parseBasicTime,
   readWallTime,
 } from '@daysheaf/core';
-import { findCanonicalZone } from '../http/providerValues.js';
+import { findIanaZone } from '@daysheaf/formats/zoneNames';
 
 const RULE_PREFIX = /^RRULE[^:]*:/i;
 const DATE_LINE_PATTERN = /^(EXDATE|RDATE)([^:]*):([\dTZ,]+)$/i;
@@ -28,7 +28,7 @@ function readRecurrenceId(value, parameters, times) {
     });
   }
   const zoneName = value.endsWith('Z') ? 'UTC' : /TZID="?([^;"]+)/i.exec(parameters)?.[1];
-  const converter = getZoneConverter({ timeZone: findCanonicalZone(zoneName) }) ?? start.converter;
+  const converter = getZoneConverter({ timeZone: findIanaZone(zoneName) }) ?? start.converter;
   return formatWallTime({ ...start, localMs, converter });
 }
 
@@ -47,7 +47,7 @@ function moveDateLine(line, { oldTimes, times, mapRecurrenceId }) {
  * Creates the `recurrence` of a written series. EXDATE and RDATE values follow their occurrences.
  * @param {string[]} oldLines
  * @param {{rule: string | null, oldTimes: object, times: object, mapRecurrenceId: Function}} series
- * @returns {string[]}
+ * @returns {string[] | null} Null for a single event.
  */
 export function createRecurrenceLines(oldLines, series) {
   const oldRuleLine = findRuleLine(oldLines);
@@ -55,5 +55,6 @@ export function createRecurrenceLines(oldLines, series) {
     if (DATE_LINE_PATTERN.test(line)) return moveDateLine(line, series);
     return series.rule && line !== oldRuleLine ? line : [];
   });
-  return series.rule ? [`RRULE:${series.rule}`, ...otherLines] : otherLines;
+  if (series.rule) return [`RRULE:${series.rule}`, ...otherLines];
+  return otherLines.length > 0 ? otherLines : null;
 }

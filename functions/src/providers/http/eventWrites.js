@@ -1,10 +1,12 @@
 import {
+  eventFieldSchemas,
   getEventFields,
   getSeriesChanges,
   ServiceError,
   shiftRecurrenceId,
   splitSeries,
 } from '@daysheaf/core';
+import * as v from 'valibot';
 import { ignoreReasons } from './createJsonClient.js';
 import { moveExceptions, readExceptions, restoreExceptions } from './seriesExceptions.js';
 
@@ -12,8 +14,8 @@ const isOneOccurrence = ({ event, master }, scope) =>
   !master || (scope === 'this' && event.recurrenceId !== null);
 
 function requireKnownRecurrence({ times, rule }) {
-  if (rule && (times.allDay || times.timeZone)) return;
-  throw new ServiceError('unsupportedRule', 'The series has no RRULE or no known time zone.');
+  if (rule && v.is(eventFieldSchemas.rule, rule) && (times.allDay || times.timeZone)) return;
+  throw new ServiceError('unsupportedRule', 'The series has no valid RRULE or no known time zone.');
 }
 
 // Returns the part of the series that `scope` selects as `tail`, and the rule of any part before it.
@@ -24,15 +26,20 @@ function splitAtScope({ api, event: { recurrenceId }, master }, scope) {
   return splitSeries({ series, recurrenceId });
 }
 
-async function endSeries({ api, event, master }, headRule, exceptions) {
+async function endSeries({ api, event, master }, { headRule, exceptions, tailMaster }) {
   const mapRecurrenceId = (id) => (id < event.recurrenceId ? id : null);
-  const changes = { rule: headRule };
-  const head = await api.patchEvent({ resource: master, changes, mapRecurrenceId });
+  const write = { resource: master, changes: { rule: headRule }, mapRecurrenceId };
+  const head = await api.patchEvent(write).catch(async (error) => {
+    // No retry follows a refusal, so the tail would duplicate the series' later occurrences.
+    const isRefused = ['readOnly', 'providerRefused'].includes(error.reason);
+    if (tailMaster && isRefused) await api.removeEvent({ id: tailMaster.id });
+    throw error;
+  });
   await restoreExceptions(api, head, moveExceptions(exceptions, mapRecurrenceId));
 }
 
 function createSeriesWrite({ event, master }, tail, changes) {
-  if (changes.times && tail.rule) requireKnownRecurrence(tail);
+  if (tail.rule && (changes.times || changes.rule)) requireKnownRecurrence(tail);
   const occurrence = { times: getEventFields(event).times, recurrenceId: event.recurrenceId };
   const seriesChanges = getSeriesChanges({ series: tail, occurrence, changes });
   const { times: newTimes, rule = tail.rule } = seriesChanges;
@@ -73,7 +80,7 @@ export async function updateEvent({ stored, scope, changes, commandId }) {
   const changedExceptions = applyChanges(exceptions, event, changes);
   const movedExceptions = moveExceptions(changedExceptions, write.mapRecurrenceId);
   await restoreExceptions(api, writtenMaster, movedExceptions);
-  if (headRule) await endSeries(stored, headRule, exceptions);
+  if (headRule) await endSeries(stored, { headRule, exceptions, tailMaster: writtenMaster });
   return { eventId: writtenMaster.id };
 }
 
@@ -82,8 +89,11 @@ export async function deleteEvent({ stored, scope }) {
   const { api, resource, master } = stored;
   const isOne = isOneOccurrence(stored, scope);
   const headRule = isOne ? null : splitAtScope(stored, scope).headRule;
-  if (headRule) await endSeries(stored, headRule, await readExceptions(api, master));
-  else await ignoreReasons(['notFound'], api.removeEvent(isOne ? resource : master));
+  if (headRule) {
+    await endSeries(stored, { headRule, exceptions: await readExceptions(api, master) });
+  } else {
+    await ignoreReasons(['notFound'], api.removeEvent(isOne ? resource : master));
+  }
 }
 
 /** Answers the invitation to one occurrence or to a whole series. */

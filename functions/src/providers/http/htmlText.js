@@ -2,6 +2,8 @@ import escapeHtml from 'escape-html';
 import { compile } from 'html-to-text';
 
 const NO_BREAK_SPACE = '\u00a0';
+const ZERO_WIDTH_SPACE = '\u200b';
+const FINAL_BREAK_PATTERN = /<br\s*\/?>(?=\s*<\/(div|p)>)/gi;
 const SINGLE_LINE_BREAKS = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 
 const formatHtml = compile({
@@ -21,7 +23,9 @@ const formatHtml = compile({
 
 /** Converts HTML to plain text that keeps its lines and the targets of its links. */
 export function convertHtmlToText(html) {
-  return formatHtml(html).replaceAll(NO_BREAK_SPACE, ' ').trim();
+  // A block's final <br> adds no line, but gives an empty block the height of one.
+  const text = formatHtml(html.replace(FINAL_BREAK_PATTERN, ZERO_WIDTH_SPACE));
+  return text.replaceAll(ZERO_WIDTH_SPACE, '').replaceAll(NO_BREAK_SPACE, ' ').trim();
 }
 
 /** Converts plain text to HTML that keeps its lines and its indentation. */

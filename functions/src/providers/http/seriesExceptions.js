@@ -63,11 +63,17 @@ async function restoreException(api, master, { recurrenceId, fields }, keptResou
   if (keptResource === null || (keptResource && isIntact(keptResource))) return;
 
   // Each write changes the ETags of a Graph series' other instances, so this one is read afresh.
-  const start = keptResource && readFields(keptResource).times.start;
-  const resource = await findInstance(api, master, { recurrenceId, start });
-  if (!resource || isIntact(resource)) return;
-  if (fields) await api.patchEvent({ resource, changes: getChanges(resource) });
-  else await api.removeEvent(resource);
+  async function writeException() {
+    const start = keptResource && readFields(keptResource).times.start;
+    const resource = await findInstance(api, master, { recurrenceId, start });
+    if (!resource || isIntact(resource)) return;
+    if (fields) await api.patchEvent({ resource, changes: getChanges(resource) });
+    else await api.removeEvent(resource);
+  }
+  await writeException().catch((error) => {
+    if (error.reason !== 'versionMismatch') throw error;
+    return writeException();
+  });
 }
 
 /**
@@ -82,8 +88,9 @@ export async function restoreExceptions(api, master, exceptions) {
   const keptExceptions = await api.listExceptions(master);
   for (const exception of exceptions) {
     const kept = keptExceptions.find(({ recurrenceId }) => recurrenceId === exception.recurrenceId);
+    // To the caller, `versionMismatch` means that the series is unchanged and can be moved again.
     await ignoreReasons(
-      ['occurrenceOverlap', 'providerRefused', 'notFound'],
+      ['occurrenceOverlap', 'providerRefused', 'notFound', 'versionMismatch'],
       restoreException(api, master, exception, kept?.resource),
     );
   }

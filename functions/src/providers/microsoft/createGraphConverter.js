@@ -70,7 +70,9 @@ export function createGraphConverter({ canEdit, owner }, address) {
       uid: resource.iCalUId ?? null,
       title: resource.subject ?? '',
       location: resource.location?.displayName ?? '',
-      notes: getOrCompute(notesByContent, resource.body?.content, () => readNotes(resource)),
+      notes: getOrCompute(notesByContent, `${meetingUrl} ${resource.body?.content}`, () =>
+        readNotes(resource),
+      ),
       ...readTimes(resource, master),
       rule: master.recurrence
         ? convertRecurrenceToRule(master.recurrence, readTimes(master))

@@ -21,7 +21,7 @@ function formatDayParts(pattern, month) {
   const BYDAY = daysOfWeek.map(formatWeekday).join();
   if (type === 'weekly') {
     const WKST = formatWeekday(firstDayOfWeek ?? 'sunday');
-    return interval > 1 && daysOfWeek.length > 1 && WKST !== 'MO' ? { BYDAY, WKST } : { BYDAY };
+    return interval > 1 && WKST !== 'MO' ? { BYDAY, WKST } : { BYDAY };
   }
   const position = POSITIONS_BY_INDEX[index ?? 'first'];
   return daysOfWeek.length > 1 ? { BYDAY, BYSETPOS: position } : { BYDAY: position + BYDAY };

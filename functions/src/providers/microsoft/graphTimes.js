@@ -6,22 +6,27 @@ import {
   formatWallTime,
   readWallTime,
 } from '@daysheaf/core';
-import { findIana, findWindows } from 'windows-iana';
-import { findCanonicalZone } from '../http/providerValues.js';
+import { findIanaZone, findWindowsZone } from '@daysheaf/formats/zoneNames';
+import { findWindows } from 'windows-iana';
 
-const WORLD_TERRITORY = '001';
 // Takes midnight in any zone from UTC-10 to UTC+13 into the same date in UTC.
 const MIDNIGHT_ROUNDING_MS = 13 * HOUR_MS;
 
 // `name` is a Windows name, an IANA name, `tzone://Microsoft/Utc` or the name of a custom zone.
-function findIanaZone(name) {
-  if (!name) return null;
-  return findCanonicalZone(findIana(name, WORLD_TERRITORY)[0] ?? name.split('Microsoft/').at(-1));
+function parseZoneName(name) {
+  return findWindowsZone(name?.replace('tzone://Microsoft/', '')) ?? findIanaZone(name);
+}
+
+/** Returns the IANA zone in which Graph stores an event, or null for a custom zone. */
+export function readZone({ recurrence, originalStartTimeZone }) {
+  return (
+    parseZoneName(recurrence?.range.recurrenceTimeZone) ?? parseZoneName(originalStartTimeZone)
+  );
 }
 
 /** Returns the Windows name of an IANA zone, since Graph accepts only some IANA names. */
 export function getGraphZone(timeZone) {
-  const canonicalZone = findCanonicalZone(timeZone) ?? 'UTC';
+  const canonicalZone = findIanaZone(timeZone) ?? 'UTC';
   return findWindows(canonicalZone)[0] ?? canonicalZone;
 }
 
@@ -37,10 +42,8 @@ export function readTimes({ isAllDay, start, end, ...resource }, master = resour
     const timeMs = Date.parse(dateTime.replace(/Z?$/, 'Z'));
     return allDay ? formatEventTime(timeMs, true) : formatUtcTime(timeMs);
   }
-  const timeZone =
-    findIanaZone(master.recurrence?.range.recurrenceTimeZone) ??
-    findIanaZone(master.originalStartTimeZone);
-  return { allDay, start: readTime(start), end: readTime(end), timeZone: allDay ? null : timeZone };
+  const timeZone = allDay ? null : readZone(master);
+  return { allDay, start: readTime(start), end: readTime(end), timeZone };
 }
 
 /** Returns the original start of a series' instance, as a date or a UTC instant. */

@@ -3,7 +3,7 @@ import { applyGuests } from '../http/attendeeLists.js';
 import { readRecipient } from './createGraphConverter.js';
 import { copyBody, formatBody } from './graphBodies.js';
 import { convertRecurrenceToRule, convertRuleToRecurrence } from './graphRecurrence.js';
-import { formatTimes, readTimes } from './graphTimes.js';
+import { formatTimes, readTimes, readZone } from './graphTimes.js';
 
 /** The writable properties that the second part of a split series takes from the first. */
 export const COPIED_PROPERTY_NAMES = [
@@ -32,7 +32,8 @@ function formatRecurrence(resource, changes) {
   if (!changes.times && changes.rule === undefined) return undefined;
   const { recurrence } = resource;
   const {
-    times = readTimes(resource),
+    // An all-day event has a zone too, in which Graph reads the range's dates.
+    times = { ...readTimes(resource), timeZone: readZone(resource) },
     rule = recurrence && convertRecurrenceToRule(recurrence, readTimes(resource)),
   } = changes;
   if (rule) return convertRuleToRecurrence(rule, times, recurrence?.pattern);

@@ -9,7 +9,8 @@ export const CALENDARS_PATH = '/me/calendars';
 /** Without this preference on every request, an id changes when its item moves. */
 export const ID_PREFERENCE = 'IdType="ImmutableId"';
 
-const PAGE_SIZE = 250;
+// Larger pages of events with bodies risk status 504.
+const PAGE_SIZE = 100;
 const DELTA_HEADERS = { Prefer: `${ID_PREFERENCE}, odata.maxpagesize=${PAGE_SIZE}` };
 // Graph returns `originalStart` only when it is selected.
 const $select = [...new Set([...CONVERTED_PROPERTY_NAMES, ...COPIED_PROPERTY_NAMES])].join();
