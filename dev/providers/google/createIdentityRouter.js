@@ -10,7 +10,7 @@ const RULES = {
   page: {
     title: 'Let Daysheaf use your Google account?',
     defaultEmail: SAMPLE_EMAILS.google,
-    choices: [{ name: 'calendarAccess', label: 'View and edit events in your calendars' }],
+    choices: [{ name: 'calendarAccess', label: 'View and edit your calendars' }],
   },
   authorize({ grant }, query, { calendarAccess }) {
     const tickedScopes = query.scope

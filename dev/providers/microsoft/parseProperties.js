@@ -19,9 +19,9 @@ const WRITABLE_DEFAULTS = {
 
 export const createRecipient = (address, name = address) => ({ emailAddress: { name, address } });
 
-export const createDefaultProperties = (organiserEmail) => ({
+export const createDefaultProperties = (organiser) => ({
   ...WRITABLE_DEFAULTS,
-  organizer: createRecipient(organiserEmail),
+  organizer: createRecipient(organiser.email, organiser.name),
   attendees: [],
   body: createHtmlBody(),
   onlineMeeting: null,

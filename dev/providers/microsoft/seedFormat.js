@@ -33,13 +33,14 @@ export const seedFormat = {
   createCalendarId: () => `AAMk${randomUUID()}=`,
   createTextProperties,
   createEvent({ rule, meetingUrl, alerts = [], attendees = [], ...seed }, { account, times }) {
+    const organiser = attendees.find(({ email }) => email === seed.organiser);
     const zoneName = getWindowsZone(times.timeZone);
     const recurrence = rule ? parseRecurrence(convertRule(rule, times), times, zoneName) : null;
     return {
       id: randomUUID(),
       recurrence: recurrence && formatRecurrenceLines(recurrence),
       properties: {
-        ...createDefaultProperties(seed.organiser ?? account.email),
+        ...createDefaultProperties(organiser ?? { email: seed.organiser ?? account.email }),
         ...createTextProperties(seed),
         body: createHtmlBody(
           { content: seed.notes },

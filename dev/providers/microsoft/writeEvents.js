@@ -87,7 +87,7 @@ export function insertEvent({ account, calendar, body }) {
     .find(({ properties }) => transactionId && properties.transactionId === transactionId);
   if (duplicate) return getItem(duplicate);
 
-  const defaults = { ...createDefaultProperties(account.email), transactionId };
+  const defaults = { ...createDefaultProperties(account), transactionId };
   const fields = parseEventChanges(body, { times: { allDay: false }, properties: defaults });
   const properties = { ...defaults, ...fields.properties };
   return addEvent(calendar, { ...fields, id: randomUUID(), properties });
