@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { ServiceError } from '@daysheaf/core';
 import express from 'express';
 import ICAL from 'ical.js';
 import { startLoopbackServer } from '../../control/startLoopbackServer.js';
+import { getCalendar, removeCalendar } from '../calendar/calendars.js';
 import { createFaultInjector } from '../createFaultInjector.js';
 import { openAccountStore } from '../openAccountStore.js';
 import { listObjects, writeObject } from './calendarState.js';
@@ -60,12 +60,6 @@ export async function startCaldavStandIn({ port, stateDirectory } = {}) {
   const faults = createFaultInjector();
   const server = await startLoopbackServer(createApp(accounts, faults), port);
 
-  function getCalendar({ email, calendarName }) {
-    const calendar = accounts.get(email).calendars.find(({ name }) => name === calendarName);
-    if (!calendar) throw new ServiceError('notFound', `No calendar has the name ${calendarName}.`);
-    return calendar;
-  }
-
   function getAccount({ email }) {
     const { password, calendars } = accounts.get(email);
     const feeds = calendars.map(({ id, name }) => [name, `${server.origin}/published/${id}.ics`]);
@@ -73,8 +67,8 @@ export async function startCaldavStandIn({ port, stateDirectory } = {}) {
   }
 
   const eventDriver = createEventDriver({
-    list: (target) => listObjects(getCalendar(target)),
-    write: (target, name, text) => writeObject(getCalendar(target), name, text),
+    list: (target) => listObjects(getCalendar(accounts, target)),
+    write: (target, name, text) => writeObject(getCalendar(accounts, target), name, text),
   });
   const driver = accounts.createDriver({
     ...eventDriver,
@@ -91,10 +85,7 @@ export async function startCaldavStandIn({ port, stateDirectory } = {}) {
       }
       return getAccount({ email });
     },
-    removeCalendar(target) {
-      const { calendars } = accounts.get(target.email);
-      calendars.splice(calendars.indexOf(getCalendar(target)), 1);
-    },
+    removeCalendar: (target) => removeCalendar(accounts, target),
     revokeAccess({ email, password = randomUUID() }) {
       accounts.get(email).password = password;
     },

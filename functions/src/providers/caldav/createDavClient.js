@@ -6,6 +6,7 @@ import { retryRateLimited } from '../http/retryRateLimited.js';
 // whole report for one deleted resource.
 
 const NOT_IMPLEMENTED_STATUS = 501;
+const ROOT_END_PATTERN = /<\/([\w.-]+:)?multistatus\s*>|<([\w.-]+:)?multistatus[^<>]*\/>/;
 
 /** Lists the occurrences of an XML element, which tsdav gives as nothing, a value or an array. */
 export const listElements = (value) => [value ?? []].flat();
@@ -40,11 +41,12 @@ export function createDavClient(connection) {
     let response;
     const results = await sendRequest(async (url, init) => {
       response = await fetchOrThrow(url, init);
-      return response;
+      return response.clone();
     });
-    // A maintenance page or a truncated body must not be read as an empty collection.
+    // A maintenance page must not be read as an empty collection, nor must truncated XML, which
+    // tsdav accepts.
     const multistatus = results[0]?.raw?.multistatus;
-    if (!multistatus) {
+    if (!multistatus || !ROOT_END_PATTERN.test(await response.text())) {
       const reason = response.status === 207 ? 'providerUnavailable' : 'notCalendarServer';
       throw createStatusError(response, reason);
     }

@@ -10,8 +10,9 @@ import { createCalendarObject, deleteCalendarObject, updateCalendarObject } from
 // After these failures, the write was certainly not applied and is not sent again unchanged.
 const REFUSAL_REASONS = ['versionMismatch', 'readOnly', 'notFound', 'providerRefused'];
 
-const getEditTarget = ({ bytes, event, viewer }) => ({
+const getEditTarget = ({ bytes, event, viewer }, scope) => ({
   bytes,
+  scope,
   viewer,
   recurrenceId: event.recurrenceId,
   nowMs: Date.now(),
@@ -48,8 +49,8 @@ export function createEventWriter({ fetch }) {
     async updateEvent({ stored, scope, changes, commandId }) {
       assertEditable(stored);
       const { calendarUrl, event } = stored;
-      const edit = { scope, changes, tailUid: commandId };
-      const { text, tailText } = updateObjectEvent(getEditTarget(stored), edit);
+      const update = { changes, tailUid: commandId };
+      const { text, tailText } = updateObjectEvent(getEditTarget(stored, scope), update);
       const tail = tailText && (await createObject(calendarUrl, commandId, tailText));
       try {
         await replaceObject(stored, text);
@@ -65,11 +66,11 @@ export function createEventWriter({ fetch }) {
 
     async deleteEvent({ stored, scope }) {
       assertEditable(stored);
-      await replaceObject(stored, deleteObjectEvent(getEditTarget(stored), scope));
+      await replaceObject(stored, deleteObjectEvent(getEditTarget(stored, scope)));
     },
 
     async replyToEvent({ stored, scope, response }) {
-      await replaceObject(stored, replyToObjectEvent(getEditTarget(stored), { scope, response }));
+      await replaceObject(stored, replyToObjectEvent(getEditTarget(stored, scope), response));
     },
   };
 }

@@ -19,19 +19,32 @@ export async function fetchObject(client, url) {
   }
 }
 
+// Returns the bytes of each member that the reply names, or null for one that is gone.
 async function fetchBatch(client, calendarUrl, members) {
-  const { entries } = await client.report(calendarUrl, '1', {
-    'c:calendar-multiget': {
-      'd:prop': createProps(['d:getetag', 'c:calendar-data']),
-      'd:href': members.map(({ href }) => new URL(href, calendarUrl).pathname),
-    },
-  });
-  return new Map(entries.map((entry) => [getMemberName(entry.href, calendarUrl), entry]));
+  const query = {
+    'd:prop': createProps(['d:getetag', 'c:calendar-data']),
+    'd:href': members.map(({ href }) => new URL(href, calendarUrl).pathname),
+  };
+  try {
+    const { entries } = await client.report(calendarUrl, '1', { 'c:calendar-multiget': query });
+    return new Map(
+      entries.map(({ href, status, props }) => [
+        getMemberName(href, calendarUrl),
+        status === 404 ? null : Buffer.from(getText(props.calendarData)),
+      ]),
+    );
+  } catch (error) {
+    // One resource can make the whole reply too large, invalid XML or a server error.
+    if (error.reason === 'responseTooLarge' || [207, 500].includes(error.details?.status)) {
+      return new Map();
+    }
+    throw error;
+  }
 }
 
 /**
  * Downloads members of a calendar. A server can cap a reply, so omitted members are requested
- * again; those of a reply that answers none of them are gone.
+ * again. When a reply has none of them, they are downloaded one by one.
  * @returns {Promise<Map<string, Uint8Array>>} By name. Empty bytes stand for an unreadable member.
  */
 export async function fetchMembers(client, calendarUrl, members) {
@@ -39,11 +52,15 @@ export async function fetchMembers(client, calendarUrl, members) {
   const queue = members.filter(({ isDeleted }) => !isDeleted);
   while (queue.length > 0) {
     const batch = queue.splice(0, BATCH_SIZE);
-    const entriesByName = await fetchBatch(client, calendarUrl, batch);
-    const omittedMembers = batch.filter(({ name }) => !entriesByName.has(name));
-    if (omittedMembers.length < batch.length) queue.unshift(...omittedMembers);
-    for (const [name, { status, props }] of entriesByName) {
-      if (name && status !== 404) bytesByName.set(name, Buffer.from(getText(props.calendarData)));
+    const reply = await fetchBatch(client, calendarUrl, batch);
+    if (!batch.some(({ name }) => reply.has(name))) {
+      for (const { name } of batch) {
+        reply.set(name, (await fetchObject(client, calendarUrl + name))?.bytes);
+      }
+    }
+    queue.unshift(...batch.filter(({ name }) => !reply.has(name)));
+    for (const { name } of batch) {
+      if (reply.get(name)) bytesByName.set(name, reply.get(name));
     }
   }
   return bytesByName;

@@ -11,6 +11,7 @@ const SAMPLE_COUNT = 5;
 const ETAG_PROPS = createProps(['d:getetag']);
 
 const formatInstant = (epochMs) => `${formatRecurrenceId(epochMs, false)}Z`;
+const isTruncated = ({ entries }) => entries.some(({ status }) => status === 507);
 const listVersions = (members) => members.map(({ version }) => version).filter(Boolean);
 
 // Servers answer an unsupported report or an expired token with 400, 403, 409, 412 or 500.
@@ -50,8 +51,6 @@ async function listMembersNearRange(client, calendarUrl, { fromMs, toMs }) {
     ? getMembers(result.entries, calendarUrl)
     : listAllMembers(client, calendarUrl);
 }
-
-const isTruncated = ({ entries }) => entries.some(({ status }) => status === 507);
 
 // Returns null when the server does not honour the cursor's token.
 async function listChangedMembers(client, calendarUrl, cursor) {

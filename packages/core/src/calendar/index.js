@@ -5,7 +5,7 @@ export { convertLocalPeriod } from './createOccurrence.js';
 export * from './describeRecurrence.js';
 export * from './editing/planEventEdits.js';
 export { readOccurrenceFields } from './editing/seriesParts.js';
-export { createStoredFields } from './editing/storedFields.js';
+export { createStoredFields, formatLocalTime } from './editing/storedFields.js';
 export { getSeriesChanges, shiftRecurrenceId, splitSeries } from './editing/seriesChanges.js';
 export { formatUntil, formatWallTime, readWallTime } from './editing/wallClock.js';
 export { moveTimes } from './editing/wallClock.js';

@@ -1,6 +1,5 @@
 import { readAlertMinutes } from '../icalendar/readAlerts.js';
 import { createComponent, listValidProperties, setProperty } from './contentLines.js';
-import { changeGuests } from './participants.js';
 
 // Other apps prefer the alternative form of a text, which would show the old value.
 const TEXT_PROPERTIES = [
@@ -36,21 +35,15 @@ function setAlerts(component, alerts) {
 }
 
 /**
- * Writes the changed text, alerts and guests into a VEVENT.
+ * Writes the text and the alerts that differ from those which a VEVENT shows.
  * @param {import('../icalendar/readComponents.js').Component} component
- * @param {object} changes Changed event fields.
- * @param {{guests: string[], ownAddresses: string[]}} context `guests` are those that the user saw.
- *   Only the difference is applied, since other occurrences can have other guests.
+ * @param {{title: string, location: ?string, notes: ?string, alerts: number[]}} content
+ * @param {Partial<typeof content>} oldContent
  */
-export function applyContent(component, changes, { guests, ownAddresses }) {
+export function applyContent(component, content, oldContent) {
   for (const property of TEXT_PROPERTIES) {
-    const text = changes[property.fieldName];
-    if (text !== undefined) setText(component, property, text);
+    const text = content[property.fieldName] ?? '';
+    if (text !== (oldContent[property.fieldName] ?? '')) setText(component, property, text);
   }
-  if (changes.alerts) setAlerts(component, changes.alerts);
-  if (changes.guests) {
-    const addedGuests = changes.guests.filter((email) => !guests.includes(email));
-    const removedGuests = guests.filter((email) => !changes.guests.includes(email));
-    changeGuests(component, { addedGuests, removedGuests }, ownAddresses);
-  }
+  if (String(content.alerts) !== String(oldContent.alerts)) setAlerts(component, content.alerts);
 }

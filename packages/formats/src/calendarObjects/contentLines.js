@@ -1,3 +1,4 @@
+import { formatUtcTime } from '@daysheaf/core';
 import ICAL from 'ical.js';
 import { CONTROL_CHARACTERS, parseLine } from '../icalendar/properties.js';
 
@@ -34,6 +35,16 @@ export function formatLine(property) {
  */
 export function setProperty(component, property) {
   component.lines.set(property[0].toUpperCase(), [formatLine(property)]);
+}
+
+/**
+ * @param {Component} component A VEVENT.
+ * @param {number} nowMs
+ */
+export function setTimestamps(component, nowMs) {
+  for (const name of ['dtstamp', 'last-modified']) {
+    setProperty(component, [name, {}, 'date-time', formatUtcTime(nowMs)]);
+  }
 }
 
 /**

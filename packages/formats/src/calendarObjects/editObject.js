@@ -1,72 +1,54 @@
-import {
-  listOccurrences,
-  MAX_EVENT_TIME_MS,
-  MIN_EVENT_TIME_MS,
-  parseBasicTime,
-} from '@daysheaf/core';
+import { getEventFields, planEventDeletion, planEventUpdate } from '@daysheaf/core';
 import { applyContent } from './applyContent.js';
-import { createComponent, formatComponent, setProperty } from './contentLines.js';
-import { startSeries } from './localSeries.js';
 import {
-  chooseTimeFormat,
-  detachOccurrence,
-  formatDraft,
-  listEventComponents,
-  openDraft,
-} from './openDraft.js';
-import { setOwnResponse } from './participants.js';
-import { readSourceEvents } from './readSourceEvents.js';
-import { addTimeFormat, setTimes } from './timeProperties.js';
-import { excludeOccurrence, trimSeries } from './trimSeries.js';
-import { updateSeries } from './updateSeries.js';
+  createComponent,
+  formatComponent,
+  listValidProperties,
+  setProperty,
+  setTimestamps,
+} from './contentLines.js';
+import { createExternalEvent, findSourceOccurrence, isExceptionOf } from './externalEvents.js';
+import { changeGuests, setOwnResponse } from './participants.js';
+import { readCalendarObject } from './readSourceEvents.js';
+import { getEditableRecord, rebuildCalendar } from './rebuildCalendar.js';
+import { addTimeFormat, setRules, setTimes } from './timeProperties.js';
 
-/** @typedef {import('./openDraft.js').EditTarget} EditTarget */
-/** @typedef {'this' | 'following' | 'all'} Scope */
+/**
+ * An instance that `findObjectEvent` found, and the occurrences that an edit of it affects.
+ * @typedef {object} EditTarget
+ * @property {Uint8Array} bytes The resource.
+ * @property {string | null} recurrenceId
+ * @property {'this' | 'following' | 'all'} scope
+ * @property {import('./externalEvents.js').Viewer} viewer
+ * @property {number} nowMs
+ */
 
-const ALL_TIME_QUERY = {
-  fromMs: MIN_EVENT_TIME_MS,
-  toMs: MAX_EVENT_TIME_MS,
-  timeZone: 'UTC',
-  queryStepCount: 20_000,
-};
-
-const readEditedRecord = ({ calendar }) => readSourceEvents([calendar]).events[0].record;
-
-function resolveScope({ occurrence: { recurrenceId }, master }, scope) {
-  if (!recurrenceId) return 'all';
-  const isFirst = parseBasicTime(recurrenceId) <= master.start.localMs;
-  return scope === 'following' && isFirst ? 'all' : scope;
+function openEdit({ bytes, recurrenceId, scope, viewer, nowMs }) {
+  const { source } = readCalendarObject(bytes);
+  const occurrence = findSourceOccurrence(source, recurrenceId, viewer);
+  const coreTarget = { recurrenceId: occurrence.recurrenceId, scope, timeZone: viewer.timeZone };
+  return { source, occurrence, nowMs, coreTarget, record: getEditableRecord(source) };
 }
 
-// Servers can refuse a series without occurrences.
-function formatUnlessEmpty(draft) {
-  const result = listOccurrences([readEditedRecord(draft)], ALL_TIME_QUERY);
-  const isEmpty = result.occurrences.length + result.incompleteEventIds.length === 0;
-  return isEmpty ? null : formatDraft(draft);
-}
-
-function setSchedule(component, { times, rule }, format) {
-  if (rule) startSeries(component, { times, rule }, format);
-  else setTimes(component, times, format);
-}
-
-function updateOccurrence(draft, changes) {
-  const component = detachOccurrence(draft);
-  applyContent(component, changes, draft);
-  if (!changes.times && !changes.rule) return;
-  const { times = draft.times, rule } = changes;
-  setSchedule(component, { times, rule }, chooseTimeFormat(draft, draft.entry, times));
-}
-
-function createTail(target, changes, uid) {
-  const draft = openDraft(target);
-  trimSeries(draft, 'tail');
-  for (const component of listEventComponents(draft)) {
-    setProperty(component, ['uid', {}, 'text', uid]);
+// `editParticipants` receives each VEVENT in the edit's scope. A reply is no revision, since only
+// the organiser may increase SEQUENCE.
+function formatRecord(edit, record, { uid, editParticipants, isRevision = true } = {}) {
+  const { source, occurrence, nowMs, coreTarget } = edit;
+  const viewerZone = coreTarget.timeZone;
+  const { calendar, entries } = rebuildCalendar(source, record, { occurrence, viewerZone });
+  const isOneOccurrence = coreTarget.scope === 'this' && occurrence.recurrenceId;
+  const originalTexts = new Set(source.calendar.children.map(formatComponent));
+  for (const entry of entries) {
+    const { component } = entry;
+    calendar.children.push(component);
+    if (uid) setProperty(component, ['uid', {}, 'text', uid]);
+    if (!isOneOccurrence || isExceptionOf(entry, occurrence)) editParticipants?.(component);
+    if (originalTexts.has(formatComponent(component))) continue;
+    setTimestamps(component, nowMs);
+    const sequence = parseInt(listValidProperties(component, 'SEQUENCE')[0]?.value, 10) || 0;
+    if (isRevision) setProperty(component, ['sequence', {}, 'integer', sequence + 1]);
   }
-  const bytes = new TextEncoder().encode(formatComponent(draft.calendar));
-  const recurrenceId = readEditedRecord(draft).recurrence && target.recurrenceId;
-  return updateObjectEvent({ ...target, bytes, recurrenceId }, { scope: 'all', changes }).text;
+  return formatComponent(calendar);
 }
 
 /**
@@ -80,59 +62,64 @@ export function createObjectEvent(fields, { uid, ownAddresses, nowMs }) {
     ['version', {}, 'text', '2.0'],
     ['prodid', {}, 'text', '-//Daysheaf//Calendar//EN'],
   ]);
+  const format = addTimeFormat(calendar, fields.times);
   const component = createComponent('VEVENT', [['uid', {}, 'text', uid]]);
   calendar.children.push(component);
-  setSchedule(component, fields, addTimeFormat(calendar, fields.times));
-  applyContent(component, fields, { guests: [], ownAddresses });
-  return formatDraft({ calendar, nowMs }, { isRevision: false });
+  setTimestamps(component, nowMs);
+  setTimes(component, fields.times, format);
+  setRules(component, fields.rule ? [fields.rule] : [], format);
+  applyContent(component, fields, {});
+  changeGuests(component, { guests: fields.guests, oldGuests: [] }, ownAddresses);
+  return formatComponent(calendar);
 }
 
 /**
  * Changes an event whose `canEdit` is true.
  * @param {EditTarget} target
- * @param {{scope: Scope, changes: object, tailUid: string}} edit
- * @returns {{text: string | null, tailText?: string}} The resource, or null to delete it; after a
- *   split, also the resource of the new series, whose UID is `tailUid`.
- * @throws {import('@daysheaf/core').ServiceError} With reason `unsupportedRule`.
+ * @param {{changes: object, tailUid: string}} update
+ * @returns {{text: string, tailText?: string}} The resource; after a split, also the resource of
+ *   the new series, whose UID is `tailUid`.
  */
-export function updateObjectEvent(target, { scope, changes, tailUid }) {
-  const draft = openDraft(target);
-  if (resolveScope(draft, scope) === 'following') {
-    return {
-      text: deleteObjectEvent(target, scope),
-      tailText: createTail(target, changes, tailUid),
-    };
-  }
-  if (scope !== 'this' && draft.record.recurrence) updateSeries(draft, changes);
-  else updateOccurrence(draft, changes);
-  return { text: formatDraft(draft) };
+export function updateObjectEvent(target, { changes, tailUid }) {
+  const edit = openEdit(target);
+  const { event, remainder } = planEventUpdate(edit.record, { ...edit.coreTarget, changes });
+  const { viewer } = target;
+  const oldGuests = getEventFields(
+    createExternalEvent(edit.source, edit.occurrence, viewer),
+  ).guests;
+  const editParticipants = (component) =>
+    changeGuests(
+      component,
+      { guests: changes.guests ?? oldGuests, oldGuests },
+      viewer.ownAddresses,
+    );
+  const editedText = formatRecord(edit, event, { uid: remainder && tailUid, editParticipants });
+  return remainder
+    ? { text: formatRecord(edit, remainder), tailText: editedText }
+    : { text: editedText };
 }
 
 /**
  * Deletes occurrences of an event whose `canEdit` is true.
  * @param {EditTarget} target
- * @param {Scope} scope
- * @returns {string | null} The resource, or null when nothing remains of it.
- * @throws {import('@daysheaf/core').ServiceError} With reason `unsupportedRule`.
+ * @returns {string | null} The resource, or null when no occurrence remains.
  */
-export function deleteObjectEvent(target, scope) {
-  const draft = openDraft(target);
-  if (resolveScope(draft, scope) === 'all') return null;
-  if (scope === 'this') excludeOccurrence(draft);
-  else trimSeries(draft, 'head');
-  return formatUnlessEmpty(draft);
+export function deleteObjectEvent(target) {
+  const edit = openEdit(target);
+  const remainder = planEventDeletion(edit.record, edit.coreTarget);
+  return remainder && formatRecord(edit, remainder);
 }
 
 /**
  * Sets the user's reply to an invitation.
- * @param {EditTarget} target
- * @param {{scope: 'this' | 'all', response: string}} reply
+ * @param {EditTarget} target Its scope is `this` or `all`.
+ * @param {string} response
  * @returns {string} The resource.
- * @throws {import('@daysheaf/core').ServiceError} With reason `unsupportedRule`.
  */
-export function replyToObjectEvent(target, { scope, response }) {
-  const draft = openDraft(target);
-  const components = scope === 'this' ? [detachOccurrence(draft)] : listEventComponents(draft);
-  for (const component of components) setOwnResponse(component, response, draft.ownAddresses);
-  return formatDraft(draft, { isRevision: false });
+export function replyToObjectEvent(target, response) {
+  const edit = openEdit(target);
+  const { event } = planEventUpdate(edit.record, { ...edit.coreTarget, changes: {} });
+  const editParticipants = (component) =>
+    setOwnResponse(component, response, target.viewer.ownAddresses);
+  return formatRecord(edit, event, { editParticipants, isRevision: false });
 }

@@ -51,6 +51,15 @@ function formatOriginalStart(record, localId, viewer) {
 }
 
 /**
+ * @param {import('./readSourceEvents.js').SourceEntry} entry
+ * @param {object} record Of the event that `entry` belongs to.
+ * @returns {string | null} The IANA zone in which the editor shows the entry's times.
+ */
+export function getShownZone({ start: { zone } }, record) {
+  return zone.timeZone === 'UTC' ? record.timeZone : (zone.timeZone ?? record.timeZone);
+}
+
+/**
  * @param {{id?: string}} entry Its id can be a date also in a timed series.
  * @param {{recurrenceId: string | null}} occurrence
  * @returns {boolean} Whether `entry` is the exception of exactly this occurrence.
@@ -79,14 +88,13 @@ export function getEntry({ master, exceptions }, occurrence) {
  * @returns {object} An `ExternalEvent` without `eventId`.
  */
 export function createExternalEvent(source, occurrence, viewer) {
-  const { record, master, isLocked } = source;
+  const { record, isLocked } = source;
   const { recurrenceId, title, location, notes, allDay, start, end } = occurrence;
   const entry = getEntry(source, occurrence);
   const details = getOrCompute(detailsByEntry, entry, () =>
     readDetails(entry, viewer.ownAddresses),
   );
   const isInvitation = details.attendees.some(({ isOrganiser, isSelf }) => isOrganiser && !isSelf);
-  const ownZone = entry.start.zone.timeZone;
   return {
     recurrenceId: recurrenceId && formatOriginalStart(record, recurrenceId, viewer),
     instanceId: null,
@@ -97,11 +105,11 @@ export function createExternalEvent(source, occurrence, viewer) {
     allDay,
     start,
     end,
-    timeZone: allDay ? null : ownZone === 'UTC' ? record.timeZone : ownZone,
+    timeZone: allDay ? null : getShownZone(entry, record),
     rule: record.recurrence?.rules[0] ?? null,
     alerts: entry.alerts,
     ...details,
-    canEdit: Boolean(master) && !isLocked && !isInvitation,
+    canEdit: !isLocked && !isInvitation,
   };
 }
 
@@ -115,6 +123,7 @@ export function findSourceOccurrence({ record }, recurrenceId, viewer) {
   if (!recurrenceId) return findOccurrence(record, null, viewer.timeZone);
   const { getOffsetMs } = getSeriesConverter(record, viewer);
   const epochMs = Date.parse(recurrenceId);
+  if (Number.isNaN(epochMs)) return null;
   // A start in a daylight-saving gap has the offset of the day before.
   const offsetsMs = record.allDay ? [0] : [getOffsetMs(epochMs), getOffsetMs(epochMs - DAY_MS)];
   const occurrences = offsetsMs

@@ -47,10 +47,13 @@ export function readAttendees(component, ownAddresses) {
 /**
  * Invites and removes guests. With the first guests, the user becomes the organiser.
  * @param {Component} component A VEVENT.
- * @param {{addedGuests: string[], removedGuests: string[]}} change E-mail addresses.
+ * @param {{guests: string[], oldGuests: string[]}} change Only the difference is applied, since
+ *   each occurrence of a series can have its own guests.
  * @param {string[]} ownAddresses
  */
-export function changeGuests(component, { addedGuests, removedGuests }, ownAddresses) {
+export function changeGuests(component, { guests, oldGuests }, ownAddresses) {
+  const addedGuests = guests.filter((email) => !oldGuests.includes(email));
+  const removedGuests = oldGuests.filter((email) => !guests.includes(email));
   const getEmail = (line) => readAttendeeLine(line, ownAddresses).email;
   const lines = (component.lines.get('ATTENDEE') ?? []).filter(
     (line) => !removedGuests.includes(getEmail(line)),

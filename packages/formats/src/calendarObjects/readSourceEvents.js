@@ -62,8 +62,8 @@ export function readSourceEvents(calendars) {
 }
 
 /**
- * Reads a CalDAV resource, which holds one event. It is locked when a part of it was skipped, since
- * an edit could not keep that part consistent.
+ * Reads a CalDAV resource, which holds one event. It is locked when an edit could not keep it
+ * consistent: a part was skipped, or it lacks its series or the UID that joins the parts.
  * @param {Uint8Array} bytes
  * @returns {{
  *   source?: SourceEvent & {calendar: Component, isLocked: boolean},
@@ -82,6 +82,6 @@ export function readCalendarObject(bytes) {
   for (const { record } of events.slice(1)) {
     skipped.push({ title: record.title, explanation: 'It is stored inside another event.' });
   }
-  const isLocked = skipped.length > 0 || calendars.length > 1;
+  const isLocked = skipped.length > 0 || calendars.length > 1 || !events[0]?.master?.uid;
   return { source: events[0] && { ...events[0], calendar: calendars[0], isLocked }, skipped };
 }

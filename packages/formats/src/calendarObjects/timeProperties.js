@@ -1,6 +1,6 @@
-import { DAY_MS, SECOND_MS } from '@daysheaf/config';
 import {
   formatEventTime,
+  formatLocalTime,
   formatRecurrenceId,
   getZoneConverter,
   parseBasicTime,
@@ -25,7 +25,6 @@ import { parseCalendars } from './readSourceEvents.js';
 
 const UTC_FORMAT = { kind: 'utc', converter: getZoneConverter(UTC_ZONE) };
 const DATE_FORMAT = { ...UTC_FORMAT, kind: 'date' };
-const UNTIL_PATTERN = /(?<=UNTIL=)\w+/;
 
 /**
  * @param {import('./readSourceEvents.js').SourceEntry} entry
@@ -67,68 +66,71 @@ export function addTimeFormat(calendar, { allDay, timeZone }) {
   return { kind: 'zoned', converter: getZoneConverter({ timeZone: zoneId }), zoneId };
 }
 
-/**
- * Replaces the properties of one name with one for each time.
- * @param {Component} component
- * @param {string} name In upper case.
- * @param {number[]} localTimesMs
- * @param {TimeFormat} format
- */
-export function setTimeList(component, name, localTimesMs, { kind, zoneId }) {
-  const lines = localTimesMs.map((localMs) =>
-    formatLine([
-      name.toLowerCase(),
-      zoneId ? { tzid: zoneId } : {},
-      kind === 'date' ? 'date' : 'date-time',
-      formatEventTime(localMs, kind === 'date') + (kind === 'utc' ? 'Z' : ''),
-    ]),
-  );
-  component.lines.set(name, lines);
+// `time` is a stored time: a date, a UTC instant, or a local time in the zone of `format`.
+function createTimeProperty(name, time, { kind, converter, zoneId }) {
+  if (!time.includes('T')) return [name, {}, 'date', time];
+  const localTime = time.endsWith('Z') ? formatLocalTime(Date.parse(time), converter) : time;
+  const value = kind === 'utc' ? `${localTime}Z` : localTime;
+  return [name, zoneId && !value.endsWith('Z') ? { tzid: zoneId } : {}, 'date-time', value];
 }
+
+const createIdProperty = (name, id, format) =>
+  createTimeProperty(name, formatEventTime(parseBasicTime(id), !id.includes('T')), format);
 
 /**
  * Sets DTSTART and DTEND.
  * @param {Component} component
- * @param {{start: string, end: string}} times Dates or UTC instants.
+ * @param {{start: string, end: string, allDay: boolean}} times Stored times.
  * @param {TimeFormat} format
  */
-export function setTimes(component, { start, end }, format) {
-  for (const [name, time] of Object.entries({ DTSTART: start, DTEND: end })) {
-    const epochMs = Date.parse(time);
-    const localMs = format.converter.toLocalMs(epochMs);
-    // An instant in the second pass of a repeated hour has no local form.
-    const hasLocalForm = format.converter.toEpochMs(localMs) === epochMs;
-    if (hasLocalForm) setTimeList(component, name, [localMs], format);
-    else setTimeList(component, name, [epochMs], UTC_FORMAT);
-  }
+export function setTimes(component, { start, end, allDay }, format) {
+  setProperty(component, createTimeProperty('dtstart', start, format));
+  setProperty(component, createTimeProperty('dtend', end, format));
   component.lines.delete('DURATION');
-  if (format.kind !== 'date') component.lines.delete('X-MICROSOFT-CDO-ALLDAYEVENT');
+  if (!allDay) component.lines.delete('X-MICROSOFT-CDO-ALLDAYEVENT');
 }
 
 /**
- * @param {string} rule
- * @param {TimeFormat} format Of the series.
- * @returns {string} The rule with UNTIL as a local time.
- */
-export function convertToLocalRule(rule, { converter }) {
-  return rule.replace(UNTIL_PATTERN, (until) => {
-    const timeMs = parseBasicTime(until) + (until.includes('T') ? 0 : DAY_MS - SECOND_MS);
-    return formatRecurrenceId(until.endsWith('Z') ? converter.toLocalMs(timeMs) : timeMs, false);
-  });
-}
-
-/**
- * Sets RRULE, with UNTIL in the form that RFC 5545 requires for `format`.
  * @param {Component} component
- * @param {string | null} localRule The digits of its UNTIL are a local time.
- * @param {TimeFormat} format
+ * @param {{id: string, includesFuture: boolean}} override
+ * @param {TimeFormat} format Of the series.
  */
-export function setRule(component, localRule, { kind, converter }) {
-  const rule = localRule?.replace(UNTIL_PATTERN, (until) => {
-    const localMs = parseBasicTime(until);
-    return kind === 'date' || kind === 'floating'
-      ? formatRecurrenceId(localMs, kind === 'date')
-      : `${formatRecurrenceId(converter.toEpochMs(localMs), false)}Z`;
+export function setRecurrenceId(component, { id, includesFuture }, format) {
+  const property = createIdProperty('recurrence-id', id, format);
+  if (includesFuture) property[1].range = 'THISANDFUTURE';
+  setProperty(component, property);
+}
+
+/**
+ * @param {Component} component
+ * @param {'EXDATE' | 'RDATE'} name
+ * @param {{id: string, end?: string | null}[]} items Of an event record's list.
+ * @param {TimeFormat} format Of the series.
+ */
+export function setDateList(component, name, items, format) {
+  const lines = items.map(({ id, end }) => {
+    const property = createIdProperty(name.toLowerCase(), id, format);
+    const [jcalName, parameters, type, start] = property;
+    if (!end || type === 'date') return formatLine(property);
+    const period = [start, createTimeProperty(jcalName, end, format).at(-1)];
+    return formatLine([jcalName, parameters, 'period', period]);
   });
-  component.lines.set('RRULE', rule ? [`RRULE:${rule.replace(CONTROL_CHARACTERS, '')}`] : []);
+  component.lines.set(name, lines);
+}
+
+/**
+ * Sets RRULE. RFC 5545 requires a floating UNTIL in a floating series.
+ * @param {Component} component
+ * @param {string[]} rules
+ * @param {TimeFormat} format Of the series.
+ */
+export function setRules(component, rules, { kind, converter }) {
+  const convertUntil = (until) =>
+    kind === 'floating'
+      ? formatRecurrenceId(converter.toLocalMs(parseBasicTime(until)), false)
+      : until;
+  const lines = rules.map(
+    (rule) => `RRULE:${rule.replace(/\d+T\d+Z/, convertUntil).replace(CONTROL_CHARACTERS, '')}`,
+  );
+  component.lines.set('RRULE', lines);
 }

@@ -33,7 +33,7 @@ function getEpochPeriod({ start, end, duration }, converter) {
 /**
  * Converts a start and an end or duration to stored times: dates, floating times or UTC instants.
  * @param {import('./readEntry.js').Span} span
- * @param {() => void} [onNegativeLength] Called when the end precedes the start and is ignored.
+ * @param {() => void} onNegativeLength Called when the end precedes the start and is ignored.
  * @returns {{start: string, end: string, allDay: boolean}}
  * @throws {ItemError}
  */
@@ -43,7 +43,7 @@ export function formatSpan(span, onNegativeLength) {
   const localPeriod = getLocalPeriod(span);
   assertStorable(localPeriod.endMs);
   const { startMs, endMs } = converter ? getEpochPeriod(span, converter) : localPeriod;
-  if (endMs < startMs) onNegativeLength?.();
+  if (endMs < startMs) onNegativeLength();
 
   const lengthMs = Math.max(0, endMs - startMs);
   const storedLengthMs = allDay ? Math.max(1, Math.ceil(lengthMs / DAY_MS)) * DAY_MS : lengthMs;

@@ -1,8 +1,10 @@
+import { LIMITS } from '@daysheaf/config';
 import { calendarCollection, eventCollection, getEventDateRange } from '@daysheaf/core';
 import { createImportReport } from '../createImportReport.js';
 import { deriveId } from '../deriveId.js';
 import { createFileError } from '../importErrors.js';
 import { assertImportSize, assertStorableFields } from '../importLimits.js';
+import { truncateText } from '../truncateText.js';
 import { chooseCalendar } from './chooseCalendar.js';
 import { createEventFields } from './createEventFields.js';
 import { decodeContentLines } from './decodeContentLines.js';
@@ -23,6 +25,21 @@ import { readComponents } from './readComponents.js';
  * @property {string | null} firstDate
  * @property {string | null} lastDate Null when a series never ends.
  */
+
+const MAX_TEXT_LENGTHS = Object.entries({
+  title: LIMITS.eventTitleLength,
+  location: LIMITS.eventLocationLength,
+  notes: LIMITS.eventNotesLength,
+});
+
+function shortenTexts(entry, report) {
+  for (const [fieldName, maxLength] of MAX_TEXT_LENGTHS) {
+    const text = entry[fieldName] && truncateText(entry[fieldName], maxLength);
+    if (text === entry[fieldName]) continue;
+    entry[fieldName] = text;
+    report.addWarning('Events whose text was too long and was shortened', entry.title);
+  }
+}
 
 const pickContentFields = (event) =>
   Object.fromEntries(Object.keys(eventCollection.fields).map((name) => [name, event[name]]));
@@ -88,6 +105,7 @@ export function parseCalendarFile({
   const report = createImportReport();
   const root = readComponents(decodeContentLines(bytes), report);
   const { statedName, entries } = readCalendarEntries(root, report);
+  for (const entry of entries) shortenTexts(entry, report);
   const groups = groupEntries(entries, report);
   const { id, name, newFields } = chooseCalendar({
     statedName,

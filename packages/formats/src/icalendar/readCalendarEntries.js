@@ -29,12 +29,7 @@ function readItem(component, { method, resolveZone, report }) {
     if (REPLY_METHODS.includes(method)) {
       throw new ItemError('It is a reply to an invitation, not the event itself.');
     }
-    return readEntry(component, {
-      title,
-      isCancellation: method === 'CANCEL',
-      resolveZone,
-      report,
-    });
+    return readEntry(component, { title, isCancellation: method === 'CANCEL', resolveZone });
   });
 }
 

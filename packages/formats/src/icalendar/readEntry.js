@@ -1,7 +1,6 @@
 import { LIMITS } from '@daysheaf/config';
 import { floorToDay } from '@daysheaf/core';
 import { ItemError } from '../importErrors.js';
-import { truncateText } from '../truncateText.js';
 import { normaliseRule } from './normaliseRule.js';
 import { listProperties, readText } from './properties.js';
 import { readAlerts } from './readAlerts.js';
@@ -78,23 +77,16 @@ function applyAllDayFlag(component, start) {
  *   title: string,
  *   isCancellation: boolean,
  *   resolveZone: (zoneId?: string) => import('./timeValues.js').Zone,
- *   report: import('../createImportReport.js').ImportReport,
  * }} context `isCancellation` is whether the calendar's METHOD is CANCEL.
  * @returns {Entry}
  * @throws {ItemError}
  */
-export function readEntry(component, { title, isCancellation, resolveZone, report }) {
+export function readEntry(component, { title, isCancellation, resolveZone }) {
   function readTime(name) {
     const property = listProperties(component, name)[0];
     if (!property) return undefined;
     const { zoneId, value } = rejoinZoneId(property);
     return parseTimeValue(value, () => resolveZone(zoneId));
-  }
-  function limitText(text, maxLength) {
-    const limitedText = truncateText(text, maxLength);
-    if (limitedText !== text)
-      report.addWarning('Events whose text was too long and was shortened', title);
-    return limitedText;
   }
 
   const range = listProperties(component, 'RECURRENCE-ID')[0]?.parameters.range;
@@ -104,7 +96,7 @@ export function readEntry(component, { title, isCancellation, resolveZone, repor
     isCancelled: isCancellation || /^CANCELL?ED$/i.test(readText(component, 'STATUS')),
     recurrenceId: readTime('RECURRENCE-ID'),
     includesFuture: range?.toUpperCase() === 'THISANDFUTURE',
-    title: limitText(title, LIMITS.eventTitleLength),
+    title,
   };
   if (entry.isCancelled) return entry;
 
@@ -120,8 +112,8 @@ export function readEntry(component, { title, isCancellation, resolveZone, repor
     normaliseRule(value, start.isDate),
   );
   return Object.assign(entry, {
-    location: limitText(readText(component, 'LOCATION'), LIMITS.eventLocationLength),
-    notes: limitText(readText(component, 'DESCRIPTION'), LIMITS.eventNotesLength),
+    location: readText(component, 'LOCATION'),
+    notes: readText(component, 'DESCRIPTION'),
     alerts: readAlerts(component),
     start,
     end,

@@ -4,6 +4,8 @@ import { parseCalendarFile } from '../index.js';
 export const createComponent = (name, ...lines) =>
   [`BEGIN:${name}`, ...lines, `END:${name}`].join('\r\n');
 export const createEvent = (...lines) => createComponent('VEVENT', ...lines);
+export const createAlarm = (trigger, action = 'DISPLAY') =>
+  createComponent('VALARM', `ACTION:${action}`, `TRIGGER${trigger}`);
 export const createFile = (...lines) =>
   `${createComponent('VCALENDAR', 'VERSION:2.0', ...lines)}\r\n`;
 
