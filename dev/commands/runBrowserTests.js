@@ -4,6 +4,7 @@ import { getChromiumLaunchOptions } from '../stack/chromium.js';
 import { CommandError } from '../stack/CommandError.js';
 import { getStackPorts } from '../stack/environment.js';
 import { ROOT_DIRECTORY } from '../stack/paths.js';
+import { loadRealAccountSettings } from '../stack/realAccountFile.js';
 import { exportTestApp, startTestStack } from '../stack/testStack.js';
 import { runCommand } from './runCommand.js';
 import { runTool } from './runTool.js';
@@ -23,6 +24,9 @@ async function reuseTestStack({ signal }) {
   await requestControl(getStackPorts(), 'GET', '/clock').catch(() => {
     throw new CommandError(`${REUSE_FLAG} needs a running stack: start "npm run test:stack".`);
   });
+  if (loadRealAccountSettings()) {
+    throw new CommandError(`${REUSE_FLAG} cannot use a stack that has real accounts turned on.`);
+  }
   if (!commandArguments.includes(SKIP_EXPORT_FLAG)) await exportTestApp(signal);
 }
 

@@ -1,4 +1,8 @@
-import { createHostPolicy, SYSTEM_NETWORK } from '../../functions/src/network/createHostPolicy.js';
+import {
+  createHostPolicy,
+  SYSTEM_NETWORK,
+  throwConnectionError,
+} from '../../functions/src/network/createHostPolicy.js';
 import { LOOPBACK_HOST } from '../ports.js';
 
 const refuseRequest = () =>
@@ -16,6 +20,9 @@ export function createLoopbackHostPolicy(ports, fallbackPolicy = offlinePolicy) 
   const isAllowed = ({ protocol, hostname, port }) =>
     protocol === 'http:' && hostname === LOOPBACK_HOST && ports.includes(Number(port));
   return {
-    connect: (target) => (isAllowed(target) ? SYSTEM_NETWORK : fallbackPolicy).connect(target),
+    connect: (target) =>
+      isAllowed(target)
+        ? SYSTEM_NETWORK.connect(target).catch(throwConnectionError)
+        : fallbackPolicy.connect(target),
   };
 }

@@ -1,7 +1,6 @@
 import { createFunctions } from '@daysheaf/functions';
+import { loadRealAccountSettings } from '../stack/realAccountFile.js';
 import { createDevelopmentDependencies } from './createDevelopmentDependencies.js';
-
-const realAccountSettings = JSON.parse(process.env.DAYSHEAF_REAL_ACCOUNT_SETTINGS ?? 'null');
 
 export const {
   requestSignInCode,
@@ -26,4 +25,4 @@ export const {
   runCalendarCommand,
   scheduleAccountSyncs,
   syncAccountTask,
-} = createFunctions(createDevelopmentDependencies(realAccountSettings));
+} = createFunctions(createDevelopmentDependencies(loadRealAccountSettings()));

@@ -4,6 +4,7 @@ import { startControlServer } from '../control/startControlServer.js';
 import { generateCredentialKey } from './credentialKey.js';
 import { getEmulatorEnvironment } from './environment.js';
 import { getStackPath } from './paths.js';
+import { saveRealAccountSettings } from './realAccountFile.js';
 import { startDataExport } from './startDataExport.js';
 import { startEmulators } from './startEmulators.js';
 
@@ -30,9 +31,9 @@ export async function startBackend(
   await mkdir(workingDirectory, { recursive: true });
   await mkdir(stateDirectory, { recursive: true });
   generateCredentialKey(stateDirectory);
+  if (realAccountSettings) saveRealAccountSettings(realAccountSettings);
   Object.assign(process.env, getEmulatorEnvironment(), {
     DAYSHEAF_STATE_DIRECTORY: stateDirectory,
-    DAYSHEAF_REAL_ACCOUNT_SETTINGS: JSON.stringify(realAccountSettings),
   });
 
   servers.add(await startControlServer({ ports, stateDirectory, onMail }));

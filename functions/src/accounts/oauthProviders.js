@@ -23,6 +23,7 @@ export const ADMIN_CONSENT_STATE = 'admin-consent';
 // Microsoft Entra's codes for: no consent yet, a restricting policy, administrators only, approval
 // requested, and an application that it considers risky.
 const ADMIN_CONSENT_PATTERN = /\bAADSTS(65001|90093|90094|90095|900941)\b/;
+const DECLINED_CONSENT_PATTERN = /\bAADSTS65004\b/;
 
 const getScopeName = (scope) => scope.split('/').at(-1).toLowerCase();
 
@@ -46,5 +47,6 @@ export function hasApiScopes(provider, grantedScope = getRequestedScope(provider
 /** Returns the reason that the app shows for an OAuth error reply. */
 export function getConsentFailure({ error, error_description: description } = {}) {
   if (ADMIN_CONSENT_PATTERN.test(description)) return 'adminConsentRequired';
-  return error === 'access_denied' ? 'cancelled' : 'providerUnavailable';
+  const isDeclined = error === 'access_denied' || DECLINED_CONSENT_PATTERN.test(description);
+  return isDeclined ? 'cancelled' : 'providerUnavailable';
 }

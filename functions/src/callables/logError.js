@@ -7,11 +7,17 @@ import { write } from 'firebase-functions/logger';
  * @param {unknown} error
  */
 export function logError(eventName, error) {
-  const { name, code, responseCode, message = '', stack = '' } = Object(error);
+  const { name, code, reason, responseCode, message = '', stack = '' } = Object(error);
   const stackLines = stack.replace(message, '').split('\n');
   write({
     severity: 'ERROR',
     message: eventName,
-    error: { name, code, responseCode, frames: stackLines.filter((line) => /^ +at /.test(line)) },
+    error: {
+      name,
+      code,
+      reason,
+      responseCode,
+      frames: stackLines.filter((line) => /^ +at /.test(line)),
+    },
   });
 }

@@ -29,7 +29,8 @@ function isPublicAddress({ address }) {
   return isAssigned && parsedAddress.range() === 'unicast';
 }
 
-function throwConnectionError(cause) {
+/** Throws a resolver's or a socket's error as `invalidCertificate` or `hostUnreachable`. */
+export function throwConnectionError(cause) {
   const isCertificateError = CERTIFICATE_ERROR_PATTERN.test(cause.code);
   throw new ServiceError(
     isCertificateError ? 'invalidCertificate' : 'hostUnreachable',
