@@ -18,6 +18,7 @@ import { getZoneConverter } from './zoneConverters.js';
  * @property {Set<number>} excludedDays
  * @property {Map<number, object>} overrides
  * @property {Segment[]} segments In ascending order.
+ * @property {Map<number, object>} occurrences Those created so far, which keep their identity.
  */
 
 /**
@@ -29,6 +30,7 @@ import { getZoneConverter } from './zoneConverters.js';
  * @property {number} localStartMs The source's own start.
  * @property {number} localEndMs
  * @property {object} source
+ * @property {import('./createOccurrence.js').Period} [period] The source's, resolved on first use.
  */
 
 const seriesByEvent = new WeakMap();
@@ -83,6 +85,7 @@ function createSeries(event, viewerConverter) {
     excludedDays: new Set(excludedWholeDays.map(({ id }) => parseBasicTime(id))),
     overrides: new Map(event.overrides.map((item) => [getOriginalStartMs(item), item])),
     segments: [{ ...createSegment(event, startMs), firstMs: -Infinity }, ...futureSegments],
+    occurrences: new Map(),
   };
 }
 

@@ -1,10 +1,18 @@
-import { DAY_MS } from '@daysheaf/config';
+import { DAY_MS, SECOND_MS } from '@daysheaf/config';
+import { getOrCompute } from '../getOrCompute.js';
 
 // "Local milliseconds" (`localMs`) are a wall-clock time encoded as if it were UTC. Arithmetic on
 // them is free of daylight saving and of the host's zone.
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
+
+// `toISOString` is slow, and occurrences share few dates and times of day.
+const datesByDayIndex = new Map();
+const timesBySecond = new Map();
+const formatDate = (dayIndex) => new Date(dayIndex * DAY_MS).toISOString().slice(0, DATE_LENGTH);
+const formatTimeOfDay = (second) =>
+  new Date(second * SECOND_MS).toISOString().slice(DATE_LENGTH, DATE_TIME_LENGTH);
 
 /** The earliest time that the stored format can hold. */
 export const MIN_EVENT_TIME_MS = Date.parse('0000-01-01T00:00:00Z');
@@ -36,7 +44,11 @@ export function parseEventTime(time) {
  * @returns {string}
  */
 export function formatEventTime(localMs, allDay) {
-  return new Date(localMs).toISOString().slice(0, allDay ? DATE_LENGTH : DATE_TIME_LENGTH);
+  const dayIndex = Math.floor(localMs / DAY_MS);
+  const date = getOrCompute(datesByDayIndex, dayIndex, formatDate);
+  if (allDay) return date;
+  const second = Math.floor((localMs - dayIndex * DAY_MS) / SECOND_MS);
+  return date + getOrCompute(timesBySecond, second, formatTimeOfDay);
 }
 
 /**

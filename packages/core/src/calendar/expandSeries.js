@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS } from '@daysheaf/config';
+import { DAY_MS, HOUR_MS, LIMITS } from '@daysheaf/config';
+import { getOrCompute } from '../getOrCompute.js';
 import { convertLocalPeriod, createOccurrence, resolvePeriod } from './createOccurrence.js';
 import { floorToDay, formatEventTime, formatRecurrenceId } from './eventTimes.js';
 
@@ -13,7 +14,8 @@ export function findSegment({ segments }, originalStartMs) {
 /** Returns the period of an occurrence that takes its times from `segment`. */
 export function getSegmentPeriod(series, segment, originalStartMs) {
   const { event, converter, viewerConverter } = series;
-  const sourcePeriod = resolvePeriod(segment.source, event, viewerConverter);
+  segment.period ??= resolvePeriod(segment.source, event, viewerConverter);
+  const sourcePeriod = segment.period;
   const localStartMs = originalStartMs + segment.shiftMs;
   if (sourcePeriod.allDay) {
     const startMs = floorToDay(localStartMs);
@@ -52,7 +54,16 @@ function createSeriesOccurrence(series, originalStartMs) {
   return createOccurrence(event, instance, viewerConverter);
 }
 
-function isExcluded({ excludedStarts, excludedDays }, originalStartMs) {
+function getSeriesOccurrence(series, originalStartMs) {
+  const { occurrences } = series;
+  if (occurrences.size > LIMITS.seriesOccurrenceCount) occurrences.clear();
+  return getOrCompute(occurrences, originalStartMs, () =>
+    createSeriesOccurrence(series, originalStartMs),
+  );
+}
+
+/** Tests whether an original start is excluded, alone or with its whole day. */
+export function isExcluded({ excludedStarts, excludedDays }, originalStartMs) {
   return excludedStarts.has(originalStartMs) || excludedDays.has(floorToDay(originalStartMs));
 }
 
@@ -118,28 +129,32 @@ function getSegmentWindow(series, segment, fromMs, toMs) {
  * @returns {{occurrences: import('./createOccurrence.js').Occurrence[], isComplete: boolean}}
  */
 export function expandSeries(series, { fromMs, toMs, isNear }, budget) {
-  const results = series.segments.map((segment, index) => {
+  const { segments, overrides } = series;
+  const starts = new Set();
+  let isComplete = true;
+  segments.forEach((segment, index) => {
     const { firstMs, lastMs } = getSegmentWindow(series, segment, fromMs, toMs);
-    const nextSegmentMs = series.segments[index + 1]?.firstMs ?? Infinity;
-    return listRegularStarts(
+    const nextSegmentMs = segments[index + 1]?.firstMs ?? Infinity;
+    const result = listRegularStarts(
       series,
       Math.max(firstMs, segment.firstMs),
       Math.min(lastMs, nextSegmentMs - 1),
       budget,
     );
+    result.starts.forEach((startMs) => starts.add(startMs));
+    isComplete &&= result.isComplete;
   });
-  const starts = new Set(results.flatMap((result) => result.starts));
   // An extra date with its own end can begin before the window of the series' usual length.
-  for (const [startMs, end] of series.explicitStarts) {
+  series.explicitStarts.forEach((end, startMs) => {
     const isCandidate = end && isNear({ start: formatEventTime(startMs, false), end });
     if (isCandidate && !isExcluded(series, startMs)) starts.add(startMs);
-  }
-  for (const [startMs, override] of series.overrides) {
+  });
+  overrides.forEach((override, startMs) => {
     if (isNear(override) && !isExcluded(series, startMs)) starts.add(startMs);
-  }
+  });
   return {
-    occurrences: [...starts].map((startMs) => createSeriesOccurrence(series, startMs)),
-    isComplete: results.every((result) => result.isComplete),
+    occurrences: [...starts].map((startMs) => getSeriesOccurrence(series, startMs)),
+    isComplete,
   };
 }
 
@@ -154,5 +169,5 @@ export function findSeriesOccurrence(series, originalStartMs, budget) {
   const exists = series.overrides.has(originalStartMs)
     ? !isExcluded(series, originalStartMs)
     : listRegularStarts(series, originalStartMs, originalStartMs, budget).starts.length > 0;
-  return exists ? createSeriesOccurrence(series, originalStartMs) : null;
+  return exists ? getSeriesOccurrence(series, originalStartMs) : null;
 }

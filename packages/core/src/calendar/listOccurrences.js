@@ -4,10 +4,11 @@ import { compileSeries } from './compileSeries.js';
 import { createOccurrence, resolvePeriod } from './createOccurrence.js';
 import { expandSeries } from './expandSeries.js';
 import { getQueryStepCount, MAX_SERIES_STEP_COUNT } from './expansionBudget.js';
-import { createSeriesFilter, createTimesFilter } from './rangeFilters.js';
+import { createRangeFilters } from './rangeFilters.js';
 import { getZoneConverter } from './zoneConverters.js';
 
-const lastExpansionByEvent = new WeakMap();
+const occurrenceBySingleEvent = new WeakMap();
+const lastExpansionBySeries = new WeakMap();
 
 const compareStrings = (left, right) => Number(left > right) - Number(left < right);
 
@@ -26,35 +27,56 @@ export function compareOccurrences(left, right) {
   );
 }
 
-function listCandidates(event, range, viewerConverter, budget) {
+// Returns null when this device does not know the event's zone.
+function getSingleOccurrence(event, viewerConverter) {
+  const cached = occurrenceBySingleEvent.get(event);
+  if (cached?.viewerConverter === viewerConverter) return cached.occurrence;
   try {
-    if (event.recurrence) return expandSeries(compileSeries(event, viewerConverter), range, budget);
     const period = resolvePeriod(event, event, viewerConverter);
-    return {
-      occurrences: [createOccurrence(event, { period }, viewerConverter)],
-      isComplete: true,
-    };
+    const occurrence = createOccurrence(event, { period }, viewerConverter);
+    occurrenceBySingleEvent.set(event, { viewerConverter, occurrence });
+    return occurrence;
   } catch {
-    // A rule or zone that this device cannot evaluate is reported through `incompleteEventIds`.
-    return { occurrences: [], isComplete: false };
+    return null;
   }
 }
 
 function expandEvent(event, range, viewerConverter, budget) {
-  const candidates = listCandidates(event, range, viewerConverter, budget);
-  const occurrences = candidates.occurrences
-    .filter((occurrence) => overlapsRange(occurrence, range))
-    .sort(compareOccurrences);
-  return {
-    occurrences: occurrences.slice(0, LIMITS.seriesOccurrenceCount),
-    isComplete: candidates.isComplete && occurrences.length <= LIMITS.seriesOccurrenceCount,
-  };
+  try {
+    const candidates = expandSeries(compileSeries(event, viewerConverter), range, budget);
+    const occurrences = candidates.occurrences.filter((item) => overlapsRange(item, range));
+    if (occurrences.length <= LIMITS.seriesOccurrenceCount) {
+      return { occurrences, isComplete: candidates.isComplete, queryKey: range.queryKey };
+    }
+    occurrences.sort(compareOccurrences).length = LIMITS.seriesOccurrenceCount;
+    return { occurrences, isComplete: false, queryKey: range.queryKey };
+  } catch {
+    // This device cannot evaluate a rule or a zone.
+    return { occurrences: [], isComplete: false, queryKey: range.queryKey };
+  }
+}
+
+// Series that need more than an equal share of the budget get a second, larger share.
+function updateExpansions(seriesEvents, range, viewerConverter, queryStepCount) {
+  let pending = seriesEvents.filter(
+    (event) => lastExpansionBySeries.get(event)?.queryKey !== range.queryKey,
+  );
+  let previousStepCount = null;
+  for (let passIndex = 0; passIndex < 2; passIndex += 1) {
+    const stepCount = Math.min(Math.floor(queryStepCount / pending.length), MAX_SERIES_STEP_COUNT);
+    if (stepCount === previousStepCount) break;
+    for (const event of pending) {
+      lastExpansionBySeries.set(event, expandEvent(event, range, viewerConverter, { stepCount }));
+    }
+    pending = pending.filter((event) => !lastExpansionBySeries.get(event).isComplete);
+    previousStepCount = stepCount;
+  }
 }
 
 /**
  * Lists the occurrences that overlap a range, sorted by `startMs` with all-day ones first among
- * equals. Repeating a query returns the same occurrence objects for records that kept their
- * identity, so neither records nor occurrences may be mutated.
+ * equals. An occurrence is the same object in every range while its record is, so neither
+ * `events` nor records nor occurrences may be mutated.
  * @param {object[]} events Event records.
  * @param {{fromMs: number, toMs: number, timeZone: string, queryStepCount?: number}} query `toMs`
  *   is exclusive, `timeZone` is the viewer's, and `queryStepCount` replaces the work budget.
@@ -69,35 +91,24 @@ export function listOccurrences(
   { fromMs, toMs, timeZone, queryStepCount = getQueryStepCount(toMs - fromMs) },
 ) {
   const viewerConverter = getZoneConverter({ timeZone });
-  const range = { fromMs, toMs, isNear: createTimesFilter(fromMs, toMs) };
-  const isSeriesNear = createSeriesFilter(fromMs, toMs);
-  const queryKey = `${fromMs} ${toMs} ${timeZone}`;
-  const candidates = events.filter((event) =>
-    event.recurrence ? isSeriesNear(event) : range.isNear(event),
-  );
-  const isIncomplete = (event) => !lastExpansionByEvent.get(event).isComplete;
+  const { isNear, listNearEvents } = createRangeFilters(fromMs, toMs);
+  const range = { fromMs, toMs, isNear, queryKey: `${fromMs} ${toMs} ${timeZone}` };
+  const candidates = listNearEvents(events);
+  const seriesEvents = candidates.filter((event) => event.recurrence);
+  updateExpansions(seriesEvents, range, viewerConverter, queryStepCount);
 
-  // Series that need more than an equal share of the budget get a second, larger share.
-  let pending = candidates.filter(
-    (event) => lastExpansionByEvent.get(event)?.queryKey !== queryKey,
-  );
-  let previousStepCount = 0;
-  for (let passIndex = 0; passIndex < 2; passIndex += 1) {
-    const seriesCount = pending.filter((event) => event.recurrence).length;
-    const stepCount = Math.min(queryStepCount / seriesCount, MAX_SERIES_STEP_COUNT);
-    if (stepCount === previousStepCount) break;
-    for (const event of pending) {
-      const expansion = expandEvent(event, range, viewerConverter, { stepCount });
-      lastExpansionByEvent.set(event, { queryKey, ...expansion });
+  const occurrences = [];
+  const incompleteEventIds = [];
+  for (const event of candidates) {
+    if (event.recurrence) {
+      const expansion = lastExpansionBySeries.get(event);
+      occurrences.push(...expansion.occurrences);
+      if (!expansion.isComplete) incompleteEventIds.push(event.id);
+    } else {
+      const occurrence = getSingleOccurrence(event, viewerConverter);
+      if (!occurrence) incompleteEventIds.push(event.id);
+      else if (overlapsRange(occurrence, range)) occurrences.push(occurrence);
     }
-    pending = pending.filter(isIncomplete);
-    previousStepCount = stepCount;
   }
-
-  return {
-    occurrences: candidates
-      .flatMap((event) => lastExpansionByEvent.get(event).occurrences)
-      .sort(compareOccurrences),
-    incompleteEventIds: candidates.filter(isIncomplete).map((event) => event.id),
-  };
+  return { occurrences: occurrences.sort(compareOccurrences), incompleteEventIds };
 }

@@ -210,3 +210,39 @@ test('a day has the same occurrences as in a longer range, and their events load
     { seed: 1, numRuns: 60 },
   );
 });
+
+test('an occurrence keeps its identity across ranges and after another event changes', () => {
+  const events = [createEvent({ id: 'single' }), createEvent({ id: 'series', rule: 'FREQ=DAILY' })];
+  const [first, second] = listDay(events, '2027-02-02').occurrences;
+  listDay(events, '2027-02-03');
+  const added = createEvent({ start: '2027-06-01', end: '2027-06-02', allDay: true });
+  const { occurrences } = listOccurrences([...events, added], YEAR);
+  expect(occurrences[0]).toBe(first);
+  expect(occurrences[1]).toBe(second);
+});
+
+test('an array that is edited step by step lists what a fresh copy of it lists', () => {
+  const events = fc
+    .record({
+      days: fc.nat(120),
+      rule: fc.constantFrom(undefined, 'FREQ=MONTHLY;INTERVAL=2', 'FREQ=DAILY;COUNT=9'),
+    })
+    .map(({ days, rule }) => {
+      const start = shiftDate('2027-01-01', { days });
+      return createEvent({ id: `${start} ${rule}`, start, end: start, allDay: true, rule });
+    });
+  const splices = fc.array(fc.tuple(fc.nat(6), fc.nat(2), fc.array(events, { maxLength: 3 })));
+  const march = getDateRange('2027-03-01', { months: 1 }, BERLIN);
+  const property = fc.property(splices, (steps) => {
+    let current = [];
+    for (const [index, removedCount, added] of steps) {
+      current = current.toSpliced(index, removedCount, ...added);
+      const copies = current.map((event) => ({ ...event }));
+      const { occurrences } = listOccurrences(copies, YEAR);
+      expect(listOccurrences(current, march).occurrences).toEqual(
+        occurrences.filter(({ start }) => start.startsWith('2027-03')),
+      );
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 100 });
+});

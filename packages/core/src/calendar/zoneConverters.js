@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@daysheaf/config';
 import { IANAZone } from 'luxon';
 import { compileRule } from './rules/compileRule.js';
-import { floorToDay, parseEventTime } from './eventTimes.js';
+import { parseEventTime } from './eventTimes.js';
 import { getOrCompute } from '../getOrCompute.js';
 
 /**
@@ -22,11 +22,9 @@ function createConverter(getOffsetMs) {
     toEpochMs(localMs) {
       const offsetBeforeMs = getOffsetMs(localMs - DAY_MS);
       const offsetAfterMs = getOffsetMs(localMs + DAY_MS);
+      if (offsetBeforeMs === offsetAfterMs) return localMs - offsetBeforeMs;
       const isInEffect = (offsetMs) => getOffsetMs(localMs - offsetMs) === offsetMs;
-      const isAfterTransition =
-        offsetBeforeMs !== offsetAfterMs &&
-        !isInEffect(offsetBeforeMs) &&
-        isInEffect(offsetAfterMs);
+      const isAfterTransition = !isInEffect(offsetBeforeMs) && isInEffect(offsetAfterMs);
       return localMs - (isAfterTransition ? offsetAfterMs : offsetBeforeMs);
     },
   };
@@ -40,12 +38,13 @@ const createFixedConverter = (minutes) => createConverter(() => convertMinutesTo
 function createIanaConverter(timeZone) {
   const zone = IANAZone.create(timeZone);
   if (!zone.isValid) throw new RangeError(`timeZone '${timeZone}' is not a known IANA zone`);
-  const offsetsByMidnight = new Map();
+  const offsetsByDayIndex = new Map();
   const lookUpOffsetMs = (epochMs) => convertMinutesToMs(zone.offset(epochMs));
+  const lookUpMidnightOffsetMs = (dayIndex) => lookUpOffsetMs(dayIndex * DAY_MS);
   return createConverter((epochMs) => {
-    const midnightMs = floorToDay(epochMs);
-    const offsetMs = getOrCompute(offsetsByMidnight, midnightMs, lookUpOffsetMs);
-    const nextOffsetMs = getOrCompute(offsetsByMidnight, midnightMs + DAY_MS, lookUpOffsetMs);
+    const dayIndex = Math.floor(epochMs / DAY_MS);
+    const offsetMs = getOrCompute(offsetsByDayIndex, dayIndex, lookUpMidnightOffsetMs);
+    const nextOffsetMs = getOrCompute(offsetsByDayIndex, dayIndex + 1, lookUpMidnightOffsetMs);
     return offsetMs === nextOffsetMs ? offsetMs : lookUpOffsetMs(epochMs);
   });
 }

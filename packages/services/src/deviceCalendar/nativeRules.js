@@ -90,8 +90,9 @@ export function createNativeRule(rule, times, deviceZone) {
   // An endless series is written with a DURATION that Android cannot parse for an all-day event.
   else if (Platform.OS === 'android' && times.allDay) throw createRefusal('missing end');
 
+  const names = Object.keys({ ...dayParts, ...impliedParts });
+  if (names.every((name) => dayParts[name] === String(impliedParts[name]))) return nativeRule;
   for (const [name, value] of Object.entries(dayParts)) {
-    if (value === String(impliedParts[name])) continue;
     const property = name === 'BYDAY' ? 'daysOfTheWeek' : PROPERTIES_BY_LIST_PART[name];
     if (Platform.OS === 'android' || !property) throw createRefusal(name);
     nativeRule[property] = value.split(',').map(name === 'BYDAY' ? parseWeekday : Number);

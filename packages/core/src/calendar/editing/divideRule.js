@@ -33,7 +33,9 @@ export function divideRule(rule, start, splitMs) {
   }
   if (untilMs < splitMs || headCount >= COUNT) return { headRule: rule, tailRule: null };
 
-  const headEndMs = (repeatsWithinDay(parts) ? splitMs : floorToDay(splitMs)) - SECOND_MS;
+  const isLaterInDay = splitMs - floorToDay(splitMs) > start.localMs - floorToDay(start.localMs);
+  const headEndMs =
+    (repeatsWithinDay(parts) || isLaterInDay ? splitMs : floorToDay(splitMs)) - SECOND_MS;
   return {
     headRule: joinRule(
       headCount > 0

@@ -61,6 +61,7 @@ export function createHead(series, splitMs) {
 export function createTail(series, splitMs, keepsRules) {
   const tail = filterLists(series, splitMs, false);
   tail.overrides.push(...restateFutureOverride(series, splitMs));
+  if (splitMs <= getWallStart(series).localMs) return tail;
   const rules = tail.recurrence.rules.flatMap(
     (rule) => divideRule(rule, getWallStart(series), splitMs).tailRule ?? [],
   );

@@ -1,10 +1,11 @@
 import { DAY_MS, SECOND_MS } from '@daysheaf/config';
+import { ServiceError } from '../../ServiceError.js';
 import { floorToDay, MAX_EVENT_TIME_MS } from '../eventTimes.js';
 import { compileRule } from '../rules/compileRule.js';
 import { createDayFilter } from '../rules/createDayFilter.js';
 import { getFieldValue, TIME_FIELDS } from '../rules/createRuleScanner.js';
 import { parseRule } from '../rules/parseRule.js';
-import { joinRule, MAX_PERIOD_MS, splitRule, WEEKDAY_CODES } from '../rules/ruleParts.js';
+import { joinRule, splitRule, WEEKDAY_CODES } from '../rules/ruleParts.js';
 import { repeatsWithinDay } from './divideRule.js';
 import { formatUntil } from './wallClock.js';
 
@@ -56,8 +57,12 @@ function moveDayParts(parts, oldDayMs, newDayMs) {
 
   const { BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO, BYSETPOS, ...otherParts } = moved;
   const hasSeveralDays = (BYSETPOS ?? `${BYDAY}${BYMONTHDAY}${BYYEARDAY}`).includes(',');
-  const isExact = !followsMonths(joinRule(moved)) || (!BYSETPOS && matchesDay(moved, newDayMs));
-  if (isExact || hasSeveralDays) return moved;
+  if (hasSeveralDays || !followsMonths(joinRule(moved))) return moved;
+  // The day filter ignores BYSETPOS, which for one weekday equals a position in BYDAY.
+  const selectsNewDay = BYSETPOS
+    ? BYDAY?.length === 2 && matchesDay({ ...otherParts, BYDAY: BYSETPOS + BYDAY }, newDayMs)
+    : matchesDay(moved, newDayMs);
+  if (selectsNewDay) return moved;
   if (parts.FREQ === 'YEARLY') otherParts.BYMONTH ??= newDate.getUTCMonth() + 1;
   return BYDAY
     ? { ...otherParts, BYDAY: formatMonthWeekday(newDayMs) }
@@ -65,8 +70,10 @@ function moveDayParts(parts, oldDayMs, newDayMs) {
 }
 
 function moveTimeParts(parts, oldStart, newStart) {
-  const isTooFrequent = newStart.allDay && MAX_PERIOD_MS[parts.FREQ] < DAY_MS;
-  const moved = { ...parts, ...(isTooFrequent && { FREQ: 'DAILY', INTERVAL: 1 }) };
+  if (newStart.allDay && repeatsWithinDay(parts)) {
+    throw new ServiceError('unsupportedRule', 'An all-day series cannot repeat within a day.');
+  }
+  const moved = { ...parts };
   for (const field of TIME_FIELDS.filter(({ partName }) => parts[partName])) {
     const shift = getFieldValue(newStart.localMs, field) - getFieldValue(oldStart.localMs, field);
     const moveValue = (value) => wrap(Number(value) + shift, field.valueCount);
@@ -106,13 +113,14 @@ export function advanceToRule(localMs, rule, startMs) {
  * @param {import('./wallClock.js').WallTime} move.oldStart The series' start.
  * @param {import('./wallClock.js').WallTime} move.newStart The same, shifted like the anchor.
  * @param {number} move.anchorMs The original local start of the occurrence that the user moved.
- * @returns {{rule: string, moveRuleStart: (localMs: number) => number | null}} `moveRuleStart`
- *   maps a start of the old rule to one of the new rule, and any other time to null.
+ * @returns {{rule: string, startMs: number, moveRuleStart: (localMs: number) => number | null}}
+ *   `moveRuleStart` maps a start of the old rule to one of the new rule, and other times to null.
  */
 export function moveRule(rule, { oldStart, newStart, anchorMs }) {
   const shiftMs = newStart.localMs - oldStart.localMs;
   const isOldDay = createFilter(rule, oldStart.localMs);
-  const oldAnchorMs = advanceToRule(anchorMs, rule, oldStart.localMs);
+  const regularMs = oldStart.localMs + floorToDay(anchorMs) - floorToDay(oldStart.localMs);
+  const oldAnchorMs = advanceToRule(regularMs, rule, oldStart.localMs);
   const [oldDayMs, newDayMs] = [oldAnchorMs, oldAnchorMs + shiftMs].map(floorToDay);
   let parts = moveTimeParts(splitRule(rule), oldStart, newStart);
   if (oldDayMs !== newDayMs) parts = moveDayParts(parts, oldDayMs, newDayMs);
@@ -128,7 +136,8 @@ export function moveRule(rule, { oldStart, newStart, anchorMs }) {
       : floorToDay(moveStart(lastMs)) + DAY_MS - SECOND_MS;
     parts.UNTIL = formatUntil(Math.min(newUntilMs, MAX_EVENT_TIME_MS - DAY_MS), newStart);
   }
-  const moveRuleStart = (localMs) =>
-    isOldDay(floorToDay(localMs)) ? advanceToRule(moveStart(localMs), pattern, newDayMs) : null;
-  return { rule: joinRule(parts), moveRuleStart };
+  const moveRuleStart = (localMs) => (isOldDay(floorToDay(localMs)) ? moveStart(localMs) : null);
+  const firstMs = moveRuleStart(oldStart.localMs);
+  const startMs = firstMs === null ? newStart.localMs : advanceToRule(firstMs, pattern, newDayMs);
+  return { rule: joinRule(parts), startMs, moveRuleStart };
 }

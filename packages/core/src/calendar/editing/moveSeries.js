@@ -1,12 +1,16 @@
+import { DAY_MS } from '@daysheaf/config';
 import isEqual from 'fast-deep-equal';
 import { compileSeries } from '../compileSeries.js';
 import { resolvePeriod } from '../createOccurrence.js';
 import {
+  floorToDay,
   formatEventTime,
   formatRecurrenceId,
   formatUtcTime,
   parseEventTime,
 } from '../eventTimes.js';
+import { isExcluded } from '../expandSeries.js';
+import { listOriginalStarts } from './divideSeries.js';
 import { moveRule } from './moveRule.js';
 import { shiftWallTime } from './seriesChanges.js';
 import { getFirstTimes, getOverride, getRegularTimes, getWallStart } from './seriesParts.js';
@@ -78,15 +82,24 @@ export function moveSeries(series, { anchorMs, times, shownZone }) {
     return [...new Map(entries).values()];
   }
 
+  // An exclusion must not come to hide the anchor, or another occurrence of the same day.
+  function staysExcluded(item) {
+    if (moveStart(getOriginalStartMs(item)) === moveStart(anchorMs)) return false;
+    if (event.allDay || !to.allDay) return true;
+    const dayMs = floorToDay(getOriginalStartMs(item));
+    const starts = listOriginalStarts(series, dayMs, dayMs + DAY_MS - 1);
+    return starts.every((startMs) => isExcluded(series, startMs));
+  }
+
   const moveFutureOverride = (override) =>
     formatTimes(shiftTime(getWallStart(series, override)), lengthMs);
   const movedEvent = {
     ...event,
     ...zone,
-    ...formatTimes({ ...newStart, localMs: moveStart(oldStart.localMs) }, lengthMs),
+    ...formatTimes({ ...newStart, localMs: moves[0]?.startMs ?? newStart.localMs }, lengthMs),
     recurrence: { ...event.recurrence, rules: moves.map(({ rule }) => rule) },
     extraDates: moveItems(event.extraDates, () => ({ end: null })),
-    excludedDates: moveItems(event.excludedDates),
+    excludedDates: moveItems(event.excludedDates.filter(staysExcluded)),
     overrides: moveItems(
       event.overrides.filter(({ includesFuture }) => includesFuture),
       moveFutureOverride,

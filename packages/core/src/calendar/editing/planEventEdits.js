@@ -24,6 +24,7 @@ function openTarget(event, { recurrenceId, timeZone }) {
   const fields = readOccurrenceFields(event, occurrence, timeZone);
   return {
     fields,
+    timeZone,
     recurrenceId: occurrence.recurrenceId,
     anchorMs: parseBasicTime(occurrence.recurrenceId),
     shownZone: fields.times.timeZone ?? timeZone,
@@ -56,10 +57,17 @@ function updateWholeEvent(original, target, changes) {
   if (!original.recurrence) {
     return { event: { ...original, ...convertDetails(changes) }, recurrenceId: null };
   }
-  const { compile, shownZone } = target;
+  const { compile, shownZone, timeZone } = target;
   let { anchorMs } = target;
   let event = changeDetails(compile(original), anchorMs, changes);
-  if (times) ({ event, anchorMs } = moveSeries(compile(event), { anchorMs, times, shownZone }));
+  if (times) {
+    ({ event, anchorMs } = moveSeries(compile(event), { anchorMs, times, shownZone }));
+    // Exceptions or a rule that cannot follow can leave the occurrence somewhere else.
+    const moved = findOccurrence(event, formatRecurrenceId(anchorMs, event.allDay), timeZone);
+    if (moved?.start !== times.start || moved.end !== times.end) {
+      event = changeOccurrence(compile(event), anchorMs, { times });
+    }
+  }
   if (rule) event = replaceRules(compile(event), anchorMs, rule);
   return { event, recurrenceId: formatRecurrenceId(anchorMs, event.allDay) };
 }

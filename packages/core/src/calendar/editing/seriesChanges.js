@@ -6,6 +6,14 @@ import { formatWallTime, moveTimes, readWallTime } from './wallClock.js';
 /** @typedef {import('./wallClock.js').EventTimes} EventTimes */
 /** @typedef {import('./wallClock.js').WallTime} WallTime */
 
+// A start that daylight saving skips has the instant of a later wall-clock time.
+function readOriginalStart(times, recurrenceId) {
+  const [start, instance] = [readWallTime(times), readWallTime(times, recurrenceId)];
+  const dayShiftMs = floorToDay(instance.localMs) - floorToDay(start.localMs);
+  const regular = { ...start, localMs: start.localMs + dayShiftMs };
+  return formatWallTime(regular) === recurrenceId ? regular : instance;
+}
+
 /**
  * Moves `start` as `from` was moved to `to`. Unless all three have a time of day, it moves by whole
  * days and takes the time of `to`.
@@ -45,7 +53,7 @@ export function getSeriesChanges({ series, occurrence, changes }) {
   const newStart = shiftWallTime(oldStart, from, readWallTime(newTimes));
   const anchorMs = readWallTime(oldTimes, occurrence.recurrenceId ?? oldTimes.start).localMs;
   const moved = series.rule && moveRule(series.rule, { oldStart, newStart, anchorMs });
-  const startMs = moved?.moveRuleStart(oldStart.localMs) ?? newStart.localMs;
+  const startMs = moved?.startMs ?? newStart.localMs;
   return {
     ...(moved && moved.rule !== series.rule && { rule: moved.rule }),
     ...changes,
@@ -61,7 +69,7 @@ export function getSeriesChanges({ series, occurrence, changes }) {
  */
 export function splitSeries({ series: { times, rule }, recurrenceId }) {
   const start = readWallTime(times);
-  const splitMs = readWallTime(times, recurrenceId).localMs;
+  const splitMs = readOriginalStart(times, recurrenceId).localMs;
   if (splitMs <= start.localMs) return { headRule: null, tail: { times, rule } };
   const { headRule, tailRule } = divideRule(rule, start, splitMs);
   return { headRule, tail: { times: moveTimes(times, recurrenceId), rule: tailRule } };
@@ -80,7 +88,7 @@ export function shiftRecurrenceId({ recurrenceId, oldTimes, newTimes, rule = nul
   const times = { ...oldTimes, timeZone: oldTimes.timeZone ?? newTimes.timeZone };
   const newStart = readWallTime(newTimes);
   const { localMs } = shiftWallTime(
-    readWallTime(times, recurrenceId),
+    readOriginalStart(times, recurrenceId),
     readWallTime(times),
     newStart,
   );

@@ -64,10 +64,12 @@ export function getFirstTimes(series, startMs) {
 export function getOverride(series, originalStartMs) {
   const { event, overrides } = series;
   const { source } = findSegment(series, originalStartMs);
+  const ownEnd = source === event && series.explicitStarts.get(originalStartMs);
   return (
     overrides.get(originalStartMs) ?? {
       ...(source === event ? { title: null, location: null, notes: null } : source),
       ...getRegularTimes(series, originalStartMs),
+      ...(ownEnd && { end: ownEnd }),
       id: formatRecurrenceId(originalStartMs, event.allDay),
       includesFuture: false,
     }

@@ -1,33 +1,37 @@
 import { DAY_MS } from '@daysheaf/config';
-import { getMonthIndex, getMonthStartMs } from './monthIndexes.js';
+import { getMonth, getMonthStartMs } from './monthIndexes.js';
+import { EPOCH_WEEKDAY } from './ruleParts.js';
 
-const getWeekday = (dayMs) => new Date(dayMs).getUTCDay();
+const WEEK_MS = 7 * DAY_MS;
 
-// Returns a day's position in its month (`monthCount` 1) or year (12), in units of `dayCount`
-// days, counted both from the start (1, 2, …) and from the end (-1, -2, …).
-function getPositions(dayMs, monthCount, dayCount) {
-  const firstMonthIndex = Math.floor(getMonthIndex(dayMs) / monthCount) * monthCount;
-  const unitMs = dayCount * DAY_MS;
-  return [
-    Math.floor((dayMs - getMonthStartMs(firstMonthIndex)) / unitMs) + 1,
-    Math.floor((dayMs - getMonthStartMs(firstMonthIndex + monthCount)) / unitMs),
-  ];
+const getWeekday = (dayMs) => (((dayMs / DAY_MS) % 7) + EPOCH_WEEKDAY + 7) % 7;
+
+function getYear(dayMs) {
+  const firstMonthIndex = Math.floor(getMonth(dayMs).monthIndex / 12) * 12;
+  return {
+    startMs: getMonthStartMs(firstMonthIndex),
+    endMs: getMonthStartMs(firstMonthIndex + 12),
+  };
 }
 
-const includesEither = (values, [first, second]) =>
-  values.includes(first) || values.includes(second);
+// Tests a day's position in a month or year, in units of `unitMs`, counted both from the start
+// (1, 2, …) and from the end (-1, -2, …).
+const hasPosition = (positions, dayMs, { startMs, endMs }, unitMs) =>
+  positions.includes(Math.floor((dayMs - startMs) / unitMs) + 1) ||
+  positions.includes(Math.floor((dayMs - endMs) / unitMs));
 
 function matchesWeekday({ FREQ, BYDAY, BYMONTH }, dayMs) {
   const positions = BYDAY[getWeekday(dayMs)];
   if (!positions) return false;
   if (positions.includes(0) || (FREQ !== 'MONTHLY' && FREQ !== 'YEARLY')) return true;
-  return includesEither(positions, getPositions(dayMs, FREQ === 'YEARLY' && !BYMONTH ? 12 : 1, 7));
+  const period = FREQ === 'YEARLY' && !BYMONTH ? getYear(dayMs) : getMonth(dayMs);
+  return hasPosition(positions, dayMs, period, WEEK_MS);
 }
 
 // A week belongs to the year of its fourth day.
 function matchesWeekNumber({ BYWEEKNO, WKST }, dayMs) {
   const fourthDayMs = dayMs + (3 - ((getWeekday(dayMs) - WKST + 7) % 7)) * DAY_MS;
-  return includesEither(BYWEEKNO, getPositions(fourthDayMs, 12, 7));
+  return hasPosition(BYWEEKNO, fourthDayMs, getYear(fourthDayMs), WEEK_MS);
 }
 
 /**
@@ -57,9 +61,9 @@ export function createDayFilter(statedRule, startMs) {
   const rule = { ...statedRule, ...getImpliedParts(statedRule, startMs) };
   const { BYMONTH, BYMONTHDAY, BYYEARDAY, BYDAY, BYWEEKNO } = rule;
   return (dayMs) =>
-    (!BYMONTH || BYMONTH.includes(new Date(dayMs).getUTCMonth() + 1)) &&
+    (!BYMONTH || BYMONTH.includes((getMonth(dayMs).monthIndex % 12) + 1)) &&
     (!BYDAY || matchesWeekday(rule, dayMs)) &&
-    (!BYMONTHDAY || includesEither(BYMONTHDAY, getPositions(dayMs, 1, 1))) &&
-    (!BYYEARDAY || includesEither(BYYEARDAY, getPositions(dayMs, 12, 1))) &&
+    (!BYMONTHDAY || hasPosition(BYMONTHDAY, dayMs, getMonth(dayMs), DAY_MS)) &&
+    (!BYYEARDAY || hasPosition(BYYEARDAY, dayMs, getYear(dayMs), DAY_MS)) &&
     (!BYWEEKNO || matchesWeekNumber(rule, dayMs));
 }

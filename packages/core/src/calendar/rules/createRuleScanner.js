@@ -1,15 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daysheaf/config';
 import { floorToDay } from '../eventTimes.js';
 import { createDayFilter } from './createDayFilter.js';
-import { getMonthIndex, getMonthStartMs } from './monthIndexes.js';
-import { MAX_PERIOD_MS } from './ruleParts.js';
+import { getMonth, getMonthStartMs } from './monthIndexes.js';
+import { EPOCH_WEEKDAY, MAX_PERIOD_MS } from './ruleParts.js';
 
 /**
  * The work that an expansion may still do. Examining one day or one time costs one step.
  * @typedef {{stepCount: number}} Budget
  */
 
-const EPOCH_WEEKDAY = 4;
 const MONTHS_PER_PERIOD = { MONTHLY: 1, YEARLY: 12 };
 
 /** The rule parts that select a time of day. */
@@ -28,7 +27,7 @@ function createPeriodGrid({ FREQ, WKST }) {
   const monthCount = MONTHS_PER_PERIOD[FREQ];
   if (monthCount) {
     return {
-      getIndex: (localMs) => Math.floor(getMonthIndex(localMs) / monthCount),
+      getIndex: (localMs) => Math.floor(getMonth(localMs).monthIndex / monthCount),
       getStartMs: (index) => getMonthStartMs(index * monthCount),
     };
   }
@@ -79,15 +78,18 @@ export function createRuleScanner(rule, startMs) {
   const matchesDay = createDayFilter(rule, startMs);
   const slotFields = TIME_FIELDS.filter((field) => field.unitMs >= slotMs && rule[field.partName]);
 
-  const matchesSlot = (localMs) =>
+  const matchesTime = (localMs) =>
     slotFields.every((field) => rule[field.partName].includes(getFieldValue(localMs, field))) &&
     matchesDay(floorToDay(localMs));
+  const matchesSlot = slotMs === DAY_MS ? matchesDay : matchesTime;
 
   function listSlots(periodIndex, firstMs, lastMs, budget) {
     // BYSETPOS counts within the whole period, including the part outside the range.
-    const [minMs, maxMs] = BYSETPOS ? [-Infinity, Infinity] : [floorToDay(firstMs), lastMs];
-    const fromMs = Math.max(grid.getStartMs(periodIndex), minMs);
-    const toMs = Math.min(grid.getStartMs(periodIndex + 1) - 1, maxMs);
+    const fromMs = Math.max(
+      grid.getStartMs(periodIndex),
+      BYSETPOS ? -Infinity : floorToDay(firstMs),
+    );
+    const toMs = Math.min(grid.getStartMs(periodIndex + 1) - 1, BYSETPOS ? Infinity : lastMs);
     const slots = [];
     for (let localMs = fromMs; localMs <= toMs; localMs += slotMs) {
       budget.stepCount -= 1;

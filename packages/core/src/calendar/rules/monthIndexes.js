@@ -1,14 +1,25 @@
+// A scan asks for the days of one month in turn.
+let lastMonth = { monthIndex: 0, startMs: 0, endMs: 0 };
+
 /**
  * @param {number} localMs
- * @returns {number} The number of whole months since January of the year 0.
+ * @returns {{monthIndex: number, startMs: number, endMs: number}} The month that holds it.
+ *   `monthIndex` counts from January of the year 0, and `endMs` is exclusive.
  */
-export function getMonthIndex(localMs) {
+export function getMonth(localMs) {
+  if (localMs >= lastMonth.startMs && localMs < lastMonth.endMs) return lastMonth;
   const date = new Date(localMs);
-  return date.getUTCFullYear() * 12 + date.getUTCMonth();
+  const monthIndex = date.getUTCFullYear() * 12 + date.getUTCMonth();
+  lastMonth = {
+    monthIndex,
+    startMs: getMonthStartMs(monthIndex),
+    endMs: getMonthStartMs(monthIndex + 1),
+  };
+  return lastMonth;
 }
 
 /**
- * @param {number} monthIndex A result of `getMonthIndex`.
+ * @param {number} monthIndex As in `getMonth`.
  * @returns {number} The start of that month in local milliseconds.
  */
 export function getMonthStartMs(monthIndex) {

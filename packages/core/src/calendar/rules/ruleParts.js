@@ -3,6 +3,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daysheaf/config';
 /** Weekday codes of BYDAY, indexed like `Date.prototype.getUTCDay`. */
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
+/** The weekday of 1 January 1970. */
+export const EPOCH_WEEKDAY = 4;
+
 /** The longest period of each FREQ value. */
 export const MAX_PERIOD_MS = {
   SECONDLY: 1_000,

@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { eventCollection } from '../calendarCollections.js';
 
 /** Creates an event on Tuesday 2 February 2027, 10:00 to 11:00 in Berlin, with changed fields. */
@@ -24,5 +25,25 @@ export function createOverride(fields) {
     notes: null,
     allDay: false,
     ...fields,
+  };
+}
+
+/** Creates the `EventTimes` of one day from a date, or of `hours` from a local time. */
+export function createTimes(localStart, { hours = 1, timeZone = 'Europe/Berlin' } = {}) {
+  const start = DateTime.fromISO(localStart, { zone: timeZone });
+  if (!localStart.includes('T')) {
+    return {
+      allDay: true,
+      start: localStart,
+      end: start.plus({ days: 1 }).toISODate(),
+      timeZone: null,
+    };
+  }
+  const formatTime = (time) => time.toUTC().toISO({ suppressMilliseconds: true });
+  return {
+    allDay: false,
+    start: formatTime(start),
+    end: formatTime(start.plus({ hours })),
+    timeZone,
   };
 }

@@ -33,8 +33,11 @@ function getEvent(state, eventId) {
 // A new rule can remove the edited occurrence; the reference is then to the first one.
 function getReference(state, eventId, recurrenceId) {
   const event = selectRecord(state, collection, eventId);
-  const occurrence = findOccurrence(event, recurrenceId, selectClock(state).timeZone);
-  return occurrence ?? { calendarId: event.calendarId, eventId, recurrenceId: null };
+  const { timeZone } = selectClock(state);
+  return (
+    findOccurrence(event, recurrenceId, timeZone) ??
+    findOccurrence(event, null, timeZone) ?? { eventId }
+  );
 }
 
 function createDefaultCalendar() {
