@@ -4,20 +4,17 @@ import {
   selectAccounts,
   selectCalendars,
   selectIsFullyLoaded,
-  selectOccurrenceReader,
   selectSyncingAccountIds,
 } from '@daysheaf/store';
 import { Dialog, Notice, StatusMessage, useFormatter } from '@daysheaf/ui';
-import { CalendarBar, MonthPicker, SwipeView } from '@daysheaf/ui/calendar';
+import { CalendarBar, MonthPicker } from '@daysheaf/ui/calendar';
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
 import CalendarFilterSheet from './CalendarFilterSheet.js';
 import CalendarNotices from './CalendarNotices.js';
-import IncompleteSeriesNotice from './IncompleteSeriesNotice.js';
-import MonthAgenda from './MonthAgenda.js';
 import NoCalendarsNotice from './NoCalendarsNotice.js';
-import PeriodGrid from './PeriodGrid.js';
+import PeriodPager from './PeriodPager.js';
 import { useCalendarImport } from './useCalendarImport.js';
 import { useCalendarPeriod } from './useCalendarPeriod.js';
 import { useOpenEvent } from './useOpenEvent.js';
@@ -25,35 +22,6 @@ import { useOpenEvent } from './useOpenEvent.js';
 const selectHasConnectedSources = (state) =>
   selectAccounts(state).length > 0 ||
   selectCalendars(state).some(({ source }) => source === 'device');
-
-const PeriodContent = ({ period, onShowPeriod, onStep }) => {
-  const dispatch = useDispatch();
-  const { range } = period;
-  const { occurrences, incompleteEventIds } = useSelector(selectOccurrenceReader)(range);
-  const isFirstSyncRunning = useIsFirstSyncRunning();
-  useEffect(() => {
-    dispatch(loadCalendarRange(range));
-  }, [dispatch, range]);
-
-  return (
-    <>
-      {isFirstSyncRunning ? (
-        <Notice isBanner message="Fetching your events" />
-      ) : (
-        <CalendarNotices range={range} />
-      )}
-      <NoCalendarsNotice />
-      <IncompleteSeriesNotice eventIds={incompleteEventIds} />
-      <SwipeView onSwipe={onStep}>
-        {period.view === 'agenda' ? (
-          <MonthAgenda key={period.date} period={period} occurrences={occurrences} />
-        ) : (
-          <PeriodGrid period={period} occurrences={occurrences} onShowPeriod={onShowPeriod} />
-        )}
-      </SwipeView>
-    </>
-  );
-};
 
 /** The events of all visible calendars as a day, a week, a month or a month's agenda. */
 const CalendarScreen = ({ route, navigation }) => {
@@ -63,9 +31,13 @@ const CalendarScreen = ({ route, navigation }) => {
   const { openNewEvent } = useOpenEvent();
   const { startImport, importDialog } = useCalendarImport();
   const isFullyLoaded = useSelector(selectIsFullyLoaded);
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const hasConnectedSources = useSelector(selectHasConnectedSources);
   const isSyncing = useSelector((state) => selectSyncingAccountIds(state).length > 0);
   const [overlayName, setOverlayName] = useState(null);
+  useEffect(() => {
+    dispatch(loadCalendarRange(period.range));
+  }, [dispatch, period.range]);
 
   const changeView = useCallback((view) => showPeriod({ view }), [showPeriod]);
   const openFilter = useCallback(() => setOverlayName('filter'), []);
@@ -105,8 +77,14 @@ const CalendarScreen = ({ route, navigation }) => {
         onShowToday={() => showPeriod({ date: today })}
         onPickDate={() => setOverlayName('datePicker')}
       />
+      {isFirstSyncRunning ? (
+        <Notice isBanner message="Fetching your events" />
+      ) : (
+        <CalendarNotices range={period.range} />
+      )}
+      <NoCalendarsNotice />
       {isFullyLoaded ? (
-        <PeriodContent period={period} onShowPeriod={showPeriod} onStep={stepPeriod} />
+        <PeriodPager period={period} onShowPeriod={showPeriod} onStep={stepPeriod} />
       ) : (
         <StatusMessage />
       )}

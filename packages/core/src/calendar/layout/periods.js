@@ -55,7 +55,7 @@ function createDay(localMs, converter) {
 }
 
 function getDayBounds(view, date, firstWeekday) {
-  const isMonthly = view === 'month' || view === 'agenda';
+  const isMonthly = VIEW_STEPS[view][0] === 'months';
   const first = new Date(isMonthly ? getMonthStart(date) : date);
   const last = new Date(first);
   if (isMonthly) last.setUTCMonth(first.getUTCMonth() + 1, 0);
@@ -89,4 +89,35 @@ export function getPeriod({ view, date, firstWeekday, timeZone }) {
 export function getAdjacentDate({ view, date }, direction) {
   const [unit, count] = VIEW_STEPS[view];
   return shiftDate(view === 'agenda' ? getMonthStart(date) : date, { [unit]: count * direction });
+}
+
+// 5 January 1970, day 4 of the epoch, was a Monday.
+const getOriginMs = (firstWeekday) => (3 + firstWeekday) * DAY_MS;
+
+/**
+ * Numbers the periods of a view consecutively.
+ * @param {{view: string, date: string}} period
+ * @param {number} firstWeekday
+ * @returns {number}
+ */
+export function getPeriodIndex({ view, date }, firstWeekday) {
+  const [unit, count] = VIEW_STEPS[view];
+  const day = new Date(date);
+  if (unit === 'months') return day.getUTCFullYear() * 12 + day.getUTCMonth();
+  return Math.floor((day - getOriginMs(firstWeekday)) / (count * DAY_MS));
+}
+
+/**
+ * @param {string} view
+ * @param {number} index A result of `getPeriodIndex`.
+ * @param {number} firstWeekday
+ * @returns {string} The first date of that day, week or month.
+ */
+export function getPeriodDate(view, index, firstWeekday) {
+  const [unit, count] = VIEW_STEPS[view];
+  const localMs =
+    unit === 'months'
+      ? Date.UTC(Math.floor(index / 12), index % 12)
+      : getOriginMs(firstWeekday) + index * count * DAY_MS;
+  return formatEventTime(localMs, true);
 }

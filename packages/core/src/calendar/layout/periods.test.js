@@ -1,5 +1,13 @@
 import { HOUR_MS } from '@daysheaf/config';
-import { getAdjacentDate, getPeriod, isShowableDate } from './periods.js';
+import fc from 'fast-check';
+import {
+  getAdjacentDate,
+  getPeriod,
+  getPeriodDate,
+  getPeriodIndex,
+  isShowableDate,
+  VIEWS,
+} from './periods.js';
 
 test.each([
   ['day', 1, '2027-01-01', '2027-01-01'],
@@ -37,6 +45,27 @@ test.each([
   ['agenda', -1, '2026-12-01'],
 ])('a step of the %s by %d from 31 January reaches %s', (view, direction, expectedDate) => {
   expect(getAdjacentDate({ view, date: '2027-01-31' }, direction)).toBe(expectedDate);
+});
+
+test('an index names the same days as its date, and a step changes it by one', () => {
+  const selections = fc.record({
+    view: fc.constantFrom(...VIEWS),
+    date: fc
+      .integer({ min: -4e12, max: 4e12 })
+      .map((ms) => new Date(ms).toISOString().slice(0, 10)),
+    firstWeekday: fc.integer({ min: 1, max: 7 }),
+    timeZone: fc.constant('UTC'),
+  });
+  const property = fc.property(selections, (selection) => {
+    const { view, firstWeekday } = selection;
+    const index = getPeriodIndex(selection, firstWeekday);
+    const date = getPeriodDate(view, index, firstWeekday);
+    expect(getPeriod({ ...selection, date }).range).toEqual(getPeriod(selection).range);
+    expect(getPeriodIndex({ view, date: getAdjacentDate(selection, 1) }, firstWeekday)).toBe(
+      index + 1,
+    );
+  });
+  fc.assert(property, { seed: 1 });
 });
 
 test('only existing dates can be shown', () => {

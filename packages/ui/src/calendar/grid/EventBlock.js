@@ -5,11 +5,13 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useFormatter } from '../../theme/FormatterContext.js';
 import { createStylesHook, getFontFamily, useColours } from '../../theme/ThemeProvider.js';
 import { getEventColours } from './getEventColours.js';
-import { MAX_GRID_FONT_SCALE, NARROW_DAY_WIDTH } from './gridMetrics.js';
+import { MAX_GRID_FONT_SCALE } from './gridMetrics.js';
 
 const LINE_HEIGHT = 15;
 const VERTICAL_INSET = 8;
+const START_TIME_WIDTH = 66;
 const TIME_RANGE_WIDTH = 132;
+const INLINE_TIME_WIDTH = 148;
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
 
 const tintsByPalette = new Map();
@@ -43,10 +45,10 @@ const EventBlock = ({ item, description, scale, isPreview, onOpen }) => {
   const tint = getTintStyles(colour, useColours());
 
   const lineCount = Math.max(1, Math.floor((height - VERTICAL_INSET) / (LINE_HEIGHT * scale)));
-  const isNarrow = width < NARROW_DAY_WIDTH * scale;
-  const isWide = width >= TIME_RANGE_WIDTH * scale;
-  const hasTime = !allDay && (lineCount > 1 ? !isNarrow : isWide);
-  const hasEndTime = lineCount > 1 && isWide && endMs > startMs;
+  const isNarrow = width < START_TIME_WIDTH * scale;
+  const hasTime =
+    !allDay && width >= (lineCount > 1 ? START_TIME_WIDTH : INLINE_TIME_WIDTH) * scale;
+  const hasEndTime = lineCount > 1 && width >= TIME_RANGE_WIDTH * scale && endMs > startMs;
   const iconName = getIconName(occurrence);
 
   return (
@@ -63,7 +65,7 @@ const EventBlock = ({ item, description, scale, isPreview, onOpen }) => {
         (response === 'needsAction' || response === 'declined') && styles.hollow,
         isPreview && styles.preview,
         pressed && styles.pressed,
-        { left: left + 1, top: top + 1, width: width - (isNarrow ? 1 : 2), height: height - 2 },
+        { left: left + 1, top: top + 1, width: width - 2, height: height - 2 },
       ]}
     >
       {({ hovered }) => (
@@ -113,7 +115,7 @@ const useStyles = createStylesHook((colours) => ({
     gap: SPACING.xs,
     paddingTop: 0,
   },
-  narrow: { paddingLeft: 2, paddingRight: 0, borderLeftWidth: 2 },
+  narrow: { paddingHorizontal: 1, borderLeftWidth: 2 },
   hollow: { borderWidth: 1, backgroundColor: colours.background },
   preview: { borderWidth: 1, boxShadow: `0 2px 8px ${colours.shadow}` },
   pressed: { opacity: 0.7 },
@@ -125,7 +127,12 @@ const useStyles = createStylesHook((colours) => ({
   },
   narrowTitle: { fontSize: 10, textOverflow: 'clip' },
   declinedTitle: { fontFamily: getFontFamily('regular'), textDecorationLine: 'line-through' },
-  time: { fontFamily: getFontFamily('regular'), fontSize: 11, lineHeight: LINE_HEIGHT },
+  time: {
+    flexShrink: 0,
+    fontFamily: getFontFamily('regular'),
+    fontSize: 11,
+    lineHeight: LINE_HEIGHT,
+  },
   handle: {
     position: 'absolute',
     right: 0,

@@ -1,4 +1,4 @@
-import { RADII, SPACING } from '@daysheaf/config';
+import { RADII } from '@daysheaf/config';
 import { memo, useContext } from 'react';
 import { Text } from 'react-native';
 import { useFormatter } from '../../theme/FormatterContext.js';
@@ -25,10 +25,14 @@ const GridItems = ({ items }) => {
       <Text
         key={index}
         role="button"
+        numberOfLines={1}
         aria-label={`${countText} more, ${formatDate(day.date, 'long')}`}
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         onPress={() => onOpenOverflow(item)}
-        style={[styles.overflow, { left, top, width, height }]}
+        style={[
+          styles.overflow,
+          { left: left + 1, top: top + 1, width: width - 2, height: height - 2 },
+        ]}
       >
         {width < NARROW_DAY_WIDTH * scale ? countText : `${countText} more`}
       </Text>
@@ -39,13 +43,14 @@ const GridItems = ({ items }) => {
 const useStyles = createStylesHook((colours) => ({
   overflow: {
     position: 'absolute',
-    paddingVertical: SPACING.xs,
+    paddingVertical: 3,
     borderRadius: RADII.tag,
     fontFamily: getFontFamily('semibold'),
-    fontSize: 11,
+    fontSize: 10,
     lineHeight: 16,
     textAlign: 'center',
     color: colours.textMuted,
+    backgroundColor: colours.hoverFill,
   },
 }));
 

@@ -36,7 +36,12 @@ const TimeGrid = ({ period, occurrences, nowMs, size }) => {
   const gutterWidth = Math.round((isNarrow ? 24 : 56) * scale);
   const width = size.width - gutterWidth;
   const columns = { columnCount: days.length, columnWidth: width / days.length };
-  const { scrollProps, scrollTowards } = useHourScroll(getInitialHour(days, nowMs) * hourHeight);
+  // An event just before midnight keeps its minimum height.
+  const hoursHeight = 24 * hourHeight + rowHeight;
+  const { scrollProps, scrollTowards } = useHourScroll(
+    hoursHeight,
+    getInitialHour(days, nowMs) * hourHeight,
+  );
 
   const [allDayRow, hours] = useMemo(() => {
     const geometry = { days, timeZone: range.timeZone, width, rowHeight };
@@ -52,8 +57,6 @@ const TimeGrid = ({ period, occurrences, nowMs, size }) => {
       {
         occurrences: occurrences.filter((occurrence) => !isDayLong(occurrence)),
         geometry: { ...geometry, hourHeight },
-        // An event just before midnight keeps its minimum height.
-        height: 24 * hourHeight + rowHeight,
       },
     ];
   }, [occurrences, days, range.timeZone, width, rowHeight, hourHeight]);
@@ -93,6 +96,7 @@ const TimeGrid = ({ period, occurrences, nowMs, size }) => {
           <EventSurface
             label="Hours"
             {...hours}
+            height={hoursHeight}
             layoutItems={layoutTimeGrid}
             getDragTimes={getTimeGridDragTimes}
             scrollTowards={scrollTowards}
