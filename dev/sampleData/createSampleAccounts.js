@@ -21,7 +21,7 @@ const createTeamsMeeting = (id) => ({
 const listMicrosoftCalendars = ({ monday, workdays }) => [
   {
     name: 'Calendar',
-    colour: '#0078D4',
+    colour: '#8764B8',
     events: [
       {
         title: 'Customer demo',
@@ -78,7 +78,7 @@ const listMicrosoftCalendars = ({ monday, workdays }) => [
 const listGoogleCalendars = ({ monday }) => [
   {
     name: SAMPLE_EMAILS.google,
-    colour: '#0B8043',
+    colour: '#D81B60',
     events: [
       {
         title: 'Yoga',
@@ -123,7 +123,7 @@ const listGoogleCalendars = ({ monday }) => [
   },
   {
     name: 'School dates',
-    colour: '#F6BF26',
+    colour: '#616161',
     writable: false,
     events: [
       { title: 'Parents’ evening', day: monday + 9, time: '17:30', location: 'School hall' },
@@ -146,7 +146,7 @@ const listCaldavCalendars = ({ monday }) => [
 const listFeedCalendars = ({ monday }) => [
   {
     name: 'Hockey fixtures',
-    colour: '#8E24AA',
+    colour: '#00838F',
     events: ['Home match', 'Away match', 'Cup match', 'Home match'].map((title, index) => ({
       title,
       day: monday - 2 + 14 * index,

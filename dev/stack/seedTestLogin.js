@@ -33,7 +33,8 @@ async function connectSampleAccount(ports, { call }, provider) {
   const callbackUrl = await submitConsent(authorizationUrl, { email: SAMPLE_EMAILS[provider] });
   const { headers } = await fetch(callbackUrl, { redirect: 'manual' });
   const code = new URL(headers.get('Location')).searchParams.get('connection');
-  await call('finishAccountConnection', { code });
+  const { accountId } = await call('finishAccountConnection', { code });
+  await call('syncCalendarAccount', { accountId });
 }
 
 /**
