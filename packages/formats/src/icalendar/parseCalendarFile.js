@@ -1,5 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
-import { calendarCollection, eventCollection, getEventDateRange } from '@daysheaf/core';
+import { calendarCollection, eventCollection, getEventDateRange, pickFields } from '@daysheaf/core';
 import { createImportReport } from '../createImportReport.js';
 import { deriveId } from '../deriveId.js';
 import { createFileError } from '../importErrors.js';
@@ -42,7 +42,7 @@ function shortenTexts(entry, report) {
 }
 
 const pickContentFields = (event) =>
-  Object.fromEntries(Object.keys(eventCollection.fields).map((name) => [name, event[name]]));
+  pickFields({ ...eventCollection.defaults, ...event }, Object.keys(eventCollection.fields));
 
 function createEventRecords(groups, calendarId, existingEvents, report) {
   const storedEvents = new Map(
