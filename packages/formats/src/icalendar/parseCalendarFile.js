@@ -41,8 +41,7 @@ function shortenTexts(entry, report) {
   }
 }
 
-const pickContentFields = (event) =>
-  pickFields({ ...eventCollection.defaults, ...event }, Object.keys(eventCollection.fields));
+const pickContentFields = (event) => pickFields(event, Object.keys(eventCollection.fields));
 
 function createEventRecords(groups, calendarId, existingEvents, report) {
   const storedEvents = new Map(
