@@ -1,5 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
-import { taskCollection } from '@daysheaf/core';
+import { getEventChunkPath, getEventIndexPath, taskCollection } from '@daysheaf/core';
 import { getDeletionMarkerReference, getHeadReference } from '@daysheaf/functions/administration';
 import {
   admin,
@@ -208,3 +208,22 @@ test('subscribeToHead reports changes, also when the sign-in comes after it', as
   unsubscribe();
   expect(listeningClient.logger.warn).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['index', getEventIndexPath, { hash: 'a', months: ['2027-02'], chunks: {} }],
+  ['chunk', getEventChunkPath, { month: '2027-02', eventsJson: '[]' }],
+])(
+  'a cached event %s is read by its owner only, and is null when missing',
+  async (name, getPath, document) => {
+    const path = getPath(uid, 'cached');
+    expect(await client.recordBackend.readCacheDocument({ uid, path })).toBeNull();
+    await admin.firestore.doc(path).set(document);
+    expect(await client.recordBackend.readCacheDocument({ uid, path })).toEqual(document);
+
+    const otherUser = await createAccount();
+    const { recordBackend } = await openClient(otherUser);
+    await expect(
+      recordBackend.readCacheDocument({ uid: otherUser.uid, path }),
+    ).rejects.toMatchObject({ reason: 'permissionDenied' });
+  },
+);

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import isEqual from 'fast-deep-equal';
 import { parseCachedValue, readEventChunks } from '../calendar/provider/eventCache.js';
 import { COMMANDS_KEY, EVENT_INDEXES_KEY } from '../persistence/storageFormat.js';
 
@@ -47,8 +48,16 @@ export class AccountStorage {
   /** Publishes the stored data with the events of the months in use. */
   load() {
     return this.#mutex.runExclusive(async () => {
-      const data = await this.read();
-      const events = await readEventChunks(this.scope, data, this.#getState());
+      let data;
+      let events;
+      // A chunk is also missing when a write replaced it after its index was read.
+      do {
+        data = await this.read();
+        events = await readEventChunks(this.scope, data, this.#getState());
+      } while (
+        events.eventChunks.some((chunk) => !chunk.events) &&
+        !isEqual(data, await this.read())
+      );
       this.#onChange({ ...data, ...events });
     });
   }

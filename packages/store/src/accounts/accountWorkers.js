@@ -17,6 +17,9 @@ import { retryRequested } from '../requests/requestsSlice.js';
 import { selectIsOffline } from '../sync/syncSelectors.js';
 import { selectAccounts, selectKnownAccountIds } from './accountSelectors.js';
 
+const selectAccountCount = (state) => selectAccounts(state).length;
+const selectStoredCommands = (state) => state.accountData.commands;
+
 // Only a tombstone counts: an account can also be absent because its records are pulled again.
 function updateDeviceData(accountId, signal) {
   return async (dispatch, getState, context) => {
@@ -47,17 +50,17 @@ export function startAccountWorkers() {
     }
 
     const retryNow = () => requestRuns({ skipsBackoff: true });
-    const selectCommands = (state) => state.accountData.commands;
     return combineStopFunctions([
       dispatch(
         subscribeToState(
-          [selectAccounts, selectAccess, selectCommands, selectUnreadableChunkIds],
+          [selectAccounts, selectAccess, selectStoredCommands, selectUnreadableChunkIds],
           requestRuns,
         ),
       ),
-      dispatch(subscribeToState([selectIsOffline], retryNow)),
+      dispatch(subscribeToState([selectIsOffline, selectAccountCount], retryNow)),
       dispatch(addListener({ actionCreator: retryRequested, effect: retryNow })),
       subscribeToForeground(services, retryNow),
+      services.networkMonitor.subscribe(retryNow),
       dispatch(startAutomaticSync()),
       () => runners.forEach((runner) => runner.stop()),
     ]);

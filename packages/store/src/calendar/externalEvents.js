@@ -6,6 +6,8 @@ import {
   getZoneConverter,
 } from '@daysheaf/core';
 
+const UNKNOWN_RULE_TEXT = 'Repeats';
+
 /** The parts of a series that a change can apply to. */
 export const SERIES_SCOPES = Object.freeze(['this', 'following', 'all']);
 
@@ -42,6 +44,15 @@ export function createExternalOccurrence(event, calendarId, timeZone) {
   return occurrence;
 }
 
+// A source can withhold the rule, and this device may not know the series' zone.
+function describeSeries({ rule, times }) {
+  try {
+    return describeRule(rule, times) ?? UNKNOWN_RULE_TEXT;
+  } catch {
+    return UNKNOWN_RULE_TEXT;
+  }
+}
+
 /**
  * @param {object} event An `ExternalEvent`.
  * @param {object} calendar Its `CalendarInfo`.
@@ -56,9 +67,7 @@ export function createExternalDetails(event, calendar, timeZone) {
     occurrence: createExternalOccurrence(event, calendar.id, timeZone),
     calendar,
     fields,
-    recurrenceText:
-      describeRule(fields.rule, fields.times) ??
-      (event.recurrenceId ? 'On a custom schedule' : null),
+    recurrenceText: event.recurrenceId ? describeSeries(fields) : null,
     attendees: event.attendees,
     response,
     meetingUrl: findMeetingUrl(event),

@@ -23,6 +23,9 @@ const MAX_SETTLED_COMMAND_COUNT = 50;
 /** @type {(command: Command) => boolean} */
 export const isUnanswered = ({ status }) => status === 'queued' || status === 'sent';
 
+/** @type {(command: Command) => boolean} Whether the source can be ahead of the device's cache. */
+export const mayBeApplied = ({ status }) => status === 'sent' || status === 'answered';
+
 /**
  * @param {Command[]} commands
  * @param {string} provisionalId

@@ -77,7 +77,7 @@ export function retryCommand({ id, overwrite }) {
         const command = commands.find((candidate) => candidate.id === id);
         if (command?.status !== 'refused') return commands;
         const { reason, details, ...content } = command;
-        const data = overwrite ? { ...content.data, base: {} } : content.data;
+        const data = overwrite && content.data.base ? { ...content.data, base: {} } : content.data;
         const retry = { ...content, data, id: services.idGenerator.createId(), status: 'queued' };
         return [...commands.filter((other) => other !== command), retry];
       }),

@@ -44,6 +44,9 @@ export class SimulatedTab {
       ...services,
       storage: { openScope: (name) => this.#wrapScope(services.storage.openScope(name)) },
       recordBackend: this.#wrapRecordBackend(services.recordBackend),
+      functionsClient: {
+        call: this.#wrapCall(options.networkLatencyMs, services.functionsClient.call),
+      },
       tabCoordinator: this.#wrapCoordinator(this.#coordinator),
     });
     this.store.dispatch(restoreSession()).then(() => this.store.dispatch(startBackgroundWork()));
@@ -101,10 +104,11 @@ export class SimulatedTab {
     };
   }
 
-  #wrapRecordBackend({ readHead, pullPage, push, subscribeToHead }) {
+  #wrapRecordBackend({ readHead, pullPage, push, readCacheDocument, subscribeToHead }) {
     const { networkLatencyMs } = this.#options;
     return {
       readHead: this.#wrapCall(networkLatencyMs, readHead),
+      readCacheDocument: this.#wrapCall(networkLatencyMs, readCacheDocument),
       pullPage: this.#wrapCall(networkLatencyMs, (request) => pullPage({ ...request, limit: 3 })),
       push: this.#wrapCall(networkLatencyMs, async (request) => {
         const fault = this.nextPushFault;

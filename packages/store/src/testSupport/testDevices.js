@@ -51,7 +51,7 @@ export async function restoreDevice({ tabGroup = createMemoryTabGroup(), ...opti
     tabCoordinator: tabGroup.createCoordinator(),
     ...options,
   });
-  const { dispatch, getState } = createStore(services);
+  const { dispatch, getState, subscribe } = createStore(services);
   const { backend, storage, credentials, networkMonitor, clock } = services;
   const persistentOptions = { backend, storage, credentials, networkMonitor, clock, tabGroup };
   const select = (selector, ...parameters) => selector(getState(), ...parameters);
@@ -68,6 +68,7 @@ export async function restoreDevice({ tabGroup = createMemoryTabGroup(), ...opti
     persistentOptions,
     dispatch,
     select,
+    subscribe,
     /** Dispatches `thunk` and lets the sync that it causes finish. */
     run,
     addTask: (fields) => run(createRecord({ collection: 'tasks', fields })),

@@ -9,7 +9,7 @@ const CHUNKS_PER_DOWNLOAD = 8;
 
 /**
  * One attempt to copy an account's events to the device. Each write checks in its transaction that
- * no other tab has changed the index, and otherwise rejects with `contention`.
+ * no other tab has written since the attempt began, and otherwise rejects with `contention`.
  */
 export class EventCacheWriter {
   #accountId;
@@ -91,7 +91,8 @@ export class EventCacheWriter {
     return this.#storage.scope.getKeys(this.#getKey(''));
   }
 
-  async #write({ index, settledIds = [], values }) {
+  async #write({ index: content, settledIds = [], values }) {
+    const index = content && { ...content, generation: this.index.generation + 1 };
     await this.#storage.update(({ commands, eventIndexes }) => {
       if (this.#signal.aborted || !isEqual(eventIndexes[this.#accountId], this.#storedIndex)) {
         throw new ServiceError('contention', 'Another tab writes the event cache.');

@@ -86,9 +86,14 @@ function changeInstances(instances, command, months) {
       isPending: true,
     }));
   }
-  if (changes.rule !== undefined) return changeRule(instances, command, months);
-  if (changes.times && instances[0].recurrenceId && scope !== 'this')
-    return moveSeries(instances, command);
+  const movesSeries = changes.times && scope !== 'this';
+  try {
+    if (changes.rule !== undefined) return changeRule(instances, command, months);
+    if (movesSeries) return moveSeries(instances, command);
+  } catch {
+    // A series whose zone or rule this device cannot evaluate changes when the server has answered.
+    return instances.map((event) => applyFields(event, {}));
+  }
   return instances.map((event) => applyFields(event, changes));
 }
 

@@ -12,6 +12,7 @@ import { getInstanceKey, hasCalendarEffect } from './commandEffects.js';
 /**
  * What the device holds of an account's events.
  * @typedef {object} DeviceIndex
+ * @property {number} generation Counts the writes of the index and its chunks.
  * @property {Record<string, {calendarId: string, month: string}>} chunks By chunk id.
  * @property {string[]} months Those whose chunks are stored.
  * @property {string[]} serverMonths Those that the server's index covers.
@@ -22,6 +23,7 @@ import { getInstanceKey, hasCalendarEffect } from './commandEffects.js';
 
 /** @type {DeviceIndex} */
 export const EMPTY_INDEX = Object.freeze({
+  generation: 0,
   chunks: {},
   months: [],
   serverMonths: [],

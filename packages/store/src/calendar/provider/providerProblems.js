@@ -1,6 +1,8 @@
 import { CALENDAR_SYNC } from '@daysheaf/config';
 import { selectAccounts } from '../../accounts/accountSelectors.js';
 import { selectClock } from '../../clock/clockSlice.js';
+import { mayBeApplied } from '../../commands/commandQueue.js';
+import { selectCommands } from '../../commands/commandSelectors.js';
 import { selectRecord } from '../../records/recordSelectors.js';
 import { selectRequest } from '../../requests/requestsSlice.js';
 import { selectIsOffline } from '../../sync/syncSelectors.js';
@@ -9,44 +11,50 @@ import { isIndexOutdated, selectDeviceIndex } from './eventCache.js';
 import { selectProviderCalendars } from './providerSelectors.js';
 
 // `contention` is a race with a sync or another tab, which the next attempt resolves.
-function findRequestFailure(state, accountId, requestNames) {
-  if (selectIsOffline(state)) return undefined;
-  return requestNames
-    .map((name) => selectRequest(state, name, accountId))
-    .filter(({ isActive, failureReason }) => !(isActive && failureReason === 'offline'))
-    .find(({ failureReason }) => failureReason && failureReason !== 'contention')?.failureReason;
+function getReportedFailure({ isActive, failureReason }) {
+  const isReconnecting = isActive && failureReason === 'offline';
+  return isReconnecting || failureReason === 'contention' ? null : failureReason;
+}
+
+function listAbsentMonths(state, accountId, months) {
+  const unreadableMonths = state.accountData.eventChunks
+    .filter((chunk) => chunk.accountId === accountId && !chunk.events)
+    .map(({ month }) => month);
+  const storedMonths = selectDeviceIndex(state, accountId).months;
+  return months.filter(
+    (month) => !storedMonths.includes(month) || unreadableMonths.includes(month),
+  );
 }
 
 function findAccountProblem(state, account, months) {
   if (account.status === 'needsReauth') return { kind: 'needsReauth' };
   if (account.status === 'error') return { kind: 'failed', failureReason: account.failureReason };
 
-  const index = selectDeviceIndex(state, account.id);
-  const isOutdated = isIndexOutdated(index, account);
-  // A calendar's chunks are not replaced while one of its commands has no answer.
-  const requestNames = ['calendarSync', 'eventDownload', ...(isOutdated ? ['command'] : [])];
-  const failureReason = findRequestFailure(state, account.id, requestNames);
-  if (failureReason) return { kind: 'failed', failureReason };
-
   const isOffline = selectIsOffline(state);
-  const { eventChunks, loadedMonths } = state.accountData;
-  const unreadableMonths = eventChunks
-    .filter(({ accountId, events }) => accountId === account.id && !events)
-    .map(({ month }) => month);
-  const absentMonths = months.filter(
-    (month) => !index.months.includes(month) || unreadableMonths.includes(month),
+  const index = selectDeviceIndex(state, account.id);
+  const absentMonths = listAbsentMonths(state, account.id, months);
+  const needsDownload =
+    isIndexOutdated(index, account) ||
+    absentMonths.some((month) => index.serverMonths.includes(month));
+  const isSending = selectCommands(state).some(
+    (command) => command.accountId === account.id && mayBeApplied(command),
   );
-  if (absentMonths.length > 0) {
-    const isFetching =
-      isOutdated ||
-      selectRequest(state, 'calendarSync', account.id).isActive ||
-      absentMonths.every((month) => index.serverMonths.includes(month));
-    return { kind: isFetching && !isOffline ? 'loading' : 'notLoaded' };
-  }
-  if (months.some((month) => !loadedMonths.includes(month))) return { kind: 'loading' };
+  const [sync, download, command] = ['calendarSync', 'eventDownload', 'command'].map((name) =>
+    selectRequest(state, name, account.id),
+  );
 
+  // A failure counts until any tab has made up for it. An unanswered command defers the download.
+  const failureReason =
+    (sync.startedAt >= account.lastSyncAt && getReportedFailure(sync)) ||
+    (needsDownload && (getReportedFailure(download) || (isSending && getReportedFailure(command))));
+  if (failureReason && !isOffline) return { kind: 'failed', failureReason };
+  if (absentMonths.length > 0) {
+    return { kind: (needsDownload || sync.isActive) && !isOffline ? 'loading' : 'notLoaded' };
+  }
   const ageMs = selectClock(state).nowMs - selectLastSyncAt(state, account);
-  return ageMs > CALENDAR_SYNC.staleAfterMs || (isOutdated && isOffline) ? { kind: 'stale' } : null;
+  if (ageMs > CALENDAR_SYNC.staleAfterMs || (needsDownload && isOffline)) return { kind: 'stale' };
+  const isInMemory = months.every((month) => state.accountData.loadedMonths.includes(month));
+  return !isInMemory || (needsDownload && !isSending) ? { kind: 'loading' } : null;
 }
 
 function selectLastSyncAt(state, account) {

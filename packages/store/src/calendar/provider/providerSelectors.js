@@ -94,6 +94,7 @@ const selectChunks = createSelector(
       cachedChunks.filter(({ events }) => events),
     );
   },
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 // Smaller than the nested caches of `weakMapMemoize`, which matters with one entry per event.

@@ -5,18 +5,28 @@ import { selectAccess } from '../../billing/billingSlice.js';
 import { selectClock } from '../../clock/clockSlice.js';
 import { selectRequest } from '../../requests/requestsSlice.js';
 import { selectIsOffline } from '../../sync/syncSelectors.js';
-import { extendAccountMonths, MIN_SYNC_INTERVAL_MS, syncCalendarAccount } from './accountSync.js';
+import { selectRequestedMonths } from '../requestedMonths.js';
+import {
+  extendAccountMonths,
+  MIN_SYNC_INTERVAL_MS,
+  selectSyncingAccountIds,
+  syncCalendarAccount,
+} from './accountSync.js';
 
 const PERIODIC_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 
 function syncDueAccounts({ intervalMs, retryIntervalMs }) {
   return (dispatch, getState, { services }) => {
-    for (const { id, status } of selectAccounts(getState())) {
-      const { isActive, failureReason, startedAt } = selectRequest(getState(), 'calendarSync', id);
+    function selectMonthsIfDue(state, accountId) {
+      const { failureReason, startedAt } = selectRequest(state, 'calendarSync', accountId);
       const elapsedMs = Math.abs(services.clock.now() - startedAt);
-      if (isActive || status === 'needsReauth') continue;
-      if (elapsedMs >= (failureReason ? retryIntervalMs : intervalMs))
-        dispatch(syncCalendarAccount(id));
+      const isDue = elapsedMs >= (failureReason ? retryIntervalMs : intervalMs);
+      return isDue ? selectRequestedMonths(state) : null;
+    }
+
+    for (const { id, status } of selectAccounts(getState())) {
+      if (status === 'needsReauth' || selectSyncingAccountIds(getState()).includes(id)) continue;
+      dispatch(syncCalendarAccount(id, (state) => selectMonthsIfDue(state, id)));
     }
   };
 }

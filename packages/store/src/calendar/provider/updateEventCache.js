@@ -1,4 +1,5 @@
 import { selectUsableAccount } from '../../accounts/accountSelectors.js';
+import { mayBeApplied } from '../../commands/commandQueue.js';
 import { selectRequest, trackRequest } from '../../requests/requestsSlice.js';
 import { getAccountStorage } from '../../runtime.js';
 import { hasCalendarEffect } from './commandEffects.js';
@@ -74,7 +75,7 @@ export function updateEventCache(accountId, signal) {
     const storage = getAccountStorage(context.runtime);
     const index = selectDeviceIndex(getState(), accountId);
     const isSent = (command) =>
-      command.accountId === accountId && hasCalendarEffect(command) && command.status !== 'queued';
+      command.accountId === accountId && hasCalendarEffect(command) && mayBeApplied(command);
     const needsDownload =
       isIndexOutdated(index, account) ||
       selectRequest(getState(), 'eventDownload', accountId).failureReason ||
