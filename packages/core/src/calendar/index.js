@@ -1,6 +1,5 @@
 export * from './assertFieldsUnchanged.js';
 export * from './calendarCollections.js';
-export * from './createExclusionChanges.js';
 export { convertLocalPeriod } from './createOccurrence.js';
 export * from './describeRecurrence.js';
 export * from './editing/planEventEdits.js';

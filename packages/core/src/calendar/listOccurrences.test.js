@@ -2,8 +2,8 @@ import { DAY_MS, HOUR_MS, LIMITS } from '@daysheaf/config';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { getDateRange, shiftDate } from '../time/localDates.js';
+import { createExclusionChanges } from './createExclusionChanges.js';
 import {
-  createExclusionChanges,
   eventCollection,
   findOccurrence,
   formatEventTime,

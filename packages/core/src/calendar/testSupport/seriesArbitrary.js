@@ -11,8 +11,8 @@ import { createEvent, createOverride } from './createEvent.js';
 
 export const VIEWER_ZONE = 'Europe/Berlin';
 
-/** The definition that Outlook writes for US Eastern time. */
-export const CUSTOM_ZONE = {
+// The definition that Outlook writes for US Eastern time.
+const CUSTOM_ZONE = {
   name: 'Customised Time Zone',
   observances: [
     ['FREQ=YEARLY;BYDAY=1SU;BYMONTH=11', -240, -300],
