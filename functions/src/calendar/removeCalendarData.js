@@ -1,5 +1,5 @@
 import { writeRecords } from '../database/serverRecords.js';
-import { getAccountReferences } from './getAccountReferences.js';
+import { getSyncReferences } from './getSyncReferences.js';
 import { listChunkBatches } from './listChunkBatches.js';
 
 /**
@@ -10,7 +10,7 @@ import { listChunkBatches } from './listChunkBatches.js';
  */
 export async function removeCalendarData(dependencies, accountKey) {
   const { firestore } = dependencies;
-  const references = getAccountReferences(firestore, accountKey);
+  const references = getSyncReferences(firestore, accountKey);
   const [state, index] = await firestore.getAll(references.state, references.index);
   if (!state.exists) return;
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CALENDAR_SYNC, MINUTE_MS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
-import { getAccountReferences } from './getAccountReferences.js';
+import { getSyncReferences } from './getSyncReferences.js';
 
 const LEASE_DURATION_MS = MINUTE_MS;
 const RENEWAL_INTERVAL_MS = LEASE_DURATION_MS / 4;
@@ -23,7 +23,7 @@ const INITIAL_STATE = { ranges: [], timeZone: 'UTC', calendars: {}, unindexedChu
  * @property {object} account The account's record when the lease was acquired.
  * @property {SyncState} state
  * @property {{hash?: string, chunks: object}} index
- * @property {ReturnType<typeof getAccountReferences>} references
+ * @property {ReturnType<typeof getSyncReferences>} references
  * @property {(update: (transaction: object, accountSnapshot: object) => unknown) => Promise<unknown>}
  *   runTransaction Rejects once another holder has the lease, or the account is disconnected.
  */
@@ -40,7 +40,7 @@ const INITIAL_STATE = { ranges: [], timeZone: 'UTC', calendars: {}, unindexedChu
  */
 export async function runWithLease({ firestore, clock }, options, run) {
   const { uid, maxWaitMs = 1.5 * LEASE_DURATION_MS } = options;
-  const references = getAccountReferences(firestore, options);
+  const references = getSyncReferences(firestore, options);
   const leaseId = randomUUID();
 
   const runWithSnapshots = (update) =>

@@ -51,6 +51,14 @@ export function describeConcurrentChanges(openCalendar) {
     });
   });
 
+  test('refuses to delete a single event that has become a series', async () => {
+    const calendar = await openCalendar([SINGLE_EVENT]);
+    const [event] = await calendar.listEvents();
+    await calendar.runCommand(buildUpdateCommand(event, { rule: 'FREQ=DAILY;COUNT=2' }));
+    const run = calendar.runCommand(buildDeleteCommand(event));
+    await expect(run).rejects.toMatchObject({ reason: 'conflict' });
+  });
+
   test.each([
     ['event', SINGLE_EVENT],
     ['occurrence', WEEKLY_SERIES],

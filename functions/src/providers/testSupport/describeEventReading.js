@@ -1,3 +1,4 @@
+import { LIMITS } from '@daysheaf/config';
 import { getLocalDate, getLocalTime } from '@daysheaf/core';
 import {
   BERLIN,
@@ -39,6 +40,21 @@ export function describeEventReading(openCalendar) {
       { email: GUEST, response: 'accepted', isOrganiser: false, isSelf: false },
       { email: calendar.email, isOrganiser: true, isSelf: true },
     ]);
+  });
+
+  test('does not shorten texts, so that a command can tell when the cache did', async () => {
+    const texts = {
+      title: 't'.repeat(LIMITS.eventTitleLength + 1),
+      location: 'l'.repeat(LIMITS.eventLocationLength + 1),
+      notes: 'n'.repeat(LIMITS.eventNotesLength + 1),
+    };
+    const getLengths = ({ title, location, notes }) => [
+      title.length,
+      location.length,
+      notes.length,
+    ];
+    const calendar = await openCalendar([{ ...SINGLE_EVENT, ...texts }]);
+    expect((await calendar.listEvents()).map(getLengths)).toEqual([getLengths(texts)]);
   });
 
   test('keeps the dates of an all-day event when its location changes', async () => {

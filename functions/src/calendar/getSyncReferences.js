@@ -1,9 +1,5 @@
-import {
-  accountCollection,
-  getEventChunkPath,
-  getEventIndexPath,
-  providerCalendarCollection,
-} from '@daysheaf/core';
+import { getEventChunkPath, getEventIndexPath, providerCalendarCollection } from '@daysheaf/core';
+import { getAccountReference } from '../accounts/accountRecords.js';
 import { getRecordReference, SERVER_COLLECTIONS } from '../database/references.js';
 
 /**
@@ -11,11 +7,11 @@ import { getRecordReference, SERVER_COLLECTIONS } from '../database/references.j
  * @param {import('firebase-admin/firestore').Firestore} firestore
  * @param {{uid: string, accountId: string}} accountKey
  */
-export function getAccountReferences(firestore, { uid, accountId }) {
+export function getSyncReferences(firestore, { uid, accountId }) {
   const getServerReference = (collectionName, id) =>
     firestore.collection(collectionName).doc(`${uid}_${id}`);
   return {
-    account: getRecordReference(firestore, uid, accountCollection.name, accountId),
+    account: getAccountReference(firestore, { uid, accountId }),
     index: firestore.doc(getEventIndexPath(uid, accountId)),
     state: getServerReference(SERVER_COLLECTIONS.calendarSyncStates, accountId),
     getCalendar: (calendarId) =>
