@@ -81,7 +81,6 @@ const createDetails = weakMapMemoize((event, calendar, timeZone) => {
   const { scopes, timeScopes } = event;
   return {
     ...details,
-    ...(event.recurrenceId && !event.rule && { recurrenceText: 'Repeats' }),
     occurrence: getOccurrence(event, timeZone),
     canDelete: details.canDelete && event.canDelete,
     scopes,
