@@ -19,7 +19,7 @@ const VIEW_OPTIONS = [
   { value: 'agenda', label: 'Agenda' },
 ];
 
-// The controls are memoised so that a change of period renders only the title.
+// The controls are memoised so that a change of month renders only the title.
 const StepButton = memo(function StepButton({ view, direction, onStep }) {
   const unit = view === 'agenda' ? 'month' : view;
   return (
@@ -30,28 +30,43 @@ const StepButton = memo(function StepButton({ view, direction, onStep }) {
     />
   );
 });
+const TodayButton = memo(function TodayButton({ onPress }) {
+  return (
+    <Touchable onPress={onPress} style={useStyles().today}>
+      <Text variant="smallLabel" tone="accent" maxFontSizeMultiplier={1.2}>
+        Today
+      </Text>
+    </Touchable>
+  );
+});
 const ViewSwitch = memo(SegmentedControl);
 const ActionButton = memo(IconButton);
 
 /**
- * The calendar's title bar: the month of `date`, navigation, the choice of view, and `actions`, each
+ * The calendar's title bar: the month, navigation, the choice of view, and `actions`, each
  * with the props of an `IconButton`. It takes a second row when it is narrow.
  */
-const CalendarBar = ({ view, date, actions, onChangeView, onStep, onShowToday, onPickDate }) => {
+const CalendarBar = ({
+  view,
+  monthStart,
+  actions,
+  onChangeView,
+  onStep,
+  onShowToday,
+  onPickDate,
+}) => {
   const styles = useStyles();
   const { formatDate } = useFormatter();
-  const window = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const [size, handleLayout] = useLayoutSize();
-  const width = (size ?? window).width / window.fontScale;
+  const width = (size?.width ?? windowWidth) / fontScale;
   const isSingleRow = width >= SINGLE_ROW_WIDTH;
   const isSpacious = width >= SPACIOUS_WIDTH;
 
   const previousButton = <StepButton view={view} direction={-1} onStep={onStep} />;
   const nextButton = <StepButton view={view} direction={1} onStep={onStep} />;
   const viewSwitch = (
-    <View
-      style={isSingleRow ? { width: (isSpacious ? 300 : 240) * window.fontScale } : styles.fill}
-    >
+    <View style={isSingleRow ? { width: (isSpacious ? 300 : 240) * fontScale } : styles.fill}>
       <ViewSwitch
         label="View"
         options={VIEW_OPTIONS}
@@ -71,17 +86,13 @@ const CalendarBar = ({ view, date, actions, onChangeView, onStep, onShowToday, o
         <View style={[styles.row, styles.fill]}>
           <Touchable aria-label="Go to date" onPress={onPickDate} style={styles.title}>
             <Text variant="title" aria-live="polite" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {formatDate(date, isSpacious ? 'month' : 'shortMonth')}
+              {formatDate(monthStart, isSpacious ? 'month' : 'shortMonth')}
             </Text>
             <Icon name="chevron-down" size={16} tone="textMuted" />
           </Touchable>
         </View>
         {isSingleRow && previousButton}
-        <Touchable onPress={onShowToday} style={styles.today}>
-          <Text variant="smallLabel" tone="accent" maxFontSizeMultiplier={1.2}>
-            Today
-          </Text>
-        </Touchable>
+        <TodayButton onPress={onShowToday} />
         {isSingleRow && nextButton}
         {isSingleRow && viewSwitch}
         {actions.map((action) => (
@@ -120,4 +131,4 @@ const useStyles = createStylesHook((colours) => {
   };
 });
 
-export default CalendarBar;
+export default memo(CalendarBar);

@@ -2,6 +2,7 @@ import { createContext, memo, startTransition, useEffect, useLayoutEffect, useSt
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useLayoutSize } from './useLayoutSize.js';
 import { useSwipe } from './useSwipe.js';
+import { useValueAfterFrame } from './useValueAfterFrame.js';
 
 const SLOT_COUNT = 3;
 // Longer than the animation that ends a swipe.
@@ -28,11 +29,7 @@ const Page = memo(function Page({ position, sharedScroll, ...contentProps }) {
   }, [page, isCurrent]);
 
   // A change of `inert` restyles and repaints the whole page, so it waits for the next frame.
-  const [isInert, setIsInert] = useState(!isCurrent);
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsInert(!isCurrent));
-    return () => cancelAnimationFrame(frameId);
-  }, [isCurrent]);
+  const isInert = useValueAfterFrame(!isCurrent);
 
   return (
     <View

@@ -1,19 +1,17 @@
+import { getMonthStart } from '@daysheaf/core';
 import {
-  loadCalendarRange,
   refreshCalendars,
   selectAccounts,
   selectCalendars,
   selectIsFullyLoaded,
   selectSyncingAccountIds,
 } from '@daysheaf/store';
-import { Dialog, Notice, StatusMessage, useFormatter } from '@daysheaf/ui';
-import { CalendarBar, MonthPicker } from '@daysheaf/ui/calendar';
-import { useCallback, useEffect, useState } from 'react';
+import { Dialog, StatusMessage, useFormatter } from '@daysheaf/ui';
+import { CalendarBar, MonthPicker, useValueAfterFrame } from '@daysheaf/ui/calendar';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
 import CalendarFilterSheet from './CalendarFilterSheet.js';
-import CalendarNotices from './CalendarNotices.js';
-import NoCalendarsNotice from './NoCalendarsNotice.js';
+import PeriodNotices from './PeriodNotices.js';
 import PeriodPager from './PeriodPager.js';
 import { useCalendarImport } from './useCalendarImport.js';
 import { useCalendarPeriod } from './useCalendarPeriod.js';
@@ -31,17 +29,38 @@ const CalendarScreen = ({ route, navigation }) => {
   const { openNewEvent } = useOpenEvent();
   const { startImport, importDialog } = useCalendarImport();
   const isFullyLoaded = useSelector(selectIsFullyLoaded);
-  const isFirstSyncRunning = useIsFirstSyncRunning();
   const hasConnectedSources = useSelector(selectHasConnectedSources);
   const isSyncing = useSelector((state) => selectSyncingAccountIds(state).length > 0);
   const [overlayName, setOverlayName] = useState(null);
+  const shownRange = useValueAfterFrame(period.range);
+  const dateRef = useRef(period.date);
   useEffect(() => {
-    dispatch(loadCalendarRange(period.range));
-  }, [dispatch, period.range]);
+    dateRef.current = period.date;
+  });
 
-  const changeView = useCallback((view) => showPeriod({ view }), [showPeriod]);
-  const openFilter = useCallback(() => setOverlayName('filter'), []);
-  const refresh = useCallback(() => dispatch(refreshCalendars()), [dispatch]);
+  const barProps = useMemo(
+    () => ({
+      actions: [
+        hasConnectedSources && {
+          icon: 'refresh',
+          label: 'Refresh',
+          isBusy: isSyncing,
+          onPress: () => dispatch(refreshCalendars()),
+        },
+        { icon: 'options-outline', label: 'Calendars', onPress: () => setOverlayName('filter') },
+        {
+          icon: 'add',
+          label: 'New event',
+          isPrimary: true,
+          onPress: () => openNewEvent({ date: dateRef.current }),
+        },
+      ].filter(Boolean),
+      onChangeView: (view) => showPeriod({ view }),
+      onShowToday: () => showPeriod({ date: today }),
+      onPickDate: () => setOverlayName('datePicker'),
+    }),
+    [dispatch, hasConnectedSources, isSyncing, openNewEvent, showPeriod, today],
+  );
   const closeOverlay = () => setOverlayName(null);
   const pickDate = (date) => {
     closeOverlay();
@@ -56,33 +75,11 @@ const CalendarScreen = ({ route, navigation }) => {
     <>
       <CalendarBar
         view={period.view}
-        date={period.date}
-        actions={[
-          hasConnectedSources && {
-            icon: 'refresh',
-            label: 'Refresh',
-            isBusy: isSyncing,
-            onPress: refresh,
-          },
-          { icon: 'options-outline', label: 'Calendars', onPress: openFilter },
-          {
-            icon: 'add',
-            label: 'New event',
-            isPrimary: true,
-            onPress: () => openNewEvent({ date: period.date }),
-          },
-        ].filter(Boolean)}
-        onChangeView={changeView}
+        monthStart={getMonthStart(period.date)}
         onStep={stepPeriod}
-        onShowToday={() => showPeriod({ date: today })}
-        onPickDate={() => setOverlayName('datePicker')}
+        {...barProps}
       />
-      {isFirstSyncRunning ? (
-        <Notice isBanner message="Fetching your events" />
-      ) : (
-        <CalendarNotices range={period.range} />
-      )}
-      <NoCalendarsNotice />
+      <PeriodNotices range={shownRange} />
       {isFullyLoaded ? (
         <PeriodPager period={period} onShowPeriod={showPeriod} onStep={stepPeriod} />
       ) : (

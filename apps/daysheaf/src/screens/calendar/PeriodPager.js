@@ -6,7 +6,6 @@ import { CalendarGrid, Pager } from '@daysheaf/ui/calendar';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { describeGridOccurrence } from './describeGridOccurrence.js';
-import IncompleteSeriesNotice from './IncompleteSeriesNotice.js';
 import MonthAgenda from './MonthAgenda.js';
 import OverflowDialog from './OverflowDialog.js';
 import { useEventChanges } from './useEventChanges.js';
@@ -63,7 +62,6 @@ const PeriodPager = ({ period, onShowPeriod, onStep }) => {
 
   return (
     <>
-      <IncompleteSeriesNotice eventIds={readOccurrences(period.range).incompleteEventIds} />
       <Pager index={getPeriodIndex(period, firstWeekday)} renderPage={renderPage} onStep={onStep} />
       {overflowItem && <OverflowDialog item={overflowItem} onClose={() => setOverflowItem(null)} />}
       {changeDialog}

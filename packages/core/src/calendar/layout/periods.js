@@ -88,7 +88,8 @@ export function getPeriod({ view, date, firstWeekday, timeZone }) {
  */
 export function getAdjacentDate({ view, date }, direction) {
   const [unit, count] = VIEW_STEPS[view];
-  return shiftDate(view === 'agenda' ? getMonthStart(date) : date, { [unit]: count * direction });
+  if (unit === 'days') return formatEventTime(Date.parse(date) + direction * count * DAY_MS, true);
+  return shiftDate(view === 'agenda' ? getMonthStart(date) : date, { months: direction });
 }
 
 // 5 January 1970, day 4 of the epoch, was a Monday.
