@@ -95,13 +95,14 @@ test('an account is renamed, reconnected and removed from every device', async (
 
 test('an account can be disconnected but not added after the plan has expired', async ({
   page,
-  seedAccount,
+  email,
+  control,
   signInOnTuesday,
   createSource,
 }) => {
   const source = await createSource('iCloud');
   await source.connect(await signInOnTuesday(page));
-  await seedAccount({ plan: { plan: 'yearly', status: 'expired', expiresAt: 1 } });
+  await control.setBillingMode(email, 'expired', { notifyBackend: true });
   await expect(getRegion(page, 'Add an account')).toContainText('needs a plan');
 
   await getButton(page, 'Disconnect').click();

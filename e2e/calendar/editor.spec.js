@@ -76,17 +76,18 @@ test('invalid times are refused, and the typed text survives a reload and a dele
 }) => {
   await seedAccount({ records: SAMPLE_WEEK });
   await signIn(page);
-  await editEvent(page, 'Lunch at the market', { Notes: 'Bring cash', 'End time': '8am' });
+  await editEvent(page, 'Team stand-up', { Notes: 'Demo the prototype', 'End time': '8am' });
   await expect(getDialog(page, 'Edit event')).toContainText('Not saved yet');
   await page.reload();
-  await expect(getTextbox(page, 'Notes')).toHaveValue('Bring cash');
+  await expect(getTextbox(page, 'Notes')).toHaveValue('Demo the prototype');
 
   const secondPage = await signIn(await openDevice());
-  await getEventRows(secondPage, 'Lunch at the market').click();
+  await getEventRows(secondPage, 'Team stand-up').click();
   await getButton(secondPage, 'Delete event').click();
+  await getButton(secondPage, 'This event').click();
   await expect(page.getByText('Saving adds it as a new event')).toBeVisible();
   await getSwitch(page, 'All day').click();
   await getButton(page, 'Save').click();
-  await getEventRows(secondPage, 'Lunch at the market, All day.*Personal').click();
-  await expect(getDialog(secondPage, 'Event')).toContainText('Bring cash');
+  await getEventRows(secondPage, 'Team stand-up, All day').click();
+  await expect(getDialog(secondPage, 'Event')).toContainText('Demo the prototype');
 });

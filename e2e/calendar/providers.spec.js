@@ -133,7 +133,7 @@ test('offline edits survive a reload, and never overwrite a change at the source
   const workshop = { location: 'Room 9', notes: 'Bring a laptop' };
   await source.expectEvents([{ location: 'Room 9' }, workshop]);
   await getButton(page, 'Review').click();
-  await expect(getDialog(page, 'Unsaved changes')).toContainText(/Room 1.*Room 9/);
+  await expect(getDialog(page, 'Unsaved changes')).toContainText(/Room 1.*Room 9/s);
   await expectAccessible(page);
   await getButton(page, 'Apply anyway').click();
   await source.expectEvents([{ location: 'Room 1' }, workshop]);

@@ -34,6 +34,7 @@ export { default as Card } from './src/lists/Card.js';
 export { default as CheckRow } from './src/lists/CheckRow.js';
 export { default as ListGroup } from './src/lists/ListGroup.js';
 export { default as ListRow } from './src/lists/ListRow.js';
+export { default as BottomSheet } from './src/modals/BottomSheet.js';
 export { default as DetailPane } from './src/modals/DetailPane.js';
 export { default as Dialog } from './src/modals/Dialog.js';
 export { default as SidePanel } from './src/modals/SidePanel.js';

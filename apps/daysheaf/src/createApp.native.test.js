@@ -62,20 +62,6 @@ test('a save that the device cannot store is shown and keeps the typed text', as
   expect(screen.getByDisplayValue('The fern too')).toBeOnTheScreen();
 });
 
-test('the calendar shows an event and renames its calendar', async () => {
-  await renderSubscriberApp();
-  await pressControl('tab', 'Calendar');
-  await pressControl('button', /^Design review/);
-  expect(screen.getByText('11:00 – 12:00')).toBeOnTheScreen();
-  await pressControl('button', 'Close');
-
-  await pressControl('button', 'Calendars');
-  await pressControl('button', 'Edit Work');
-  await enterText('Name', 'Office');
-  await pressControl('button', 'Save');
-  expect(screen.getByRole('button', { name: /^Design review.*Office/ })).toBeOnTheScreen();
-});
-
 test('the app lock engages after a minute in the background, not before', async () => {
   const authenticate = jest.fn().mockResolvedValue(true);
   const { appLifecycle } = await renderSubscriberApp({

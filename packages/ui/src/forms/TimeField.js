@@ -7,7 +7,7 @@ import TextField from './TextField.js';
 /** The message for text that `parseTimeOfDay` refuses. */
 export const INVALID_TIME_MESSAGE = 'Enter a time such as 9:30 am or 14:00.';
 
-/** A typed time with shortcuts. `value` is the typed text; `presets` are `HH:mm` times. */
+/** A typed time. `value` is the typed text; the optional `presets` are `HH:mm` shortcuts. */
 const TimeField = ({ label, value, presets, onChangeText, ...textFieldProps }) => {
   const { formatTimeOfDay } = useFormatter();
   const time = parseTimeOfDay(value);
@@ -23,16 +23,18 @@ const TimeField = ({ label, value, presets, onChangeText, ...textFieldProps }) =
         onBlur={() => time && onChangeText(formatTimeOfDay(time))}
         {...textFieldProps}
       />
-      <Stack role="radiogroup" aria-label={`${label} shortcuts`} direction="wrap">
-        {presets.map((preset) => (
-          <Chip
-            key={preset}
-            label={formatTimeOfDay(preset)}
-            isSelected={preset === time}
-            onPress={() => onChangeText(formatTimeOfDay(preset))}
-          />
-        ))}
-      </Stack>
+      {presets && (
+        <Stack role="radiogroup" aria-label={`${label} shortcuts`} direction="wrap">
+          {presets.map((preset) => (
+            <Chip
+              key={preset}
+              label={formatTimeOfDay(preset)}
+              isSelected={preset === time}
+              onPress={() => onChangeText(formatTimeOfDay(preset))}
+            />
+          ))}
+        </Stack>
+      )}
     </Stack>
   );
 };

@@ -1,5 +1,5 @@
 import { selectDeviceCalendarState } from '@daysheaf/store';
-import { Button, Dialog, ListGroup, ListRow, Notice, Spinner, Text } from '@daysheaf/ui';
+import { Button, Dialog, Notice, Spinner, Text } from '@daysheaf/ui';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../context/ServicesContext.js';
@@ -36,14 +36,14 @@ const AdminConsentDialog = ({ onUseLink, onClose }) => {
       )}
       {requestText && (
         <>
+          <Text variant="small" numberOfLines={3} selectable>
+            “{requestText}”
+          </Text>
           <Button
             icon={isCopied ? 'checkmark' : 'copy-outline'}
             label={isCopied ? 'Copied' : 'Copy request'}
             onPress={async () => setIsCopied(await clipboard.copyText(requestText))}
           />
-          <ListGroup>
-            <ListRow description={requestText} />
-          </ListGroup>
         </>
       )}
       <Text variant="label" headingLevel={3}>

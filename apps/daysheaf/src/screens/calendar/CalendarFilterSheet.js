@@ -1,8 +1,15 @@
 import { SPACING } from '@daysheaf/config';
 import { getOrCompute } from '@daysheaf/core';
 import { selectCalendars, setCalendarSettings } from '@daysheaf/store';
-import { ColourDot, ColourField, ListGroup, ListRow, Stack, Toggle } from '@daysheaf/ui';
-import BottomSheet from '@daysheaf/ui/BottomSheet';
+import {
+  BottomSheet,
+  ColourDot,
+  ColourField,
+  ListGroup,
+  ListRow,
+  Stack,
+  Toggle,
+} from '@daysheaf/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

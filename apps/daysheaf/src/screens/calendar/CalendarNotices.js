@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { createLazyComponent } from '../../shared/createLazyComponent.js';
+import { useDelayedFlag } from '../../shared/useDelayedFlag.js';
 
 const RefusedChangesDialog = createLazyComponent(() => import('./RefusedChangesDialog.js'));
 
@@ -25,6 +26,8 @@ const PROBLEM_TEXTS = {
   devicePermission: () => 'needs calendar access',
 };
 const REFRESHABLE_KINDS = ['stale', 'notLoaded', 'loading'];
+// Online, these problems usually end within one request, and a notice would only shift the page.
+const REFRESHABLE_NOTICE_DELAY_MS = 1_500;
 
 const selectIsCacheOffline = (state) =>
   selectSyncStatus(state).state === 'offline' && selectAccounts(state).length > 0;
@@ -35,17 +38,19 @@ const SourceNotice = ({ range, isBanner }) => {
   const { openTool } = useAppNavigation();
   const problems = useSelector((state) => selectSourceProblems(state, range));
   const isOffline = useSelector(selectIsCacheOffline);
+  const isRefreshable = problems.every(({ kind }) => REFRESHABLE_KINDS.includes(kind));
+  const hasPersisted = useDelayedFlag(problems.length > 0, REFRESHABLE_NOTICE_DELAY_MS);
+  if (!isOffline && isRefreshable && !hasPersisted) return null;
+
   const sentences = problems.map(
     (problem) => `“${problem.label}” ${PROBLEM_TEXTS[problem.kind](problem, formatter)}.`,
   );
   if (isOffline) sentences.unshift('Offline. Showing saved events.');
-  if (sentences.length === 0) return null;
-
   const message = sentences.join(' ');
   if (problems.every(({ kind }) => kind === 'loading')) {
     return <Notice message={message} isBanner={isBanner} />;
   }
-  const action = problems.every(({ kind }) => REFRESHABLE_KINDS.includes(kind))
+  const action = isRefreshable
     ? { label: 'Try again', onPress: () => dispatch(refreshCalendars()) }
     : { label: 'Details', onPress: () => openTool('accounts') };
   return <Notice severity="warning" message={message} action={action} isBanner={isBanner} />;

@@ -1,4 +1,4 @@
-import { getInstantMs } from '@daysheaf/core';
+import { getInstantMs, splitRule } from '@daysheaf/core';
 import { discardCommand, retryCommand } from '@daysheaf/store';
 import { Button, Dialog, ListGroup, ListRow, Stack, Text, useFormatter } from '@daysheaf/ui';
 import { describeProviderFailure } from '../../shared/describeProviderFailure.js';
@@ -24,7 +24,7 @@ function describeTimes({ allDay, start, end }, formatter) {
 const FIELD_TEXTS = {
   title: (title) => ['Title', title],
   times: (times, formatter) => ['When', describeTimes(times, formatter)],
-  rule: (rule) => ['Repeats', rule ? 'yes' : 'no'],
+  rule: (rule) => ['Repeat', rule && splitRule(rule).FREQ?.toLowerCase()],
   location: (location) => ['Location', location],
   guests: (guests) => ['Guests', guests.join(', ')],
   alerts: (alerts, formatter) => [
@@ -34,11 +34,14 @@ const FIELD_TEXTS = {
   notes: (notes) => ['Notes', notes],
 };
 
-function describeFields(fields, formatter) {
-  return Object.entries(FIELD_TEXTS)
-    .filter(([name]) => fields && name in fields)
-    .map(([name, getTexts]) => getTexts(fields[name], formatter))
-    .map(([label, text]) => `${label}: ${text || 'none'}`)
+/** Lists the fields that have a value, and the empty ones that are in `conflictingFields`. */
+function describeFields(fields, conflictingFields, formatter) {
+  return Object.keys(FIELD_TEXTS)
+    .filter((name) => name in fields)
+    .flatMap((name) => {
+      const [label, text] = FIELD_TEXTS[name](fields[name], formatter);
+      return text || name in conflictingFields ? `${label}: ${text || 'none'}` : [];
+    })
     .join('\n');
 }
 
@@ -46,9 +49,10 @@ const RefusedChange = ({ command: { id, reason, details, summary } }) => {
   const dispatch = useReportingDispatch();
   const formatter = useFormatter();
   const isConflict = ['conflict', 'textShortened'].includes(reason);
+  const current = details?.current ?? {};
   const versions = [
-    { overline: 'Yours', title: describeFields(summary.fields, formatter) },
-    { overline: 'In the calendar now', title: describeFields(details?.current, formatter) },
+    { overline: 'Yours', title: describeFields(summary.fields, current, formatter) },
+    { overline: 'In the calendar now', title: describeFields(current, current, formatter) },
   ].filter(({ title }) => title);
 
   return (

@@ -37,19 +37,20 @@ const NoCalendarsGroup = ({ onImport }) => {
 const NoEventsGroup = ({ dayRange, onImport }) => {
   const { openTool } = useAppNavigation();
   const hasCalendars = useSelector(selectHasCalendars);
-  const isComplete = useSelector((state) => selectSourceProblems(state, dayRange).length === 0);
-  if (useIsFirstSyncRunning())
+  const problems = useSelector((state) => selectSourceProblems(state, dayRange));
+  if (useIsFirstSyncRunning() || problems.some(({ kind }) => kind === 'loading')) {
     return (
       <ListGroup>
         <ListRow leading={<Spinner />} title="Fetching your events" />
       </ListGroup>
     );
+  }
   if (!hasCalendars) return <NoCalendarsGroup onImport={onImport} />;
   return (
     <ListGroup>
       <ListRow
         icon="calendar-clear-outline"
-        title={isComplete ? 'No events today' : 'Today’s events may be missing'}
+        title={problems.length === 0 ? 'No events today' : 'Today’s events may be missing'}
         description="See the other days in Calendar."
         trailingIcon="chevron-forward"
         onPress={() => openTool('calendar')}

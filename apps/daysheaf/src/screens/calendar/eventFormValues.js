@@ -12,10 +12,10 @@ const MAX_REPEAT_NUMBER = 999;
 
 /** Splits typed or pasted addresses. In a list with `Name <address>` entries, names are dropped. */
 function splitAddresses(text) {
-  const words = text.match(/[^\s,;<>"]+/g) ?? [];
-  return text.includes('<')
-    ? words.filter((word) => word.includes('@') || text.includes(`<${word}`))
-    : words;
+  const hasNames = text.includes('<');
+  return (text.match(/<?[^\s,;<>"]+/g) ?? [])
+    .filter((word) => !hasNames || /^<|@/.test(word))
+    .map((word) => word.replace('<', ''));
 }
 
 /** @returns {string[]} The added guests, with the valid addresses that are still in the input. */
