@@ -25,9 +25,9 @@ const PROBLEM_TEXTS = {
     `has ${formatCount(skippedEventCount, 'unreadable event')}`,
   devicePermission: () => 'needs calendar access',
 };
-const REFRESHABLE_KINDS = ['stale', 'notLoaded', 'loading'];
-// Online, these problems usually end within one request, and a notice would only shift the page.
-const REFRESHABLE_NOTICE_DELAY_MS = 1_500;
+// Online, these usually end within one request, and a notice would only shift the page.
+const BRIEF_KINDS = ['stale', 'notLoaded', 'loading'];
+const BRIEF_PROBLEM_DELAY_MS = 1_500;
 
 const selectIsCacheOffline = (state) =>
   selectSyncStatus(state).state === 'offline' && selectAccounts(state).length > 0;
@@ -38,19 +38,19 @@ const SourceNotice = ({ range, isBanner }) => {
   const { openTool } = useAppNavigation();
   const problems = useSelector((state) => selectSourceProblems(state, range));
   const isOffline = useSelector(selectIsCacheOffline);
-  const isRefreshable = problems.every(({ kind }) => REFRESHABLE_KINDS.includes(kind));
-  const hasPersisted = useDelayedFlag(problems.length > 0, REFRESHABLE_NOTICE_DELAY_MS);
-  if (!isOffline && isRefreshable && !hasPersisted) return null;
+  const hasOnlyKinds = (kinds) => problems.every(({ kind }) => kinds.includes(kind));
+  const hasPersisted = useDelayedFlag(problems.length > 0, BRIEF_PROBLEM_DELAY_MS);
+  if (!isOffline && hasOnlyKinds(BRIEF_KINDS) && !hasPersisted) return null;
 
   const sentences = problems.map(
     (problem) => `“${problem.label}” ${PROBLEM_TEXTS[problem.kind](problem, formatter)}.`,
   );
   if (isOffline) sentences.unshift('Offline. Showing saved events.');
   const message = sentences.join(' ');
-  if (problems.every(({ kind }) => kind === 'loading')) {
+  if (hasOnlyKinds(['loading'])) {
     return <Notice message={message} isBanner={isBanner} />;
   }
-  const action = isRefreshable
+  const action = hasOnlyKinds([...BRIEF_KINDS, 'failed'])
     ? { label: 'Try again', onPress: () => dispatch(refreshCalendars()) }
     : { label: 'Details', onPress: () => openTool('accounts') };
   return <Notice severity="warning" message={message} action={action} isBanner={isBanner} />;
