@@ -22,6 +22,7 @@ import {
   listAgenda,
   listProblemKinds,
   listProblems,
+  recordChanges,
   setPlanStatus,
   throwReason,
   updateOccurrence,
@@ -54,8 +55,9 @@ test('a connection resolves once the account is listed, while its first sync con
   expect(device.select(selectSyncingAccountIds)).toEqual([accountId]);
   expect(listProblems(device)).toMatchObject([{ kind: 'loading', accountId }]);
 
+  const problemKinds = recordChanges(device, listProblemKinds);
   await advanceTime(MINUTE_MS);
-  expect(listProblems(device)).toEqual([]);
+  expect(problemKinds).toEqual([[]]);
   expect(spy.mock.calls.slice(2)).toEqual([
     [
       'syncCalendarAccount',

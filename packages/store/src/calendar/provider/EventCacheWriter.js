@@ -16,7 +16,9 @@ export class EventCacheWriter {
   #storage;
   #signal;
   #readDocument;
-  #storedIndex;
+
+  /** @type {import('./eventCache.js').DeviceIndex} As this attempt last read or wrote it. */
+  index;
 
   /**
    * @param {{services: object, runtime: object}} context
@@ -26,7 +28,7 @@ export class EventCacheWriter {
    */
   static async open(context, accountId, signal) {
     const writer = new EventCacheWriter(context, accountId, signal);
-    writer.#storedIndex = (await writer.#storage.read()).eventIndexes[accountId];
+    writer.index = (await writer.#storage.read()).eventIndexes[accountId] ?? EMPTY_INDEX;
     return writer;
   }
 
@@ -37,11 +39,6 @@ export class EventCacheWriter {
     this.#signal = signal;
     this.#readDocument = (getPath, id) =>
       services.recordBackend.readCacheDocument({ uid, path: getPath(uid, id) });
-  }
-
-  /** @returns {import('./eventCache.js').DeviceIndex} */
-  get index() {
-    return this.#storedIndex ?? EMPTY_INDEX;
   }
 
   /** Resolves to the server's `{hash, months, chunks}`. */
@@ -94,7 +91,8 @@ export class EventCacheWriter {
   async #write({ index: content, settledIds = [], values }) {
     const index = content && { ...content, generation: this.index.generation + 1 };
     await this.#storage.update(({ commands, eventIndexes }) => {
-      if (this.#signal.aborted || !isEqual(eventIndexes[this.#accountId], this.#storedIndex)) {
+      const { generation } = eventIndexes[this.#accountId] ?? EMPTY_INDEX;
+      if (this.#signal.aborted || generation !== this.index.generation) {
         throw new ServiceError('contention', 'Another tab writes the event cache.');
       }
       return {
@@ -103,6 +101,6 @@ export class EventCacheWriter {
         values,
       };
     });
-    this.#storedIndex = index;
+    this.index = index;
   }
 }

@@ -51,10 +51,11 @@ function findAccountProblem(state, account, months) {
   if (absentMonths.length > 0) {
     return { kind: (needsDownload || sync.isActive) && !isOffline ? 'loading' : 'notLoaded' };
   }
+  if (needsDownload && !isOffline && !isSending) return { kind: 'loading' };
   const ageMs = selectClock(state).nowMs - selectLastSyncAt(state, account);
   if (ageMs > CALENDAR_SYNC.staleAfterMs || (needsDownload && isOffline)) return { kind: 'stale' };
   const isInMemory = months.every((month) => state.accountData.loadedMonths.includes(month));
-  return !isInMemory || (needsDownload && !isSending) ? { kind: 'loading' } : null;
+  return isInMemory ? null : { kind: 'loading' };
 }
 
 function selectLastSyncAt(state, account) {

@@ -44,7 +44,7 @@ async function copyServerIndex({ writer, getState, readSentCommands }, version) 
     ...(writer.index.hash !== serverIndex.hash && { hash: null, accountRevision: 0 }),
   });
 
-  while (copiedMonths.length < serverIndex.months.length) {
+  while (serverIndex.months.some((month) => !copiedMonths.includes(month))) {
     const remainingMonths = serverIndex.months.filter((month) => !copiedMonths.includes(month));
     const { loadedMonths } = getState().accountData;
     const visibleMonths = remainingMonths.filter((month) => loadedMonths.includes(month));
