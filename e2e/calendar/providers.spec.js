@@ -124,8 +124,9 @@ test('offline edits survive a reload, and never overwrite a change at the source
   for (const title of ['Audit', 'Workshop']) {
     await source.call('changeEvent', { title, changes: { location: 'Room 9' } });
   }
-  await expectSyncStatus(page, 'Offline, 2 pending');
+  await expect(getDialog(page, 'Edit event')).toBeHidden();
   await page.reload();
+  await expectSyncStatus(page, 'Offline, 2 pending');
   await expect(page.getByRole('status').filter({ hasText: /^Offline\./ })).toBeVisible();
   await expect(getEventRows(page, 'Audit.*aiting to sync')).toBeVisible();
 

@@ -25,39 +25,55 @@ const getOccurrence = weakMapMemoize((event, timeZone) => ({
   key: `${getCalendarId(event)}:${event.eventId}:${event.start}`,
 }));
 
-function isConnected(calendar, providerCalendars, accounts) {
-  return providerCalendars.some((providerCalendar) => {
-    const account = accounts.find(({ id }) => id === providerCalendar.accountId);
-    return account && isSameCalendar(calendar, providerCalendar, account);
-  });
-}
+const selectUnconnectedCalendars = createSelector(
+  [
+    (state) => state.deviceCalendar.calendars,
+    selectEventsByMonth,
+    (state) => selectRecords(state, 'providerCalendars'),
+    (state) => selectRecords(state, 'accounts'),
+    (state) => state.accountData.eventChunks,
+  ],
+  (calendars, eventsByMonth, providerCalendars, accounts, chunks) => {
+    const isConnected = (calendar, providerCalendar) => {
+      const account = accounts.find(({ id }) => id === providerCalendar.accountId);
+      const listEvents = () => [
+        Object.values(eventsByMonth)
+          .flat()
+          .filter(({ calendarId }) => calendarId === calendar.id),
+        chunks.flatMap(
+          ({ calendarId, events }) => (calendarId === providerCalendar.id && events) || [],
+        ),
+      ];
+      return (
+        account &&
+        isSameCalendar(calendar, providerCalendar, { address: account.address, listEvents })
+      );
+    };
+    return calendars.filter(
+      (calendar) => !providerCalendars.some((other) => isConnected(calendar, other)),
+    );
+  },
+);
 
 /** @type {(state: object) => object[]} Without the calendars that a connected account also has. */
 export const selectDeviceCalendars = createSelector(
-  [
-    (state) => state.deviceCalendar.calendars,
-    (state) => selectRecords(state, 'providerCalendars'),
-    (state) => selectRecords(state, 'accounts'),
-    (state) => selectUserPreference(state, SETTINGS_KEY),
-  ],
-  (calendars, providerCalendars, accounts, settingsById) =>
-    calendars
-      .filter((calendar) => !isConnected(calendar, providerCalendars, accounts))
-      .map(({ id, name, colour, writable, isPrimary }) => ({
-        id: CALENDAR_ID_PREFIX + id,
-        source: 'device',
-        name,
-        colour: colour ?? CALENDAR_COLOURS[0].hex,
-        visible: true,
-        writable,
-        groupLabel: GROUP_LABEL,
-        accountId: null,
-        provider: null,
-        isPrimary,
-        supportsGuests: false,
-        maxAlertCount: LIMITS.eventAlertCount,
-        ...settingsById?.[CALENDAR_ID_PREFIX + id],
-      })),
+  [selectUnconnectedCalendars, (state) => selectUserPreference(state, SETTINGS_KEY)],
+  (calendars, settingsById) =>
+    calendars.map(({ id, name, colour, writable, isPrimary }) => ({
+      id: CALENDAR_ID_PREFIX + id,
+      source: 'device',
+      name,
+      colour: colour ?? CALENDAR_COLOURS[0].hex,
+      visible: true,
+      writable,
+      groupLabel: GROUP_LABEL,
+      accountId: null,
+      provider: null,
+      isPrimary,
+      supportsGuests: false,
+      maxAlertCount: LIMITS.eventAlertCount,
+      ...settingsById?.[CALENDAR_ID_PREFIX + id],
+    })),
   { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 

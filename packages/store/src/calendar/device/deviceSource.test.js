@@ -1,5 +1,6 @@
 import { getDateRange } from '@daysheaf/core';
 import { createFakeDeviceCalendar } from '../../../../../dev/fakes/createFakeDeviceCalendar.js';
+import { MemoryProvider } from '../../../../../dev/fakes/memoryServices.js';
 import { createTimes } from '../../../../core/src/calendar/testSupport/createEvent.js';
 import {
   createEvent,
@@ -16,6 +17,7 @@ import {
   setCalendarSettings,
   updateEvent,
 } from '../../../index.js';
+import { addEvents, setPlanStatus } from '../../testSupport/connectedCalendars.js';
 import {
   advanceTime,
   createServer,
@@ -162,19 +164,39 @@ test('a calendar that a connected account also has is listed once', async () => 
 });
 
 test.each([
-  [
-    'google',
-    { accountName: 'User@example.test', name: 'Events', ownerAddress: 'external-id' },
-    true,
-  ],
-  ['google', { accountName: 'other@example.test', name: 'Calendar' }, false],
-  ['icloud', { accountName: 'iCloud', name: 'Calendar' }, true],
-  ['microsoft', { accountName: 'Exchange', name: 'Calendar' }, false],
-])('a calendar of %s is the same as %j: %s', (provider, deviceCalendar, expected) => {
+  ['the same events', 'Boiler service', ['provider']],
+  ['other events', 'Dentist', ['provider', 'device']],
+])(
+  'a calendar named like a connected one with %s loses no event',
+  async (_, title, expectedSources) => {
+    const { backend, account } = createServer();
+    setPlanStatus(account, 'active');
+    const phone = await openPhone({ backend });
+    const { start, end } = listOccurrences(phone).find((event) => event.title === 'Boiler service');
+    const provider = new MemoryProvider(account, {
+      provider: 'icloud',
+      calendars: [{ name: 'Home' }],
+    });
+    const times = { allDay: false, start, end, timeZone: 'Europe/Berlin' };
+    addEvents(provider, [{ title, times }]);
+    await phone.returnToForeground();
+
+    const calendars = phone.select(selectCalendars).filter(({ name }) => name === 'Home');
+    expect(calendars.map(({ source }) => source)).toEqual(expectedSources);
+    expect(listTitles(phone).sort()).toEqual([
+      ...new Set(['Boiler service', title, 'Track session']),
+    ]);
+  },
+);
+
+test.each([
+  [{ accountName: 'User@example.test', name: 'Events', ownerAddress: 'external-id' }, true],
+  [{ accountName: 'other@example.test', name: 'Calendar' }, false],
+])('the address of %j identifies a connected calendar: %s', (deviceCalendar, expected) => {
   const providerCalendar = { name: 'Calendar', externalId: 'external-id' };
-  expect(
-    isSameCalendar(deviceCalendar, providerCalendar, { provider, address: 'user@example.test' }),
-  ).toBe(expected);
+  expect(isSameCalendar(deviceCalendar, providerCalendar, { address: 'user@example.test' })).toBe(
+    expected,
+  );
 });
 
 test('only an event with the same title, start and end is a duplicate', () => {

@@ -2,21 +2,28 @@ const isSameText = (left, right) => left.toLowerCase() === right.toLowerCase();
 const getContentKey = ({ title, start, end }) => `${start} ${end} ${title.trim()}`;
 
 /**
- * Tests whether a device calendar is also a connected account's. iOS names an account by its
- * description. One such as "Exchange" can be any account, so its calendars stay listed.
+ * Tests whether a device calendar is also a connected account's. iOS names an account by a
+ * description such as "iCloud" or "Exchange", which fits any address, so there the two calendars
+ * must share most of their events.
  * @param {{name: string, accountName: string, ownerAddress: string | null}} deviceCalendar
  * @param {object} providerCalendar
- * @param {object} account The record of `providerCalendar.accountId`.
+ * @param {object} context
+ * @param {string} context.address The connected account's.
+ * @param {() => object[][]} context.listEvents Gives the loaded events of both calendars.
  * @returns {boolean}
  */
-export function isSameCalendar({ name, accountName, ownerAddress }, providerCalendar, account) {
-  const isSameAccount =
-    [accountName, name].some((text) => isSameText(text, account.address)) ||
-    (account.provider === 'icloud' && accountName === 'iCloud');
-  return (
-    isSameAccount &&
-    (isSameText(name, providerCalendar.name) || ownerAddress === providerCalendar.externalId)
-  );
+export function isSameCalendar(
+  { name, accountName, ownerAddress },
+  providerCalendar,
+  { address, listEvents },
+) {
+  if (!isSameText(name, providerCalendar.name) && ownerAddress !== providerCalendar.externalId) {
+    return false;
+  }
+  if ([accountName, name].some((text) => isSameText(text, address))) return true;
+  if (accountName.includes('@')) return false;
+  const [deviceEvents, providerEvents] = listEvents();
+  return removeDuplicateOccurrences(deviceEvents, providerEvents).length < deviceEvents.length / 2;
 }
 
 /**
