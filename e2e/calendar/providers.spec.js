@@ -84,7 +84,12 @@ test('an invitation is answered and joined, but not edited', async ({
   createSource,
 }) => {
   const meetingUrl = 'https://teams.microsoft.com/l/meetup-join/1';
-  const invitation = { organiser: 'design@example.test', attendees: [{ email }], meetingUrl };
+  const invitation = {
+    organiser: 'design@example.test',
+    attendees: [{ email }],
+    meetingUrl,
+    notes: 'Read https://example.test/plan, not file:///plan or javascript:alert(1).',
+  };
   const source = await createSource('Outlook', {
     events: [createSeedEvent('Roadmap', 0, invitation)],
   });
@@ -103,6 +108,8 @@ test('an invitation is answered and joined, but not edited', async ({
   await page.evaluate(() => (window.open = (url) => (window.openedUrl = url)));
   await getButton(page, 'Join').click();
   expect(await page.evaluate(() => window.openedUrl)).toBe(meetingUrl);
+  await page.getByRole('link').press('Enter');
+  expect(await page.evaluate(() => window.openedUrl)).toBe('https://example.test/plan');
 });
 
 test('offline edits survive a reload, and never overwrite a change at the source silently', async ({

@@ -13,6 +13,7 @@ import {
 import { useServices } from '../../context/ServicesContext.js';
 import AttendeeList from './AttendeeList.js';
 import { describeLeadTime } from './describeLeadTime.js';
+import LinkedText from './LinkedText.js';
 import { describePeriod, getEventTitle } from './occurrenceTexts.js';
 import { describeForeignTime } from './timeZones.js';
 import { useEventChanges } from './useEventChanges.js';
@@ -84,7 +85,7 @@ const EventDetail = ({ details, onEdit, onClose }) => {
       {attendees.length > 0 && <AttendeeList attendees={attendees} />}
       {fields.notes !== '' && (
         <FormField label="Notes">
-          <Text selectable>{fields.notes}</Text>
+          <LinkedText text={fields.notes} />
         </FormField>
       )}
       {changeDialog}

@@ -65,9 +65,11 @@ function convertToRule(values, times, baseFields) {
  * @returns {object} The editor's input values.
  */
 export function convertToValues({ times, rule, isSeries, ...fields }, formatter) {
+  // Sources also report UTC for an event that was given no zone.
+  const timeZone = times.timeZone === 'UTC' && !isSeries ? null : times.timeZone;
   return {
     ...fields,
-    schedule: convertToSchedule(times, formatter),
+    schedule: convertToSchedule({ ...times, timeZone }, formatter),
     repeat: convertToRepeat({ rule, times, isSeries }),
     guestText: '',
   };

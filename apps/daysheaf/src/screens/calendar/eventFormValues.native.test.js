@@ -58,6 +58,15 @@ test('another time zone keeps the wall-clock times', () => {
   expect(times).toMatchObject({ start: '2027-03-10T02:00:00Z', timeZone: 'Asia/Tokyo' });
 });
 
+test('a single event in UTC is edited in the device’s zone', () => {
+  const { times, ...fields } = createFields({});
+  const { schedule } = convertToValues(
+    { ...fields, times: { ...times, timeZone: 'UTC' } },
+    formatter,
+  );
+  expect(schedule).toMatchObject({ startTime: '11:00 AM', timeZone: 'America/New_York' });
+});
+
 test('the end follows a new start, also past midnight', () => {
   const { schedule } = convertToValues(createFields({}), formatter);
   expect(keepDuration({ ...schedule, startTime: '23:30' }, schedule, formatter)).toMatchObject({
