@@ -18,6 +18,13 @@ export async function openCalendar(page, view, date) {
   await expect(page.getByRole('radio', { name: view })).toBeChecked();
 }
 
+// `scrollIntoView` would also scroll the app's root towards the hidden toast.
+const scrollToCentre = (area, y) =>
+  area.evaluate((element, centre) => {
+    const viewport = element.closest('[tabindex="0"]');
+    if (viewport) viewport.scrollTop = centre - viewport.clientHeight / 2;
+  }, y);
+
 async function createPointer(page) {
   if (!(await page.evaluate(() => navigator.maxTouchPoints > 0))) {
     const move = ({ x, y }) => page.mouse.move(x, y);
@@ -61,10 +68,12 @@ export async function dragPointer(page, from, { x = 0, y = 0, isImmediate, befor
  * @param {{minutes?: number, days?: number, isResize?: boolean, beforeDrop?: Function}} options
  */
 export async function dragEvent(event, { minutes = 0, days = 0, isResize, ...options }) {
-  const areaWidth = await event.evaluate((element) => {
-    element.scrollIntoView({ block: 'center' });
-    return element.parentElement.offsetWidth;
-  });
+  const area = event.locator('..');
+  await scrollToCentre(
+    area,
+    await event.evaluate(({ offsetTop, offsetHeight }) => offsetTop + offsetHeight / 2),
+  );
+  const areaWidth = (await area.boundingBox()).width;
   const { x, y, width, height } = await event.boundingBox();
   const from = isResize
     ? { x: x + width - 4, y: y + height - 4 }
@@ -76,12 +85,7 @@ export async function dragEvent(event, { minutes = 0, days = 0, isResize, ...opt
 /** Scrolls the week to `hour` and returns the point of that hour in the column `dayIndex`. */
 export async function findSlot(page, dayIndex, hour) {
   const area = getGridArea(page, 'Hours');
-  await area.evaluate(
-    (element, top) => {
-      element.closest('[tabindex="0"]').scrollTop = top;
-    },
-    (hour - 2) * HOUR_HEIGHT,
-  );
+  await scrollToCentre(area, hour * HOUR_HEIGHT);
   const { x, y, width } = await area.boundingBox();
   return { x: x + ((dayIndex + 0.5) * width) / 7, y: y + hour * HOUR_HEIGHT + 4 };
 }

@@ -6,12 +6,12 @@ import Touchable from '../buttons/Touchable.js';
 import SegmentedControl from '../forms/SegmentedControl.js';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
-import { useFormatter } from '../theme/FormatterContext.js';
+import { useIsWideLayout } from '../layout/useIsWideLayout.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import { useLayoutSize } from './useLayoutSize.js';
 
 const SINGLE_ROW_WIDTH = 672;
-const SPACIOUS_WIDTH = 860;
+const SPACIOUS_WIDTH = 920;
 const VIEW_OPTIONS = [
   { value: 'day', label: 'Day' },
   { value: 'week', label: 'Week' },
@@ -48,7 +48,8 @@ const ActionButton = memo(IconButton);
  */
 const CalendarBar = ({
   view,
-  monthStart,
+  title,
+  shortTitle,
   actions,
   onChangeView,
   onStep,
@@ -56,8 +57,8 @@ const CalendarBar = ({
   onPickDate,
 }) => {
   const styles = useStyles();
-  const { formatDate } = useFormatter();
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isWideLayout = useIsWideLayout();
   const [size, handleLayout] = useLayoutSize();
   const width = (size?.width ?? windowWidth) / fontScale;
   const isSingleRow = width >= SINGLE_ROW_WIDTH;
@@ -78,7 +79,7 @@ const CalendarBar = ({
   );
 
   return (
-    <View style={styles.bar} onLayout={handleLayout}>
+    <View style={[styles.bar, isWideLayout && styles.tallBar]} onLayout={handleLayout}>
       <Text headingLevel={1} style={styles.heading}>
         Calendar
       </Text>
@@ -86,7 +87,7 @@ const CalendarBar = ({
         <View style={[styles.row, styles.fill]}>
           <Touchable aria-label="Go to date" onPress={onPickDate} style={styles.title}>
             <Text variant="title" aria-live="polite" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {formatDate(monthStart, isSpacious ? 'month' : 'shortMonth')}
+              {isSpacious ? title : shortTitle}
             </Text>
             <Icon name="chevron-down" size={16} tone="textMuted" />
           </Touchable>
@@ -121,6 +122,7 @@ const useStyles = createStylesHook((colours) => {
       borderBottomColor: colours.headerRule,
       backgroundColor: colours.surface,
     },
+    tallBar: { minHeight: 72, justifyContent: 'center' },
     heading: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
     row,
     titleRow: { paddingHorizontal: SPACING.xs },

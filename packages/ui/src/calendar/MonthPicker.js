@@ -1,4 +1,4 @@
-import { RADII, SPACING } from '@daysheaf/config';
+import { LAYOUT, RADII, SPACING } from '@daysheaf/config';
 import { getMonthStart, listMonthWeeks } from '@daysheaf/core';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -8,8 +8,11 @@ import { useFormatter } from '../theme/FormatterContext.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import MonthStepper from './MonthStepper.js';
 
-/** A month grid that selects one `YYYY-MM-DD` date. */
-const MonthPicker = ({ value, hasYearSteps, onChange }) => {
+/**
+ * A month grid that selects one `YYYY-MM-DD` date. With `isInDialog` it also steps by years, and
+ * keeps its height so that the buttons stay under the pointer.
+ */
+const MonthPicker = ({ value, isInDialog, onChange }) => {
   const styles = useStyles();
   const { today, firstWeekday, formatDate, formatDayNumber } = useFormatter();
   const [monthStart, setMonthStart] = useState(getMonthStart(value ?? today));
@@ -37,7 +40,7 @@ const MonthPicker = ({ value, hasYearSteps, onChange }) => {
 
   return (
     <View style={styles.picker}>
-      <MonthStepper monthStart={monthStart} hasYearSteps={hasYearSteps} onChange={setMonthStart} />
+      <MonthStepper monthStart={monthStart} hasYearSteps={isInDialog} onChange={setMonthStart} />
       <View aria-hidden style={styles.week}>
         {weeks[1].map((date) => (
           <Text key={date} variant="smallLabel" tone="textMuted" isCentred style={styles.cell}>
@@ -45,7 +48,11 @@ const MonthPicker = ({ value, hasYearSteps, onChange }) => {
           </Text>
         ))}
       </View>
-      <View role="radiogroup" aria-label={formatDate(monthStart, 'month')}>
+      <View
+        role="radiogroup"
+        aria-label={formatDate(monthStart, 'month')}
+        style={isInDialog && styles.sixWeeks}
+      >
         {weeks.map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
             {week.map(renderDay)}
@@ -58,6 +65,7 @@ const MonthPicker = ({ value, hasYearSteps, onChange }) => {
 
 const useStyles = createStylesHook((colours) => ({
   picker: { padding: SPACING.sm, gap: SPACING.xs },
+  sixWeeks: { minHeight: 6 * LAYOUT.touchTarget },
   week: { flexDirection: 'row' },
   cell: {
     flex: 1,

@@ -21,10 +21,17 @@ const selectHasConnectedSources = (state) =>
   selectAccounts(state).length > 0 ||
   selectCalendars(state).some(({ source }) => source === 'device');
 
+function getTitle({ view, date, days }, formatDate) {
+  const dates = view === 'week' ? [days[0].date, days[6].date] : [date, date];
+  const [first, last] = dates.map(getMonthStart);
+  if (first === last) return formatDate(first, 'month');
+  return `${formatDate(first, 'shortMonth')} – ${formatDate(last, 'shortMonth')}`;
+}
+
 /** The events of all visible calendars as a day, a week, a month or a month's agenda. */
 const CalendarScreen = ({ route, navigation }) => {
   const dispatch = useDispatch();
-  const { today } = useFormatter();
+  const { today, formatDate } = useFormatter();
   const { period, showPeriod, stepPeriod } = useCalendarPeriod(route, navigation);
   const { openNewEvent } = useOpenEvent();
   const { startImport, importDialog } = useCalendarImport();
@@ -75,7 +82,8 @@ const CalendarScreen = ({ route, navigation }) => {
     <>
       <CalendarBar
         view={period.view}
-        monthStart={getMonthStart(period.date)}
+        title={getTitle(period, formatDate)}
+        shortTitle={formatDate(getMonthStart(period.date), 'shortMonth')}
         onStep={stepPeriod}
         {...barProps}
       />
@@ -91,7 +99,7 @@ const CalendarScreen = ({ route, navigation }) => {
           actions={[{ label: 'Cancel', onPress: closeOverlay }]}
           onClose={closeOverlay}
         >
-          <MonthPicker value={period.date} hasYearSteps onChange={pickDate} />
+          <MonthPicker value={period.date} isInDialog onChange={pickDate} />
         </Dialog>
       )}
       {overlayName === 'filter' && (

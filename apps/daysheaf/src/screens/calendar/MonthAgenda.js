@@ -33,10 +33,11 @@ const listRows = (occurrences, days) =>
     })),
   ]);
 
-/** The events of one month by day. It opens at the period's date. */
+/** The events of one month by day. It opens at the period's date, also after filtering. */
 const MonthAgenda = ({ period, occurrences }) => {
   const { formatDate } = useFormatter();
-  const hasHiddenCalendars = useSelector(selectCalendars).some(({ visible }) => !visible);
+  const calendars = useSelector(selectCalendars);
+  const visibleCount = calendars.filter(({ visible }) => visible).length;
   const rows = useMemo(() => listRows(occurrences, period.days), [occurrences, period.days]);
 
   if (rows.length === 0) {
@@ -45,7 +46,7 @@ const MonthAgenda = ({ period, occurrences }) => {
         icon="calendar-clear-outline"
         title={`No events in ${formatDate(period.date, 'month')}`}
         description={
-          hasHiddenCalendars
+          visibleCount < calendars.length
             ? 'Some calendars are hidden. Show them under Calendars, or try another month.'
             : 'Add an event with the plus button, or try another month.'
         }
@@ -55,6 +56,7 @@ const MonthAgenda = ({ period, occurrences }) => {
   const dateRowIndex = rows.findIndex(({ date }) => date >= period.date);
   return (
     <VirtualList
+      key={visibleCount}
       rows={rows}
       renderRow={renderRow}
       initialRowIndex={dateRowIndex > 0 ? dateRowIndex : undefined}

@@ -1,18 +1,11 @@
 import { RADII, SPACING } from '@daysheaf/config';
 import { getOrCompute } from '@daysheaf/core';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { useFormatter } from '../../theme/FormatterContext.js';
-import { createStylesHook, getFontFamily, useColours } from '../../theme/ThemeProvider.js';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { createStylesHook, useColours } from '../../theme/ThemeProvider.js';
+import EventTexts, { countLines } from './EventTexts.js';
 import { getEventColours } from './getEventColours.js';
-import { MAX_GRID_FONT_SCALE } from './gridMetrics.js';
 
-const LINE_HEIGHT = 15;
-const VERTICAL_INSET = 8;
-const START_TIME_WIDTH = 66;
-const TIME_RANGE_WIDTH = 132;
-const INLINE_TIME_WIDTH = 148;
-const TEXT_PROPS = { maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
+const NARROW_WIDTH = 66;
 
 const tintsByPalette = new Map();
 
@@ -27,29 +20,17 @@ function getTintStyles(colour, palette) {
   });
 }
 
-function getIconName({ isPending, response }) {
-  if (isPending) return 'cloud-upload-outline';
-  return response === 'tentative' ? 'help-circle-outline' : null;
-}
-
 /**
  * One rectangle of an event. An unanswered invitation is hollow, a declined one is also struck
- * through, and a tentative or unsent one has an icon. A preview shows its times at any size.
+ * through, and a tentative or unsent one has an icon.
  */
 const EventBlock = ({ item, description, scale, isPreview, onOpen }) => {
   const styles = useStyles();
-  const { formatTime } = useFormatter();
   const { left, top, width, height, occurrence, resizeEdge } = item;
   const { title, label, colour, isMovable } = description;
-  const { allDay, startMs, endMs, response } = occurrence;
+  const { response } = occurrence;
   const tint = getTintStyles(colour, useColours());
-
-  const lineCount = Math.max(1, Math.floor((height - VERTICAL_INSET) / (LINE_HEIGHT * scale)));
-  const isNarrow = width < START_TIME_WIDTH * scale;
-  const hasTime =
-    !allDay && width >= (lineCount > 1 ? START_TIME_WIDTH : INLINE_TIME_WIDTH) * scale;
-  const hasEndTime = lineCount > 1 && width >= TIME_RANGE_WIDTH * scale && endMs > startMs;
-  const iconName = getIconName(occurrence);
+  const isNarrow = width < NARROW_WIDTH * scale;
 
   return (
     <Pressable
@@ -60,7 +41,7 @@ const EventBlock = ({ item, description, scale, isPreview, onOpen }) => {
       style={({ pressed }) => [
         styles.block,
         tint.block,
-        lineCount === 1 && styles.singleLine,
+        countLines(height, scale) === 1 && styles.singleLine,
         isNarrow && styles.narrow,
         (response === 'needsAction' || response === 'declined') && styles.hollow,
         isPreview && styles.preview,
@@ -70,25 +51,13 @@ const EventBlock = ({ item, description, scale, isPreview, onOpen }) => {
     >
       {({ hovered }) => (
         <>
-          <Text
-            {...TEXT_PROPS}
-            numberOfLines={hasTime && lineCount > 1 ? lineCount - 1 : lineCount}
-            ellipsizeMode={isNarrow ? 'clip' : 'tail'}
-            style={[
-              styles.title,
-              tint.text,
-              isNarrow && styles.narrowTitle,
-              response === 'declined' && styles.declinedTitle,
-            ]}
-          >
-            {iconName && <Ionicons aria-hidden name={iconName} size={12} />}
-            {iconName ? ` ${title}` : title}
-          </Text>
-          {hasTime && (
-            <Text {...TEXT_PROPS} numberOfLines={1} style={[styles.time, tint.text]}>
-              {hasEndTime ? `${formatTime(startMs)} – ${formatTime(endMs)}` : formatTime(startMs)}
-            </Text>
-          )}
+          <EventTexts
+            item={item}
+            title={title}
+            scale={scale}
+            isNarrow={isNarrow}
+            style={tint.text}
+          />
           {hovered && isMovable && resizeEdge && (
             <View style={[styles.handle, styles[`${resizeEdge}Handle`]]}>
               <View style={[styles[`${resizeEdge}Grip`], { backgroundColor: colour }]} />
@@ -119,20 +88,6 @@ const useStyles = createStylesHook((colours) => ({
   hollow: { borderWidth: 1, backgroundColor: colours.background },
   preview: { borderWidth: 1, boxShadow: `0 2px 8px ${colours.shadow}` },
   pressed: { opacity: 0.7 },
-  title: {
-    flexShrink: 1,
-    fontFamily: getFontFamily('semibold'),
-    fontSize: 12,
-    lineHeight: LINE_HEIGHT,
-  },
-  narrowTitle: { fontSize: 10, textOverflow: 'clip' },
-  declinedTitle: { fontFamily: getFontFamily('regular'), textDecorationLine: 'line-through' },
-  time: {
-    flexShrink: 0,
-    fontFamily: getFontFamily('regular'),
-    fontSize: 11,
-    lineHeight: LINE_HEIGHT,
-  },
   handle: {
     position: 'absolute',
     right: 0,

@@ -8,7 +8,7 @@ import {
   layoutTimeGrid,
 } from '@daysheaf/core/calendarLayout';
 import { useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import Text from '../../general/Text.js';
 import { createStylesHook } from '../../theme/ThemeProvider.js';
 import DayHeadings from './DayHeadings.js';
@@ -121,7 +121,8 @@ const useStyles = createStylesHook((colours) => ({
     fontSize: 11,
     textAlign: 'right',
   },
-  viewport: { outlineOffset: -2 },
+  // Elements are reused for other events, so a browser must not keep one of them in place.
+  viewport: { outlineOffset: -2, ...Platform.select({ web: { overflowAnchor: 'none' } }) },
   hours: { flexDirection: 'row' },
 }));
 

@@ -48,7 +48,8 @@ export function useHourScroll(contentHeight, initialOffset) {
     ref: scrollRef,
     scrollEventThrottle: 16,
     onScroll({ nativeEvent }) {
-      if (!page.isCurrent) return;
+      // react-native-web reports the end of a scroll even after the view has unmounted.
+      if (!page.isCurrent || !scrollRef.current) return;
       sharedScroll.offset = nativeEvent.contentOffset.y;
       for (const scrollView of sharedScroll.scrollViews) {
         if (scrollView !== scrollRef.current) setOffset(scrollView, sharedScroll.offset);
