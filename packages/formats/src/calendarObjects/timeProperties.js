@@ -5,13 +5,12 @@ import {
   getZoneConverter,
   parseBasicTime,
 } from '@daysheaf/core';
-import { tzlib_get_ical_block as getZoneBlock } from 'timezones-ical-library';
 import { CONTROL_CHARACTERS } from '../icalendar/properties.js';
 import { rejoinZoneId } from '../icalendar/readEntry.js';
 import { UTC_ZONE } from '../icalendar/timeValues.js';
 import { findIanaZone } from '../zoneNames.js';
 import { formatLine, listValidProperties, setProperty } from './contentLines.js';
-import { parseCalendars } from './readSourceEvents.js';
+import { createZoneDefinition } from './createZoneDefinition.js';
 
 /** @typedef {import('../icalendar/readComponents.js').Component} Component */
 
@@ -44,25 +43,17 @@ export function readTimeFormat({ component, start }, viewerZone) {
 /**
  * Returns the format of new times, and adds their VTIMEZONE to `calendar` if it is missing.
  * @param {Component} calendar
- * @param {{allDay: boolean, timeZone: string | null}} times
+ * @param {{allDay: boolean, start: string, timeZone: string | null}} times
  * @returns {TimeFormat}
  */
-export function addTimeFormat(calendar, { allDay, timeZone }) {
+export function addTimeFormat(calendar, { allDay, start, timeZone }) {
   if (allDay) return DATE_FORMAT;
   const zoneId = findIanaZone(timeZone) ?? 'UTC';
   if (zoneId === 'UTC') return UTC_FORMAT;
   const isDefined = calendar.children.some(
     (child) => listValidProperties(child, 'TZID')[0]?.value === zoneId,
   );
-  const [block] = isDefined ? [] : getZoneBlock(zoneId);
-  if (block) {
-    const bytes = new TextEncoder().encode(`BEGIN:VCALENDAR\n${block}\nEND:VCALENDAR`);
-    const [definition] = parseCalendars(bytes)[0].children;
-    // The library answers a link such as Europe/Oslo with the name of its target.
-    setProperty(definition, ['tzid', {}, 'text', zoneId]);
-    definition.lines.delete('X-LIC-LOCATION');
-    calendar.children.unshift(definition);
-  }
+  if (!isDefined) calendar.children.unshift(createZoneDefinition(zoneId, start));
   return { kind: 'zoned', converter: getZoneConverter({ timeZone: zoneId }), zoneId };
 }
 
