@@ -2,6 +2,7 @@
 const UNINDEXED_FIELDS = [
   { collectionGroup: 'accountCredentials', fieldPath: 'ciphertext' },
   { collectionGroup: 'calendarSyncStates', fieldPath: '*' },
+  { collectionGroup: 'commandResults', fieldPath: 'checkpoint' },
   { collectionGroup: 'eventChunks', fieldPath: '*' },
   { collectionGroup: 'eventIndexes', fieldPath: '*' },
 ];

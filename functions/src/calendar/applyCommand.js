@@ -1,73 +1,77 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { getEventFields, ServiceError } from '@daysheaf/core';
-import { computeDigest } from '../database/computeDigest.js';
 import { assertNoConflict } from './assertNoConflict.js';
+import { resumeSeriesWrite } from './resumeSeriesWrite.js';
+import { isRefusal, writeSeries } from './writeSeries.js';
 
 const MAX_ATTEMPT_COUNT = 3;
 
 const affectsSeries = ({ target, scope }) => target.recurrenceId !== null && scope !== 'this';
 
-/** Whether `target` names another occurrence, or none, once the command has been applied. */
-function displacesTarget(command) {
-  const { type, scope, changes = {} } = command;
-  if ('rule' in changes) return true;
-  return (
-    affectsSeries(command) && (type === 'delete' || scope === 'following' || 'times' in changes)
-  );
-}
+// Outlook removes a declined meeting. A series can outlast the target of its deletion.
+const removesTarget = (command) =>
+  command.response === 'declined' || (command.type === 'delete' && !affectsSeries(command));
 
-async function writeEvent(adapter, stored, command) {
-  const { type, scope, changes, response, commandId } = command;
-  const { eventId, canEdit } = stored.event;
+async function writeEvent(context) {
+  const { adapter, command, calendarId, checkpoint } = context;
+  const { type, target, scope, changes = {}, response } = command;
+  const stored = await adapter.readEvent({ calendarId, target });
+  if (!stored && removesTarget(command)) return null;
+  if (!stored) throw new ServiceError('notFound', 'The source has no event for target.');
   const fields = getEventFields(stored.event);
   assertNoConflict(fields, command);
-  if (type === 'delete') {
-    await adapter.deleteEvent({ stored, scope });
-    return null;
-  }
   if (type === 'reply') {
     await adapter.replyToEvent({ stored, scope, response });
-    return eventId;
+    return target.eventId;
   }
-  if (!canEdit) throw new ServiceError('readOnly', 'The user may not edit this event.');
-  // Repeating a write would notify the guests again.
-  if (!affectsSeries(command) && isDeepStrictEqual(fields, { ...fields, ...changes }))
-    return eventId;
-  return (await adapter.updateEvent({ stored, scope, changes, commandId })).eventId;
+  if (type === 'update') {
+    if (!stored.event.canEdit) throw new ServiceError('readOnly', 'event.canEdit is false.');
+    // Repeating a write would notify the guests again.
+    const isApplied = isDeepStrictEqual(fields, { ...fields, ...changes });
+    if (isApplied && !affectsSeries(command)) return target.eventId;
+  }
+  const tailKey = checkpoint?.tailKey ?? randomUUID();
+  const plan = await (type === 'delete'
+    ? adapter.planDeletion({ stored, scope })
+    : adapter.planUpdate({ stored, scope, changes, tailKey }));
+  if (stored.series && (affectsSeries(command) || 'rule' in changes)) {
+    return writeSeries(context, { stored, plan, tailKey });
+  }
+  await plan.commit();
+  return type === 'delete' ? null : target.eventId;
 }
 
-async function attemptCommand(adapter, command, { calendarId, checkpoint, saveCheckpoint }) {
-  const stored = await adapter.readEvent({ calendarId, target: command.target });
-  const seriesDigest = stored && computeDigest(String(stored.seriesStart));
-  if (checkpoint && checkpoint !== seriesDigest) return null;
-  if (!stored && command.type === 'delete' && !affectsSeries(command)) return null;
-  if (!stored) throw new ServiceError('notFound', 'The source has no event for target.');
-  if (displacesTarget(command)) await saveCheckpoint(seriesDigest);
-  return writeEvent(adapter, stored, command);
+async function attemptCommand(context) {
+  const { adapter, calendarId, command } = context;
+  const { type, commandId, fields } = command;
+  if (type === 'create') return adapter.createEvent({ calendarId, commandId, fields });
+  const earlierResult = await resumeSeriesWrite(context, { canReuseTail: true });
+  try {
+    return earlierResult ?? { eventId: await writeEvent(context) };
+  } catch (error) {
+    const result = isRefusal(error) && (await resumeSeriesWrite(context, { canReuseTail: false }));
+    if (!result) throw error;
+    return result;
+  }
 }
 
 /**
- * Applies a command at the source. Repeating it after a lost response changes nothing more.
- *
- * Field values cannot show whether a series was moved: after a daily series moves by a day, another
- * occurrence has the target's times. Such a command therefore saves a checkpoint before it writes,
- * and its repetition counts a series that no longer matches the checkpoint as already changed.
+ * Applies a command at the source. Repeating it after a transient failure completes it once, and a
+ * refusal leaves nothing of it at the source.
  * @param {import('../providers/createCalendarAdapter.js').CalendarAdapter} adapter
  * @param {object} command
  * @param {object} options
  * @param {string} options.calendarId The calendar's `externalId`.
- * @param {string} [options.checkpoint] What an earlier run of this command saved.
- * @param {(checkpoint: string) => Promise<unknown>} options.saveCheckpoint
+ * @param {import('./writeSeries.js').Checkpoint} [options.checkpoint] What an earlier run saved.
+ * @param {(checkpoint: object) => Promise<unknown>} options.saveCheckpoint
  * @returns {Promise<{eventId: string | null}>}
  */
 export async function applyCommand(adapter, command, options) {
-  const { type, commandId, fields } = command;
-  if (type === 'create') {
-    return adapter.createEvent({ calendarId: options.calendarId, commandId, fields });
-  }
+  const context = { ...options, adapter, command };
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      return { eventId: await attemptCommand(adapter, command, options) };
+      return await attemptCommand(context);
     } catch (error) {
       if (error.reason !== 'versionMismatch') throw error;
       if (attemptCount === MAX_ATTEMPT_COUNT) {

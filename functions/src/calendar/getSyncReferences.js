@@ -18,5 +18,9 @@ export function getSyncReferences(firestore, { uid, accountId }) {
       getRecordReference(firestore, uid, providerCalendarCollection.name, calendarId),
     getChunk: (chunkId) => firestore.doc(getEventChunkPath(uid, chunkId)),
     getCommand: (commandId) => getServerReference(SERVER_COLLECTIONS.commandResults, commandId),
+    unfinishedCommands: firestore
+      .collection(SERVER_COLLECTIONS.commandResults)
+      .where('uid', '==', uid)
+      .where('accountId', '==', accountId),
   };
 }

@@ -3,8 +3,8 @@ import { getSyncReferences } from './getSyncReferences.js';
 import { listChunkBatches } from './listChunkBatches.js';
 
 /**
- * Removes the calendars, cached events and sync state of an account. Its record must already be a
- * tombstone, which stops every running sync from writing. Safe to repeat after an interruption.
+ * Removes the calendars, cached events, checkpoints and sync state of an account. Its record must
+ * already be a tombstone, which stops every running sync or command from writing. Safe to repeat.
  * @param {import('../createFunctions.js').Dependencies} dependencies
  * @param {{uid: string, accountId: string}} accountKey
  */
@@ -14,6 +14,8 @@ export async function removeCalendarData(dependencies, accountKey) {
   const [state, index] = await firestore.getAll(references.state, references.index);
   if (!state.exists) return;
 
+  const commands = await references.unfinishedCommands.select().get();
+  await Promise.all(commands.docs.map(({ ref }) => ref.delete()));
   const chunkIds = [...Object.keys(index.get('chunks') ?? {}), ...state.get('unindexedChunkIds')];
   for (const batchIds of listChunkBatches(chunkIds)) {
     const batch = firestore.batch();

@@ -1,12 +1,12 @@
-import { DAY_MS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { applyCommand } from './applyCommand.js';
+import { openCommandProgress } from './commandProgress.js';
 import { openSyncContext } from './openSyncContext.js';
 import { publishSync } from './publishSync.js';
 import { getFailureChanges } from './syncAccount.js';
 import { syncCalendar } from './syncCalendar.js';
+import { isRefusal } from './writeSeries.js';
 
-const RESULT_LIFETIME_MS = 30 * DAY_MS;
 // Each of these shows that the cache or the account's status is outdated.
 const OUTDATED_CACHE_REASONS = ['conflict', 'notFound', 'needsReauth'];
 // Retrying these would block the device's later commands without end.
@@ -20,27 +20,31 @@ const PERMANENT_SYNC_REASONS = ['notFound', 'readOnly', 'responseTooLarge'];
  * @returns {Promise<{eventId: string | null}>}
  */
 export async function runCommand(dependencies, lease, command) {
-  const { uid, account, state, references } = lease;
+  const { account, state, references } = lease;
   const [calendarSnapshot, progressSnapshot] = await dependencies.firestore.getAll(
     references.getCalendar(command.calendarId),
     references.getCommand(command.commandId),
   );
   const calendar = calendarSnapshot.data();
-  let result = progressSnapshot.get('result');
-  if (calendar?.accountId !== account.id) {
-    if (result) return result;
-    throw new ServiceError('notFound', 'calendarId names no calendar of this account.');
+  const progress = openCommandProgress(lease, progressSnapshot, dependencies.clock.now());
+  let { result } = progress;
+  async function rejectCommand(error) {
+    if (isRefusal(error)) await progressSnapshot.ref.delete();
+    throw error;
   }
-  if (!result && !calendar.writable)
-    throw new ServiceError('readOnly', 'The calendar is read-only.');
+  if (calendar?.accountId !== account.id) {
+    const message = 'calendarId names no calendar of this account.';
+    return result ?? rejectCommand(new ServiceError('notFound', message));
+  }
+  if (!result && !calendar.writable) {
+    return rejectCommand(new ServiceError('readOnly', 'The calendar is read-only.'));
+  }
   // Every retry would send the refused password again, which can lock the account at the provider.
   if (account.status === 'needsReauth') {
     throw new ServiceError('needsReauth', 'The account must be reconnected.');
   }
 
   const context = await openSyncContext(dependencies, lease, state);
-  const deleteAt = new Date(dependencies.clock.now() + RESULT_LIFETIME_MS);
-  const saveProgress = (progress) => progressSnapshot.ref.set({ ...progress, uid, deleteAt });
   async function updateCache() {
     const calendarResult = await syncCalendar(context, calendar, state.calendars[calendar.id]);
     const { failureReason } = calendarResult.fields;
@@ -52,13 +56,13 @@ export async function runCommand(dependencies, lease, command) {
   if (!result) {
     result = await applyCommand(context.adapter, command, {
       calendarId: calendar.externalId,
-      checkpoint: progressSnapshot.get('checkpoint'),
-      saveCheckpoint: (checkpoint) => saveProgress({ checkpoint }),
+      checkpoint: progress.checkpoint,
+      saveCheckpoint: progress.saveCheckpoint,
     }).catch(async (error) => {
       if (OUTDATED_CACHE_REASONS.includes(error.reason)) await updateCache();
-      throw error;
+      return rejectCommand(error);
     });
-    await saveProgress({ result });
+    await progress.saveResult(result);
   }
   const failureReason = await updateCache();
   if (!failureReason || PERMANENT_SYNC_REASONS.includes(failureReason)) return result;

@@ -51,6 +51,19 @@ export const LOCK_TIMEOUT_MS = MINUTE_MS;
 /** How long Undo is offered. */
 export const UNDO_TIMEOUT_MS = 6_000;
 
+/** After these failures a device sends a command again with the same id. Any other refuses it. */
+export const TRANSIENT_COMMAND_REASONS = Object.freeze([
+  'offline',
+  'unavailable',
+  'providerUnavailable',
+  'hostUnreachable',
+  'invalidCertificate',
+  'rateLimited',
+  'needsReauth',
+  'entitlementRequired',
+  'unauthenticated',
+]);
+
 /** Parameters of the sync of connected calendars. */
 export const CALENDAR_SYNC = Object.freeze({
   pastMonthCount: 3,

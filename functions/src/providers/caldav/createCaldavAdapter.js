@@ -1,6 +1,6 @@
 import { findObjectEvent, listObjectEvents } from '@daysheaf/formats/calendarObjects';
 import { createDavClient } from './createDavClient.js';
-import { createEventWriter } from './createEventWriter.js';
+import { createEventWriter, getObjectName } from './createEventWriter.js';
 import { discoverAccount, listCalendars } from './discovery.js';
 import { fetchMembers, fetchObject } from './fetchMembers.js';
 import { getMemberName } from './hrefs.js';
@@ -12,7 +12,7 @@ import { listChanges } from './listChanges.js';
  */
 export function createCaldavAdapter(connection) {
   const client = createDavClient(connection);
-  const writer = createEventWriter(client);
+  const { createSeries, ...writer } = createEventWriter(client);
   let account;
   const getAccount = async () => (account ??= await discoverAccount(client, connection.baseUrl));
 
@@ -24,6 +24,15 @@ export function createCaldavAdapter(connection) {
       ownAddresses: [...addresses, connection.address],
     };
     return { calendarUrl: origin + calendarId, viewer };
+  }
+
+  async function readObject(calendarId, eventId) {
+    const { calendarUrl, viewer } = await openCalendar(calendarId);
+    const url = calendarUrl + eventId;
+    // `eventId` comes from the client, and must not name the calendar itself or another path.
+    if (getMemberName(url, calendarUrl) !== eventId) return null;
+    const object = await fetchObject(client, url);
+    return object && { ...object, url, calendarUrl, viewer };
   }
 
   return {
@@ -44,14 +53,17 @@ export function createCaldavAdapter(connection) {
     },
 
     async readEvent({ calendarId, target }) {
-      const { calendarUrl, viewer } = await openCalendar(calendarId);
-      const url = calendarUrl + target.eventId;
-      // `eventId` comes from the client, and must not name the calendar itself or another path.
-      if (getMemberName(url, calendarUrl) !== target.eventId) return null;
-      const object = await fetchObject(client, url);
-      const match = object && findObjectEvent(object.bytes, target, viewer);
-      return match && { ...match, ...object, calendarUrl, viewer };
+      const object = await readObject(calendarId, target.eventId);
+      const event = object && findObjectEvent(object.bytes, target, object.viewer);
+      return event && { ...object, event, series: createSeries(object) };
     },
+
+    async readSeries({ calendarId, eventId }) {
+      const object = await readObject(calendarId, eventId);
+      return object && createSeries(object);
+    },
+
+    findCreatedId: async ({ commandId }) => getObjectName(commandId),
 
     createEvent: async ({ calendarId, ...command }) =>
       writer.createEvent({ ...command, ...(await openCalendar(calendarId)) }),

@@ -2,13 +2,15 @@ import { ServiceError } from '@daysheaf/core';
 import {
   createObjectEvent,
   deleteObjectEvent,
+  readMasterFields,
   replyToObjectEvent,
   updateObjectEvent,
 } from '@daysheaf/formats/calendarObjects';
 import { createCalendarObject, deleteCalendarObject, updateCalendarObject } from 'tsdav';
+import { computeDigest } from '../../database/computeDigest.js';
 
-// After these failures, the write was certainly not applied and is not sent again unchanged.
-const REFUSAL_REASONS = ['versionMismatch', 'readOnly', 'notFound', 'providerRefused'];
+/** Returns the name of the resource that a command creates. */
+export const getObjectName = (commandId) => `${commandId}.ics`;
 
 const getEditTarget = ({ bytes, event, viewer }, scope) => ({
   bytes,
@@ -26,7 +28,7 @@ function assertEditable({ event }) {
 export function createEventWriter({ fetch }) {
   // The name comes from the command, so 412 means that an earlier attempt created the resource.
   async function createObject(calendarUrl, commandId, iCalString) {
-    const filename = `${commandId}.ics`;
+    const filename = getObjectName(commandId);
     try {
       await createCalendarObject({ calendar: { url: calendarUrl }, filename, iCalString, fetch });
     } catch (error) {
@@ -35,38 +37,40 @@ export function createEventWriter({ fetch }) {
     return { eventId: filename };
   }
 
-  async function replaceObject({ calendarUrl, event, etag }, data) {
-    const calendarObject = { url: calendarUrl + event.eventId, etag, data };
+  async function replaceObject({ url, etag }, data) {
+    const calendarObject = { url, etag, data };
     await (data === null ? deleteCalendarObject : updateCalendarObject)({ calendarObject, fetch });
   }
 
+  const planReplacement = (stored, text) => ({
+    commit: () => replaceObject(stored, text),
+    newFields: text && readMasterFields(Buffer.from(text), stored.viewer),
+  });
+
   return {
+    createSeries({ url, bytes, viewer }) {
+      const fields = readMasterFields(bytes, viewer);
+      const remove = () => replaceObject({ url }, null);
+      return fields && { fields, version: computeDigest(bytes), remove };
+    },
+
     createEvent({ calendarUrl, commandId, fields, viewer: { ownAddresses } }) {
       const text = createObjectEvent(fields, { uid: commandId, ownAddresses, nowMs: Date.now() });
       return createObject(calendarUrl, commandId, text);
     },
 
-    async updateEvent({ stored, scope, changes, commandId }) {
+    async planUpdate({ stored, scope, changes, tailKey }) {
       assertEditable(stored);
-      const { calendarUrl, event } = stored;
-      const update = { changes, tailUid: commandId };
+      const update = { changes, tailUid: tailKey };
       const { text, tailText } = updateObjectEvent(getEditTarget(stored, scope), update);
-      const tail = tailText && (await createObject(calendarUrl, commandId, tailText));
-      try {
-        await replaceObject(stored, text);
-      } catch (error) {
-        // The tail would double the occurrences, and lacks whatever changed at the source.
-        if (tail && REFUSAL_REASONS.includes(error.reason)) {
-          await replaceObject({ calendarUrl, event: tail }, null);
-        }
-        throw error;
-      }
-      return tail ?? { eventId: event.eventId };
+      const createTail = async () =>
+        (await createObject(stored.calendarUrl, tailKey, tailText)).eventId;
+      return { ...planReplacement(stored, text), ...(tailText && { createTail }) };
     },
 
-    async deleteEvent({ stored, scope }) {
+    async planDeletion({ stored, scope }) {
       assertEditable(stored);
-      await replaceObject(stored, deleteObjectEvent(getEditTarget(stored, scope)));
+      return planReplacement(stored, deleteObjectEvent(getEditTarget(stored, scope)));
     },
 
     async replyToEvent({ stored, scope, response }) {

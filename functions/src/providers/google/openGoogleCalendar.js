@@ -47,6 +47,8 @@ export async function openGoogleCalendar({ sendRequest, listItems }, calendarId)
       isMaster: recurrence?.length > 0,
     }),
     convertEvent: (resource, master) => convertGoogleEvent(resource, master ?? resource, calendar),
+    getEtag: ({ etag }) => etag,
+    findCreatedId: async (commandId) => computeDigest(commandId),
 
     async findEvent(id) {
       const resource = await ignoreReasons(['notFound'], sendRequest('GET', getEventPath(id)));
@@ -72,6 +74,7 @@ export async function openGoogleCalendar({ sendRequest, listItems }, calendarId)
         .map((resource) => ({
           recurrenceId: readTime(resource.originalStartTime),
           resource: isCancelled(resource) ? null : resource,
+          undelete: () => sendPatch(resource, { status: 'confirmed' }),
         }));
     },
 

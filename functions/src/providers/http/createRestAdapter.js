@@ -1,5 +1,6 @@
-import { deleteEvent, replyToEvent, updateEvent } from './eventWrites.js';
-import { readEvent } from './readEvent.js';
+import { planDeletion, planUpdate, replyToEvent } from './eventWrites.js';
+import { createSeries, readEvent } from './readEvent.js';
+import { restoreExceptions } from './seriesExceptions.js';
 import { syncEvents } from './syncEvents.js';
 
 /**
@@ -10,12 +11,16 @@ import { syncEvents } from './syncEvents.js';
  *   An instance has its master's id as `eventId`.
  * @property {(resource: object, master?: object | null) => object} convertEvent Returns the external
  *   event, or throws for a malformed resource.
+ * @property {(resource: object) => string} getEtag
+ * @property {(fields: object) => object} [getStoredSchedule] The `times` and `rule` that a read
+ *   gives after a write of those in `fields`, if they can differ.
+ * @property {(commandId: string) => Promise<string | null>} findCreatedId
  * @property {(id: string) => Promise<object | null>} findEvent Null when deleted or cancelled.
  * @property {(range: object, masterId?: string) => Promise<object[]>} listInstances Of one series,
  *   or of all series and single events.
  * @property {(range: object) => Promise<object[]>} listMasters With only what `convertEvent` needs.
- * @property {(master: object) => Promise<{recurrenceId: string, resource: object | null}[]>} listExceptions
- *   `resource` is null for a deleted occurrence.
+ * @property {(master: object) => Promise<{recurrenceId: string, resource: object | null,
+ *   undelete?: Function}[]>} listExceptions `resource` is null for a deleted occurrence.
  * @property {(range: object) => Promise<string | null>} createCursor
  * @property {(cursor: string) => Promise<{cursor: string, resources: object[] | null} | null>} listChanges
  *   Null when the cursor has expired. `resources` is null when the changes need a full listing.
@@ -49,8 +54,20 @@ export function createRestAdapter({ listCalendars, openCalendar }) {
       const api = await openCalendar(calendarId);
       return { eventId: (await api.insertEvent({ commandId, changes: fields })).id };
     },
-    updateEvent,
-    deleteEvent,
+    async readSeries({ calendarId, eventId }) {
+      const api = await openCalendar(calendarId);
+      const resource = await api.findEvent(eventId);
+      return resource && createSeries(api, resource);
+    },
+    findCreatedId: async ({ calendarId, commandId }) =>
+      (await openCalendar(calendarId)).findCreatedId(commandId),
+    async restoreExceptions({ calendarId, eventId, exceptions }) {
+      const api = await openCalendar(calendarId);
+      const master = await api.findEvent(eventId);
+      if (master) await restoreExceptions(api, master, exceptions);
+    },
+    planUpdate,
+    planDeletion,
     replyToEvent,
   };
 }

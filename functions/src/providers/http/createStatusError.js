@@ -6,7 +6,10 @@ const REASONS_BY_STATUS = {
   408: 'providerUnavailable',
   410: 'notFound',
   412: 'versionMismatch',
+  423: 'providerUnavailable',
   429: 'rateLimited',
+  // Retrying a write to a full account would block the deletions that are queued behind it.
+  507: 'providerRefused',
 };
 
 function getStatusReason(status) {

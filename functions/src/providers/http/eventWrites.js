@@ -8,7 +8,12 @@ import {
 } from '@daysheaf/core';
 import * as v from 'valibot';
 import { ignoreReasons } from './createJsonClient.js';
-import { moveExceptions, readExceptions, restoreExceptions } from './seriesExceptions.js';
+import {
+  addReplacements,
+  moveExceptions,
+  readExceptions,
+  restoreExceptions,
+} from './seriesExceptions.js';
 
 const isOneOccurrence = ({ event, master }, scope) =>
   !master || (scope === 'this' && event.recurrenceId !== null);
@@ -19,23 +24,27 @@ function requireKnownRecurrence({ times, rule }) {
 }
 
 // Returns the part of the series that `scope` selects as `tail`, and the rule of any part before it.
-function splitAtScope({ api, event: { recurrenceId }, master }, scope) {
-  const series = getEventFields(api.convertEvent(master));
+function splitAtScope({ event: { recurrenceId }, series: { fields: series } }, scope) {
   if (scope !== 'following' || !recurrenceId) return { headRule: null, tail: series };
   requireKnownRecurrence(series);
   return splitSeries({ series, recurrenceId });
 }
 
-async function endSeries({ api, event, master }, { headRule, exceptions, tailMaster }) {
-  const mapRecurrenceId = (id) => (id < event.recurrenceId ? id : null);
-  const write = { resource: master, changes: { rule: headRule }, mapRecurrenceId };
-  const head = await api.patchEvent(write).catch(async (error) => {
-    // No retry follows a refusal, so the tail would duplicate the series' later occurrences.
-    const isRefused = ['readOnly', 'providerRefused'].includes(error.reason);
-    if (tailMaster && isRefused) await api.removeEvent({ id: tailMaster.id });
-    throw error;
-  });
-  await restoreExceptions(api, head, moveExceptions(exceptions, mapRecurrenceId));
+function planPatch({ api, series }, write) {
+  const fields = { ...series.fields, ...write.changes };
+  const hasNewSchedule = fields.rule && (write.changes.times || write.changes.rule);
+  return {
+    commit: () => api.patchEvent(write),
+    newFields: { ...fields, ...(hasNewSchedule && api.getStoredSchedule?.(fields)) },
+  };
+}
+
+function planEnd(stored, rule, exceptions) {
+  const mapRecurrenceId = (id) => (id < stored.event.recurrenceId ? id : null);
+  return {
+    ...planPatch(stored, { resource: stored.master, changes: { rule }, mapRecurrenceId }),
+    exceptions: moveExceptions(exceptions, mapRecurrenceId),
+  };
 }
 
 function createSeriesWrite({ event, master }, tail, changes) {
@@ -64,36 +73,40 @@ function applyChanges(exceptions, { recurrenceId }, { rule, ...occurrenceChanges
   }));
 }
 
-/** Changes one occurrence, a series from that occurrence on, or a whole series. */
-export async function updateEvent({ stored, scope, changes, commandId }) {
+/** Plans a change of one occurrence, a series from that occurrence on, or a whole series. */
+export async function planUpdate({ stored, scope, changes, tailKey }) {
   const { api, event, resource, master } = stored;
-  if (isOneOccurrence(stored, scope)) {
-    await api.patchEvent({ resource, changes });
-    return { eventId: event.eventId };
-  }
+  if (!master && !event.recurrenceId) return planPatch(stored, { resource, changes });
+  if (isOneOccurrence(stored, scope))
+    return { commit: () => api.patchEvent({ resource, changes }) };
+
   const { headRule, tail } = splitAtScope(stored, scope);
   const write = createSeriesWrite(stored, tail, changes);
-  const exceptions = await readExceptions(api, master);
-  const writtenMaster = headRule
-    ? await api.insertEvent({ ...write, commandId, changes: { ...tail, ...write.changes } })
-    : await api.patchEvent(write);
-  const changedExceptions = applyChanges(exceptions, event, changes);
-  const movedExceptions = moveExceptions(changedExceptions, write.mapRecurrenceId);
-  await restoreExceptions(api, writtenMaster, movedExceptions);
-  if (headRule) await endSeries(stored, { headRule, exceptions, tailMaster: writtenMaster });
-  return { eventId: writtenMaster.id };
+  const oldExceptions = await readExceptions(api, master);
+  const changedExceptions = applyChanges(oldExceptions, event, changes);
+  const exceptions = moveExceptions(changedExceptions, write.mapRecurrenceId);
+  if (!headRule) {
+    const plan = planPatch(stored, write);
+    const oldIds = oldExceptions.map(({ recurrenceId }) => recurrenceId);
+    const vacatedIds = oldIds.filter((id) => write.mapRecurrenceId(id) !== id);
+    return { ...plan, exceptions: addReplacements(exceptions, vacatedIds, plan.newFields) };
+  }
+  async function createTail() {
+    const tailWrite = { ...write, commandId: tailKey, changes: { ...tail, ...write.changes } };
+    const tailMaster = await api.insertEvent(tailWrite);
+    await restoreExceptions(api, tailMaster, exceptions);
+    return tailMaster.id;
+  }
+  return { ...planEnd(stored, headRule, oldExceptions), createTail };
 }
 
-/** Deletes one occurrence, a series from that occurrence on, or a whole series. */
-export async function deleteEvent({ stored, scope }) {
+/** Plans the deletion of one occurrence, a series from that occurrence on, or a whole series. */
+export async function planDeletion({ stored, scope }) {
   const { api, resource, master } = stored;
   const isOne = isOneOccurrence(stored, scope);
   const headRule = isOne ? null : splitAtScope(stored, scope).headRule;
-  if (headRule) {
-    await endSeries(stored, { headRule, exceptions: await readExceptions(api, master) });
-  } else {
-    await ignoreReasons(['notFound'], api.removeEvent(isOne ? resource : master));
-  }
+  if (headRule) return planEnd(stored, headRule, await readExceptions(api, master));
+  return { commit: () => ignoreReasons(['notFound'], api.removeEvent(isOne ? resource : master)) };
 }
 
 /** Answers the invitation to one occurrence or to a whole series. */

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@daysheaf/config';
+import { getEventFields } from '@daysheaf/core';
 
 /** Returns a range that contains each of `times`, which are dates or instants, in every zone. */
 export function getSurroundingRange(...times) {
@@ -32,6 +33,17 @@ async function findTargetInstance(api, master, target) {
 }
 
 /**
+ * @param {import('./createRestAdapter.js').CalendarApi} api
+ * @param {object} resource A master or a single event.
+ * @returns {import('../createCalendarAdapter.js').Series}
+ */
+export const createSeries = (api, resource) => ({
+  fields: getEventFields(api.convertEvent(resource)),
+  version: api.getEtag(resource),
+  remove: () => api.removeEvent({ id: resource.id }),
+});
+
+/**
  * Reads one occurrence with the resources that a write needs.
  * @param {import('./createRestAdapter.js').CalendarApi} api
  * @param {{eventId: string, recurrenceId: string | null, instanceId: string | null, start: string}} target
@@ -42,6 +54,6 @@ export async function readEvent(api, target) {
   const master = root && api.identifyEvent(root).isMaster ? root : null;
   const resource = target.recurrenceId ? await findTargetInstance(api, master, target) : root;
   if (!resource) return null;
-  const seriesStart = master && api.convertEvent(master).start;
-  return { event: api.convertEvent(resource, master), seriesStart, api, resource, master };
+  const series = root && createSeries(api, root);
+  return { event: api.convertEvent(resource, master), series, api, resource, master };
 }

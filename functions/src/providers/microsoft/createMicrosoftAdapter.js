@@ -5,6 +5,11 @@ import { parseColour } from '../http/providerValues.js';
 import { CALENDARS_PATH, ID_PREFERENCE, openGraphCalendar } from './openGraphCalendar.js';
 
 const REASONS_BY_GRAPH_CODE = {
+  // These come with status 409, also after a write that Exchange has applied.
+  ConcurrentItemSave: 'providerUnavailable',
+  IrresolvableConflict: 'providerUnavailable',
+
+  ErrorDuplicateTransactionId: 'duplicate',
   ErrorIrresolvableConflict: 'versionMismatch',
   ErrorOccurrenceCrossingBoundary: 'occurrenceOverlap',
   ErrorOccurrenceTimeSpanTooBig: 'occurrenceOverlap',
@@ -13,12 +18,11 @@ const REASONS_BY_GRAPH_CODE = {
 
 const GRAPH_DIALECT = {
   headers: { Prefer: ID_PREFERENCE },
-  createError(response, { code, '@event.existingEventId': existingEventId }) {
+  createError(response, { code }) {
     // A missing scope and a read-only calendar have one code, but only the first denies the list.
     const lacksScope =
       response.status === 403 && response.url.split('?')[0].endsWith(CALENDARS_PATH);
-    const reason = lacksScope ? 'needsReauth' : REASONS_BY_GRAPH_CODE[code];
-    return Object.assign(createStatusError(response, reason), { existingEventId });
+    return createStatusError(response, lacksScope ? 'needsReauth' : REASONS_BY_GRAPH_CODE[code]);
   },
   readPage: (page) => ({ items: page.value, nextUrl: page['@odata.nextLink'] }),
 };

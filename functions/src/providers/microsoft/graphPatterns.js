@@ -39,15 +39,16 @@ export function convertPatternToParts(pattern) {
   };
 }
 
-function findDayOfMonth({ BYMONTHDAY: days, BYSETPOS }) {
-  if (days.length === 1 && !BYSETPOS) return days[0] === -1 ? 31 : days[0];
+function findDayOfMonth({ BYMONTHDAY: days, BYSETPOS, BYMONTH: [month] = [] }) {
+  const lastDay = month === 2 ? 29 : (MIN_MONTH_LENGTHS[month - 1] ?? 31);
+  if (days.length === 1 && !BYSETPOS) return days[0] === -1 ? lastDay : days[0];
   const isClamped = BYSETPOS?.join() === '-1' && MONTH_END_DAYS.join().startsWith(days.join());
   return isClamped && days[0] === 28 ? days.at(-1) : null;
 }
 
-function findMonthDayPattern(period, { BYDAY, BYMONTHDAY, BYSETPOS }) {
+function findMonthDayPattern(period, { BYDAY, BYMONTH, BYMONTHDAY, BYSETPOS }) {
   if (!BYDAY) {
-    const dayOfMonth = findDayOfMonth({ BYMONTHDAY, BYSETPOS });
+    const dayOfMonth = findDayOfMonth({ BYMONTH, BYMONTHDAY, BYSETPOS });
     return dayOfMonth > 0 ? { type: `absolute${period}`, dayOfMonth } : null;
   }
   // The position comes either from BYSETPOS or from the only weekday, as in `2TU`.

@@ -4,14 +4,19 @@ import {
   floorToDay,
   formatEventTime,
   formatUntil,
+  formatWallTime,
   joinRule,
   MAX_EVENT_TIME_MS,
+  moveTimes,
   parseRule,
   readWallTime,
   ServiceError,
+  splitRule,
 } from '@daysheaf/core';
 import { convertPatternToParts, findPattern } from './graphPatterns.js';
 import { getGraphZone } from './graphTimes.js';
+
+const MAX_SEARCH_STEP_COUNT = 100_000;
 
 /**
  * Converts a patternedRecurrence to an RRULE value.
@@ -61,4 +66,25 @@ export function convertRuleToRecurrence(rule, times, oldPattern) {
       recurrenceTimeZone: getGraphZone(times.timeZone),
     },
   };
+}
+
+/**
+ * Returns a series' rule and times as Outlook stores them. It starts on the pattern's first day,
+ * and a month without the pattern's day has the occurrence on its last day.
+ * @param {{rule: string, times: object}} series
+ * @returns {{rule: string, times: object}}
+ * @throws {ServiceError} `unsupportedRule` when no pattern expresses `rule`, or it has no day.
+ */
+export function getStoredSchedule({ rule: requestedRule, times }) {
+  const rule = convertRecurrenceToRule(convertRuleToRecurrence(requestedRule, times), times);
+  const start = readWallTime(times);
+  const firstDayRule = joinRule({ ...splitRule(rule), COUNT: 1 });
+  const { visitStarts } = compileRule(firstDayRule, start.localMs, start.converter);
+  let firstTimes;
+  visitStarts(start.localMs, Infinity, { stepCount: MAX_SEARCH_STEP_COUNT }, (localMs) => {
+    firstTimes =
+      localMs === start.localMs ? times : moveTimes(times, formatWallTime({ ...start, localMs }));
+  });
+  if (!firstTimes) throw new ServiceError('unsupportedRule', 'The rule has no occurrence.');
+  return { rule, times: firstTimes };
 }

@@ -14,6 +14,7 @@ test.each([
   ['FREQ=MONTHLY;BYMONTHDAY=-1', { type: 'absoluteMonthly', dayOfMonth: 31 }],
   ['FREQ=MONTHLY;BYDAY=1TU', { type: 'relativeMonthly', index: 'first', daysOfWeek: ['tuesday'] }],
   ['FREQ=YEARLY', { type: 'absoluteYearly', month: 2, dayOfMonth: 2 }],
+  ['FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1', { type: 'absoluteYearly', dayOfMonth: 29 }],
   ['FREQ=YEARLY;BYMONTH=5;BYDAY=SA,SU;BYSETPOS=-1', { type: 'relativeYearly', index: 'last' }],
 ])('converts %s to a pattern on the local date', (rule, pattern) => {
   expect(convertRuleToRecurrence(rule, TIMES)).toMatchObject({

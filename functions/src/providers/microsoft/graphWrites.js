@@ -2,7 +2,11 @@ import { pickFields } from '@daysheaf/core';
 import { applyGuests } from '../http/attendeeLists.js';
 import { readRecipient } from './createGraphConverter.js';
 import { copyBody, formatBody } from './graphBodies.js';
-import { convertRecurrenceToRule, convertRuleToRecurrence } from './graphRecurrence.js';
+import {
+  convertRecurrenceToRule,
+  convertRuleToRecurrence,
+  getStoredSchedule,
+} from './graphRecurrence.js';
 import { formatTimes, readTimes, readZone } from './graphTimes.js';
 
 /** The writable properties that the second part of a split series takes from the first. */
@@ -28,16 +32,21 @@ function formatReminder([minutes]) {
 }
 
 // The range holds the start's date and zone, so new times need a new recurrence too.
-function formatRecurrence(resource, changes) {
-  if (!changes.times && changes.rule === undefined) return undefined;
+function formatSchedule(resource, changes) {
+  if (!changes.times && changes.rule === undefined) return {};
   const { recurrence } = resource;
   const {
     // An all-day event has a zone too, in which Graph reads the range's dates.
     times = { ...readTimes(resource), timeZone: readZone(resource) },
     rule = recurrence && convertRecurrenceToRule(recurrence, readTimes(resource)),
   } = changes;
-  if (rule) return convertRuleToRecurrence(rule, times, recurrence?.pattern);
-  return recurrence ? null : undefined;
+  const stored = rule ? getStoredSchedule({ rule, times }) : { times };
+  return {
+    ...((changes.times || stored.times !== times) && formatTimes(stored.times)),
+    ...((rule || recurrence) && {
+      recurrence: rule && convertRuleToRecurrence(stored.rule, stored.times, recurrence?.pattern),
+    }),
+  };
 }
 
 /**
@@ -45,16 +54,15 @@ function formatRecurrence(resource, changes) {
  * @param {import('../http/createRestAdapter.js').Write} write
  */
 export function createGraphPatch({ resource, changes }) {
-  const { title, location, notes, times, alerts, guests } = changes;
+  const { title, location, notes, alerts, guests } = changes;
   return {
     ...(title !== undefined && { subject: title }),
     // `location` replaces `locations`, unless both are sent.
     ...(location !== undefined && { location: { displayName: location }, locations: undefined }),
     ...(notes !== undefined && { body: formatBody(notes, resource) }),
-    ...(times && formatTimes(times)),
     ...(alerts && formatReminder(alerts)),
     ...(guests && { attendees: formatAttendees(guests, resource) }),
-    recurrence: formatRecurrence(resource, changes),
+    ...formatSchedule(resource, changes),
   };
 }
 

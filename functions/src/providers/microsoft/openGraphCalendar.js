@@ -1,6 +1,7 @@
 import { formatUtcTime } from '@daysheaf/core';
 import { ignoreReasons } from '../http/createJsonClient.js';
 import { CONVERTED_PROPERTY_NAMES, createGraphConverter } from './createGraphConverter.js';
+import { getStoredSchedule } from './graphRecurrence.js';
 import { readCancelledRecurrenceId } from './graphTimes.js';
 import { COPIED_PROPERTY_NAMES, createGraphCopy, createGraphPatch } from './graphWrites.js';
 
@@ -16,6 +17,7 @@ const DELTA_HEADERS = { Prefer: `${ID_PREFERENCE}, odata.maxpagesize=${PAGE_SIZE
 const $select = [...new Set([...CONVERTED_PROPERTY_NAMES, ...COPIED_PROPERTY_NAMES])].join();
 const REPLY_ACTIONS = { accepted: 'accept', tentative: 'tentativelyAccept', declined: 'decline' };
 
+const getEtag = (resource) => resource['@odata.etag'];
 const formatRange = ({ fromMs, toMs }) => ({
   startDateTime: formatUtcTime(fromMs),
   endDateTime: formatUtcTime(toMs),
@@ -35,10 +37,16 @@ export async function openGraphCalendar({ sendRequest, listItems }, calendarId, 
   const getEventPath = (id) => `${eventsPath}/${encodeURIComponent(id)}`;
   const getEvent = (id, query = { $select }) => sendRequest('GET', getEventPath(id), { query });
   const sendWrite = (method, resource, body) =>
-    sendRequest(method, getEventPath(resource.id), { etag: resource['@odata.etag'], body });
+    sendRequest(method, getEventPath(resource.id), { etag: getEtag(resource), body });
 
   async function listEvents(path, query) {
     return (await listItems(path, { query: { $top: PAGE_SIZE, ...query } })).items;
+  }
+
+  // Graph cannot filter by `transactionId`.
+  async function findCreatedId(commandId) {
+    const resources = await listEvents(eventsPath, { $select: 'id,transactionId', $top: 1_000 });
+    return resources.find(({ transactionId }) => transactionId === commandId)?.id ?? null;
   }
 
   async function listDelta(target, query) {
@@ -57,6 +65,9 @@ export async function openGraphCalendar({ sendRequest, listItems }, calendarId, 
       isMaster: type === 'seriesMaster',
     }),
     convertEvent,
+    getEtag,
+    getStoredSchedule,
+    findCreatedId,
 
     async findEvent(id) {
       const resource = await ignoreReasons(['notFound'], getEvent(id));
@@ -108,7 +119,8 @@ export async function openGraphCalendar({ sendRequest, listItems }, calendarId, 
         return await sendRequest('POST', eventsPath, { body });
       } catch (error) {
         // Graph refuses a repeated `transactionId` when the body differs from the first.
-        if (error.existingEventId) return getEvent(error.existingEventId);
+        const eventId = error.reason === 'duplicate' && (await findCreatedId(commandId));
+        if (eventId) return getEvent(eventId);
         throw error;
       }
     },

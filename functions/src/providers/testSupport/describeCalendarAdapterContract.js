@@ -1,8 +1,10 @@
 import { describeConcurrentChanges } from './describeConcurrentChanges.js';
 import { describeEventCommands } from './describeEventCommands.js';
 import { describeEventReading } from './describeEventReading.js';
-import { describeLostResponses } from './describeLostResponses.js';
+import { describeRetries } from './describeRetries.js';
 import { describeSeriesCommands } from './describeSeriesCommands.js';
+import { describeSeriesConflicts } from './describeSeriesConflicts.js';
+import { describeSeriesSchedules } from './describeSeriesSchedules.js';
 import { describeServerFaults } from './describeServerFaults.js';
 import { describeSync } from './describeSync.js';
 import { openTestCalendar } from './openTestCalendar.js';
@@ -34,7 +36,9 @@ export function describeCalendarAdapterContract({
   describe('reading events', () => describeEventReading(openCalendar));
   describe('commands', () => describeEventCommands(openCalendar));
   describe('commands on a series', () => describeSeriesCommands(openCalendar));
+  describe('schedules of a series', () => describeSeriesSchedules(openCalendar));
   describe('concurrent changes', () => describeConcurrentChanges(openCalendar));
-  describe('lost responses', () => describeLostResponses(openCalendar));
+  describe('concurrent changes to a series', () => describeSeriesConflicts(openCalendar));
+  describe('retries', () => describeRetries(openCalendar));
   if (supportsFaults) describe('server faults', () => describeServerFaults(openCalendar));
 }

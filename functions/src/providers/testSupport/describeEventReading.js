@@ -137,7 +137,7 @@ export function describeEventReading(openCalendar) {
         const target = { ...buildDeleteCommand(event).target, instanceId };
         const stored = await openAdapter().readEvent({ calendarId, target });
         expect(stored.event).toEqual(event);
-        expect(stored.seriesStart).toEqual(event.rule && expect.any(String));
+        expect(stored.series.fields.rule).toBe(event.rule);
       }
     }
   });

@@ -1,4 +1,4 @@
-import { listOccurrences } from '@daysheaf/core';
+import { findOccurrence, getEventFields, listOccurrences } from '@daysheaf/core';
 import ICAL from 'ical.js';
 import { listValidProperties } from './contentLines.js';
 import { createExternalEvent, findSourceOccurrence } from './externalEvents.js';
@@ -48,17 +48,25 @@ export function listObjectEvents(bytesByEventId, range, viewer) {
  * @param {Uint8Array} bytes
  * @param {{eventId: string, recurrenceId: string | null}} target
  * @param {Viewer} viewer
- * @returns {{event: object, seriesStart: string | null} | null}
+ * @returns {object | null} An external event.
  */
 export function findObjectEvent(bytes, { eventId, recurrenceId }, viewer) {
   const { source } = readCalendarObject(bytes);
   const occurrence = source && findSourceOccurrence(source, recurrenceId, viewer);
-  if (!occurrence) return null;
-  const { recurrence, start, timeZone } = source.record;
-  return {
-    event: { eventId, ...createExternalEvent(source, occurrence, viewer) },
-    seriesStart: recurrence && `${start} ${timeZone}`,
-  };
+  return occurrence ? { eventId, ...createExternalEvent(source, occurrence, viewer) } : null;
+}
+
+/**
+ * Reads the event fields of a CalDAV resource's master, at DTSTART and without its exceptions.
+ * @param {Uint8Array} bytes
+ * @param {Viewer} viewer
+ * @returns {object | null}
+ */
+export function readMasterFields(bytes, viewer) {
+  const { source } = readCalendarObject(bytes);
+  const record = source?.master && { ...source.record, recurrence: null };
+  const occurrence = record && findOccurrence(record, null, viewer.timeZone);
+  return occurrence ? getEventFields(createExternalEvent(source, occurrence, viewer)) : null;
 }
 
 /**

@@ -64,7 +64,7 @@ test.each([
   ['tomorrow', undefined],
 ])('finds for recurrence id %s the start %s', (recurrenceId, expectedStart) => {
   const bytes = Buffer.from(createFile(createReview('RRULE:FREQ=DAILY')));
-  expect(findObjectEvent(bytes, { recurrenceId }, VIEWER)?.event.start).toBe(expectedStart);
+  expect(findObjectEvent(bytes, { recurrenceId }, VIEWER)?.start).toBe(expectedStart);
 });
 
 test('reads a feed that has bytes which are not UTF-8', () => {
