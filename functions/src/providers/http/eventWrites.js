@@ -51,7 +51,9 @@ function createSeriesWrite({ event, master }, tail, changes) {
   if (tail.rule && (changes.times || changes.rule)) requireKnownRecurrence(tail);
   const occurrence = { times: getEventFields(event).times, recurrenceId: event.recurrenceId };
   const seriesChanges = getSeriesChanges({ series: tail, occurrence, changes });
-  const { times: newTimes, rule = tail.rule } = seriesChanges;
+  // A new rule can also change the start, but moves no occurrence.
+  const move = { series: tail, occurrence, changes: { times: changes.times } };
+  const { times: newTimes, rule = tail.rule } = getSeriesChanges(move);
   function mapRecurrenceId(recurrenceId) {
     if (changes.rule === null || recurrenceId < tail.times.start) return null;
     if (!newTimes) return recurrenceId;

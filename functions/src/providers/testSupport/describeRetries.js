@@ -37,7 +37,7 @@ const CASES = [
   ['a move of a series by its interval', DAILY_SERIES, bindUpdate(NEXT_DAY, 'all')],
   ['a new title of a series', LONG_SERIES, bindUpdate({ title: 'Renamed' }, 'all')],
   ['a changed rule', LONG_SERIES, bindUpdate(NEW_RULE, 'all')],
-  ['a rule that omits the start', DAILY_SERIES, bindUpdate(NEW_RULE, 'all')],
+  ['a rule that omits the start', SINGLE_EVENT, bindUpdate({ rule: 'FREQ=WEEKLY;BYDAY=FR' })],
   ['a removed rule', LONG_SERIES, bindUpdate({ rule: null }, 'all')],
   ['a split', LONG_SERIES, bindUpdate(MOVE, 'following')],
   ['a deletion of following occurrences', LONG_SERIES, bindDeletion('following')],

@@ -41,6 +41,25 @@ export function describeSeriesSchedules(openCalendar) {
   });
 
   test.each([
+    [{ rule: 'FREQ=WEEKLY;BYDAY=WE;COUNT=2' }, ['02-03T09:00', '02-10T09:00']],
+    [{ rule: 'FREQ=WEEKLY;BYDAY=TH;COUNT=3' }, ['02-04T09:00', '02-18T09:00']],
+    [{ rule: 'FREQ=MONTHLY;COUNT=2' }, ['02-04T09:00', '03-04T09:00']],
+    [
+      { rule: 'FREQ=WEEKLY;COUNT=3', times: createTimes('2027-02-05T11:00') },
+      ['02-05T11:00', '02-19T11:00'],
+    ],
+  ])('starts a series on the first day of its new rule: %j', async (changes, expectedStarts) => {
+    const rule = 'FREQ=WEEKLY;BYDAY=TU,TH;COUNT=6';
+    const excludedStarts = ['2027-02-11T10:00:00'];
+    const calendar = await openCalendar([{ ...WEEKLY_SERIES, rule, excludedStarts }]);
+    await calendar.runCommand(buildUpdateCommand((await calendar.listEvents())[1], changes, 'all'));
+    await expectEvents(
+      calendar,
+      expectedStarts.map((start) => `${start} Weekly`),
+    );
+  });
+
+  test.each([
     ['FREQ=MONTHLY;COUNT=3', '01-31', ['01-31', '03-31', '05-31'], ['01-31', '02-28', '03-31']],
     ['FREQ=MONTHLY;COUNT=3', '01-30', ['01-30', '03-30', '04-30'], ['01-30', '02-28', '03-30']],
     [

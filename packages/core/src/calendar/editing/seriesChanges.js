@@ -1,6 +1,6 @@
 import { floorToDay } from '../eventTimes.js';
 import { divideRule } from './divideRule.js';
-import { moveRule, snapToRule } from './moveRule.js';
+import { advanceToRule, moveRule, snapToRule } from './moveRule.js';
 import { formatWallTime, moveTimes, readWallTime } from './wallClock.js';
 
 /** @typedef {import('./wallClock.js').EventTimes} EventTimes */
@@ -32,8 +32,8 @@ export function shiftWallTime(start, from, to) {
 
 /**
  * Turns changes made on one occurrence into changes of the series' first occurrence: the same
- * wall-clock shift and the new length. The rule follows unless `changes.rule` is given. When that
- * is null, the edited occurrence is the one that remains.
+ * wall-clock shift and the new length. The rule follows unless `changes.rule` is given. The series
+ * then starts on that rule's first day. When it is null, the edited occurrence remains.
  * @param {object} edit
  * @param {{times: EventTimes, rule: string | null}} edit.series
  * @param {{times: EventTimes, recurrenceId: string}} edit.occurrence
@@ -42,7 +42,14 @@ export function shiftWallTime(start, from, to) {
  */
 export function getSeriesChanges({ series, occurrence, changes }) {
   if (changes.rule === null) return { times: occurrence.times, ...changes };
-  if (!changes.times) return changes;
+  if (!changes.times) {
+    if (!changes.rule || !series.rule) return changes;
+    const start = readWallTime(series.times);
+    const anchor = readWallTime(series.times, occurrence.recurrenceId ?? series.times.start);
+    const localMs = advanceToRule(start.localMs, changes.rule, anchor.localMs);
+    if (localMs === start.localMs) return changes;
+    return { ...changes, times: moveTimes(series.times, formatWallTime({ ...start, localMs })) };
+  }
 
   const oldZone = series.times.timeZone ?? changes.times.timeZone;
   const keepsZone = !changes.times.allDay && changes.times.timeZone === occurrence.times.timeZone;
@@ -53,7 +60,11 @@ export function getSeriesChanges({ series, occurrence, changes }) {
   const newStart = shiftWallTime(oldStart, from, readWallTime(newTimes));
   const anchorMs = readWallTime(oldTimes, occurrence.recurrenceId ?? oldTimes.start).localMs;
   const moved = series.rule && moveRule(series.rule, { oldStart, newStart, anchorMs });
-  const startMs = moved?.startMs ?? newStart.localMs;
+  let startMs = moved?.startMs ?? newStart.localMs;
+  if (moved && changes.rule) {
+    const newAnchorMs = moved.moveRuleStart(anchorMs) ?? readWallTime(newTimes).localMs;
+    startMs = advanceToRule(startMs, changes.rule, newAnchorMs);
+  }
   return {
     ...(moved && moved.rule !== series.rule && { rule: moved.rule }),
     ...changes,
