@@ -1,20 +1,8 @@
-import { UNDO_TIMEOUT_MS } from '@daysheaf/config';
+import { TRANSIENT_COMMAND_REASONS, UNDO_TIMEOUT_MS } from '@daysheaf/config';
 import { selectUsableAccount } from '../accounts/accountSelectors.js';
 import { trackRequest } from '../requests/requestsSlice.js';
 import { findCreatingCommand, isUnanswered } from './commandQueue.js';
 import { updateCommands } from './commandThunks.js';
-
-const TRANSIENT_REASONS = [
-  'offline',
-  'unavailable',
-  'providerUnavailable',
-  'hostUnreachable',
-  'invalidCertificate',
-  'rateLimited',
-  'needsReauth',
-  'entitlementRequired',
-  'unauthenticated',
-];
 
 // Another tab can have cancelled the command or stored its answer.
 const updateUnansweredCommand = (id, changes) =>
@@ -39,7 +27,7 @@ async function requestOutcome({ functionsClient }, command, commands) {
     const result = await functionsClient.call(functionName, request, { timeoutMs });
     return { status: 'answered', createdId: creates && result[creates.resultKey] };
   } catch (error) {
-    if (!error.reason || TRANSIENT_REASONS.includes(error.reason)) throw error;
+    if (!error.reason || TRANSIENT_COMMAND_REASONS.includes(error.reason)) throw error;
     return { status: 'refused', reason: error.reason, details: error.details };
   }
 }
