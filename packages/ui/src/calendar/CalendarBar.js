@@ -101,7 +101,7 @@ const CalendarBar = ({
         ))}
       </View>
       {!isSingleRow && (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.viewRow]}>
           {previousButton}
           {viewSwitch}
           {nextButton}
@@ -127,6 +127,7 @@ const useStyles = createStylesHook((colours) => {
     row,
     titleRow: { paddingHorizontal: SPACING.xs },
     spaciousRow: { gap: SPACING.sm, paddingRight: SPACING.ms },
+    viewRow: { marginHorizontal: -SPACING.xs },
     fill: { flex: 1 },
     title: { ...textButton, flexShrink: 1, gap: SPACING.xs },
     today: textButton,

@@ -20,11 +20,11 @@ import { ClockChangeBand, NowLine } from './TimeMarkers.js';
 import { useHourScroll } from './useHourScroll.js';
 
 const MAX_ALL_DAY_ROW_COUNT = 3;
-const MORNING_HOUR = 7.5;
+const MORNING_HOUR = 9;
 
 function getInitialHour(days, nowMs) {
   const today = days.find(({ fromMs, toMs }) => nowMs >= fromMs && nowMs < toMs);
-  return today ? Math.max(0, Math.floor((nowMs - today.fromMs) / HOUR_MS) - 2.25) : MORNING_HOUR;
+  return today ? Math.floor((nowMs - today.fromMs) / HOUR_MS) : MORNING_HOUR;
 }
 
 /** A day or a week: headings, the all-day row and 24 hours that open near the current one. */
@@ -40,7 +40,7 @@ const TimeGrid = ({ period, occurrences, nowMs, size }) => {
   const hoursHeight = 24 * hourHeight + rowHeight;
   const { scrollProps, scrollTowards } = useHourScroll(
     hoursHeight,
-    getInitialHour(days, nowMs) * hourHeight,
+    Math.max(0, getInitialHour(days, nowMs) * hourHeight - size.height / 4),
   );
 
   const [allDayRow, hours] = useMemo(() => {

@@ -6,6 +6,7 @@ import { GridContext } from './GridContext.js';
 import { useDragGuards } from './useDragGuards';
 
 const LONG_PRESS_MS = 350;
+const CLICK_TOLERANCE = 7;
 const AUTO_SCROLL_INTERVAL_MS = 16;
 
 const isMouse = ({ pointerType }) => Platform.OS === 'web' && pointerType === PointerType.MOUSE;
@@ -25,7 +26,7 @@ function createGesture(handlersRef) {
       .onEnd((event, isDrop) => acceptsPointer(event) && handlersRef.current.endDrag(isDrop));
   const longPress = createPan(isFinger).activateAfterLongPress(LONG_PRESS_MS);
   if (Platform.OS !== 'web') return longPress;
-  return Gesture.Simultaneous(longPress, createPan(isMouse).minDistance(4));
+  return Gesture.Simultaneous(longPress, createPan(isMouse).minDistance(CLICK_TOLERANCE));
 }
 
 /**
