@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MemoryProvider } from '../../../dev/fakes/memoryServices.js';
 import {
   advanceTime,
@@ -23,7 +23,8 @@ async function showView(name) {
   await pressControl('radio', name);
   const layout = { x: 0, y: 0, width: 700, height: 900 };
   for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
-    fireEvent(view, 'layout', { nativeEvent: { layout }, persist() {} });
+    // `fireEvent` skips a view whose pan responder is idle.
+    act(() => view.props.onLayout({ nativeEvent: { layout } }));
   }
   await advanceTime();
 }
