@@ -43,7 +43,10 @@ export default {
       ...nodeProject,
       displayName: 'node',
       testMatch: ['**/*.test.js'],
-      testPathIgnorePatterns: ['/node_modules/', '\\.(native|emulator|build|protocol)\\.test\\.js$'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '\\.(native|emulator|build|protocol)\\.test\\.js$',
+      ],
     },
     createNativeProject('ios'),
     createNativeProject('android'),
