@@ -3,6 +3,7 @@ import { createMemoryStorage } from '../../../../dev/fakes/memoryServices.js';
 import {
   saveRecords,
   selectAccess,
+  selectEventDetailsReader,
   selectDevicePreference,
   selectIsFullyLoaded,
   selectProfile,
@@ -13,6 +14,7 @@ import {
   selectUserPreference,
   startBackgroundWork,
   stopBackgroundWork,
+  updateEvent,
 } from '../../index.js';
 import STORAGE_VERSION_1 from '../testSupport/storageVersion1.json';
 import {
@@ -54,6 +56,20 @@ describe('format version', () => {
     ]);
     expect(device.select(selectUserPreference, 'taskSort')).toBe('priority');
     expect(device.select(selectDevicePreference, 'hasSignedIn')).toBe(true);
+  });
+
+  test('an event stored without alerts opens and takes an edit', async () => {
+    const device = await startDevice({ storage: createMemoryStorage(STORAGE_VERSION_1) });
+    const [{ id, title }] = JSON.parse(
+      STORAGE_VERSION_1[USER_SCOPE]['records/events/2978_2979/7'],
+    ).records;
+    const reference = { eventId: id, recurrenceId: null };
+    const readFields = () => device.select(selectEventDetailsReader)(reference).fields;
+    const base = readFields();
+    expect(base).toMatchObject({ title, alerts: [] });
+
+    await device.run(updateEvent({ reference, scope: 'all', changes: { alerts: [10] }, base }));
+    expect(readFields()).toEqual({ ...base, alerts: [10] });
   });
 
   test('storage written in a newer version is refused and not touched', async () => {
