@@ -53,6 +53,7 @@ test('the editor names invalid fields, keeps the text and then saves', async ({ 
   await getTextbox(editor, 'Time').fill('25:00');
   await getButton(editor, 'Save').click();
   await expect(editor.getByRole('alert')).toHaveText([
+    'Not saved yet. Check the marked fields.',
     'Title can have up to 200 characters.',
     /^Enter a time/,
   ]);
