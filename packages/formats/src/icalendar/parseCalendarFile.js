@@ -1,5 +1,11 @@
 import { LIMITS } from '@daysheaf/config';
-import { calendarCollection, eventCollection, getEventDateRange, pickFields } from '@daysheaf/core';
+import {
+  calendarCollection,
+  eventCollection,
+  getEventDateRange,
+  getOrCompute,
+  pickFields,
+} from '@daysheaf/core';
 import { createImportReport } from '../createImportReport.js';
 import { deriveId } from '../deriveId.js';
 import { createFileError } from '../importErrors.js';
@@ -21,7 +27,7 @@ import { readComponents } from './readComponents.js';
  * @property {number} newEventCount
  * @property {{title: string, explanation: string}[]} skipped Items that were left out.
  * @property {string[]} warnings Sentences about items that were changed or partly read.
- * @property {string[]} cancelledEventIds Existing events that the file cancels.
+ * @property {string[]} cancelledEventIds Existing events that the file cancels or replaces.
  * @property {string | null} firstDate
  * @property {string | null} lastDate Null when a series never ends.
  */
@@ -43,22 +49,31 @@ function shortenTexts(entry, report) {
 
 const pickContentFields = (event) => pickFields(event, Object.keys(eventCollection.fields));
 
+/** The parts of a series that was split share one `externalId`. The earliest comes first. */
+function groupStoredEvents(existingEvents, calendarId) {
+  const eventsByExternalId = new Map();
+  for (const event of existingEvents) {
+    if (event.calendarId !== calendarId) continue;
+    const parts = getOrCompute(eventsByExternalId, event.externalId, () => []);
+    if (event.start < parts[0]?.start) parts.unshift(event);
+    else parts.push(event);
+  }
+  return eventsByExternalId;
+}
+
 function createEventRecords(groups, calendarId, existingEvents, report) {
-  const storedEvents = new Map(
-    existingEvents
-      .filter((event) => event.calendarId === calendarId)
-      .map((event) => [event.externalId, event]),
-  );
+  const storedEvents = groupStoredEvents(existingEvents, calendarId);
   const result = { records: [], newEventCount: 0, cancelledEventIds: [] };
   for (const group of groups) {
     const { externalId, master, exceptions } = group;
-    const storedEvent = storedEvents.get(externalId);
+    const [storedEvent, ...laterParts] = storedEvents.get(externalId) ?? [];
+    const replacedIds = master ? laterParts.map(({ id }) => id) : [];
     const { title } = master ?? exceptions[0];
     const isCancelled = master
       ? master.isCancelled
       : !storedEvent && exceptions.every((exception) => exception.isCancelled);
     if (isCancelled) {
-      if (storedEvent) result.cancelledEventIds.push(storedEvent.id);
+      if (storedEvent) result.cancelledEventIds.push(storedEvent.id, ...replacedIds);
       else report.skipped.push({ title, explanation: 'It is cancelled.' });
       continue;
     }
@@ -69,6 +84,7 @@ function createEventRecords(groups, calendarId, existingEvents, report) {
       if (fields.recurrence) assertStorableFields(eventCollection, fields);
       const id = storedEvent?.id ?? deriveId(calendarId, externalId);
       result.records.push({ collection: eventCollection.name, id, fields });
+      result.cancelledEventIds.push(...replacedIds);
       if (!storedEvent) result.newEventCount += 1;
     });
   }

@@ -1,6 +1,6 @@
 import { selectRecords, updateRecord } from '../../index.js';
 import { createServer, signInDevice, useFakeTime } from '../testSupport/testDevices.js';
-import { deleteEvent, importCalendarFile, selectTodayOccurrences } from './index.js';
+import { deleteEvent, importCalendarFile, selectTodayOccurrences, updateEvent } from './index.js';
 
 useFakeTime();
 
@@ -39,6 +39,18 @@ test('an imported series reaches another device, and a second import updates it'
   expect(summary).toMatchObject({ calendar: { isNew: false }, eventCount: 1, newEventCount: 0 });
   expect(listTodayTitles(laptop)).toEqual(['Match']);
   expect(laptop.select(selectRecords, 'calendars')).toHaveLength(1);
+});
+
+test('a second import replaces both parts of a series that was split', async () => {
+  const device = await signInDevice();
+  const file = createCalendarFile('SUMMARY:Training');
+  await device.run(importCalendarFile(file));
+  const [reference] = device.select(selectTodayOccurrences).occurrences;
+  await device.run(updateEvent({ reference, scope: 'following', changes: { title: 'Match' } }));
+  expect(device.select(selectRecords, 'events')).toHaveLength(2);
+
+  await device.run(importCalendarFile(file));
+  expect(listTodayTitles(device)).toEqual(['Training']);
 });
 
 test('an event that a later export marks as cancelled is deleted', async () => {

@@ -97,7 +97,7 @@ export function planEventUpdate(event, edit) {
     scope === 'this'
       ? update(event, { ...changes, rule: null })
       : update(createTail(series, anchorMs, changes.rule === undefined), changes);
-  return remainder ? { ...plan, event: { ...plan.event, externalId: null }, remainder } : plan;
+  return remainder ? { ...plan, remainder } : plan;
 }
 
 /**
