@@ -6,8 +6,7 @@ export * from './editing/planEventEdits.js';
 export { readOccurrenceFields } from './editing/seriesParts.js';
 export { createStoredFields, formatLocalTime } from './editing/storedFields.js';
 export { getSeriesChanges, shiftRecurrenceId, splitSeries } from './editing/seriesChanges.js';
-export { formatUntil, formatWallTime, readWallTime } from './editing/wallClock.js';
-export { moveTimes } from './editing/wallClock.js';
+export { formatUntil, formatWallTime, moveTimes, readWallTime } from './editing/wallClock.js';
 export * from './eventFields.js';
 export * from './eventFieldSchemas.js';
 export {

@@ -73,10 +73,6 @@ const CalendarScreen = ({ route, navigation }) => {
     closeOverlay();
     showPeriod({ date });
   };
-  const importFile = () => {
-    closeOverlay();
-    startImport();
-  };
 
   return (
     <>
@@ -103,7 +99,7 @@ const CalendarScreen = ({ route, navigation }) => {
         </Dialog>
       )}
       {overlayName === 'filter' && (
-        <CalendarFilterSheet onImport={importFile} onClose={closeOverlay} />
+        <CalendarFilterSheet onImport={startImport} onClose={closeOverlay} />
       )}
       {importDialog}
     </>

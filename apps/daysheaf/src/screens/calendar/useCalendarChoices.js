@@ -1,20 +1,8 @@
-import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
-import { selectCalendars, selectUserPreference } from '@daysheaf/store';
+import { FIRST_OWN_CALENDAR, selectCalendars, selectUserPreference } from '@daysheaf/store';
 import { useSelector } from 'react-redux';
 
 /** The preference that holds the calendar in which the user last created an event. */
 export const LAST_CALENDAR_KEY = 'lastEventCalendarId';
-
-// The store creates this calendar with the first event that is saved in it.
-const FIRST_OWN_CALENDAR = {
-  id: null,
-  source: 'own',
-  name: 'My calendar',
-  groupLabel: 'Daysheaf',
-  colour: CALENDAR_COLOURS[0].hex,
-  visible: true,
-  maxAlertCount: LIMITS.eventAlertCount,
-};
 
 /**
  * Lists the calendars that an event can be saved in. An existing event moves only between own

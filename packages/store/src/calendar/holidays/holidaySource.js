@@ -7,7 +7,7 @@ import { selectClock } from '../../clock/clockSlice.js';
 import { selectRecord } from '../../records/recordSelectors.js';
 import { selectIsOffline } from '../../sync/syncSelectors.js';
 import { createExternalDetails } from '../externalEvents.js';
-import { saveCalendarSettings } from '../saveCalendarSettings.js';
+import { applyCalendarSettings, saveCalendarSettings } from '../calendarSettings.js';
 import {
   fetchMissingHolidays,
   selectHolidayCountry,
@@ -48,16 +48,7 @@ const createEvent = ({ date, endDate, name, localName }) => ({
 
 const selectCalendars = createSelector(
   [selectHolidayCountry, (state) => selectRecord(state, 'calendarSettings', CALENDAR.id)],
-  (country, settings) =>
-    country
-      ? [
-          {
-            ...CALENDAR,
-            visible: settings?.visible ?? true,
-            colour: settings?.colour ?? CALENDAR.colour,
-          },
-        ]
-      : [],
+  (country, settings) => (country ? [applyCalendarSettings(CALENDAR, settings)] : []),
 );
 
 // A holiday that spans New Year can be listed in both years.

@@ -16,6 +16,28 @@ import { SERIES_SCOPES } from '../externalEvents.js';
 /** The calendar that is created on first use. With a fixed id, two devices create the same one. */
 export const DEFAULT_CALENDAR = { id: 'default', name: 'My calendar' };
 
+const createCalendarInfo = ({ id, name, colour, visible }) => ({
+  id,
+  source: 'own',
+  name,
+  colour,
+  visible,
+  writable: true,
+  groupLabel: 'Daysheaf',
+  accountId: null,
+  provider: null,
+  isPrimary: id === DEFAULT_CALENDAR.id,
+  supportsGuests: false,
+  maxAlertCount: LIMITS.eventAlertCount,
+});
+
+/** The default calendar before it exists. `createEvent` creates it when given this null `id`. */
+export const FIRST_OWN_CALENDAR = createCalendarInfo({
+  ...calendarCollection.defaults,
+  ...DEFAULT_CALENDAR,
+  id: null,
+});
+
 const selectEvents = (state) => selectRecords(state, 'events');
 const selectCalendarRecords = (state) => selectRecords(state, 'calendars');
 
@@ -39,20 +61,7 @@ export const selectOwnCalendars = createSelector(
   (calendars, missingCalendars) =>
     [...calendars, ...missingCalendars]
       .sort((left, right) => left.name.localeCompare(right.name))
-      .map(({ id, name, colour, visible }) => ({
-        id,
-        source: 'own',
-        name,
-        colour,
-        visible,
-        writable: true,
-        groupLabel: 'Daysheaf',
-        accountId: null,
-        provider: null,
-        isPrimary: id === DEFAULT_CALENDAR.id,
-        supportsGuests: false,
-        maxAlertCount: LIMITS.eventAlertCount,
-      })),
+      .map(createCalendarInfo),
 );
 
 /** @type {(state: object) => (range: object) => ReturnType<typeof listOccurrences>} */

@@ -7,6 +7,7 @@ import { selectClock } from '../../clock/clockSlice.js';
 import { resolveId } from '../../commands/commandQueue.js';
 import { selectCommands } from '../../commands/commandSelectors.js';
 import { selectRecords } from '../../records/recordSelectors.js';
+import { applyCalendarSettings } from '../calendarSettings.js';
 import { createExternalDetails, createExternalOccurrence } from '../externalEvents.js';
 import { mergeOccurrences } from '../rangeReaders.js';
 import { listRangeMonths } from '../requestedMonths.js';
@@ -15,13 +16,12 @@ import { applyCommand, getInstanceKey, hasCalendarEffect } from './commandEffect
 const compareCalendars = (left, right) =>
   right.isPrimary - left.isPrimary || left.name.localeCompare(right.name);
 
-function createCalendarInfo({ id, name, colour, writable, isPrimary }, account, settings) {
+function createCalendarInfo({ id, name, colour, writable, isPrimary }, account) {
   return {
     id,
     source: 'provider',
     name,
-    colour: settings?.colour ?? colour,
-    visible: settings?.visible ?? true,
+    colour,
     writable,
     groupLabel: account.label,
     accountId: account.id,
@@ -46,9 +46,8 @@ export const selectProviderCalendars = createSelector(
         .filter(({ accountId }) => accountId === account.id)
         .sort(compareCalendars)
         .map((calendar) =>
-          createCalendarInfo(
-            calendar,
-            account,
+          applyCalendarSettings(
+            createCalendarInfo(calendar, account),
             settings.find(({ id }) => id === calendar.id),
           ),
         ),

@@ -7,7 +7,7 @@ import {
   monthsRequested,
   selectTodayRange,
 } from '../requestedMonths.js';
-import { saveCalendarSettings } from '../saveCalendarSettings.js';
+import { saveCalendarSettings } from '../calendarSettings.js';
 import { extendAccountMonths, syncCalendarAccount } from './accountSync.js';
 import { createEvent, deleteEvent, updateEvent } from './providerEdits.js';
 import { selectProviderProblems } from './providerProblems.js';

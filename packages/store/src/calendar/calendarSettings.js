@@ -8,3 +8,16 @@ import { saveRecords } from '../records/recordThunks.js';
 export function saveCalendarSettings({ calendarId, ...fields }) {
   return saveRecords([{ collection: 'calendarSettings', id: calendarId, fields }]);
 }
+
+/**
+ * @param {{colour: string}} calendar
+ * @param {object} [settings] Its record in `calendarSettings`.
+ * @returns {object} `calendar` with the user's visibility and colour.
+ */
+export function applyCalendarSettings(calendar, settings) {
+  return {
+    ...calendar,
+    visible: settings?.visible ?? true,
+    colour: settings?.colour ?? calendar.colour,
+  };
+}
