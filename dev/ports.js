@@ -19,6 +19,10 @@ const BASE_PORTS = {
   google: 4611,
   microsoft: 4612,
   caldav: 4613,
+  imap: 4614,
+  submission: 4615,
+  // Only the protocol tests and the mail benchmark start Dovecot.
+  dovecot: 4616,
   // Nothing listens here: requests that a tool cannot be told to skip are refused at this port.
   closed: 4619,
 };

@@ -2,6 +2,7 @@ export * from './src/accounts/accountCollection.js';
 export * from './src/calendar/index.js';
 export * from './src/entitlement/entitlementCollection.js';
 export * from './src/entitlement/hasToolAccess.js';
+export * from './src/mail/mailCollections.js';
 export * from './src/profile/profileCollection.js';
 export * from './src/records/index.js';
 export * from './src/ServiceError.js';

@@ -1,4 +1,4 @@
-export { selectAccounts } from './src/accounts/accountSelectors.js';
+export { selectAccounts, selectMailAccounts } from './src/accounts/accountSelectors.js';
 export * from './src/accounts/accountThunks.js';
 export { startBackgroundWork, stopBackgroundWork } from './src/background/backgroundWork.js';
 export { selectAccess, selectEntitlement } from './src/billing/billingSlice.js';

@@ -32,6 +32,14 @@ export const LIMITS = Object.freeze({
   seriesOccurrenceCount: 5_000,
   seriesRuleCount: 10,
   externalIdLength: 1_000,
+  mailAttachmentBytes: 20_000_000,
+  mailAttachmentCount: 100,
+  mailRecipientCount: 500,
+  mailSubjectLength: 998,
+  mailTextLength: 200_000,
+  mailSenderNameLength: 100,
+  mailSignatureLength: 2_000,
+  mailQueryLength: 200,
 });
 
 /** Parameters of sign-in by e-mailed code. */
@@ -75,6 +83,20 @@ export const CALENDAR_SYNC = Object.freeze({
   timeoutMs: 5 * MINUTE_MS,
   scheduleIntervalMs: 15 * MINUTE_MS,
   staleAfterMs: HOUR_MS,
+});
+
+/** Parameters of mail. */
+export const MAIL = Object.freeze({
+  pageSize: 50,
+  maxPageSize: 1_000,
+  maxTargetCount: 100,
+  maxBodyBatchSize: 10,
+  maxCachedHeaderCount: 20_000,
+  refreshIntervalMs: MINUTE_MS,
+  staleAfterMs: 15 * MINUTE_MS,
+  undoSendMs: 10_000,
+  timeoutMs: 2 * MINUTE_MS,
+  sendTimeoutMs: 5 * MINUTE_MS,
 });
 
 /** Where a phone's browser returns after the user has answered a provider's consent page. */

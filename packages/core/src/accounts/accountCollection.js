@@ -12,7 +12,7 @@ export const accountCollection = defineCollection({
   name: 'accounts',
   writer: 'server',
   fields: {
-    provider: v.picklist(['google', 'microsoft', 'icloud', 'caldav', 'subscription']),
+    provider: v.picklist(['google', 'microsoft', 'icloud', 'caldav', 'subscription', 'imap']),
     kind: v.picklist(['calendar', 'mail', 'both']),
     label: createTextSchema({
       label: 'Name',
@@ -28,3 +28,9 @@ export const accountCollection = defineCollection({
   },
   defaults: { serverUrl: null, failureReason: null, lastSyncAt: null, eventIndexHash: null },
 });
+
+/** @type {(account: {kind: string}) => boolean} */
+export const hasCalendar = ({ kind }) => kind !== 'mail';
+
+/** @type {(account: {kind: string}) => boolean} */
+export const hasMail = ({ kind }) => kind !== 'calendar';

@@ -5,6 +5,7 @@ import {
   providerCalendarCollection,
 } from '../calendar/providerCollections.js';
 import { entitlementCollection } from '../entitlement/entitlementCollection.js';
+import { mailSettingsCollection, mailSnoozeCollection } from '../mail/mailCollections.js';
 import { profileCollection } from '../profile/profileCollection.js';
 import { taskCollection } from '../tasks/taskCollection.js';
 
@@ -17,6 +18,8 @@ export const COLLECTIONS = Object.freeze(
       calendarCollection,
       calendarSettingsCollection,
       providerCalendarCollection,
+      mailSettingsCollection,
+      mailSnoozeCollection,
       accountCollection,
       taskCollection,
       eventCollection,
