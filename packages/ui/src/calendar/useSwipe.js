@@ -1,20 +1,12 @@
 import { useMemo, useState } from 'react';
-import { Animated, Easing, PanResponder, Platform } from 'react-native';
+import { Animated, PanResponder } from 'react-native';
+import { isHorizontalDrag, SETTLE_OPTIONS } from '../gestures.js';
 
-const START_DISTANCE = 20;
 const SWIPE_DISTANCE = 40;
-const SETTLE_OPTIONS = {
-  toValue: 0,
-  duration: 160,
-  easing: Easing.out(Easing.quad),
-  useNativeDriver: Platform.OS !== 'web',
-};
 
 // A mouse drags events instead. Only a browser's events have a `type`.
-const isSwipe = ({ nativeEvent }, { dx, dy, numberActiveTouches }) =>
-  nativeEvent.type !== 'mousemove' &&
-  numberActiveTouches === 1 &&
-  Math.abs(dx) > Math.max(START_DISTANCE, 2 * Math.abs(dy));
+const isSwipe = ({ nativeEvent }, gesture) =>
+  nativeEvent.type !== 'mousemove' && isHorizontalDrag(gesture);
 
 /**
  * Follows a horizontal swipe across pages.

@@ -12,11 +12,12 @@ const TAB_BAR_CLEARANCE = 80;
 
 /**
  * Shows a message at the bottom of the window, replacing the previous one.
- * @param {{message: string, isError?: boolean, action?: {label: string, onPress: () => void}}} toast
+ * @param {{message: string, isError?: boolean, durationMs?: number,
+ *   action?: {label: string, onPress: () => void}}} toast
  */
 export function showToast(toast) {
-  const visibilityTime = toast.action || toast.isError ? UNDO_TIMEOUT_MS : CONFIRMATION_TIMEOUT_MS;
-  Toast.show({ type: 'message', visibilityTime, props: toast });
+  const defaultMs = toast.action || toast.isError ? UNDO_TIMEOUT_MS : CONFIRMATION_TIMEOUT_MS;
+  Toast.show({ type: 'message', visibilityTime: toast.durationMs ?? defaultMs, props: toast });
 }
 
 /** Hides the current message. */

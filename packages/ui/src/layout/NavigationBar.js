@@ -7,7 +7,12 @@ import Text from '../general/Text.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import { useIsWideLayout } from './useIsWideLayout.js';
 
-/** The top-level `items`, each `{id, title, icon}`: a sidebar in wide windows, otherwise tabs. */
+const MAX_BADGE_COUNT = 99;
+
+/**
+ * The top-level `items`, each `{id, title, icon, unreadCount}`: a sidebar in wide windows,
+ * otherwise tabs.
+ */
 const NavigationBar = ({ items, selectedId, onSelect }) => {
   const styles = useStyles();
   const isWide = useIsWideLayout();
@@ -15,14 +20,14 @@ const NavigationBar = ({ items, selectedId, onSelect }) => {
   return (
     <View role="navigation" style={[isWide ? styles.sidebar : styles.bottomBar, { paddingBottom }]}>
       <View role="tablist" style={isWide ? styles.sidebarItems : styles.bottomItems}>
-        {items.map(({ id, title, icon }) => {
+        {items.map(({ id, title, icon, unreadCount }) => {
           const isSelected = id === selectedId;
           const tone = isSelected ? 'accent' : 'textMuted';
           return (
             <Touchable
               key={id}
               role="tab"
-              aria-label={title}
+              aria-label={unreadCount > 0 ? `${title}, ${unreadCount} unread` : title}
               aria-selected={isSelected}
               onPress={() => onSelect(id)}
               style={isWide ? styles.sidebarItem : styles.bottomItem}
@@ -36,6 +41,13 @@ const NavigationBar = ({ items, selectedId, onSelect }) => {
               >
                 {title}
               </Text>
+              {unreadCount > 0 && (
+                <View style={[styles.badge, isWide ? styles.sidebarBadge : styles.bottomBadge]}>
+                  <Text variant="captionLabel" tone="textOnAccent" maxFontSizeMultiplier={1.2}>
+                    {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+                  </Text>
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -72,6 +84,16 @@ const useStyles = createStylesHook((colours) => ({
     paddingVertical: 6,
     borderRadius: RADII.modal,
   },
+  badge: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: RADII.round,
+    backgroundColor: colours.accent,
+  },
+  sidebarBadge: { marginLeft: 'auto' },
+  bottomBadge: { position: 'absolute', top: 0, left: '50%', marginLeft: 6 },
   selected: { backgroundColor: colours.accentFill },
 }));
 

@@ -4,19 +4,17 @@ import { StyleSheet } from 'react-native';
 import ContentColumn from '../layout/ContentColumn.js';
 import WindowedList from './WindowedList';
 
-/** A centred list that mounts only its visible `rows`. Each row has a `key` and a `type`. */
-const VirtualList = ({ rows, renderRow, initialRowIndex }) => {
+/**
+ * A centred list that mounts only its visible `rows`. Each row has a `key` and a `type`. Optional
+ * props: `initialRowIndex`, `onEndReached`, and `onRefresh` with `isRefreshing` for a pull.
+ */
+const VirtualList = ({ renderRow, ...listProps }) => {
   const renderCentredRow = useCallback(
     (row) => <ContentColumn style={styles.row}>{renderRow(row)}</ContentColumn>,
     [renderRow],
   );
   return (
-    <WindowedList
-      rows={rows}
-      renderRow={renderCentredRow}
-      initialRowIndex={initialRowIndex}
-      paddingBottom={2 * SPACING.xxl}
-    />
+    <WindowedList {...listProps} renderRow={renderCentredRow} paddingBottom={2 * SPACING.xxl} />
   );
 };
 

@@ -7,7 +7,15 @@ const getRowType = (row) => row.type;
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
 /** Scrolls `rows` with recycled native views. */
-const WindowedList = ({ rows, renderRow, initialRowIndex, paddingBottom }) => (
+const WindowedList = ({
+  rows,
+  renderRow,
+  initialRowIndex,
+  paddingBottom,
+  isRefreshing,
+  onRefresh,
+  onEndReached,
+}) => (
   <FlashList
     data={rows}
     initialScrollIndex={initialRowIndex}
@@ -15,6 +23,10 @@ const WindowedList = ({ rows, renderRow, initialRowIndex, paddingBottom }) => (
     getItemType={getRowType}
     renderItem={useCallback(({ item }) => renderRow(item), [renderRow])}
     maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+    refreshing={isRefreshing}
+    onRefresh={onRefresh}
+    onEndReached={onEndReached}
+    onEndReachedThreshold={1}
     keyboardShouldPersistTaps="handled"
     keyboardDismissMode="on-drag"
     contentContainerStyle={{ paddingBottom }}

@@ -1,6 +1,7 @@
 import { LAYOUT } from '@daysheaf/config';
 import { useRef } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../layout/useIsWideLayout.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import Overlay from './Overlay.js';
@@ -10,22 +11,37 @@ import { useEscapeKey } from './useEscapeKey';
 
 /**
  * The container of one record: a pane beside the list in wide windows, otherwise a bottom sheet.
- * It takes the props of `PaneContent`.
+ * With `isExpanded` it is wider than the list, or fills the window. Other props go to `PaneContent`.
  */
-const DetailPane = (contentProps) => {
+const DetailPane = ({ isExpanded, ...contentProps }) => {
   const { title, onSave, onClose } = contentProps;
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const { top: paddingTop, left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
   const paneRef = useRef(null);
   useEscapeKey(paneRef, onClose);
 
   if (isWide) {
     return (
-      <View ref={paneRef} role="dialog" aria-label={title} style={styles.pane}>
+      <View
+        ref={paneRef}
+        role="dialog"
+        aria-label={title}
+        style={[styles.pane, isExpanded && styles.expandedPane]}
+      >
         <KeyboardAvoidingView behavior="padding" style={styles.paneContent}>
           <PaneContent {...contentProps} headerStyle={styles.paneHeader} />
         </KeyboardAvoidingView>
       </View>
+    );
+  }
+  if (isExpanded) {
+    return (
+      <Overlay label={title} onClose={onClose}>
+        <View style={[styles.window, { paddingTop, paddingLeft, paddingRight }]}>
+          <PaneContent {...contentProps} headerStyle={styles.windowHeader} />
+        </View>
+      </Overlay>
     );
   }
   return (
@@ -44,6 +60,9 @@ const useStyles = createStylesHook((colours) => ({
     borderLeftColor: colours.border,
     backgroundColor: colours.surface,
   },
+  expandedPane: { flex: 1.5 },
+  window: { flex: 1, backgroundColor: colours.surface },
+  windowHeader: { backgroundColor: colours.surface },
   paneContent: { flex: 1 },
   paneHeader: {
     minHeight: 72,

@@ -1,5 +1,6 @@
 import { SPACING } from '@daysheaf/config';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../buttons/Button.js';
 import IconButton from '../buttons/IconButton.js';
 import Text from '../general/Text.js';
@@ -7,24 +8,35 @@ import ScrollPage from '../layout/ScrollPage.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 
 /**
- * The header and scrolling body of a pane or sheet. With `onSave` the header has Cancel and Save;
- * without it, `actions` (the props of `IconButton`s) and a close button. `banner` does not scroll.
+ * The header and scrolling body of a pane or sheet. The header has `actions` (the props of
+ * `IconButton`s), with Cancel and Save if `onSave` is given, else with a close button. `banner` and
+ * `footer` do not scroll.
  */
 const PaneContent = ({
   title,
   actions = [],
   banner,
+  footer,
   headerStyle,
+  saveLabel = 'Save',
+  closeLabel,
   isSaving,
   onSave,
   onClose,
   children,
 }) => {
   const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.xs;
   return (
     <>
       <View style={[styles.header, headerStyle]}>
-        {onSave && <Button variant="destructive" label="Cancel" onPress={onClose} />}
+        {onSave && (
+          <Button
+            variant={closeLabel ? 'plain' : 'destructive'}
+            label={closeLabel ?? 'Cancel'}
+            onPress={onClose}
+          />
+        )}
         <Text variant="label" headingLevel={2} isCentred={Boolean(onSave)} style={styles.title}>
           {title}
         </Text>
@@ -32,13 +44,14 @@ const PaneContent = ({
           <IconButton key={action.label} {...action} />
         ))}
         {onSave ? (
-          <Button variant="plain" label="Save" isDisabled={isSaving} onPress={onSave} />
+          <Button variant="plain" label={saveLabel} isDisabled={isSaving} onPress={onSave} />
         ) : (
           <IconButton icon="close" label="Close" onPress={onClose} />
         )}
       </View>
       {banner}
       <ScrollPage>{children}</ScrollPage>
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
     </>
   );
 };
@@ -54,6 +67,7 @@ const useStyles = createStylesHook((colours) => ({
     backgroundColor: colours.chrome,
   },
   title: { flex: 1, paddingHorizontal: SPACING.ms },
+  footer: { padding: SPACING.xs, borderTopWidth: 1, borderTopColor: colours.border },
 }));
 
 export default PaneContent;

@@ -1,0 +1,5 @@
+export { default as AccountBadge } from './AccountBadge.js';
+export { default as Avatar } from './Avatar.js';
+export { default as MailRow } from './MailRow.js';
+export { default as SearchField } from './SearchField.js';
+export { default as SwipeRow } from './SwipeRow.js';
