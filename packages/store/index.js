@@ -10,6 +10,7 @@ export {
 } from './src/commands/commandSelectors.js';
 export { discardCommand, retryCommand } from './src/commands/commandThunks.js';
 export { createStore } from './src/createStore.js';
+export { selectMailSummary } from './src/mail/mailState.js';
 export {
   selectDevicePreference,
   selectUserPreference,

@@ -4,6 +4,7 @@ import { billingSlice } from './billing/billingSlice.js';
 import { requestedMonthsSlice } from './calendar/requestedMonths.js';
 import { reduceDeviceCalendar } from './calendar/device/deviceCalendarState.js';
 import { clockSlice, readClock } from './clock/clockSlice.js';
+import { reduceMail } from './mail/mailState.js';
 import { preferencesSlice } from './preferences/preferencesSlice.js';
 import { reduceReplica } from './records/replicaReducer.js';
 import { requestsSlice } from './requests/requestsSlice.js';
@@ -16,6 +17,7 @@ const reduceSlices = combineReducers({
   billing: billingSlice.reducer,
   clock: clockSlice.reducer,
   deviceCalendar: reduceDeviceCalendar,
+  mail: reduceMail,
   preferences: preferencesSlice.reducer,
   replica: reduceReplica,
   requestedMonths: requestedMonthsSlice.reducer,

@@ -5,6 +5,9 @@ export const TAB_MESSAGE = Object.freeze({
   replicaChanged: 'replicaChanged',
   /** The command queue or the event cache has changed. */
   accountDataChanged: 'accountDataChanged',
+  mailCacheChanged: 'mailCacheChanged',
+  /** Asks the leader to refresh the folders that another tab shows. */
+  mailRefreshRequested: 'mailRefreshRequested',
   syncRequested: 'syncRequested',
   syncActivity: 'syncActivity',
 });
