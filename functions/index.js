@@ -94,6 +94,7 @@ export const {
     },
   }),
   getConnectionSettings: () => ({
+    ...PROVIDER_ENDPOINTS,
     callbackUrl: getFunctionUrl('handleAccountCallback'),
     webOrigins: [
       `https://${projectID.value()}.web.app`,
@@ -110,7 +111,6 @@ export const {
       clientId: microsoftClientId.value(),
       clientSecret: microsoftClientSecret.value(),
     },
-    icloudUrl: PROVIDER_ENDPOINTS.icloudUrl,
   }),
   secrets: { smtpUrl, signInKey, credentialKey, googleClientSecret, microsoftClientSecret },
 });

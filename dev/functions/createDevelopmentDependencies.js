@@ -44,7 +44,7 @@ export function createDevelopmentDependencies(realAccountSettings = null) {
         requestControl(ports, 'POST', '/billing/verifications', { purchaseToken }),
     },
     hostPolicy: createLoopbackHostPolicy(
-      [ports.caldav],
+      [ports.caldav, ports.microsoft, ports.imap, ports.submission, ports.dovecot],
       realAccountSettings ? createHostPolicy(SYSTEM_NETWORK) : undefined,
     ),
     getSignInKey: () => DEVELOPMENT_SIGN_IN_KEY,
@@ -60,6 +60,12 @@ export function createDevelopmentDependencies(realAccountSettings = null) {
       google: getGoogleClient(getOrigin(ports.google)),
       microsoft: getMicrosoftClient(getOrigin(ports.microsoft)),
       icloudUrl: `${getOrigin(ports.caldav)}/`,
+      icloudMailServers: {
+        imapHost: LOOPBACK_HOST,
+        imapPort: ports.imap,
+        smtpHost: LOOPBACK_HOST,
+        smtpPort: ports.submission,
+      },
       ...realAccountSettings,
     }),
     secrets: {},

@@ -24,7 +24,8 @@ export function createCredentialDocument(
   { uid, accountId, identityId, credentials },
 ) {
   const ciphertext = encryptValue(credentials, getCipherOptions(dependencies, { uid, accountId }));
-  return { uid, accountId, identityId, grantId: randomUUID(), ciphertext };
+  const connectedAt = dependencies.clock.now();
+  return { uid, accountId, identityId, grantId: randomUUID(), connectedAt, ciphertext };
 }
 
 /** Decrypts the credentials in `snapshot`, provided that they were stored for `accountKey`. */

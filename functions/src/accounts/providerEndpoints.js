@@ -5,6 +5,7 @@ export const PROVIDER_ENDPOINTS = Object.freeze({
     tokenEndpoint: 'https://oauth2.googleapis.com/token',
     revocationEndpoint: 'https://oauth2.googleapis.com/revoke',
     baseUrl: 'https://www.googleapis.com/calendar/v3',
+    mailBaseUrl: 'https://gmail.googleapis.com/gmail/v1',
   },
   // Microsoft's only revocation signs the user out of every application.
   microsoft: {
@@ -14,4 +15,10 @@ export const PROVIDER_ENDPOINTS = Object.freeze({
     baseUrl: 'https://graph.microsoft.com/v1.0',
   },
   icloudUrl: 'https://caldav.icloud.com/',
+  icloudMailServers: {
+    imapHost: 'imap.mail.me.com',
+    imapPort: 993,
+    smtpHost: 'smtp.mail.me.com',
+    smtpPort: 587,
+  },
 });

@@ -14,6 +14,9 @@ const CERTIFICATE_ERROR_PATTERN = /CERT|^ERR_(SSL|TLS)_|^UNABLE_TO_|^INVALID_(CA
  * @property {(target: {protocol: string, host: string, hostname: string, port: string})
  *   => Promise<import('node:net').Socket>} connect Rejects with `insecureUrl`, `privateHost`,
  *   `hostUnreachable` or `invalidCertificate`.
+ * @property {(server: {host: string, port: number}) => Promise<{address: string, requiresTls: boolean}>}
+ *   resolveServer For clients that open their own socket: they connect to `address`, with `host`
+ *   as the TLS servername. Rejects with `privateHost` or `hostUnreachable`.
  */
 
 /** The operating system's resolver and connector. */
@@ -47,17 +50,24 @@ export function throwConnectionError(cause) {
  * @returns {HostPolicy}
  */
 export function createHostPolicy({ resolve, connect }) {
+  async function resolvePublicAddresses(hostname) {
+    const addresses = isIP(hostname)
+      ? [{ address: hostname }]
+      : await resolve(hostname).catch(throwConnectionError);
+    if (addresses.every(isPublicAddress)) return addresses;
+    throw new ServiceError('privateHost', 'The host has an address that is not public.');
+  }
+
   return {
+    async resolveServer({ host }) {
+      const [{ address }] = await resolvePublicAddresses(host);
+      return { address, requiresTls: true };
+    },
     async connect(target) {
       if (target.protocol !== 'https:') {
         throw new ServiceError('insecureUrl', 'The protocol must be https.');
       }
-      const addresses = isIP(target.hostname)
-        ? [{ address: target.hostname }]
-        : await resolve(target.hostname).catch(throwConnectionError);
-      if (!addresses.every(isPublicAddress)) {
-        throw new ServiceError('privateHost', 'The host has an address that is not public.');
-      }
+      const addresses = await resolvePublicAddresses(target.hostname);
       let firstError;
       for (const { address } of addresses.slice(0, MAX_ATTEMPT_COUNT)) {
         try {
