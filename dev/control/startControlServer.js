@@ -1,5 +1,6 @@
 import { startCaldavStandIn } from '../providers/caldav/startCaldavStandIn.js';
 import { startGoogleStandIn } from '../providers/google/startGoogleStandIn.js';
+import { startImapStandIn } from '../providers/imap/startImapStandIn.js';
 import { startMicrosoftStandIn } from '../providers/microsoft/startMicrosoftStandIn.js';
 import { createServerGroup } from '../stack/createServerGroup.js';
 import { createControlApp } from './createControlApp.js';
@@ -10,6 +11,7 @@ const PROVIDER_STAND_INS = {
   google: startGoogleStandIn,
   microsoft: startMicrosoftStandIn,
   caldav: startCaldavStandIn,
+  imap: startImapStandIn,
 };
 
 /**
@@ -26,8 +28,9 @@ export async function startControlServer({ ports, stateDirectory, onMail }) {
     const mailServer = await startMailServer({ port: ports.smtp, onMail });
     servers.add(mailServer);
     const drivers = {};
+    const options = { submissionPort: ports.submission, stateDirectory, mailStores: new Set() };
     for (const [provider, startStandIn] of Object.entries(PROVIDER_STAND_INS)) {
-      const standIn = await startStandIn({ port: ports[provider], stateDirectory });
+      const standIn = await startStandIn({ ...options, port: ports[provider] });
       servers.add(standIn);
       drivers[provider] = standIn.driver;
     }

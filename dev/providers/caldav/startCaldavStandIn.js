@@ -4,13 +4,12 @@ import ICAL from 'ical.js';
 import { startLoopbackServer } from '../../control/startLoopbackServer.js';
 import { getCalendar, removeCalendar } from '../calendar/calendars.js';
 import { createFaultInjector } from '../createFaultInjector.js';
+import { DEFAULT_PASSWORD } from '../defaultPassword.js';
 import { openAccountStore } from '../openAccountStore.js';
 import { listObjects, writeObject } from './calendarState.js';
 import { createDavRouter } from './createDavRouter.js';
 import { createEventDriver } from './createEventDriver.js';
 import { createFaultMiddleware } from './createFaultMiddleware.js';
-
-const DEFAULT_PASSWORD = 'app-password';
 
 // Joins the objects as text, since one of them can be malformed.
 function formatFeed(calendar) {
