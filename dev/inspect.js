@@ -1,6 +1,10 @@
 import { inspectCalendar } from './inspect/inspectCalendar.js';
+import { inspectMessage } from './inspect/inspectMessage.js';
 
-const COMMANDS = new Map([['calendar', inspectCalendar]]);
+const COMMANDS = new Map([
+  ['calendar', inspectCalendar],
+  ['message', inspectMessage],
+]);
 
 async function runCommand([commandName, ...commandArguments]) {
   const inspect = COMMANDS.get(commandName);

@@ -58,6 +58,14 @@ export function createComponent(name, properties) {
   return component;
 }
 
+/** @returns {Component} An empty VCALENDAR. */
+export function createCalendar() {
+  return createComponent('VCALENDAR', [
+    ['version', {}, 'text', '2.0'],
+    ['prodid', {}, 'text', '-//Daysheaf//Calendar//EN'],
+  ]);
+}
+
 /**
  * @param {Component} component
  * @returns {string} Folded lines that end in CRLF.

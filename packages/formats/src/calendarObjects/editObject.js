@@ -1,6 +1,7 @@
 import { getEventFields, planEventDeletion, planEventUpdate } from '@daysheaf/core';
 import { applyContent } from './applyContent.js';
 import {
+  createCalendar,
   createComponent,
   formatComponent,
   listValidProperties,
@@ -58,10 +59,7 @@ function formatRecord(edit, record, { uid, editParticipants, isRevision = true }
  * @returns {string}
  */
 export function createObjectEvent(fields, { uid, ownAddresses, nowMs }) {
-  const calendar = createComponent('VCALENDAR', [
-    ['version', {}, 'text', '2.0'],
-    ['prodid', {}, 'text', '-//Daysheaf//Calendar//EN'],
-  ]);
+  const calendar = createCalendar();
   const format = addTimeFormat(calendar, fields.times);
   const component = createComponent('VEVENT', [['uid', {}, 'text', uid]]);
   calendar.children.push(component);

@@ -9,8 +9,14 @@ const RESPONSES = ['accepted', 'tentative', 'declined'];
 const normaliseAddress = (address) => address.replace(/^mailto:/i, '').toLowerCase();
 const isEmail = (address) => /^[^\s/:]+@[^\s/:]+$/.test(address);
 
-// iCloud names its own users by a principal path, with the address in the EMAIL parameter.
-function readParticipant({ parameters, value }, ownAddresses) {
+/**
+ * Reads an ORGANIZER or ATTENDEE. iCloud names its own users by a principal path, with the address
+ * in the EMAIL parameter.
+ * @param {import('../icalendar/properties.js').Property} property
+ * @param {string[]} ownAddresses
+ * @returns {object}
+ */
+export function readParticipant({ parameters, value }, ownAddresses) {
   const addresses = [value, parameters.email ?? ''].map(normaliseAddress);
   const response = parameters.partstat?.toLowerCase();
   return {

@@ -1,0 +1,13 @@
+/** Bounds on what is read from one message. Lengths are in characters. */
+export const MESSAGE_LIMITS = Object.freeze({
+  textLength: 500_000,
+  htmlLength: 1_000_000,
+  inlineImageBytes: 3_000_000,
+  cssLength: 200_000,
+  elementCount: 50_000,
+  elementDepth: 400,
+  attributeCount: 200,
+  referenceCount: 50,
+  calendarBytes: 200_000,
+  fileNameLength: 255,
+});

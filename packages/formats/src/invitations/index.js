@@ -1,0 +1,2 @@
+export * from './createInvitationReply.js';
+export * from './parseInvitation.js';

@@ -1,0 +1,57 @@
+import { PALETTES, RADII } from '@daysheaf/config';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useColours } from '../../theme/ThemeProvider.js';
+import { connectFrame } from './connectFrame.web.js';
+import { createFrameDocument } from './createFrameDocument.js';
+import emptyPageUrl from './emptyPage.html';
+
+// The app measures the content, which needs its origin. Safari runs none of the app's listeners in
+// a frame without scripts, so there a link opens as a pop-up.
+const SANDBOX = 'allow-same-origin allow-popups allow-popups-to-escape-sandbox';
+const PLATFORM_CSS = 'html { overflow-y: hidden }';
+
+/**
+ * Shows a MailBody's `html` without scripts, at the height of its content. `onOpenLink` receives
+ * only http(s), mailto and tel URLs.
+ */
+const MessageFrame = ({ html, hasOwnColours, allowsRemoteContent, title, onOpenLink }) => {
+  const colours = useColours();
+  const frameRef = useRef(null);
+  const openLink = useEffectEvent((url) => onOpenLink(url));
+
+  useLayoutEffect(() => {
+    const frame = frameRef.current;
+    const options = { html, hasOwnColours, allowsRemoteContent, colours };
+    const documentHtml = createFrameDocument({ ...options, platformCss: PLATFORM_CSS });
+    let disconnectFrame;
+    function handleLoad() {
+      disconnectFrame?.();
+      if (!frame.contentDocument) return;
+      if (allowsRemoteContent) frame.contentDocument.documentElement.innerHTML = documentHtml;
+      if (!frame.contentDocument.body?.firstElementChild) return;
+      disconnectFrame = connectFrame(frame, (url) => openLink(url));
+    }
+    frame.addEventListener('load', handleLoad);
+    // A srcdoc document inherits the app's policy, which forbids remote images; a page does not.
+    if (allowsRemoteContent) frame.contentWindow.location.replace(emptyPageUrl);
+    else frame.srcdoc = documentHtml;
+    return () => {
+      frame.removeEventListener('load', handleLoad);
+      disconnectFrame?.();
+    };
+  }, [html, hasOwnColours, allowsRemoteContent, colours]);
+
+  const isDark = colours === PALETTES.dark;
+  const style = {
+    width: '100%',
+    height: 0,
+    flexShrink: 0,
+    border: 0,
+    borderRadius: isDark && hasOwnColours ? RADII.card : 0,
+    // A frame is transparent only if it has the colour scheme of its document.
+    colorScheme: isDark && !hasOwnColours ? 'dark' : 'light',
+  };
+  return <iframe ref={frameRef} title={title} sandbox={SANDBOX} style={style} />;
+};
+
+export default MessageFrame;
