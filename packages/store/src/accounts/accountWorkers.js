@@ -10,6 +10,7 @@ import { selectUnreadableChunkIds } from '../calendar/provider/eventCache.js';
 import { EventCacheWriter } from '../calendar/provider/EventCacheWriter.js';
 import { startAutomaticSync } from '../calendar/provider/startAutomaticSync.js';
 import { updateEventCache } from '../calendar/provider/updateEventCache.js';
+import { getQueueKey, isUnanswered } from '../commands/commandQueue.js';
 import { removeCommands } from '../commands/commandThunks.js';
 import { sendCommands } from '../commands/sendCommands.js';
 import { selectRecord } from '../records/recordSelectors.js';
@@ -26,7 +27,11 @@ function updateDeviceData(accountId, signal) {
     if (!selectRecord(getState(), 'accounts', accountId)?.deleted) {
       return dispatch(updateEventCache(accountId, signal));
     }
-    await dispatch(removeCommands((command) => command.accountId === accountId));
+    // Without its command, a message is a draft again. One that was sent has to be settled instead.
+    const isSentMessage = ({ dataKey, status }) => dataKey && status === 'answered';
+    await dispatch(
+      removeCommands((command) => command.accountId === accountId && !isSentMessage(command)),
+    );
     const writer = await EventCacheWriter.open(context, accountId, signal);
     return writer.commit(undefined);
   };
@@ -38,15 +43,14 @@ function updateDeviceData(accountId, signal) {
  */
 export function startAccountWorkers() {
   return (dispatch, getState, { services }) => {
-    const runners = [sendCommands, updateDeviceData].map(
-      (createThunk) =>
-        new RetryingRunner((accountId, signal) => dispatch(createThunk(accountId, signal))),
+    const [commandRunner, dataRunner] = [sendCommands, updateDeviceData].map(
+      (createThunk) => new RetryingRunner((key, signal) => dispatch(createThunk(key, signal))),
     );
 
     function requestRuns(options) {
-      for (const accountId of selectKnownAccountIds(getState())) {
-        runners.forEach((runner) => runner.requestRun(accountId, options));
-      }
+      const queueKeys = selectStoredCommands(getState()).filter(isUnanswered).map(getQueueKey);
+      new Set(queueKeys).forEach((queueKey) => commandRunner.requestRun(queueKey, options));
+      selectKnownAccountIds(getState()).forEach((id) => dataRunner.requestRun(id, options));
     }
 
     const retryNow = () => requestRuns({ skipsBackoff: true });
@@ -62,7 +66,8 @@ export function startAccountWorkers() {
       subscribeToForeground(services, retryNow),
       services.networkMonitor.subscribe(retryNow),
       dispatch(startAutomaticSync()),
-      () => runners.forEach((runner) => runner.stop()),
+      () => commandRunner.stop(),
+      () => dataRunner.stop(),
     ]);
   };
 }

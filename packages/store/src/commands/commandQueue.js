@@ -1,15 +1,19 @@
+import { UNDO_TIMEOUT_MS } from '@daysheaf/config';
+
 /**
  * A change to a connected account, which a callable applies once per `id`.
  * @typedef {object} Command
  * @property {string} id Sent as `commandId`.
  * @property {string} accountId
  * @property {string} functionName
- * @property {object} data The rest of the callable's argument.
+ * @property {object} [data] The rest of the callable's argument.
+ * @property {string} [dataKey] The storage key of `data`, if that is too large for the queue.
  * @property {number} timeoutMs
  * @property {object} summary What the user entered.
  * @property {'queued' | 'sent' | 'answered' | 'settled' | 'refused'} status A `sent` command may
  *   have been applied. An `answered` one has, but the device's cache does not reflect it yet.
  * @property {number} [heldUntil] When Undo ends.
+ * @property {number} [holdMs] How long Undo lasts, if not `UNDO_TIMEOUT_MS`.
  * @property {{provisionalId: string, resultKey: string}} [creates] Until the command is answered,
  *   `provisionalId` stands for the property `resultKey` of its result.
  * @property {string | null} [createdId] That property, once the command is answered.
@@ -25,6 +29,25 @@ export const isUnanswered = ({ status }) => status === 'queued' || status === 's
 
 /** @type {(command: Command) => boolean} Whether the source can be ahead of the device's cache. */
 export const mayBeApplied = ({ status }) => status === 'sent' || status === 'answered';
+
+/**
+ * @param {{accountId: string, functionName: string}} command
+ * @returns {string} Commands with the same key are sent in order, independently of the others.
+ */
+export function getQueueKey({ accountId, functionName }) {
+  return `${accountId}/${functionName}`;
+}
+
+/**
+ * @param {Command} command
+ * @param {number} nowMs
+ * @returns {number} How long the command is still held for Undo, or 0.
+ */
+export function getRemainingHoldMs({ status, heldUntil, holdMs = UNDO_TIMEOUT_MS }, nowMs) {
+  // A longer remainder means that the device's clock was set back.
+  const remainingMs = heldUntil - nowMs;
+  return status === 'queued' && remainingMs > 0 && remainingMs <= holdMs ? remainingMs : 0;
+}
 
 /**
  * @param {Command[]} commands

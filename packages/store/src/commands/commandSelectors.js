@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { CALENDAR_COMMAND_FUNCTION } from '../calendar/provider/commandEffects.js';
 import { isUnanswered } from './commandQueue.js';
 
 /** @type {(state: object) => import('./commandQueue.js').Command[]} The queue, oldest first. */
@@ -30,18 +31,25 @@ export function selectUnsentCommandCount(state, accountId) {
 }
 
 /**
- * Selects the commands that were refused for good, until the user retries or discards them.
- * @type {(state: object) => {id: string, accountId: string, reason: string, details: object,
+ * Creates the selector of a callable's commands that were refused for good, until the user retries
+ * or discards them.
+ * @param {string} functionName
+ * @returns {(state: object) => {id: string, accountId: string, reason: string, details: object,
  *   summary: object}[]}
  */
-export const selectRefusedCommands = createSelector([selectCommands], (commands) =>
-  commands
-    .filter(({ status }) => status === 'refused')
-    .map(({ id, accountId, reason, details, summary }) => ({
-      id,
-      accountId,
-      reason,
-      details,
-      summary,
-    })),
-);
+export function createRefusedCommandsSelector(functionName) {
+  return createSelector([selectCommands], (commands) =>
+    commands
+      .filter((command) => command.functionName === functionName && command.status === 'refused')
+      .map(({ id, accountId, reason, details, summary }) => ({
+        id,
+        accountId,
+        reason,
+        details,
+        summary,
+      })),
+  );
+}
+
+/** Selects the refused changes to events. */
+export const selectRefusedCommands = createRefusedCommandsSelector(CALENDAR_COMMAND_FUNCTION);

@@ -39,17 +39,19 @@ function cancelCommand(id) {
  *   of a `Command`, and:
  * @param {string} [request.targetId] The id in `data` that can be provisional.
  * @param {boolean} [request.isUndoable] Holds the command for `UNDO_TIMEOUT_MS`.
- * @returns {Function} A thunk that resolves to `{undoThunk}`, which is null unless `isUndoable`.
+ * @param {number} [request.holdMs] Holds it for this long instead.
+ * @returns {Function} A thunk that resolves to `{id, undoThunk}`. Only a held command has the latter.
  */
 export function enqueueCommand({ targetId, isUndoable, ...content }) {
   return async (dispatch, getState, { services, runtime }) => {
     const command = { ...content, id: services.idGenerator.createId(), status: 'queued' };
-    if (isUndoable) command.heldUntil = services.clock.now() + UNDO_TIMEOUT_MS;
+    const holdMs = content.holdMs ?? (isUndoable ? UNDO_TIMEOUT_MS : 0);
+    if (holdMs) command.heldUntil = services.clock.now() + holdMs;
     if (targetId && findCreatingCommand(selectCommands(getState()), targetId)) {
       command.dependsOn = targetId;
     }
     await getAccountStorage(runtime).appendCommand(command);
-    return { undoThunk: isUndoable ? cancelCommand(command.id) : null };
+    return { id: command.id, undoThunk: holdMs ? cancelCommand(command.id) : null };
   };
 }
 

@@ -1,8 +1,15 @@
-import { TRANSIENT_COMMAND_REASONS, UNDO_TIMEOUT_MS } from '@daysheaf/config';
+import { TRANSIENT_COMMAND_REASONS } from '@daysheaf/config';
 import { selectUsableAccount } from '../accounts/accountSelectors.js';
 import { trackRequest } from '../requests/requestsSlice.js';
-import { findCreatingCommand, isUnanswered } from './commandQueue.js';
+import { getAccountStorage } from '../runtime.js';
+import {
+  findCreatingCommand,
+  getQueueKey,
+  getRemainingHoldMs,
+  isUnanswered,
+} from './commandQueue.js';
 import { updateCommands } from './commandThunks.js';
+import { readCommandData } from './readCommandData.js';
 
 // Another tab can have cancelled the command or stored its answer.
 const updateUnansweredCommand = (id, changes) =>
@@ -12,9 +19,12 @@ const updateUnansweredCommand = (id, changes) =>
     ),
   );
 
-async function requestOutcome({ functionsClient }, command, commands) {
-  const { id, accountId, functionName, timeoutMs, creates, dependsOn } = command;
-  let { data } = command;
+async function requestOutcome({ services, runtime }, command, commands) {
+  const { id, accountId, functionName, timeoutMs, creates, dependsOn, dataKey } = command;
+  let data = dataKey
+    ? await readCommandData(getAccountStorage(runtime).scope, dataKey)
+    : command.data;
+  if (!data) return { status: 'refused', reason: 'contentMissing', details: {} };
   if (dependsOn) {
     const createdId = findCreatingCommand(commands, dependsOn)?.createdId;
     if (!createdId) return { status: 'refused', reason: 'dependencyRefused', details: {} };
@@ -24,7 +34,7 @@ async function requestOutcome({ functionsClient }, command, commands) {
   }
   try {
     const request = { ...data, commandId: id, accountId };
-    const result = await functionsClient.call(functionName, request, { timeoutMs });
+    const result = await services.functionsClient.call(functionName, request, { timeoutMs });
     return { status: 'answered', createdId: creates && result[creates.resultKey] };
   } catch (error) {
     if (!error.reason || TRANSIENT_COMMAND_REASONS.includes(error.reason)) throw error;
@@ -33,32 +43,32 @@ async function requestOutcome({ functionsClient }, command, commands) {
 }
 
 /**
- * Sends an account's stored commands in order. Each is marked as sent before its first call.
- * @param {string} accountId
+ * Sends the stored commands of one queue in order. Each is marked as sent before its first call.
+ * @param {string} queueKey The result of `getQueueKey`.
  * @param {AbortSignal} signal Aborted when this tab no longer leads.
  * @returns {Function} A thunk that rejects when a command has to be retried. If one is held for
  *   Undo, it resolves to the remaining milliseconds.
  */
-export function sendCommands(accountId, signal) {
-  return async (dispatch, getState, { services }) => {
+export function sendCommands(queueKey, signal) {
+  return async (dispatch, getState, context) => {
+    const { services } = context;
     while (!signal.aborted && services.networkMonitor.isOnline()) {
-      const account = selectUsableAccount(getState(), accountId);
       const { commands } = getState().accountData;
       const command = commands.find(
-        (other) => other.accountId === accountId && isUnanswered(other),
+        (other) => getQueueKey(other) === queueKey && isUnanswered(other),
       );
-      if (!command || !account || account.status === 'needsReauth') return;
+      const account = command && selectUsableAccount(getState(), command.accountId);
+      if (!account || account.status === 'needsReauth') return;
 
       if (command.status === 'queued') {
-        // A longer remainder means that the device's clock was set back.
-        const remainingMs = command.heldUntil - services.clock.now();
-        if (remainingMs > 0 && remainingMs <= UNDO_TIMEOUT_MS) return remainingMs;
+        const remainingMs = getRemainingHoldMs(command, services.clock.now());
+        if (remainingMs > 0) return remainingMs;
         await dispatch(updateUnansweredCommand(command.id, { status: 'sent' }));
         continue;
       }
       await dispatch(
-        trackRequest({ name: 'command', id: accountId }, async () => {
-          const outcome = await requestOutcome(services, command, commands);
+        trackRequest({ name: 'command', id: queueKey }, async () => {
+          const outcome = await requestOutcome(context, command, commands);
           await dispatch(updateUnansweredCommand(command.id, outcome));
         }),
       );

@@ -1,12 +1,13 @@
 import { CALENDAR_SYNC } from '@daysheaf/config';
 import { selectAccounts } from '../../accounts/accountSelectors.js';
 import { selectClock } from '../../clock/clockSlice.js';
-import { mayBeApplied } from '../../commands/commandQueue.js';
+import { getQueueKey, mayBeApplied } from '../../commands/commandQueue.js';
 import { selectCommands } from '../../commands/commandSelectors.js';
 import { selectRecord } from '../../records/recordSelectors.js';
 import { selectRequest } from '../../requests/requestsSlice.js';
 import { selectIsOffline } from '../../sync/syncSelectors.js';
 import { listRangeMonths } from '../requestedMonths.js';
+import { CALENDAR_COMMAND_FUNCTION } from './commandEffects.js';
 import { isIndexOutdated, selectDeviceIndex } from './eventCache.js';
 import { selectProviderCalendars } from './providerSelectors.js';
 
@@ -36,12 +37,13 @@ function findAccountProblem(state, account, months) {
   const needsDownload =
     isIndexOutdated(index, account) ||
     absentMonths.some((month) => index.serverMonths.includes(month));
+  const queueKey = getQueueKey({ accountId: account.id, functionName: CALENDAR_COMMAND_FUNCTION });
   const isSending = selectCommands(state).some(
-    (command) => command.accountId === account.id && mayBeApplied(command),
+    (command) => getQueueKey(command) === queueKey && mayBeApplied(command),
   );
-  const [sync, download, command] = ['calendarSync', 'eventDownload', 'command'].map((name) =>
-    selectRequest(state, name, account.id),
-  );
+  const sync = selectRequest(state, 'calendarSync', account.id);
+  const download = selectRequest(state, 'eventDownload', account.id);
+  const command = selectRequest(state, 'command', queueKey);
 
   // A failure counts until any tab has made up for it. An unanswered command defers the download.
   const failureReason =
