@@ -14,6 +14,7 @@ export const getGoogleClient = (origin) => ({
   tokenEndpoint: `${origin}/token`,
   revocationEndpoint: `${origin}/revoke`,
   baseUrl: `${origin}/calendar/v3`,
+  mailBaseUrl: `${origin}/gmail/v1`,
 });
 
 /**

@@ -4,30 +4,31 @@ import { startLoopbackServer } from '../control/startLoopbackServer.js';
 import { ApiError, createErrorHandler } from './ApiError.js';
 import { createCalendarMethods } from './calendar/createCalendarMethods.js';
 import { createFaultInjector } from './createFaultInjector.js';
-import { ACCESS_TOKEN_SECONDS, createToken, grantScopes, readToken } from './oauth/tokens.js';
+import { createMailService } from './mail/createMailService.js';
+import { createUsageMeter } from './mail/createUsageMeter.js';
+import { createAuthenticator, createMailAuthenticator } from './oauth/authenticators.js';
+import { ACCESS_TOKEN_SECONDS, createToken, grantScopes } from './oauth/tokens.js';
 import { openAccountStore } from './openAccountStore.js';
 
-/** Sets `request.account` and `request.scopes` from the bearer token, and applies the faults. */
-const createAuthenticator =
-  ({ accounts, faults }, errors) =>
-  (request, response, next) => {
-    const token = /^Bearer (.+)/.exec(request.get('Authorization'))?.[1];
-    const authorization = readToken('access', token, accounts);
-    const email = authorization?.account.email;
-    if (!authorization || faults.takeFault(email, 'expiredAccessToken')) {
-      throw new ApiError(...errors.unauthorized);
-    }
-    Object.assign(request, authorization);
-    const sendFault = (fault) => next(new ApiError(...errors[fault]));
-    const isWrite = request.method !== 'GET';
-    if (!faults.interceptRequest({ email, isWrite, response, sendFault })) next();
-  };
-
-function createAccountMethods(accounts, addCalendar) {
+function createAccountMethods(accounts, { addCalendar, seedMailbox }) {
   return {
-    createAccount({ email, requiresAdminConsent = false, calendars = [{ name: 'Calendar' }] }) {
-      accounts.put({ id: randomUUID(), email, requiresAdminConsent, grant: null, calendars: [] });
+    createAccount({
+      email,
+      requiresAdminConsent = false,
+      hasMailbox = true,
+      calendars = [{ name: 'Calendar' }],
+      ...seeds
+    }) {
+      accounts.put({
+        id: randomUUID(),
+        email,
+        requiresAdminConsent,
+        hasMailbox,
+        grant: null,
+        calendars: [],
+      });
       for (const calendar of calendars) addCalendar({ ...calendar, email });
+      return seedMailbox({ email, ...seeds });
     },
     revokeAccess({ email }) {
       accounts.get(email).grant = null;
@@ -44,17 +45,21 @@ function createAccountMethods(accounts, addCalendar) {
  * @param {object} provider.seedFormat See `createCalendarMethods`.
  * @param {(standIn: object) => import('express').Router} provider.createIdentityRouter
  * @param {(faults: object) => import('express').Router} provider.createApiRouter
+ * @param {(authenticate: Function) => import('express').Router} provider.createMailRouter
+ *   `authenticate(options)` is `createMailAuthenticator` for this stand-in.
  * @param {Record<string, Array>} provider.errors `ApiError` arguments for `unauthorized`,
  *   `serverError`, `rateLimit` and `quota`.
  * @param {(error: ApiError) => object} provider.formatError
- * @param {{port?: number, stateDirectory?: string}} [options]
+ * @param {{port?: number, stateDirectory?: string, mailStores?: Set<object>}} [options]
  * @returns {Promise<{origin: string, port: number, driver: object, stop: () => Promise<void>}>}
  */
-export async function startOAuthStandIn(provider, { port, stateDirectory } = {}) {
+export async function startOAuthStandIn(provider, { port, stateDirectory, mailStores } = {}) {
   const accounts = openAccountStore(stateDirectory, provider.name);
   const faults = createFaultInjector();
   const calendarMethods = createCalendarMethods(accounts, provider.seedFormat);
-  const accountMethods = createAccountMethods(accounts, calendarMethods.addCalendar);
+  const mail = createMailService(accounts, { stateDirectory, mailStores });
+  const usage = createUsageMeter();
+  const accountMethods = createAccountMethods(accounts, { ...calendarMethods, ...mail });
 
   function getOrCreateAccount(email) {
     if (!accounts.find(email)) accountMethods.createAccount({ email });
@@ -76,14 +81,15 @@ export async function startOAuthStandIn(provider, { port, stateDirectory } = {})
     next();
   }
 
-  const standIn = { accounts, faults, getOrCreateAccount };
+  const standIn = { accounts, faults, mail, usage, errors: provider.errors, getOrCreateAccount };
   const app = express()
     .disable('etag')
     .use(saveAfterWrite, provider.createIdentityRouter(standIn))
+    .use(provider.createMailRouter((options) => createMailAuthenticator(standIn, options)))
     .use(
       provider.apiPath,
       express.json({ limit: '4mb' }),
-      createAuthenticator(standIn, provider.errors),
+      createAuthenticator(standIn, { service: 'calendar' }),
     )
     .use(provider.apiPath, provider.createApiRouter(faults))
     .use(({ method, path }) => {
@@ -91,6 +97,15 @@ export async function startOAuthStandIn(provider, { port, stateDirectory } = {})
     }, createErrorHandler(provider.formatError));
 
   const { getFault, setFault } = faults;
-  const methods = { ...accountMethods, ...calendarMethods, issueTokens, getFault, setFault };
+  const getUsage = ({ email }) => usage.getUsage(accounts.get(email));
+  const methods = {
+    ...accountMethods,
+    ...calendarMethods,
+    ...mail.methods,
+    issueTokens,
+    getFault,
+    setFault,
+    getUsage,
+  };
   return { ...(await startLoopbackServer(app, port)), driver: accounts.createDriver(methods) };
 }

@@ -10,13 +10,17 @@ const RULES = {
   page: {
     title: 'Let Daysheaf use your Google account?',
     defaultEmail: SAMPLE_EMAILS.google,
-    choices: [{ name: 'calendarAccess', label: 'View and edit your calendars' }],
+    choices: [
+      { name: 'calendarAccess', label: 'View and edit your calendars' },
+      { name: 'mailAccess', label: 'Read, send and organise your mail' },
+    ],
   },
-  authorize({ grant }, query, { calendarAccess }) {
+  authorize({ grant }, query, { calendarAccess, mailAccess }) {
     const tickedScopes = query.scope
       .split(' ')
       .map((scope) => (scope === 'email' ? getScopeUrl('userinfo.email') : scope))
-      .filter((scope) => calendarAccess || !scope.startsWith(getScopeUrl('calendar')));
+      .filter((scope) => calendarAccess || !scope.startsWith(getScopeUrl('calendar')))
+      .filter((scope) => mailAccess || !scope.startsWith(getScopeUrl('gmail')));
     const earlierScopes = grant && query.include_granted_scopes === 'true' ? grant.scopes : [];
     const isNewConsent = !grant || query.prompt?.split(' ').includes('consent');
     return {

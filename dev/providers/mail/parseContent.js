@@ -45,6 +45,9 @@ export function parseContent(raw) {
   return {
     ...{ raw, root, from, to, cc, bcc, text },
     preview: text.slice(0, 2_000).replace(/\s+/g, ' ').trim(),
+    hasAttachments: listLeaves(root).some(
+      (part) => getFileName(part) && !getField(part, 'Content-ID'),
+    ),
     subject: decodeField(getField(root, 'Subject')),
     messageId: getField(root, 'Message-ID'),
     references:
@@ -57,10 +60,22 @@ export const listRecipients = ({ to, cc, bcc }) => [
   ...new Set([...to, ...cc, ...bcc].map(({ name, address }) => address || name)),
 ];
 
-/** Returns whether `phrase` occurs in the subject, an address or the text, ignoring case. */
-export function containsPhrase({ subject, from, to, cc, text }, phrase) {
-  const addresses = [...from, ...to, ...cc].flatMap(Object.values);
-  return [subject, ...addresses, text].some((value) =>
-    value.toLowerCase().includes(phrase.toLowerCase()),
+/** Returns whether Gmail and Graph accept `recipients`: 1 to 500 well-formed addresses. */
+export const isDeliverable = (recipients) =>
+  recipients.length > 0 &&
+  recipients.length <= 500 &&
+  recipients.every((address) => /^[^\s@]+@[^\s@]+$/.test(address));
+
+/** Returns whether one of the content's `fields` has the whole words of `phrase`, ignoring case. */
+export function containsPhrase(content, fields, phrase) {
+  const source = phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  const pattern = new RegExp(
+    `${/^\w/.test(phrase) ? '\\b' : ''}${source}${/\w$/.test(phrase) ? '\\b' : ''}`,
+    'iu',
   );
+  return fields
+    .flatMap((field) => content[field])
+    .some((value) =>
+      pattern.test(typeof value === 'string' ? value : `${value.name} ${value.address}`),
+    );
 }

@@ -3,6 +3,7 @@ import { ApiError } from '../ApiError.js';
 import { findInstance, getItem, updateItem } from '../calendar/items.js';
 import { matchesEtag } from '../calendar/matchesEtag.js';
 import { normalizeScope } from './createIdentityRouter.js';
+import { ACCESS_DENIED, NOT_FOUND } from './errors.js';
 import { formatEvent, getEtag, parseItemId } from './formatEvent.js';
 import { createDeltaHandler, formatEventList, formatPage, formatView } from './listEvents.js';
 import { insertEvent, patchEvent, replyToEvent } from './writeEvents.js';
@@ -11,12 +12,6 @@ export const CALENDAR_SCOPE = normalizeScope('Calendars.ReadWrite');
 
 const CALENDAR_PATH = '/me/calendars/:calendarId';
 const EVENT_PATH = `${CALENDAR_PATH}/events/:itemId`;
-const ACCESS_DENIED = [
-  403,
-  'ErrorAccessDenied',
-  'Access is denied. Check credentials and try again.',
-];
-const NOT_FOUND = [404, 'ErrorItemNotFound', 'The specified object was not found in the store.'];
 
 const formatCalendar = ({ id, name, colour, writable }, { email, calendars }) => ({
   id,

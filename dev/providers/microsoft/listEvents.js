@@ -8,8 +8,13 @@ import { formatEvent, getItemId, getType } from './formatEvent.js';
 const DEFAULT_PAGE_SIZE = 10;
 const DELTA_OCCURRENCE_QUERY = { $select: 'type,seriesMasterId,start,end' };
 
-const createLink = ({ host, baseUrl, path }, query) =>
+/** Returns the request's URL with another query. */
+export const createLink = ({ host, baseUrl, path }, query) =>
   `http://${host}${baseUrl}${path}?${new URLSearchParams(query)}`;
+
+/** Returns the page size of a delta request. */
+export const getPreferredPageSize = (request) =>
+  Number(/maxpagesize=(\d+)/.exec(request.get('Prefer'))?.[1] ?? DEFAULT_PAGE_SIZE);
 
 /** Formats the page of `allItems` that the request asks for. */
 export function formatPage(request, allItems, formatItem) {
@@ -87,8 +92,11 @@ export function createDeltaHandler(faults) {
       snapshots.save(computeDelta(request)),
     ];
     const { entries, $deltatoken } = readSnapshot(token);
-    const pageSize = /maxpagesize=(\d+)/.exec(request.get('Prefer'))?.[1] ?? DEFAULT_PAGE_SIZE;
-    const { items, hasNextPage } = getPage(entries, Number(pageIndex), Number(pageSize));
+    const { items, hasNextPage } = getPage(
+      entries,
+      Number(pageIndex),
+      getPreferredPageSize(request),
+    );
     const [linkName, query] = hasNextPage
       ? ['@odata.nextLink', { $skiptoken: `${token}.${Number(pageIndex) + 1}` }]
       : ['@odata.deltaLink', { $deltatoken }];
