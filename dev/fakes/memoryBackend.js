@@ -2,6 +2,7 @@ import { SIGN_IN_CODE } from '@daysheaf/config';
 import { ENTITLEMENT_ID, parseEmailAddress, PROFILE_ID, ServiceError } from '@daysheaf/core';
 import { MemoryAccount } from './memoryAccount.js';
 import { createCalendarCallables } from './memoryCalendarCallables.js';
+import { createMailCallables } from './memoryMailCallables.js';
 
 function createSignInCallables({ getAccount, codesByEmail, getNowMs }) {
   let sentCodeCount = 0;
@@ -97,6 +98,7 @@ export function createMemoryBackend({ getNowMs = () => Date.now() } = {}) {
       ...createSignInCallables({ getAccount, codesByEmail, getNowMs }),
       ...createAccountCallables({ getNowMs }),
       ...createCalendarCallables({ getNowMs }),
+      ...createMailCallables({ getNowMs }),
     },
   };
 }

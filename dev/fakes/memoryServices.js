@@ -3,6 +3,7 @@ import { createMemoryClients } from './memoryClients.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { createMemoryTabGroup } from './memoryTabs.js';
 
+export { connectMemoryMailbox } from './memoryMailCallables.js';
 export { MemoryProvider } from './memoryProvider.js';
 export { createMemoryBackend, createMemoryStorage, createMemoryTabGroup };
 
