@@ -91,6 +91,8 @@ export const MAIL = Object.freeze({
   maxPageSize: 1_000,
   maxTargetCount: 100,
   maxBodyBatchSize: 10,
+  maxThreadSize: 50,
+  maxMessageBytes: 60_000_000,
   maxCachedHeaderCount: 20_000,
   refreshIntervalMs: MINUTE_MS,
   staleAfterMs: 15 * MINUTE_MS,

@@ -5,12 +5,13 @@ import { parseColour } from '../http/providerValues.js';
 import { isWritableCalendar } from './convertGoogleEvent.js';
 import { CALENDAR_LIST_PATH, openGoogleCalendar } from './openGoogleCalendar.js';
 
-// All but `duplicate` come with status 403, which otherwise means that the user may not write.
-const REASONS_BY_GOOGLE_REASON = {
+/** All but `duplicate` come with status 403, which otherwise means that the user may not write. */
+export const REASONS_BY_GOOGLE_REASON = {
   accessNotConfigured: 'providerUnavailable',
   dailyLimitExceeded: 'rateLimited',
   duplicate: 'duplicate',
   insufficientPermissions: 'needsReauth',
+  notACalendarUser: 'notCalendarServer',
   quotaExceeded: 'rateLimited',
   rateLimitExceeded: 'rateLimited',
   userRateLimitExceeded: 'rateLimited',

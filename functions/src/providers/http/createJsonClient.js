@@ -6,6 +6,9 @@ import { retryRateLimited } from './retryRateLimited.js';
 const MAX_CONCURRENT_REQUEST_COUNT = 4;
 const MAX_PAGE_COUNT = 400;
 
+/** Creates the limiter of one mailbox's concurrent requests. */
+export const createRequestLimiter = () => pLimit(MAX_CONCURRENT_REQUEST_COUNT);
+
 /** Resolves to null where `promise` rejects with a `ServiceError` that has one of `reasons`. */
 export async function ignoreReasons(reasons, promise) {
   try {
@@ -16,9 +19,18 @@ export async function ignoreReasons(reasons, promise) {
   }
 }
 
+async function readJsonBody(response) {
+  const body = await response.json().catch(() => null);
+  if (body === null && ![202, 204].includes(response.status)) {
+    throw new ServiceError('providerUnavailable', 'The response body is not JSON.');
+  }
+  return body;
+}
+
 /**
  * Creates a client of a provider's JSON API.
- * @param {{baseUrl: string, fetch: Function}} connection
+ * @param {{baseUrl: string, fetch: Function, limitConcurrency?: Function}} connection
+ *   `limitConcurrency` is a limiter that the client shares with others.
  * @param {object} dialect
  * @param {Record<string, string>} [dialect.headers] Sent with every request.
  * @param {(response: Response, error: object) => ServiceError} dialect.createError `error` is that
@@ -26,7 +38,7 @@ export async function ignoreReasons(reasons, promise) {
  * @param {(page: object, url: URL) => {items: object[], nextUrl?: string | URL}} dialect.readPage
  */
 export function createJsonClient(connection, dialect) {
-  const limitConcurrency = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
+  const { limitConcurrency = createRequestLimiter() } = connection;
 
   // `target` is a path below `baseUrl`, or a link from a response.
   function createUrl(target, query = {}) {
@@ -38,41 +50,42 @@ export function createJsonClient(connection, dialect) {
     return url;
   }
 
-  async function fetchJson(url, init) {
+  async function fetchResponse(url, init) {
     const response = await connection.fetch(url.href, init);
+    if (response.ok) return response;
     const body = await response.json().catch(() => null);
-    if (!response.ok) throw dialect.createError(response, body?.error ?? {});
-    if (body === null && ![202, 204].includes(response.status)) {
-      throw new ServiceError('providerUnavailable', 'The response body is not JSON.');
-    }
-    return body;
+    throw dialect.createError(response, body?.error ?? {});
   }
 
-  async function sendRequest(method, target, { query, body, etag, headers } = {}) {
+  // A Buffer is sent as it is, with the Content-Type in `headers`. Any other `body` is sent as JSON.
+  async function sendRequest(method, target, options = {}) {
+    const { query, body, etag, headers, readBody = readJsonBody } = options;
     const url = createUrl(target, query);
     const init = {
       method,
-      body: body && JSON.stringify(body),
+      body: Buffer.isBuffer(body) ? body : body && JSON.stringify(body),
       headers: {
         Accept: 'application/json',
+        ...(body && { 'Content-Type': 'application/json' }),
         ...dialect.headers,
         ...headers,
-        ...(body && { 'Content-Type': 'application/json' }),
         ...(etag && { 'If-Match': etag }),
       },
+      timeoutMs: options.timeoutMs,
+      maxResponseBytes: options.maxResponseBytes,
     };
-    return limitConcurrency(() => retryRateLimited(() => fetchJson(url, init)));
+    return readBody(await limitConcurrency(() => retryRateLimited(() => fetchResponse(url, init))));
   }
 
-  // A page can be empty and still have a successor.
-  async function listItems(target, { query, headers } = {}) {
+  // A page can be empty and still have a successor. `hasEnough` ends the listing early.
+  async function listItems(target, { query, headers, hasEnough } = {}) {
     const allItems = [];
     let url = createUrl(target, query);
     for (let pageCount = 0; pageCount < MAX_PAGE_COUNT; pageCount += 1) {
       const page = await sendRequest('GET', url, { headers });
       const { items, nextUrl } = dialect.readPage(page, url);
       allItems.push(...items);
-      if (!nextUrl) return { items: allItems, lastPage: page };
+      if (!nextUrl || hasEnough?.(allItems)) return { items: allItems, lastPage: page };
       url = nextUrl;
     }
     throw new ServiceError('responseTooLarge', `The listing exceeds ${MAX_PAGE_COUNT} pages.`);

@@ -16,7 +16,8 @@ const REASONS_BY_GRAPH_CODE = {
   MailboxNotEnabledForRESTAPI: 'notCalendarServer',
 };
 
-const GRAPH_DIALECT = {
+/** Graph's request headers, paging and calendar errors, for `createJsonClient`. */
+export const GRAPH_DIALECT = {
   headers: { Prefer: ID_PREFERENCE },
   createError(response, { code }) {
     // A missing scope and a read-only calendar have one code, but only the first denies the list.
