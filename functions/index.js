@@ -59,6 +59,7 @@ export const {
   finishAccountConnection,
   getAdminConsentUrl,
   connectPasswordAccount,
+  connectMailAccount,
   subscribeToCalendar,
   renameAccount,
   disconnectAccount,
@@ -66,6 +67,9 @@ export const {
   getHolidays,
   syncCalendarAccount,
   runCalendarCommand,
+  readMail,
+  runMailCommand,
+  sendMail,
   scheduleAccountSyncs,
   syncAccountTask,
 } = createFunctions({

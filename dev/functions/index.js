@@ -16,6 +16,7 @@ export const {
   finishAccountConnection,
   getAdminConsentUrl,
   connectPasswordAccount,
+  connectMailAccount,
   subscribeToCalendar,
   renameAccount,
   disconnectAccount,
@@ -23,6 +24,9 @@ export const {
   getHolidays,
   syncCalendarAccount,
   runCalendarCommand,
+  readMail,
+  runMailCommand,
+  sendMail,
   scheduleAccountSyncs,
   syncAccountTask,
 } = createFunctions(createDevelopmentDependencies(loadRealAccountSettings()));

@@ -21,6 +21,7 @@ export function readRealAccountSettings(environment) {
   if (environment.DAYSHEAF_REAL_ACCOUNTS !== '1') return null;
   return {
     icloudUrl: PROVIDER_ENDPOINTS.icloudUrl,
+    icloudMailServers: PROVIDER_ENDPOINTS.icloudMailServers,
     ...readClient(environment, 'google'),
     ...readClient(environment, 'microsoft'),
   };

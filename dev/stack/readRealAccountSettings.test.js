@@ -13,6 +13,7 @@ test.each([undefined, '', '0', 'false'])(
 test('the opt-in replaces iCloud, and only the OAuth providers that have a client', () => {
   expect(readRealAccountSettings({ ...OPT_IN, ...GOOGLE_CLIENT })).toEqual({
     icloudUrl: 'https://caldav.icloud.com/',
+    icloudMailServers: expect.objectContaining({ imapHost: 'imap.mail.me.com' }),
     google: expect.objectContaining({
       clientId: 'id',
       clientSecret: 'secret',

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CALLABLES } from './createFunctions.js';
+import { createOutgoingMessage } from './mail/testSupport/createOutgoingMessage.js';
 import {
   callFunction,
   createUser,
@@ -20,6 +21,7 @@ const ACCOUNT_CALLABLES = Object.keys(CALLABLES).filter(
 
 const email = 'person@example.test';
 const digest = 'a'.repeat(64);
+const mailTarget = { reference: 'reference', folderId: 'inbox' };
 const INVALID_ARGUMENTS = {
   requestSignInCode: [
     {},
@@ -61,6 +63,11 @@ const INVALID_ARGUMENTS = {
     { provider: 'icloud', username: email, password: '' },
     { provider: 'icloud', username: email, password: 'a'.repeat(1_001) },
   ],
+  connectMailAccount: [
+    { address: 'user', password: 'password' },
+    { address: email, password: 'password' },
+    { address: email, password: 'password', servers: { imapHost: 'imap.example.test' } },
+  ],
   subscribeToCalendar: [{}, { url: 'a'.repeat(2_001) }],
   renameAccount: [
     { accountId: 'account', label: ' ' },
@@ -99,6 +106,26 @@ const INVALID_ARGUMENTS = {
     changes: {},
     ...invalidEntries,
   })),
+  readMail: [
+    { type: 'raw' },
+    { type: 'page', folderId: 'inbox', limit: 1_001 },
+    { type: 'changes', folderId: 'inbox', cursor: { url: '/' }, since: 0 },
+    { type: 'search', query: 'a'.repeat(201), folderId: null, isUnreadOnly: false },
+    { type: 'messages', targets: Array(11).fill(mailTarget), timeZone: 'UTC' },
+    { type: 'attachment', target: mailTarget, index: 0, offset: -1 },
+  ].map((request) => ({ accountId: 'account', ...request })),
+  runMailCommand: [
+    { type: 'delete', targets: [mailTarget] },
+    { type: 'mark', targets: [], unread: true },
+    { type: 'mark', targets: Array(101).fill(mailTarget), unread: true },
+    { type: 'move', targets: [mailTarget] },
+  ].map((command) => ({ commandId: randomUUID(), accountId: 'account', ...command })),
+  sendMail: [
+    { commandId: '../command', message: createOutgoingMessage() },
+    { message: createOutgoingMessage({ to: [] }) },
+    { message: createOutgoingMessage({ cc: [{ name: '', address: `${email}\r\nDATA` }] }) },
+    { message: createOutgoingMessage({ text: { path: 'index.js' } }) },
+  ].map((command) => ({ commandId: randomUUID(), accountId: 'account', ...command })),
 };
 
 describe.each(ACCOUNT_CALLABLES)('%s', (name) => {

@@ -8,7 +8,11 @@ import {
 } from './accounts/oauthAccounts.js';
 import { CONNECTION_SECRET_NAMES } from './accounts/openConnection.js';
 import { renameAccount } from './accounts/renameAccount.js';
-import { connectPasswordAccount, subscribeToCalendar } from './accounts/serverAccounts.js';
+import {
+  connectMailAccount,
+  connectPasswordAccount,
+  subscribeToCalendar,
+} from './accounts/serverAccounts.js';
 import {
   finishProviderSignIn,
   handleProviderCallback,
@@ -26,6 +30,7 @@ import {
 import { createCallable } from './callables/createCallable.js';
 import { FUNCTION_OPTIONS, getFunctionOptions } from './callables/functionOptions.js';
 import { getHolidays, listHolidayCountries } from './holidays/holidayCallables.js';
+import { readMail, runMailCommand, sendMail } from './mail/mailCallables.js';
 import { initializeAccount } from './user/initializeAccount.js';
 
 /** Every callable's definition by function name. */
@@ -41,6 +46,7 @@ export const CALLABLES = {
   finishAccountConnection,
   getAdminConsentUrl,
   connectPasswordAccount,
+  connectMailAccount,
   subscribeToCalendar,
   renameAccount,
   disconnectAccount,
@@ -48,6 +54,9 @@ export const CALLABLES = {
   getHolidays,
   syncCalendarAccount,
   runCalendarCommand,
+  readMail,
+  runMailCommand,
+  sendMail,
 };
 
 /**

@@ -40,6 +40,7 @@ test.each([
   ['startAccountConnection', { provider: 'google', returnUrl: ACCOUNT_RETURN_URL }],
   ['finishAccountConnection', { code: 'code' }],
   ['connectPasswordAccount', { provider: 'icloud', username: 'user', password: 'password' }],
+  ['connectMailAccount', { address: 'user@icloud.com', password: 'password' }],
   ['subscribeToCalendar', { url: '' }],
 ])('%s needs an entitlement that has not passed its expiry', async (name, data) => {
   const lapsedUser = await createEntitledUser();

@@ -14,7 +14,7 @@ const renderPage = (title, text) => `<!doctype html>
 export const CALLBACK_PAGES = Object.freeze({
   approved: renderPage(
     'Daysheaf is approved',
-    'People in your organisation can now connect their calendars. You can close this page.',
+    'People in your organisation can now connect their mail and calendars. You can close this page.',
   ),
   notApproved: renderPage(
     'Daysheaf was not approved',

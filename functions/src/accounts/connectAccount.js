@@ -2,49 +2,37 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@daysheaf/config';
 import { accountCollection, ServiceError } from '@daysheaf/core';
 import { truncateText } from '@daysheaf/formats/truncateText';
+import { removeCalendarData } from '../calendar/removeCalendarData.js';
 import { computeDigest } from '../database/computeDigest.js';
 import { writeRecord } from '../database/serverRecords.js';
-import { createCalendarAdapter } from '../providers/createCalendarAdapter.js';
 import { getAccountFields, getAccountReference } from './accountRecords.js';
 import {
   createCredentialDocument,
   createCredentialQuery,
   getCredentialReference,
 } from './credentialStore.js';
-import { createConnection } from './openConnection.js';
+import { verifyCalendars } from './verifyServices.js';
 
-const ACTIONABLE_REASONS = [
-  'hostUnreachable',
-  'insecureUrl',
-  'invalidCertificate',
-  'needsReauth',
-  'notCalendarServer',
-  'privateHost',
-  'responseTooLarge',
-];
+/**
+ * @typedef {object} AccountRequest
+ * @property {string} uid
+ * @property {string} provider
+ * @property {string} subject Identifies the account at the provider.
+ * @property {string} address
+ * @property {object} credentials
+ * @property {string} [accountId] The account that the user asked to reconnect.
+ * @property {string[]} [aliasAccountIds] Accounts of the same identity under another `subject`.
+ * @property {object} [serverFields] The record's fields that prefill the form for reconnecting.
+ */
 
-/** Lists the account's calendars. The credentials returned are newer if that refreshed a token. */
-async function verifyCredentials(dependencies, { provider, address, credentials }) {
-  let currentCredentials = credentials;
-  const saveTokens = (tokens) => {
-    currentCredentials = tokens;
-  };
-  const connection = createConnection(dependencies, { provider, address, credentials, saveTokens });
-  try {
-    const calendars = await createCalendarAdapter(connection).listCalendars();
-    return { calendars, credentials: currentCredentials };
-  } catch (error) {
-    if (!(error instanceof ServiceError) || ACTIONABLE_REASONS.includes(error.reason)) throw error;
-    throw new ServiceError('providerUnavailable', `listCalendars failed with ${error.reason}.`);
-  }
-}
-
-function chooseAccountId(connections, { identityId, accountId }) {
+function chooseAccountId(connections, identityId, { accountId, aliasAccountIds = [] }) {
+  const isSameIdentity = (connection) =>
+    connection.identityId === identityId || aliasAccountIds.includes(connection.accountId);
   const requested = connections.find((connection) => connection.accountId === accountId);
-  if (requested && requested.identityId !== identityId) {
+  if (requested && !isSameIdentity(requested)) {
     throw new ServiceError('differentAccount', 'accountId belongs to another identity.');
   }
-  const existing = connections.find((connection) => connection.identityId === identityId);
+  const existing = requested ?? connections.find(isSameIdentity);
   if (existing) return existing.accountId;
   if (connections.length >= LIMITS.accountCount) {
     throw new ServiceError('tooManyAccounts', `The limit is ${LIMITS.accountCount} accounts.`);
@@ -54,48 +42,53 @@ function chooseAccountId(connections, { identityId, accountId }) {
 }
 
 /**
- * Verifies credentials, then stores them with the account's record. An identity that the user has
- * already connected keeps its id, its label and its cached data.
+ * Stores verified credentials with the account's record. An identity that the user has already
+ * connected keeps its id, its label and, while it has calendars, their cached events.
  * @param {import('../createFunctions.js').Dependencies} dependencies
- * @param {object} request
- * @param {string} request.uid
- * @param {string} request.provider
- * @param {string} request.subject Identifies the account at the provider.
- * @param {string} request.address
- * @param {object} request.credentials
- * @param {string} [request.accountId] The account that the user asked to reconnect.
- * @returns {Promise<{accountId: string}>}
+ * @param {AccountRequest} request
+ * @param {{calendars?: object[] | null, hasMail?: boolean}} services What was verified.
+ * @returns {Promise<{accountId: string, kind: string}>}
  */
-export async function connectAccount(dependencies, request) {
+export async function saveAccount(dependencies, request, { calendars, hasMail }) {
   const { firestore } = dependencies;
-  const { uid, provider, subject, address } = request;
-  const { calendars, credentials } = await verifyCredentials(dependencies, request);
+  const { uid, provider, subject, address, credentials } = request;
   const identityId = computeDigest(`${provider} ${subject}`);
+  const kindWithCalendars = hasMail ? 'both' : 'calendar';
+  const kind = calendars ? kindWithCalendars : 'mail';
   const label = provider === 'subscription' ? calendars[0].name : address;
   const initialFields = {
     ...accountCollection.defaults,
     provider,
-    kind: 'calendar',
     label: truncateText(label, LIMITS.accountLabelLength),
   };
 
-  return firestore.runTransaction(async (transaction) => {
+  const accountKey = await firestore.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(createCredentialQuery(firestore, 'uid', uid));
     const connections = docs.map((document) => document.data());
-    const accountId = chooseAccountId(connections, { identityId, accountId: request.accountId });
-    const snapshot = await transaction.get(getAccountReference(firestore, { uid, accountId }));
+    const key = { uid, accountId: chooseAccountId(connections, identityId, request) };
+    const snapshot = await transaction.get(getAccountReference(firestore, key));
     const fields = {
       ...(snapshot.exists ? getAccountFields(snapshot) : initialFields),
+      ...request.serverFields,
+      ...(!calendars && { lastSyncAt: null, eventIndexHash: null }),
+      kind,
       address,
-      serverUrl: provider === 'caldav' ? credentials.serverUrl : null,
       status: 'ok',
       failureReason: null,
     };
     await writeRecord(dependencies, transaction, { uid, snapshot, fields });
     transaction.set(
-      getCredentialReference(firestore, { uid, accountId }),
-      createCredentialDocument(dependencies, { uid, accountId, identityId, credentials }),
+      getCredentialReference(firestore, key),
+      createCredentialDocument(dependencies, { ...key, identityId, credentials }),
     );
-    return { accountId };
+    return key;
   });
+  if (!calendars) await removeCalendarData(dependencies, accountKey);
+  return { accountId: accountKey.accountId, kind };
+}
+
+/** Verifies and saves the AccountRequest of an account that has only calendars. */
+export async function connectAccount(dependencies, request) {
+  const calendars = await verifyCalendars(dependencies, request);
+  return saveAccount(dependencies, request, { calendars });
 }

@@ -4,7 +4,7 @@ import { consumeToken } from '../auth/oneTimeTokens.js';
 import { logError } from '../callables/logError.js';
 import { SERVER_COLLECTIONS } from '../database/references.js';
 import { CALLBACK_PAGES } from './callbackPages.js';
-import { ADMIN_CONSENT_STATE, getConsentFailure } from './oauthProviders.js';
+import { ADMIN_CONSENT_STATE, getConsentFailure, getRequestedScope } from './oauthProviders.js';
 import { storePendingGrant } from './pendingGrants.js';
 import { requestTokens } from './tokenRequests.js';
 
@@ -17,9 +17,10 @@ function readIdentity(idToken) {
   return v.parse(identitySchema, { subject: claims.sub, address: address?.toLowerCase() });
 }
 
-async function redeemCode(dependencies, { uid, provider, accountId, codeVerifier }, code) {
+async function redeemCode(dependencies, authorization, code) {
+  const { uid, provider, accountId, omitsMail, codeVerifier } = authorization;
   const { callbackUrl, [provider]: client } = dependencies.getConnectionSettings();
-  const { tokens, scope, idToken } = await requestTokens(
+  const reply = await requestTokens(
     { client, clock: dependencies.clock },
     {
       grant_type: 'authorization_code',
@@ -28,6 +29,8 @@ async function redeemCode(dependencies, { uid, provider, accountId, codeVerifier
       redirect_uri: callbackUrl,
     },
   );
+  // Microsoft omits `scope` if it is as requested.
+  const { tokens, idToken, scope = getRequestedScope(provider, { omitsMail }) } = reply;
   const grant = { ...readIdentity(idToken), provider, accountId, scope, credentials: tokens };
   return storePendingGrant(dependencies, { uid, grant });
 }

@@ -1,6 +1,6 @@
 const IMAP_STARTTLS_PORT = 143;
 const SMTP_IMPLICIT_TLS_PORT = 465;
-const SENT_COPY_HOST_PATTERN = /^smtp(pro)?\.(gmail|googlemail|office365|zoho)\.[a-z.]+$/;
+const SENT_COPY_HOSTS = ['smtp.gmail.com', 'smtp.googlemail.com'];
 
 /**
  * @typedef {object} MailServer
@@ -34,6 +34,6 @@ export function describeMailServers({ address, password, servers, imapUsername }
       username,
       password,
     },
-    savesSentCopy: SENT_COPY_HOST_PATTERN.test(smtpHost),
+    savesSentCopy: SENT_COPY_HOSTS.includes(smtpHost),
   };
 }

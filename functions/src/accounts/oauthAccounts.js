@@ -1,24 +1,25 @@
 import { hash, randomBytes } from 'node:crypto';
 import { stringify } from 'node:querystring';
 import { ACCOUNT_RETURN_URL, MINUTE_MS } from '@daysheaf/config';
-import { recordIdSchema, ServiceError } from '@daysheaf/core';
+import { emailSchema, recordIdSchema, ServiceError } from '@daysheaf/core';
 import * as v from 'valibot';
 import { issueToken } from '../auth/oneTimeTokens.js';
 import { SERVER_COLLECTIONS } from '../database/references.js';
 import { getAccountFields, getAccountReference } from './accountRecords.js';
-import { connectAccount } from './connectAccount.js';
+import { saveAccount } from './connectAccount.js';
 import {
   ADMIN_CONSENT_STATE,
   getRequestedScope,
-  hasApiScopes,
   OAUTH_PROVIDERS,
+  parseGrantedScope,
 } from './oauthProviders.js';
 import { CONNECTION_SECRET_NAMES } from './openConnection.js';
 import { claimPendingGrant } from './pendingGrants.js';
+import { ignoreReason, verifyCalendars, verifyMail } from './verifyServices.js';
 
 const AUTHORIZATION_LIFETIME_MS = 30 * MINUTE_MS;
 
-function createConsentUrl(settings, { provider, endpointName, parameters }) {
+function createConsentUrl(settings, { provider, omitsMail, endpointName, parameters }) {
   const { callbackUrl, [provider]: client } = settings;
   if (!client.clientId) {
     throw new ServiceError('providerUnavailable', `Provider "${provider}" has no client id.`);
@@ -26,7 +27,7 @@ function createConsentUrl(settings, { provider, endpointName, parameters }) {
   const query = stringify({
     client_id: client.clientId,
     redirect_uri: callbackUrl,
-    scope: getRequestedScope(provider),
+    scope: getRequestedScope(provider, { omitsMail }),
     ...parameters,
   });
   return `${client[endpointName]}?${query}`;
@@ -38,10 +39,13 @@ export const startAccountConnection = {
     provider: v.picklist(Object.keys(OAUTH_PROVIDERS)),
     returnUrl: v.string(),
     accountId: v.nullish(recordIdSchema, null),
+    address: v.nullish(emailSchema),
+    omitsMail: v.nullish(v.boolean(), false),
   }),
   requiresEntitlement: true,
   secretNames: CONNECTION_SECRET_NAMES,
-  async handle(dependencies, { uid, data: { provider, returnUrl, accountId } }) {
+  async handle(dependencies, { uid, data }) {
+    const { provider, returnUrl, accountId, omitsMail } = data;
     const settings = dependencies.getConnectionSettings();
     const webReturnUrls = settings.webOrigins.map((origin) => `${origin}/accounts`);
     if (![ACCOUNT_RETURN_URL, ...webReturnUrls].includes(returnUrl)) {
@@ -50,17 +54,19 @@ export const startAccountConnection = {
     const account =
       accountId &&
       getAccountFields(await getAccountReference(dependencies.firestore, { uid, accountId }).get());
+    const address = account?.address ?? data.address;
     const codeVerifier = randomBytes(32).toString('base64url');
     const state = await issueToken(dependencies, SERVER_COLLECTIONS.accountAuthorizations, {
-      payload: { uid, provider, returnUrl, accountId, codeVerifier },
+      payload: { uid, provider, returnUrl, accountId, omitsMail, codeVerifier },
       lifetimeMs: AUTHORIZATION_LIFETIME_MS,
     });
     const authorizationUrl = createConsentUrl(settings, {
       provider,
+      omitsMail,
       endpointName: 'authorizationEndpoint',
       parameters: {
         ...OAUTH_PROVIDERS[provider].authorizationParameters,
-        ...(account && { login_hint: account.address }),
+        ...(address && { login_hint: address }),
         response_type: 'code',
         code_challenge: hash('sha256', codeVerifier, 'base64url'),
         code_challenge_method: 'S256',
@@ -71,18 +77,31 @@ export const startAccountConnection = {
   },
 };
 
+const createScopeError = () =>
+  new ServiceError('missingScope', 'The grant gives no usable service.');
+
+/** Only an ungranted scope or a provider's definite answer leaves a service out. */
+async function verifyGrant(dependencies, grant) {
+  const { allowsCalendar, allowsMail } = parseGrantedScope(grant.provider, grant.scope);
+  const [calendars, mailLogin] = await Promise.all([
+    allowsCalendar && verifyCalendars(dependencies, grant).catch(ignoreReason('notCalendarServer')),
+    allowsMail && verifyMail(dependencies, grant).catch(ignoreReason('mailNotEnabled')),
+  ]);
+  if (!calendars && !mailLogin) throw createScopeError();
+  return { calendars, hasMail: Boolean(mailLogin) };
+}
+
 /** Callable that attaches a grant to the user who started the connection, and to nobody else. */
 export const finishAccountConnection = {
   schema: v.strictObject({ code: v.string() }),
   requiresEntitlement: true,
   secretNames: CONNECTION_SECRET_NAMES,
   async handle(dependencies, { uid, data: { code } }) {
-    const { scope, ...grant } = await claimPendingGrant(dependencies, { uid, code });
-    const scopeError = new ServiceError('missingScope', 'The grant lacks a calendar scope.');
-    if (!hasApiScopes(grant.provider, scope)) throw scopeError;
-    return connectAccount(dependencies, { uid, ...grant }).catch((error) => {
-      throw error.reason === 'needsReauth' ? scopeError : error;
+    const grant = await claimPendingGrant(dependencies, { uid, code });
+    const services = await verifyGrant(dependencies, grant).catch((error) => {
+      throw error.reason === 'needsReauth' ? createScopeError() : error;
     });
+    return saveAccount(dependencies, { uid, ...grant }, services);
   },
 };
 

@@ -1,18 +1,23 @@
-/** What Daysheaf asks each OAuth provider for. An account needs all of its `apiScopes`. */
+/** What Daysheaf asks each OAuth provider for. */
 export const OAUTH_PROVIDERS = Object.freeze({
   google: {
     identityScopes: ['openid', 'email'],
-    apiScopes: [
+    calendarScopes: [
       'https://www.googleapis.com/auth/calendar.events',
       'https://www.googleapis.com/auth/calendar.calendarlist.readonly',
     ],
+    mailScopes: ['https://www.googleapis.com/auth/gmail.modify'],
     // Without both, Google issues a refresh token only at the first consent.
     authorizationParameters: { access_type: 'offline', prompt: 'consent select_account' },
   },
   microsoft: {
     // `profile` adds `preferred_username`, the only address of a user without an `email` claim.
     identityScopes: ['openid', 'email', 'profile', 'offline_access'],
-    apiScopes: ['https://graph.microsoft.com/Calendars.ReadWrite'],
+    calendarScopes: ['https://graph.microsoft.com/Calendars.ReadWrite'],
+    mailScopes: [
+      'https://graph.microsoft.com/Mail.ReadWrite',
+      'https://graph.microsoft.com/Mail.Send',
+    ],
     authorizationParameters: { prompt: 'select_account' },
   },
 });
@@ -28,20 +33,24 @@ const DECLINED_CONSENT_PATTERN = /\bAADSTS65004\b/;
 const getScopeName = (scope) => scope.split('/').at(-1).toLowerCase();
 
 /** Returns the `scope` parameter of a provider's consent page. */
-export function getRequestedScope(provider) {
-  const { identityScopes, apiScopes } = OAUTH_PROVIDERS[provider];
-  return [...identityScopes, ...apiScopes].join(' ');
+export function getRequestedScope(provider, { omitsMail = false } = {}) {
+  const { identityScopes, calendarScopes, mailScopes } = OAUTH_PROVIDERS[provider];
+  return [...identityScopes, ...calendarScopes, ...(omitsMail ? [] : mailScopes)].join(' ');
 }
 
 /**
- * Tells whether a token reply's `scope` has every API scope. Google lets the user untick some.
- * Microsoft varies their case and prefix, and omits `scope` if it is as requested.
+ * Tells which services have all of their scopes in a grant's `scope`. Google lets the user untick
+ * some, and Microsoft varies their case and prefix.
+ * @returns {{allowsCalendar: boolean, allowsMail: boolean}}
  */
-export function hasApiScopes(provider, grantedScope = getRequestedScope(provider)) {
+export function parseGrantedScope(provider, grantedScope) {
+  const { calendarScopes, mailScopes } = OAUTH_PROVIDERS[provider];
   const grantedNames = grantedScope.split(' ').map(getScopeName);
-  return OAUTH_PROVIDERS[provider].apiScopes.every((scope) =>
-    grantedNames.includes(getScopeName(scope)),
-  );
+  const isGranted = (scope) => grantedNames.includes(getScopeName(scope));
+  return {
+    allowsCalendar: calendarScopes.every(isGranted),
+    allowsMail: mailScopes.every(isGranted),
+  };
 }
 
 /** Returns the reason that the app shows for an OAuth error reply. */

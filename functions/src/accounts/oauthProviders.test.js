@@ -1,14 +1,19 @@
-import { getConsentFailure, hasApiScopes } from './oauthProviders.js';
+import { getConsentFailure, parseGrantedScope } from './oauthProviders.js';
+
+const GOOGLE_PREFIX = 'https://www.googleapis.com/auth/';
 
 test.each([
-  ['google', 'openid https://www.googleapis.com/auth/calendar.events', false],
-  ['microsoft', undefined, true],
-  ['microsoft', 'openid Calendars.ReadWrite', true],
-  ['microsoft', 'https://graph.microsoft.com/calendars.readwrite', true],
-  ['microsoft', 'openid Calendars.Read', false],
-])('%s with scope "%s" has every API scope: %s', (provider, scope, expected) => {
-  expect(hasApiScopes(provider, scope)).toBe(expected);
-});
+  ['google', `openid ${GOOGLE_PREFIX}calendar.events`, false, false],
+  ['google', `openid ${GOOGLE_PREFIX}gmail.modify`, false, true],
+  ['microsoft', 'openid Calendars.ReadWrite Mail.ReadWrite Mail.Send', true, true],
+  ['microsoft', 'https://graph.microsoft.com/calendars.readwrite', true, false],
+  ['microsoft', 'openid Calendars.Read Mail.ReadWrite', false, false],
+])(
+  '%s with scope "%s" allows calendars: %s, mail: %s',
+  (provider, scope, allowsCalendar, allowsMail) => {
+    expect(parseGrantedScope(provider, scope)).toEqual({ allowsCalendar, allowsMail });
+  },
+);
 
 test.each([
   ['access_denied', undefined, 'cancelled'],

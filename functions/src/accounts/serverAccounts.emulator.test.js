@@ -10,8 +10,8 @@ import {
   checkCredentials,
   countAccounts,
   createStandInAccount,
+  expectNotStored,
   readAccount,
-  readCredentialDocument,
 } from './testSupport/accountClient.js';
 
 const CALDAV_HOST = `${LOOPBACK_HOST}:${ports.caldav}`;
@@ -42,12 +42,6 @@ const callWithPorts = (allowedPorts, { handle }, data) =>
     { ...dependencies, hostPolicy: createLoopbackHostPolicy(allowedPorts) },
     { uid: user.uid, data },
   );
-
-async function expectNotStored(accountKey, secret) {
-  const { ciphertext, ...metadata } = await readCredentialDocument(accountKey);
-  expect(JSON.stringify([await readAccount(accountKey), metadata])).not.toContain(secret);
-  expect(Buffer.from(ciphertext, 'base64').includes(secret)).toBe(false);
-}
 
 test.each(['caldav', 'icloud'])('connects %s and encrypts the password', async (provider) => {
   const serverUrl = provider === 'caldav' ? source.serverUrl : null;

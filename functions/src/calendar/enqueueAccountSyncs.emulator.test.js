@@ -41,6 +41,7 @@ test('enqueues every page of accounts, except those that cannot sync', async () 
   const accounts = [
     ...accountIds.map((id, index) => ({ id, status: index % 2 ? 'ok' : 'error' })),
     { id: 'revoked', status: 'needsReauth' },
+    { id: 'mailOnly', status: 'ok', kind: 'mail' },
     { id: 'disconnected', deleted: true },
     { id: 'lapsed', status: 'ok', userId: lapsedUser.uid },
     { id: 'unpaid', status: 'ok', userId: (await createUser()).uid },

@@ -1,4 +1,4 @@
-import { accountCollection, getOrCompute } from '@daysheaf/core';
+import { accountCollection, getOrCompute, hasCalendar } from '@daysheaf/core';
 import { hasEntitlement } from '../callables/hasEntitlement.js';
 import { logError } from '../callables/logError.js';
 
@@ -6,8 +6,8 @@ const PAGE_ACCOUNT_COUNT = 200;
 
 async function enqueuePage(dependencies, accounts) {
   const entitlementsByUid = new Map();
-  async function enqueueAccount({ userId: uid, id: accountId, deleted, status }) {
-    if (deleted || status === 'needsReauth') return;
+  async function enqueueAccount({ userId: uid, id: accountId, deleted, status, kind }) {
+    if (deleted || status === 'needsReauth' || !hasCalendar({ kind })) return;
     if (await getOrCompute(entitlementsByUid, uid, () => hasEntitlement(dependencies, uid))) {
       await dependencies.taskQueue.enqueue('syncAccountTask', { uid, accountId });
     }

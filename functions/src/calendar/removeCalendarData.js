@@ -4,7 +4,8 @@ import { listChunkBatches } from './listChunkBatches.js';
 
 /**
  * Removes the calendars, cached events, checkpoints and sync state of an account. Its record must
- * already be a tombstone, which stops every running sync or command from writing. Safe to repeat.
+ * already be a tombstone or of kind `mail`, which stops every running sync or command from writing.
+ * Safe to repeat.
  * @param {import('../createFunctions.js').Dependencies} dependencies
  * @param {{uid: string, accountId: string}} accountKey
  */

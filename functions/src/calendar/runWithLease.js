@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CALENDAR_SYNC, MINUTE_MS } from '@daysheaf/config';
-import { ServiceError } from '@daysheaf/core';
+import { hasCalendar, ServiceError } from '@daysheaf/core';
 import { getSyncReferences } from './getSyncReferences.js';
 
 const LEASE_DURATION_MS = MINUTE_MS;
@@ -25,7 +25,7 @@ const INITIAL_STATE = { ranges: [], timeZone: 'UTC', calendars: {}, unindexedChu
  * @property {{hash?: string, chunks: object}} index
  * @property {ReturnType<typeof getSyncReferences>} references
  * @property {(update: (transaction: object, accountSnapshot: object) => unknown) => Promise<unknown>}
- *   runTransaction Rejects once another holder has the lease, or the account is disconnected.
+ *   runTransaction Rejects once another holder has the lease, or the calendars are disconnected.
  */
 
 /**
@@ -36,7 +36,7 @@ const INITIAL_STATE = { ranges: [], timeZone: 'UTC', calendars: {}, unindexedChu
  *   the lease of a holder that crashed.
  * @param {(lease: Lease) => Promise<Result>} run
  * @returns {Promise<Result>} Rejects with `unavailable` without the lease, and with `notFound`
- *   without the account.
+ *   without an account that has calendars.
  */
 export async function runWithLease({ firestore, clock }, options, run) {
   const { uid, maxWaitMs = 1.5 * LEASE_DURATION_MS } = options;
@@ -46,8 +46,8 @@ export async function runWithLease({ firestore, clock }, options, run) {
   const runWithSnapshots = (update) =>
     firestore.runTransaction(async (transaction) => {
       const [account, state] = await transaction.getAll(references.account, references.state);
-      if (account.get('deleted') !== false) {
-        throw new ServiceError('notFound', 'accountId names no connected account.');
+      if (account.get('deleted') !== false || !hasCalendar(account.data())) {
+        throw new ServiceError('notFound', 'accountId names no connected account with calendars.');
       }
       return update(transaction, account, state);
     });

@@ -7,6 +7,8 @@ import { buildConnector } from 'undici';
 
 const MAX_ATTEMPT_COUNT = 3;
 const GLOBAL_IPV6_RANGE = ipaddr.parseCIDR('2000::/3');
+// OpenSSL's errors for a reply in plain text.
+const NO_TLS_ERROR_PATTERN = /^ERR_SSL_(WRONG_VERSION_NUMBER|PACKET_LENGTH_TOO_LONG)$/;
 const CERTIFICATE_ERROR_PATTERN = /CERT|^ERR_(SSL|TLS)_|^UNABLE_TO_|^INVALID_(CA|PURPOSE)$/;
 
 /**
@@ -32,11 +34,15 @@ function isPublicAddress({ address }) {
   return isAssigned && parsedAddress.range() === 'unicast';
 }
 
-/** Throws a resolver's or a socket's error as `invalidCertificate` or `hostUnreachable`. */
+function getConnectionFailure(code) {
+  if (NO_TLS_ERROR_PATTERN.test(code)) return 'insecureUrl';
+  return CERTIFICATE_ERROR_PATTERN.test(code) ? 'invalidCertificate' : 'hostUnreachable';
+}
+
+/** Throws a resolver's or a socket's error as a ServiceError. */
 export function throwConnectionError(cause) {
-  const isCertificateError = CERTIFICATE_ERROR_PATTERN.test(cause.code);
   throw new ServiceError(
-    isCertificateError ? 'invalidCertificate' : 'hostUnreachable',
+    getConnectionFailure(cause.code),
     `The connection failed with code ${cause.code}.`,
     { cause },
   );

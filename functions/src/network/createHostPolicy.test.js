@@ -36,6 +36,17 @@ test.each(NON_PUBLIC_ADDRESSES)('refuses %s as a literal and in a DNS answer', a
   expect(connect).not.toHaveBeenCalled();
 });
 
+test('a mail server needs TLS and only public addresses', async () => {
+  const server = { host: HOSTNAME, port: 993 };
+  setAddresses(PUBLIC_ADDRESSES);
+  expect(await policy.resolveServer(server)).toEqual({
+    address: PUBLIC_ADDRESSES[0],
+    requiresTls: true,
+  });
+  setAddresses([PUBLIC_ADDRESSES[0], '10.0.0.1']);
+  await expect(policy.resolveServer(server)).rejects.toMatchObject({ reason: 'privateHost' });
+});
+
 test('refuses plain HTTP before it resolves the name', async () => {
   await expect(connectTo(HOSTNAME, 'http:')).rejects.toMatchObject({ reason: 'insecureUrl' });
   expect(resolve).not.toHaveBeenCalled();

@@ -3,6 +3,7 @@ import { callProvider } from '../../../../dev/control/requestControl.js';
 import { submitConsent } from '../../../../dev/providers/oauth/submitConsent.js';
 import { dependencies } from '../../calendar/testSupport/connectTestAccount.js';
 import { createCalendarAdapter } from '../../providers/createCalendarAdapter.js';
+import { openMailAdapter } from '../../providers/openMailAdapter.js';
 import {
   createEmail,
   firestore,
@@ -11,7 +12,7 @@ import {
   readRecord,
 } from '../../testSupport/backendClient.js';
 import { getCredentialReference } from '../credentialStore.js';
-import { openConnection } from '../openConnection.js';
+import { openConnection, openMailConnection } from '../openConnection.js';
 
 export const readAccount = ({ uid, accountId }) => readRecord(uid, `accounts/${accountId}`);
 export const readCredentialDocument = async (accountKey) =>
@@ -26,6 +27,21 @@ export async function checkCredentials(accountKey) {
   return getOutcome(
     opening.then((connection) => createCalendarAdapter(connection).listCalendars()),
   );
+}
+
+/** As `checkCredentials`, for the account's mail. */
+export async function checkMailCredentials(accountKey) {
+  const account = await readAccount(accountKey);
+  const connection = await openMailConnection(dependencies, { uid: accountKey.uid, account });
+  const adapter = await openMailAdapter(connection);
+  return getOutcome(adapter.verify().finally(() => adapter.close()));
+}
+
+/** Asserts that neither the account's record nor its credential document has `secret` in plain. */
+export async function expectNotStored(accountKey, secret) {
+  const { ciphertext, ...metadata } = await readCredentialDocument(accountKey);
+  expect(JSON.stringify([await readAccount(accountKey), metadata])).not.toContain(secret);
+  expect(Buffer.from(ciphertext, 'base64').includes(secret)).toBe(false);
 }
 
 /** Creates an account with the calendar "Work" at a stand-in. */

@@ -5,8 +5,9 @@ import { createTextSchema, timestampSchema } from '../records/fieldSchemas.js';
 
 /**
  * The user's connected accounts, without credentials. `address` is the e-mail address or user
- * name, or a subscription's host. `serverUrl` is set for `caldav` only. `eventIndexHash` changes
- * whenever the account's cached events do.
+ * name, or a subscription's host. `serverUrl` is set for `caldav` only, `mailServers` for `imap`,
+ * and `appleAccount`, the sign-in address, for `icloud`. `lastSyncAt` concerns the calendars, and
+ * `eventIndexHash` changes whenever their cached events do.
  */
 export const accountCollection = defineCollection({
   name: 'accounts',
@@ -21,6 +22,8 @@ export const accountCollection = defineCollection({
     }),
     address: v.string(),
     serverUrl: v.nullable(v.string()),
+    mailServers: v.nullish(v.looseObject({})),
+    appleAccount: v.nullish(v.string()),
     status: v.picklist(['ok', 'needsReauth', 'error']),
     failureReason: v.nullable(v.string()),
     lastSyncAt: v.nullable(timestampSchema),

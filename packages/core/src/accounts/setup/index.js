@@ -1,0 +1,2 @@
+export { findMailPreset } from './mailPresets.js';
+export { MAIL_SERVER_FIELDS } from './mailServerFields.js';
