@@ -25,10 +25,12 @@ const HOLIDAYS_BY_COUNTRY = {
  * @returns {Record<string, Function>}
  */
 export function createCalendarCallables({ getNowMs }) {
-  function connect(account, { accountId, ...fields }) {
-    if (!accountId) return { accountId: new MemoryProvider(account, { ...fields, getNowMs }).id };
-    account.providers.get(accountId).updateAccount({ status: 'ok', failureReason: null });
-    return { accountId };
+  function connect(account, { accountId, kind = 'calendar', ...fields }) {
+    if (!accountId) {
+      return { accountId: new MemoryProvider(account, { ...fields, kind, getNowMs }).id, kind };
+    }
+    account.providers.get(accountId).updateAccount({ kind, status: 'ok', failureReason: null });
+    return { accountId, kind };
   }
 
   const callProvider = (handle) => (data, getCaller) =>
@@ -47,6 +49,16 @@ export function createCalendarCallables({ getNowMs }) {
         serverUrl: fields.serverUrl ?? null,
         label: username,
         address: username,
+      }),
+    connectMailAccount: ({ address, servers = null, accountId }, getCaller) =>
+      connect(getCaller(), {
+        accountId,
+        provider: 'imap',
+        kind: 'mail',
+        label: address,
+        address,
+        mailServers: servers,
+        calendars: [],
       }),
     subscribeToCalendar: (data, getCaller) =>
       connect(getCaller(), {

@@ -73,6 +73,19 @@ export const test = appTest.extend({
     await use((page) => signIn(page, { deviceTimeMs: Date.parse(getInstant(0, '10:05')) }));
   },
 
+  /**
+   * Creates a mailbox at the stand-in `google`, `microsoft` or `imap`, and connects it without the
+   * screens to the test's user, who must exist. The other options are those of `createAccount`.
+   */
+  connectMailbox: ({ control, email }, use) =>
+    use(async (provider, { address = `${provider}-${email}`, ...account } = {}) => {
+      const call = (method, body) =>
+        control.callProvider(provider, method, { email: address, ...body });
+      await call('createAccount', account);
+      const accountId = await control.connectAccount(email, { provider, email: address });
+      return { accountId, address, call };
+    }),
+
   /** Creates an account with the calendar "Team" at the stand-in of a provider's title. */
   createSource: ({ control, email }, use) =>
     use(async (title, { account, ...calendar } = {}) => {

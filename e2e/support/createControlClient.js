@@ -1,4 +1,7 @@
 import { expect } from '@playwright/test';
+import { connectStandInAccount } from '../../dev/control/connectStandInAccount.js';
+import { connectToEmulators } from '../../dev/control/connectToEmulators.js';
+import { signIn } from '../../dev/control/functionsClient.js';
 import { callProvider, requestControl } from '../../dev/control/requestControl.js';
 import { createActivePlan } from '../../dev/stack/createActivePlan.js';
 import { getStackPorts } from '../../dev/stack/environment.js';
@@ -33,6 +36,15 @@ export function createControlClient() {
     setBillingMode: (email, mode, { notifyBackend } = {}) =>
       request('PUT', getBillingPath(email), { mode, notifyBackend }),
     getPurchase: (email) => request('GET', `${getBillingPath(email)}/purchase`),
+    /** Connects a stand-in's `account` to the user of `userEmail`, and syncs its calendars. */
+    async connectAccount(userEmail, account) {
+      const { auth } = connectToEmulators(getStackPorts());
+      const token = await auth.createCustomToken((await auth.getUserByEmail(userEmail)).uid);
+      const user = await signIn('signInWithCustomToken', { token });
+      const { accountId, kind } = await connectStandInAccount(getStackPorts(), user, account);
+      if (kind !== 'mail') await user.call('syncCalendarAccount', { accountId });
+      return accountId;
+    },
     callProvider: (provider, methodName, argument) =>
       callProvider(getStackPorts(), provider, methodName, argument),
   };

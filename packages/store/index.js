@@ -1,11 +1,17 @@
-export { selectAccounts, selectMailAccounts } from './src/accounts/accountSelectors.js';
+export {
+  selectAccounts,
+  selectCalendarAccounts,
+  selectMailAccounts,
+} from './src/accounts/accountSelectors.js';
 export * from './src/accounts/accountThunks.js';
+export { countUnsentMail } from './src/accounts/countUnsentMail.js';
 export { startBackgroundWork, stopBackgroundWork } from './src/background/backgroundWork.js';
 export { selectAccess, selectEntitlement } from './src/billing/billingSlice.js';
 export { purchasePlan, restorePurchase } from './src/billing/billingThunks.js';
 export { selectClock } from './src/clock/clockSlice.js';
 export {
   selectRefusedCommands,
+  selectUnsentChangeCount,
   selectUnsentCommandCount,
 } from './src/commands/commandSelectors.js';
 export { discardCommand, retryCommand } from './src/commands/commandThunks.js';

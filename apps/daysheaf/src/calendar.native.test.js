@@ -82,5 +82,5 @@ test('an account is reconnected through the phone’s browser', async () => {
   await pressControl('button', 'Details');
   await pressControl('button', 'Reconnect');
   expect(openConsentPage).toHaveBeenCalledTimes(1);
-  expect(screen.getByText('Account connected')).toBeOnTheScreen();
+  expect(screen.getByText('Account connected, without mail')).toBeOnTheScreen();
 });

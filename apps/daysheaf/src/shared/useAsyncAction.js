@@ -9,7 +9,8 @@ const IDLE_STATE = { pendingName: null, failure: null };
  * @returns {{
  *   runAction: (name: string, action: () => Promise<unknown>) => Promise<void>,
  *   pendingName: string | null,
- *   failure: {name: string, reason?: string, message: string, retry: () => void} | null,
+ *   failure: {name: string, reason?: string, details?: object, message: string,
+ *     retry: () => void} | null,
  *   clearFailure: () => void,
  * }} An action that the user cancelled is not a failure.
  */
@@ -31,6 +32,7 @@ export function useAsyncAction() {
         failure = {
           name,
           reason: error.reason,
+          details: error.details,
           message: describeFailure(error),
           retry: () => runAction(name, action),
         };

@@ -1,4 +1,4 @@
-import { hasMail } from '@daysheaf/core';
+import { hasCalendar, hasMail } from '@daysheaf/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectAccess } from '../billing/billingSlice.js';
 import { selectRecord, selectRecords } from '../records/recordSelectors.js';
@@ -7,6 +7,11 @@ import { selectRecord, selectRecords } from '../records/recordSelectors.js';
 export const selectAccounts = createSelector(
   [(state) => selectRecords(state, 'accounts')],
   (accounts) => [...accounts].sort((left, right) => left.createdAt - right.createdAt),
+);
+
+/** @type {(state: object) => object[]} The connected accounts that have calendars, oldest first. */
+export const selectCalendarAccounts = createSelector([selectAccounts], (accounts) =>
+  accounts.filter(hasCalendar),
 );
 
 /** @type {(state: object) => object[]} The connected accounts that have mail, oldest first. */

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@daysheaf/config';
 import { waitForState } from '../background/subscriptions.js';
 import { selectSyncingAccountIds, syncCalendarAccount } from '../calendar/provider/accountSync.js';
-import { selectRecord } from '../records/recordSelectors.js';
+import { selectRecord, selectRecords } from '../records/recordSelectors.js';
+import { deleteRecords } from '../records/recordThunks.js';
 import { syncNow } from '../sync/syncThunks.js';
 
 // These functions wait for several requests to the provider.
@@ -22,8 +23,17 @@ function pullAccount(accountId, isExpected) {
 
 function connectAccount(functionName, data) {
   return async (dispatch, getState, { services }) => {
-    const { accountId } = await services.functionsClient.call(functionName, data, CALL_OPTIONS);
-    await dispatch(pullAccount(accountId, ({ status }) => status !== 'needsReauth'));
+    const { accountId, kind } = await services.functionsClient.call(
+      functionName,
+      data,
+      CALL_OPTIONS,
+    );
+    await dispatch(
+      pullAccount(
+        accountId,
+        (account) => account.status !== 'needsReauth' && account.kind === kind,
+      ),
+    );
     if (!selectSyncingAccountIds(getState()).includes(accountId)) {
       dispatch(syncCalendarAccount(accountId));
     }
@@ -32,8 +42,9 @@ function connectAccount(functionName, data) {
 }
 
 /**
- * @param {{provider: 'google' | 'microsoft', returnUrl: string, accountId?: string}} request
- *   `accountId` names the account to reconnect.
+ * @param {{provider: 'google' | 'microsoft', returnUrl: string, accountId?: string,
+ *   address?: string, omitsMail?: boolean}} request `accountId` names the account to reconnect, and
+ *   `address` the one that the consent page suggests otherwise.
  * @returns {Function} A thunk that resolves to the URL of the provider's consent page.
  */
 export function startAccountConnection(request) {
@@ -53,11 +64,20 @@ export function finishAccountConnection(code) {
 
 /**
  * @param {{provider: 'icloud' | 'caldav', serverUrl?: string, username: string, password: string,
- *   accountId?: string}} request
+ *   mailAddress?: string, accountId?: string}} request `mailAddress` is for iCloud.
  * @returns {Function} A thunk that resolves to the account's id.
  */
 export function connectPasswordAccount(request) {
   return connectAccount('connectPasswordAccount', request);
+}
+
+/**
+ * @param {{address: string, password: string, servers?: object, accountId?: string}} request
+ *   Without `servers`, the preset of `address` applies.
+ * @returns {Function} A thunk that resolves to the account's id.
+ */
+export function connectMailAccount(request) {
+  return connectAccount('connectMailAccount', request);
 }
 
 /**
@@ -80,7 +100,7 @@ export function renameAccount({ accountId, label }) {
 }
 
 /**
- * Removes an account. Each device then drops its cached events and its commands.
+ * Removes an account with its signature and snoozes. Each device then drops its cache and commands.
  * @param {string} accountId
  * @returns {Function} A thunk.
  */
@@ -88,5 +108,9 @@ export function disconnectAccount(accountId) {
   return async (dispatch, getState, { services }) => {
     await services.functionsClient.call('disconnectAccount', { accountId }, CALL_OPTIONS);
     await dispatch(pullAccount(accountId, ({ deleted }) => deleted));
+    const snoozes = selectRecords(getState(), 'mailSnoozes')
+      .filter((snooze) => snooze.accountId === accountId)
+      .map(({ id }) => ({ collection: 'mailSnoozes', id }));
+    await dispatch(deleteRecords([{ collection: 'mailSettings', id: accountId }, ...snoozes]));
   };
 }

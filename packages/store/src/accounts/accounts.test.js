@@ -1,7 +1,9 @@
 import { CALENDAR_SYNC, MINUTE_MS } from '@daysheaf/config';
 import { MemoryProvider } from '../../../../dev/fakes/memoryServices.js';
 import {
+  connectMailAccount,
   createEvent,
+  createRecord,
   disconnectAccount,
   finishAccountConnection,
   loadCalendarRange,
@@ -9,6 +11,7 @@ import {
   renameAccount,
   selectAccounts,
   selectCalendars,
+  selectRecords,
   selectSyncingAccountIds,
   selectSyncStatus,
   signOut,
@@ -96,6 +99,44 @@ test('disconnecting removes the events and commands from every device', async ()
   await expect(phone.run(createEvent({ calendarId, fields: LUNCH }))).rejects.toMatchObject({
     reason: 'notFound',
   });
+});
+
+test('disconnecting removes the signature and the snoozes of that account only', async () => {
+  const { device, provider } = await createConnectedDevice();
+  for (const accountId of [provider.id, 'other']) {
+    const snooze = { accountId, reference: 'reference', until: Date.now() + MINUTE_MS };
+    await device.run(createRecord({ collection: 'mailSnoozes', id: accountId, fields: snooze }));
+    await device.run(createRecord({ collection: 'mailSettings', id: accountId, fields: {} }));
+  }
+  await device.run(disconnectAccount(provider.id));
+  for (const collection of ['mailSettings', 'mailSnoozes']) {
+    expect(device.select((state) => selectRecords(state, collection))).toMatchObject([
+      { id: 'other' },
+    ]);
+  }
+});
+
+test('a mail-only account is never synced as a calendar, and is no calendar problem', async () => {
+  const { device, account } = await createConnectedDevice();
+  const spy = jest.spyOn(MemoryProvider.prototype, 'sync');
+  const accountId = await device.run(
+    connectMailAccount({ address: 'user@example.test', password: 'password' }),
+  );
+  await device.run(refreshCalendars());
+  await device.run(loadCalendarRange(getMonthRange('2030-05')));
+  await advanceTime(10 * MINUTE_MS);
+  expect(spy).toHaveBeenCalled();
+  expect(spy.mock.contexts).not.toContain(account.providers.get(accountId));
+  expect(listProblems(device)).toEqual([]);
+  spy.mockRestore();
+});
+
+test('an account that loses its calendars leaves no events on the device', async () => {
+  const { device, provider } = await createConnectedDevice([LUNCH]);
+  provider.updateAccount({ kind: 'mail', eventIndexHash: null });
+  await advanceTime();
+  expect(listAgenda(device)).toEqual([]);
+  expect(dumpStorage(device)).not.toMatch(/Lunch|eventChunks/);
 });
 
 test('an answer that arrives after sign-out leaves nothing on the device', async () => {

@@ -1,6 +1,8 @@
 import { SPACING } from '@daysheaf/config';
+import { hasCalendar, hasMail } from '@daysheaf/core';
 import {
   refreshCalendars,
+  selectMailSummary,
   selectRecords,
   selectSyncingAccountIds,
   selectUnsentCommandCount,
@@ -21,8 +23,10 @@ function describeSkippedEvents({ name, skippedEventCount, skippedEvents }, forma
   ].join('\n');
 }
 
-function listWarnings(account, calendars, formatCount) {
-  if (account.status === 'error') return [describeProviderFailure(account.failureReason)];
+function listCalendarWarnings(account, calendars, formatCount) {
+  if (account.status === 'error') {
+    return [`Calendars aren’t updating. ${describeProviderFailure(account.failureReason)}`];
+  }
   return calendars
     .filter(({ accountId }) => accountId === account.id)
     .flatMap((calendar) => [
@@ -33,22 +37,42 @@ function listWarnings(account, calendars, formatCount) {
     .filter(Boolean);
 }
 
-/** One connected account with its status. Syncing and reconnecting need `hasPlan`. */
-const AccountCard = ({ account, hasPlan, isReconnecting, onReconnect }) => {
+// The top bar already says when the device is offline.
+const listMailWarnings = ({ failureReason }) =>
+  failureReason && failureReason !== 'offline'
+    ? [`Mail isn’t updating. ${describeProviderFailure(failureReason)}`]
+    : [];
+
+/** One connected account with the status of its services. Syncing and connecting need `hasPlan`. */
+const AccountCard = ({ account, hasPlan, isConnecting, onConnect }) => {
   const { id, provider, label, address, status, lastSyncAt } = account;
   const dispatch = useDispatch();
   const { formatCount, formatInstant } = useFormatter();
   const calendars = useSelector((state) => selectRecords(state, 'providerCalendars'));
   const isSyncing = useSelector((state) => selectSyncingAccountIds(state).includes(id));
   const unsentCount = useSelector((state) => selectUnsentCommandCount(state, id));
+  const mailSummary = useSelector(selectMailSummary);
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
   const needsReconnect = status === 'needsReauth';
 
-  const syncText = lastSyncAt ? `Last synced: ${formatInstant(lastSyncAt)}` : 'Not synced yet';
+  const canAddMail = hasPlan && PROVIDERS[provider].offersMail && !hasMail(account);
+  // An administrator may have approved only the calendar scope.
+  const reconnect = () => onConnect({ omitsMail: !hasMail(account) });
+
+  const mailStatus = (hasMail(account) && mailSummary?.accounts[id]) || {};
+  const mailText = mailStatus.syncedAt
+    ? `Last checked ${formatInstant(mailStatus.syncedAt)}`
+    : 'Not checked yet';
+  const syncText = lastSyncAt ? `Last synced ${formatInstant(lastSyncAt)}` : 'Not synced yet';
+  const warnings = [
+    ...listMailWarnings(mailStatus),
+    ...listCalendarWarnings(account, calendars, formatCount),
+  ];
   const details = [
     [PROVIDERS[provider].title, address !== label && address].filter(Boolean).join(' · '),
-    isSyncing ? 'Syncing…' : syncText,
+    hasMail(account) && `Mail · ${mailText}`,
+    hasCalendar(account) && `Calendar · ${isSyncing ? 'Syncing…' : syncText}`,
     unsentCount > 0 && `${formatCount(unsentCount, 'change')} not sent yet`,
   ];
 
@@ -60,6 +84,7 @@ const AccountCard = ({ account, hasPlan, isReconnecting, onReconnect }) => {
         description={details.filter(Boolean).join('\n')}
         accessory={
           hasPlan &&
+          hasCalendar(account) &&
           !needsReconnect && (
             <IconButton
               icon="refresh"
@@ -74,15 +99,23 @@ const AccountCard = ({ account, hasPlan, isReconnecting, onReconnect }) => {
         <Notice
           severity="error"
           message="Access has expired."
-          action={hasPlan && { label: 'Reconnect', isBusy: isReconnecting, onPress: onReconnect }}
+          action={hasPlan && { label: 'Reconnect', isBusy: isConnecting, onPress: reconnect }}
           isBanner
         />
       ) : (
-        listWarnings(account, calendars, formatCount).map((message, index) => (
+        warnings.map((message, index) => (
           <Notice key={index} severity="warning" message={message} isBanner />
         ))
       )}
       <Stack direction="wrap" style={styles.actions}>
+        {canAddMail && (
+          <Button
+            variant="plain"
+            label="Add mail"
+            isBusy={isConnecting}
+            onPress={() => onConnect({ omitsMail: false })}
+          />
+        )}
         <Button variant="plain" label="Rename" onPress={() => setDialogName('rename')} />
         <Button
           variant="destructive"

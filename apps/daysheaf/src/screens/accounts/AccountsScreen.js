@@ -24,7 +24,7 @@ const NoAccountsRow = () =>
     <ListRow
       icon="link-outline"
       title="No accounts yet"
-      description="Connect work, family and personal calendars to see them in one view."
+      description="Connect work, family and personal accounts to see their mail and calendars in one place."
     />
   );
 
@@ -75,8 +75,8 @@ const AccountsScreen = () => {
               key={account.id}
               account={account}
               hasPlan={hasPlan}
-              isReconnecting={pendingId === account.id}
-              onReconnect={() => connect(account.provider, account)}
+              isConnecting={pendingId === account.id}
+              onConnect={(options) => connect(account.provider, { ...options, account })}
             />
           ))}
         </Section>

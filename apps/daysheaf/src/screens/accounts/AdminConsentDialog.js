@@ -6,10 +6,10 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useLoadedValue } from '../../shared/useLoadedValue.js';
 
 const createRequestText = (url) =>
-  `Please approve Daysheaf for our organisation. It shows and edits my own Outlook calendar, with the delegated permission Calendars.ReadWrite. You can review it here: ${url}`;
+  `Please approve Daysheaf for our organisation. It works with my own Outlook mail and calendar, with the delegated permissions Mail.ReadWrite, Mail.Send and Calendars.ReadWrite. You can review it here: ${url}`;
 
 /** Offers a request to the administrator of a Microsoft tenant, and what to use meanwhile. */
-const AdminConsentDialog = ({ onUseLink, onClose }) => {
+const AdminConsentDialog = ({ onUseLink, onConnectCalendar, onClose }) => {
   const { functionsClient, clipboard } = useServices();
   const { permission } = useSelector(selectDeviceCalendarState);
   const { value, failure } = useLoadedValue(() => functionsClient.call('getAdminConsentUrl', {}));
@@ -49,6 +49,10 @@ const AdminConsentDialog = ({ onUseLink, onClose }) => {
       <Text variant="label" headingLevel={3}>
         Until then
       </Text>
+      <Text variant="small" tone="textMuted">
+        If Daysheaf is already approved for calendars, you can connect without mail.
+      </Text>
+      <Button variant="secondary" label="Connect calendar only" onPress={onConnectCalendar} />
       <Text variant="small" tone="textMuted">
         If your work calendar is in your phone’s Calendar app, turn on “Calendars on this device”{' '}
         {permission === 'unavailable' ? 'in Daysheaf on that phone' : 'under Accounts'}. Or publish

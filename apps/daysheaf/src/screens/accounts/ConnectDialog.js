@@ -1,85 +1,40 @@
+import { hasMail, parseEmailAddress } from '@daysheaf/core';
 import { connectPasswordAccount, subscribeToCalendar } from '@daysheaf/store';
-import { Button, Dialog, Notice, Text, TextField, useFormatter } from '@daysheaf/ui';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { useServices } from '../../context/ServicesContext.js';
-import { describeProviderFailure } from '../../shared/describeProviderFailure.js';
-import { useAsyncAction } from '../../shared/useAsyncAction.js';
-import { PROVIDERS } from './providers.js';
+import ConnectForm from './ConnectForm.js';
+import { findAddressError, PROVIDERS } from './providers.js';
 
-function createConnectThunk(provider, { url, serverUrl, username, password }, accountId) {
-  if (provider === 'subscription') return subscribeToCalendar({ url: url.trim() });
+function createConnectThunk(provider, values, accountId) {
+  if (provider === 'subscription') return subscribeToCalendar({ url: values.url.trim() });
+  const mailAddress = parseEmailAddress(values.mailAddress);
   return connectPasswordAccount({
     provider,
-    username: username.trim(),
-    password,
-    ...(provider === 'caldav' && { serverUrl: serverUrl.trim() }),
+    username: values.username.trim(),
+    password: values.password,
+    ...(provider === 'caldav' && { serverUrl: values.serverUrl.trim() }),
+    ...(mailAddress && { mailAddress }),
     ...(accountId && { accountId }),
   });
 }
 
-/** The form of a provider. It keeps no draft, because passwords and links are secrets. */
-const ConnectDialog = ({ provider, account, onConnected, onClose }) => {
-  const { title, guidance, link, fields } = PROVIDERS[provider].form;
-  const dispatch = useDispatch();
-  const { formatCount } = useFormatter();
-  const { browser } = useServices();
-  const { runAction, pendingName, failure } = useAsyncAction();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+/** The form of iCloud, CalDAV or a calendar link. `onConnect` receives the thunk to dispatch. */
+const ConnectDialog = ({ provider, account, onConnect, onClose }) => {
   const [values, setValues] = useState({
     url: '',
     serverUrl: account?.serverUrl ?? '',
-    username: account?.address ?? '',
+    username: account?.appleAccount ?? account?.address ?? '',
+    mailAddress: account && hasMail(account) ? account.address : '',
     password: '',
   });
-  const findError = ({ name, label, limit }) => {
-    if (values[name].trim() === '') return `${label} is needed.`;
-    return values[name].length > limit
-      ? `${label} can have up to ${formatCount(limit, 'character')}.`
-      : undefined;
-  };
-
-  const connect = () => {
-    setHasSubmitted(true);
-    if (fields.some(findError)) return;
-    runAction('connect', async () => {
-      await dispatch(createConnectThunk(provider, values, account?.id));
-      onConnected();
-    });
-  };
-
   return (
-    <Dialog
-      title={title}
-      footer={
-        failure && <Notice severity="error" message={describeProviderFailure(failure.reason)} />
-      }
-      actions={[
-        { label: 'Cancel', onPress: onClose },
-        { label: 'Connect', isBusy: pendingName !== null, onPress: connect },
-      ]}
+    <ConnectForm
+      form={PROVIDERS[provider].form}
+      values={values}
+      errors={{ mailAddress: findAddressError(values.mailAddress) }}
+      onChange={setValues}
+      onSubmit={() => onConnect(createConnectThunk(provider, values, account?.id))}
       onClose={onClose}
-    >
-      <Text variant="small" tone="textMuted">
-        {guidance}
-      </Text>
-      {link && (
-        <Button variant="secondary" label={link.label} onPress={() => browser.openUrl(link.url)} />
-      )}
-      {fields.map(({ name, limit, ...fieldProps }) => (
-        <TextField
-          key={name}
-          {...fieldProps}
-          value={values[name]}
-          error={hasSubmitted ? findError({ name, limit, ...fieldProps }) : undefined}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          onChangeText={(text) => setValues((current) => ({ ...current, [name]: text }))}
-          onSubmitEditing={connect}
-        />
-      ))}
-    </Dialog>
+    />
   );
 };
 

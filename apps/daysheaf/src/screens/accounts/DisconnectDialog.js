@@ -17,7 +17,7 @@ const DisconnectDialog = ({ account, unsentCount, onClose }) => {
   return (
     <Dialog
       title={`Disconnect “${account.label}”?`}
-      message="Daysheaf forgets this sign-in and removes its events from all your devices. Nothing is deleted from the account itself."
+      message="Daysheaf forgets this sign-in and removes its mail and events from all your devices. Nothing is deleted from the account itself."
       actions={[
         { label: 'Keep', onPress: onClose },
         {
@@ -30,7 +30,10 @@ const DisconnectDialog = ({ account, unsentCount, onClose }) => {
       onClose={onClose}
     >
       {unsentCount > 0 && (
-        <Notice severity="warning" message="Your changes that haven’t been sent will be lost." />
+        <Notice
+          severity="warning"
+          message="Your messages and changes that haven’t been sent will be lost."
+        />
       )}
       {failure && <Notice severity="error" message={failure.message} />}
     </Dialog>

@@ -1,40 +1,66 @@
 import { LIMITS } from '@daysheaf/config';
+import { parseEmailAddress } from '@daysheaf/core';
 
-const USERNAME_FIELD = { name: 'username', inputMode: 'email', limit: LIMITS.emailLength };
+export const USERNAME_FIELD = { name: 'username', inputMode: 'email', limit: LIMITS.emailLength };
 const URL_FIELD = { inputMode: 'url', limit: LIMITS.urlLength };
-const APP_PASSWORD_FIELD = {
+export const APP_PASSWORD_FIELD = {
   name: 'password',
   label: 'App password',
   secureTextEntry: true,
   limit: LIMITS.passwordLength,
 };
 
-/**
- * The kinds of account by `provider`. One with a `form` connects through its fields; the others
- * through the provider's consent page.
- */
+/** Returns the message for a text that is not an e-mail address. */
+export const findAddressError = (text) =>
+  parseEmailAddress(text) ? undefined : 'Enter an address such as name@example.com.';
+
+/** The kinds of account by `provider`. `offersMail` marks those that have calendars and mail. */
 export const PROVIDERS = {
-  google: { title: 'Google', description: 'Gmail or Google Workspace', icon: 'logo-google' },
+  google: {
+    title: 'Google',
+    description: 'Gmail or Google Workspace',
+    icon: 'logo-google',
+    hasConsentPage: true,
+    offersMail: true,
+  },
   microsoft: {
     title: 'Outlook',
     description: 'Outlook.com or Microsoft 365',
     icon: 'logo-microsoft',
+    hasConsentPage: true,
+    offersMail: true,
   },
   icloud: {
     title: 'iCloud',
-    description: 'Apple Calendar, with an app password',
+    description: 'Mail and calendars, with an app password',
     icon: 'logo-apple',
+    offersMail: true,
     form: {
       title: 'Connect iCloud',
       guidance:
         'Apple needs a separate password for Daysheaf. Sign in at account.apple.com, choose Sign-In and Security, then App-Specific Passwords, and paste the new password here.',
       link: { label: 'Open account.apple.com', url: 'https://account.apple.com/' },
-      fields: [{ ...USERNAME_FIELD, label: 'Apple Account email' }, APP_PASSWORD_FIELD],
+      fields: [
+        { ...USERNAME_FIELD, label: 'Apple Account email' },
+        APP_PASSWORD_FIELD,
+        {
+          name: 'mailAddress',
+          label: 'iCloud Mail address, if different',
+          placeholder: 'name@icloud.com',
+          inputMode: 'email',
+          isOptional: true,
+        },
+      ],
     },
+  },
+  imap: {
+    title: 'Other mail',
+    description: 'Yahoo, Fastmail or any IMAP account',
+    icon: 'mail-outline',
   },
   caldav: {
     title: 'CalDAV',
-    description: 'Fastmail, Nextcloud and others',
+    description: 'Calendars at Fastmail, Nextcloud and others',
     icon: 'server-outline',
     form: {
       title: 'Connect a CalDAV account',

@@ -1,35 +1,55 @@
 import { ServiceError } from '@daysheaf/core';
-import { finishAccountConnection, startAccountConnection } from '@daysheaf/store';
+import { finishAccountConnection, selectRecord, startAccountConnection } from '@daysheaf/store';
 import { Dialog, showToast } from '@daysheaf/ui';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesContext.js';
 import { describeProviderFailure } from '../../shared/describeProviderFailure.js';
 import { useAsyncAction } from '../../shared/useAsyncAction.js';
 import AdminConsentDialog from './AdminConsentDialog.js';
 import ConnectDialog from './ConnectDialog.js';
+import MailConnectDialog from './MailConnectDialog.js';
 import { PROVIDERS } from './providers.js';
 
-const announceConnection = () => showToast({ message: 'Account connected' });
+// A provider of both can give only one, which the user has to learn.
+function describeConnection(account) {
+  if (!PROVIDERS[account?.provider]?.offersMail || account.kind === 'both') {
+    return 'Account connected';
+  }
+  return `Account connected, without ${account.kind === 'mail' ? 'calendars' : 'mail'}`;
+}
 
 /**
  * Connects and reconnects accounts. On the web, a consent page's result arrives in the route
  * parameters `connection` and `failure`.
  * @returns {{
- *   connect: (provider: string, account?: object) => void,
+ *   connect: (provider: string, options?: {account?: object, omitsMail?: boolean}) => void,
  *   pendingId: string | null,
  *   connectionDialog: import('react').ReactNode,
  * }} `pendingId` is the account or provider that is being connected, or `result`.
  */
 export function useAccountConnection() {
   const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
   const { params } = useRoute();
   const { browser } = useServices();
   const { runAction, pendingName, failure, clearFailure } = useAsyncAction();
   const [form, setForm] = useState(null);
   const [isApprovalHelpOpen, setIsApprovalHelpOpen] = useState(false);
+
+  const closeDialogs = () => {
+    setForm(null);
+    setIsApprovalHelpOpen(false);
+  };
+
+  const finishConnection = async (connectThunk) => {
+    const accountId = await dispatch(connectThunk);
+    showToast({
+      message: describeConnection(selectRecord(store.getState(), 'accounts', accountId)),
+    });
+  };
 
   const applyResult = async (result) => {
     // Microsoft's "Need admin approval" page can return as a plain cancellation.
@@ -41,9 +61,7 @@ export function useAccountConnection() {
     }
     if (result.failure === 'adminConsentRequired') setIsApprovalHelpOpen(true);
     else if (result.failure) throw new ServiceError(result.failure, 'The consent page failed.');
-    if (!result.connection) return;
-    await dispatch(finishAccountConnection(result.connection));
-    announceConnection();
+    if (result.connection) await finishConnection(finishAccountConnection(result.connection));
   };
 
   const applyRouteResult = useEffectEvent(() => {
@@ -55,37 +73,42 @@ export function useAccountConnection() {
     if (hasRouteResult) applyRouteResult();
   }, [hasRouteResult]);
 
-  const connect = (provider, account) => {
-    setIsApprovalHelpOpen(false);
-    if (PROVIDERS[provider].form) {
-      setForm({ provider, account });
-      return;
-    }
-    runAction(account?.id ?? provider, async () => {
-      const request = { provider, returnUrl: browser.accountReturnUrl };
-      const url = await dispatch(
-        startAccountConnection({ ...request, ...(account && { accountId: account.id }) }),
-      );
+  const requestConsent = (request) => {
+    closeDialogs();
+    runAction(request.accountId ?? request.provider, async () => {
+      const returnUrl = browser.accountReturnUrl;
+      const url = await dispatch(startAccountConnection({ ...request, returnUrl }));
       await applyResult(await browser.openConsentPage(url));
     });
   };
 
-  const handleFormConnected = () => {
-    setForm(null);
-    announceConnection();
+  const connect = (provider, { account, omitsMail = false } = {}) => {
+    if (PROVIDERS[provider].hasConsentPage) {
+      requestConsent({ provider, omitsMail, ...(account && { accountId: account.id }) });
+    } else {
+      closeDialogs();
+      setForm({ provider, account });
+    }
   };
 
   const renderDialog = () => {
     if (form) {
+      const FormDialog = form.provider === 'imap' ? MailConnectDialog : ConnectDialog;
       return (
-        <ConnectDialog {...form} onConnected={handleFormConnected} onClose={() => setForm(null)} />
+        <FormDialog
+          {...form}
+          onConnect={(connectThunk) => finishConnection(connectThunk).then(closeDialogs)}
+          onRequestConsent={requestConsent}
+          onClose={closeDialogs}
+        />
       );
     }
     if (isApprovalHelpOpen) {
       return (
         <AdminConsentDialog
           onUseLink={() => connect('subscription')}
-          onClose={() => setIsApprovalHelpOpen(false)}
+          onConnectCalendar={() => connect('microsoft', { omitsMail: true })}
+          onClose={closeDialogs}
         />
       );
     }

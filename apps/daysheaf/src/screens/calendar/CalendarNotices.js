@@ -1,6 +1,6 @@
 import {
   refreshCalendars,
-  selectAccounts,
+  selectCalendarAccounts,
   selectRefusedCommands,
   selectSourceProblems,
   selectSyncStatus,
@@ -30,7 +30,7 @@ const BRIEF_KINDS = ['stale', 'notLoaded', 'loading'];
 const BRIEF_PROBLEM_DELAY_MS = 1_500;
 
 const selectIsCacheOffline = (state) =>
-  selectSyncStatus(state).state === 'offline' && selectAccounts(state).length > 0;
+  selectSyncStatus(state).state === 'offline' && selectCalendarAccounts(state).length > 0;
 
 const SourceNotice = ({ range, isBanner }) => {
   const dispatch = useDispatch();

@@ -1,7 +1,7 @@
 import { getMonthStart } from '@daysheaf/core';
 import {
   refreshCalendars,
-  selectAccounts,
+  selectCalendarAccounts,
   selectCalendars,
   selectIsFullyLoaded,
   selectSyncingAccountIds,
@@ -18,7 +18,7 @@ import { useCalendarPeriod } from './useCalendarPeriod.js';
 import { useOpenEvent } from './useOpenEvent.js';
 
 const selectHasConnectedSources = (state) =>
-  selectAccounts(state).length > 0 ||
+  selectCalendarAccounts(state).length > 0 ||
   selectCalendars(state).some(({ source }) => source === 'device');
 
 function getTitle({ view, date, days }, formatDate) {

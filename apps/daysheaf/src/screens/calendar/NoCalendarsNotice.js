@@ -1,4 +1,4 @@
-import { selectAccounts, selectCalendars } from '@daysheaf/store';
+import { selectCalendarAccounts, selectCalendars } from '@daysheaf/store';
 import { Notice } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
@@ -6,7 +6,7 @@ import { useIsAccountLoaded } from '../../shared/loadingState.js';
 
 /** Tells whether the user has a calendar, or an account that is about to give one. */
 export const selectHasCalendars = (state) =>
-  selectCalendars(state).length > 0 || selectAccounts(state).length > 0;
+  selectCalendars(state).length > 0 || selectCalendarAccounts(state).length > 0;
 
 /** Invites a user without any calendar to connect one; otherwise renders nothing. */
 const NoCalendarsNotice = () => {

@@ -1,9 +1,9 @@
 import { CALENDAR_SYNC, MINUTE_MS } from '@daysheaf/config';
-import { getOrCompute } from '@daysheaf/core';
+import { getOrCompute, hasCalendar } from '@daysheaf/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
-import { selectAccounts, selectUsableAccount } from '../../accounts/accountSelectors.js';
+import { selectCalendarAccounts, selectUsableAccount } from '../../accounts/accountSelectors.js';
 import { selectRequest, trackRequest } from '../../requests/requestsSlice.js';
 import { syncNow } from '../../sync/syncThunks.js';
 import { selectRequestedMonths } from '../requestedMonths.js';
@@ -16,7 +16,7 @@ export const MIN_SYNC_INTERVAL_MS = MINUTE_MS;
 
 /** @type {(state: object) => string[]} The accounts that this tab is syncing. */
 export const selectSyncingAccountIds = createSelector(
-  [selectAccounts, (state) => state.requests],
+  [selectCalendarAccounts, (state) => state.requests],
   (accounts, requests) =>
     accounts
       .map(({ id }) => id)
@@ -37,7 +37,8 @@ export function syncCalendarAccount(accountId, selectMonths = selectRequestedMon
       async () => {
         const months = selectMonths(getState())?.slice(0, maxRequestMonthCount);
         const isOnline = services.networkMonitor.isOnline();
-        if (!months || !isOnline || !selectUsableAccount(getState(), accountId)) return;
+        const account = selectUsableAccount(getState(), accountId);
+        if (!months || !isOnline || !account || !hasCalendar(account)) return;
         const sendRequest = async () => {
           const data = { accountId, months, timeZone: services.clock.getTimeZone() };
           await services.functionsClient.call('syncCalendarAccount', data, { timeoutMs });

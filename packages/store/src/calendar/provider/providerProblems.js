@@ -1,5 +1,5 @@
 import { CALENDAR_SYNC } from '@daysheaf/config';
-import { selectAccounts } from '../../accounts/accountSelectors.js';
+import { selectCalendarAccounts } from '../../accounts/accountSelectors.js';
 import { selectClock } from '../../clock/clockSlice.js';
 import { getQueueKey, mayBeApplied } from '../../commands/commandQueue.js';
 import { selectCommands } from '../../commands/commandSelectors.js';
@@ -94,5 +94,7 @@ function listAccountProblems(state, account, months) {
  */
 export function selectProviderProblems(state, range) {
   const months = listRangeMonths(range);
-  return selectAccounts(state).flatMap((account) => listAccountProblems(state, account, months));
+  return selectCalendarAccounts(state).flatMap((account) =>
+    listAccountProblems(state, account, months),
+  );
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '@daysheaf/config';
 import { compareOccurrences, getOrCompute, overlapsRange } from '@daysheaf/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
-import { selectAccounts } from '../../accounts/accountSelectors.js';
+import { selectCalendarAccounts } from '../../accounts/accountSelectors.js';
 import { selectClock } from '../../clock/clockSlice.js';
 import { resolveId } from '../../commands/commandQueue.js';
 import { selectCommands } from '../../commands/commandSelectors.js';
@@ -36,7 +36,7 @@ function createCalendarInfo({ id, name, colour, writable, isPrimary }, account) 
 /** @type {(state: object) => object[]} The `CalendarInfo` of each calendar, by account. */
 export const selectProviderCalendars = createSelector(
   [
-    selectAccounts,
+    selectCalendarAccounts,
     (state) => selectRecords(state, 'providerCalendars'),
     (state) => selectRecords(state, 'calendarSettings'),
   ],

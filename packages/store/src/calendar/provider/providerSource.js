@@ -1,4 +1,4 @@
-import { selectAccounts } from '../../accounts/accountSelectors.js';
+import { selectCalendarAccounts } from '../../accounts/accountSelectors.js';
 import { reloadAccountData } from '../../accounts/followAccountData.js';
 import { subscribeToState } from '../../background/subscriptions.js';
 import {
@@ -29,7 +29,7 @@ function loadStoredMonths(months) {
 function loadRange(range) {
   return async (dispatch, getState) => {
     const months = listRangeMonths(range);
-    const extensions = selectAccounts(getState()).map(({ id }) =>
+    const extensions = selectCalendarAccounts(getState()).map(({ id }) =>
       dispatch(extendAccountMonths(id, months)),
     );
     await dispatch(loadStoredMonths(months));
@@ -41,7 +41,9 @@ function loadRange(range) {
 /** Syncs, and asks again for recently requested months that are still missing. */
 function refresh({ accountId }) {
   return (dispatch, getState) => {
-    const accountIds = accountId ? [accountId] : selectAccounts(getState()).map(({ id }) => id);
+    const accountIds = accountId
+      ? [accountId]
+      : selectCalendarAccounts(getState()).map(({ id }) => id);
     return Promise.all(
       accountIds.flatMap((id) => [
         dispatch(syncCalendarAccount(id)),

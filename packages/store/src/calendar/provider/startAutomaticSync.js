@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@daysheaf/config';
-import { selectAccounts } from '../../accounts/accountSelectors.js';
+import { selectCalendarAccounts } from '../../accounts/accountSelectors.js';
 import { combineStopFunctions, subscribeToState } from '../../background/subscriptions.js';
 import { selectAccess } from '../../billing/billingSlice.js';
 import { selectClock } from '../../clock/clockSlice.js';
@@ -24,7 +24,7 @@ function syncDueAccounts({ intervalMs, retryIntervalMs }) {
       return isDue ? selectRequestedMonths(state) : null;
     }
 
-    for (const { id, status } of selectAccounts(getState())) {
+    for (const { id, status } of selectCalendarAccounts(getState())) {
       if (status === 'needsReauth' || selectSyncingAccountIds(getState()).includes(id)) continue;
       dispatch(syncCalendarAccount(id, (state) => selectMonthsIfDue(state, id)));
     }
@@ -53,12 +53,14 @@ export function startAutomaticSync() {
     function syncOnResume() {
       if (selectIsOffline(getState())) return;
       dispatch(syncDueAccounts({ intervalMs: MIN_SYNC_INTERVAL_MS, retryIntervalMs: 0 }));
-      for (const { id } of selectAccounts(getState())) dispatch(extendAccountMonths(id));
+      for (const { id } of selectCalendarAccounts(getState())) dispatch(extendAccountMonths(id));
     }
 
     return combineStopFunctions([
       dispatch(subscribeToState([selectIsOffline], syncOnResume)),
-      dispatch(subscribeToState([selectAccounts, selectAccess, selectClock], syncPeriodically)),
+      dispatch(
+        subscribeToState([selectCalendarAccounts, selectAccess, selectClock], syncPeriodically),
+      ),
       services.appLifecycle.subscribe((appState) => {
         isVisible = appState === 'active';
         if (isVisible) syncOnResume();

@@ -1,3 +1,4 @@
+import { hasCalendar } from '@daysheaf/core';
 import { selectUsableAccount } from '../../accounts/accountSelectors.js';
 import { mayBeApplied } from '../../commands/commandQueue.js';
 import { selectRequest, trackRequest } from '../../requests/requestsSlice.js';
@@ -63,7 +64,8 @@ async function copyServerIndex({ writer, getState, readSentCommands }, version) 
 }
 
 /**
- * Brings the device's copy of an account's events up to date, the months in use first.
+ * Brings the device's copy of an account's events up to date, the months in use first. It removes
+ * the copy of an account that was reconnected without its calendars.
  * @param {string} accountId
  * @param {AbortSignal} signal Aborted when this tab no longer leads.
  * @returns {Function} A thunk that rejects when it has to be repeated.
@@ -76,6 +78,14 @@ export function updateEventCache(accountId, signal) {
     const index = selectDeviceIndex(getState(), accountId);
     const isSent = (command) =>
       command.accountId === accountId && hasCalendarEffect(command) && mayBeApplied(command);
+    if (!hasCalendar(account)) {
+      if (!getState().accountData.eventIndexes[accountId]) return;
+      const answeredIds = (await storage.read()).commands
+        .filter((command) => isSent(command) && command.status === 'answered')
+        .map(({ id }) => id);
+      const writer = await EventCacheWriter.open(context, accountId, signal);
+      return writer.commit(undefined, answeredIds);
+    }
     const needsDownload =
       isIndexOutdated(index, account) ||
       selectRequest(getState(), 'eventDownload', accountId).failureReason ||
