@@ -66,6 +66,10 @@ export const IMPORT_DIRECTION_CONFIGS = [
     FIREBASE,
     '^\\.\\./(?!\\.\\./(context|shared)/)',
   ]),
+  restrictImports([`${APP}/src/screens/*/*/*.js`], SCREEN_WORKSPACES, [
+    FIREBASE,
+    '^\\.\\./\\.\\./(?!\\.\\./(context|shared)/)',
+  ]),
   restrictImports([`${APP}/index.js`], ['services'], [FIREBASE, '/screens/']),
   restrictImports(['functions/**/*.js'], ['core', 'formats', 'config'], [REACT, REACT_NATIVE]),
   restrictImports(['scripts/**/*.js'], ['core', 'config', 'functions'], []),

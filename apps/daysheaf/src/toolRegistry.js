@@ -1,5 +1,6 @@
 import { calendarManifest } from './screens/calendar/manifest.js';
+import { mailManifest } from './screens/mail/manifest.js';
 import { tasksManifest } from './screens/tasks/manifest.js';
 
 /** @type {import('./context/ToolsContext.js').ToolManifest[]} Every tool, in default order. */
-export const TOOLS = [calendarManifest, tasksManifest];
+export const TOOLS = [calendarManifest, mailManifest, tasksManifest];

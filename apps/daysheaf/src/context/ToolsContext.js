@@ -26,6 +26,8 @@ import { createContext, useContext } from 'react';
  * @property {string} icon An Ionicons name that also has an `-outline` variant.
  * @property {Function} Screen
  * @property {() => string | null} useSummary The status line of the tool's tile on Today.
+ * @property {(state: object) => number} [selectUnreadCount] The badge of its tab.
+ * @property {Function} [Background] Mounted on every screen while the user has a plan.
  * @property {RecordType[]} [recordTypes]
  * @property {TodayCard[]} [todayCards]
  * @property {{id: string, Row: Function}[]} [settingsRows]

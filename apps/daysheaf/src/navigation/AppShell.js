@@ -35,6 +35,8 @@ const AppShell = ({ state, navigation, children }) => {
       </BrandBar>
       <ReauthenticationNotice isBanner />
       {children}
+      {access === 'granted' &&
+        DESTINATIONS.map(({ id, Background }) => Background && <Background key={id} />)}
       {isMenuOpen && (
         <AppMenu onOpenDestination={openDestination} onClose={() => setIsMenuOpen(false)} />
       )}

@@ -1,3 +1,4 @@
+import { useIsWideLayout } from '@daysheaf/ui';
 import {
   createNavigatorFactory,
   StackRouter,
@@ -12,11 +13,12 @@ import RecordScreen from './RecordScreen.js';
 const SplitNavigator = (props) => {
   const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
   const isFocused = useIsFocused();
+  const isWide = useIsWideLayout();
   const renderRoute = (index) => descriptors[state.routes[index].key].render();
   return (
     <NavigationContent>
       <View role="main" style={[styles.split, !isFocused && styles.inactive]}>
-        <View style={styles.main}>
+        <View style={[styles.main, isWide && styles.wideMain]}>
           <ErrorBoundary>{renderRoute(0)}</ErrorBoundary>
         </View>
         {isFocused && state.index > 0 && renderRoute(state.index)}
@@ -38,6 +40,7 @@ const DestinationNavigator = ({ destination: { title, Screen } }) => (
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
+  wideMain: { minWidth: 300 },
   // A browser keeps the controls of a covered tab in the focus order unless they are hidden.
   inactive: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
 });

@@ -1,14 +1,22 @@
 import { NavigationBar, useIsWideLayout } from '@daysheaf/ui';
+import { shallowEqual, useSelector } from 'react-redux';
 import { DESTINATIONS } from './destinations.js';
 
-const NARROW_DESTINATIONS = DESTINATIONS.filter(({ isInMenu }) => !isInMenu);
+const selectUnreadCounts = (state) =>
+  DESTINATIONS.map(({ selectUnreadCount }) => selectUnreadCount?.(state));
 
-const TabBar = ({ state, navigation }) => (
-  <NavigationBar
-    items={useIsWideLayout() ? DESTINATIONS : NARROW_DESTINATIONS}
-    selectedId={state.routes[state.index].name}
-    onSelect={(id) => navigation.navigate(id)}
-  />
-);
+const TabBar = ({ state, navigation }) => {
+  const isWide = useIsWideLayout();
+  const items = useSelector(selectUnreadCounts, shallowEqual)
+    .map((unreadCount, index) => ({ ...DESTINATIONS[index], unreadCount }))
+    .filter(({ isInMenu }) => isWide || !isInMenu);
+  return (
+    <NavigationBar
+      items={items}
+      selectedId={state.routes[state.index].name}
+      onSelect={(id) => navigation.navigate(id)}
+    />
+  );
+};
 
 export default TabBar;

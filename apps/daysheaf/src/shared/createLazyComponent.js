@@ -6,27 +6,33 @@ const loaders = [];
 /**
  * Creates a component whose code loads on first use. Unlike `React.lazy`, a failed load can be
  * retried, and a preloaded component renders without a fallback frame.
- * @param {() => Promise<{default: Function}>} importModule
+ * @param {() => Promise<object>} importModule
+ * @param {{exportName?: string, hasFallback?: boolean}} [options] Without `hasFallback`, nothing
+ *   shows until the code has loaded, and each new value of the prop `retryKey` repeats a failed load.
  * @returns {Function}
  */
-export function createLazyComponent(importModule) {
+export function createLazyComponent(
+  importModule,
+  { exportName = 'default', hasFallback = true } = {},
+) {
   let LoadedComponent;
   const loadComponent = async () => {
-    LoadedComponent = (await importModule()).default;
+    LoadedComponent = (await importModule())[exportName];
   };
   loaders.push(loadComponent);
 
-  return function LazyComponent(props) {
+  return function LazyComponent({ retryKey, ...props }) {
     const [status, setStatus] = useState(LoadedComponent ? 'loaded' : 'loading');
     useEffect(() => {
       if (status !== 'loading') return;
       loadComponent().then(
         () => setStatus('loaded'),
-        () => setStatus('failed'),
+        () => hasFallback && setStatus('failed'),
       );
-    }, [status]);
+    }, [status, retryKey]);
 
     if (status === 'loaded') return <LoadedComponent {...props} />;
+    if (!hasFallback) return null;
     if (status === 'loading') return <StatusMessage />;
     return (
       <StatusMessage

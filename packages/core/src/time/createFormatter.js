@@ -77,6 +77,10 @@ export function createFormatter(settings) {
       `${formatRelativeDate(getLocalDate(instantMs, timeZone))}, ${formatTime(instantMs)}`,
     formatTimeOfDay: (time) => formatTimeOfDay(time, uses24HourClock),
     formatCount: (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`,
+    formatByteCount: (byteCount) =>
+      byteCount > 999_000
+        ? `${formatNumber(Math.ceil(byteCount / 100_000) / 10)} MB`
+        : `${formatNumber(Math.ceil(byteCount / 1_000))} kB`,
     formatPrice: (amount, currency) =>
       getFormat(currency, Intl.NumberFormat, { style: 'currency', currency }).format(amount),
   };

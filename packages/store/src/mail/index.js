@@ -15,3 +15,21 @@ export {
 export { selectAddressSuggestions } from './selectors/selectAddressSuggestions.js';
 export { startMailWork } from './startMailWork.js';
 export { loadMailFolders, loadMoreMail, refreshMail, watchMailView } from './viewThunks.js';
+export {
+  selectDraft,
+  selectDrafts,
+  selectMailSettings,
+  selectOutbox,
+} from './compose/composeSelectors.js';
+export { loadDrafts } from './compose/draftStorage.js';
+export {
+  addAttachments,
+  closeDraft,
+  createDraft,
+  discardDraft,
+  removeAttachment,
+  saveDraft,
+  updateDraft,
+} from './compose/draftThunks.js';
+export { sendDraft, sendMessage, withdrawMessage } from './compose/sendThunks.js';
+export { answerInvitation, selectInvitationState } from './invitations.js';

@@ -14,15 +14,9 @@ import { useServices } from '../../context/ServicesContext.js';
 import AttendeeList from './AttendeeList.js';
 import { describeLeadTime } from './describeLeadTime.js';
 import LinkedText from './LinkedText.js';
-import { describePeriod, getEventTitle } from './occurrenceTexts.js';
+import { describePeriod, getEventTitle, REPLY_OPTIONS } from '../../shared/occurrenceTexts.js';
 import { describeForeignTime } from './timeZones.js';
 import { useEventChanges } from './useEventChanges.js';
-
-const REPLY_OPTIONS = [
-  { value: 'accepted', label: 'Accept' },
-  { value: 'tentative', label: 'Maybe' },
-  { value: 'declined', label: 'Decline' },
-];
 
 const EventFacts = ({ details: { occurrence, calendar, fields, recurrenceText } }) => {
   const formatter = useFormatter();

@@ -3,7 +3,7 @@ import { AgendaRow, useFormatter } from '@daysheaf/ui';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { listStatusTexts } from './listStatusTexts.js';
-import { describeTimesOnDay, getEventTitle } from './occurrenceTexts.js';
+import { describeTimesOnDay, getEventTitle } from '../../shared/occurrenceTexts.js';
 import { useOpenEvent } from './useOpenEvent.js';
 
 /**

@@ -1,6 +1,6 @@
 import { Dialog, Notice, Stack, Text, useFormatter } from '@daysheaf/ui';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
-import { getEventTitle } from './occurrenceTexts.js';
+import { getEventTitle } from '../../shared/occurrenceTexts.js';
 
 const MAX_SKIPPED_ROW_COUNT = 20;
 

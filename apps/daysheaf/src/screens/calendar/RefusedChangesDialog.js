@@ -4,7 +4,7 @@ import { Button, Dialog, ListGroup, ListRow, Stack, Text, useFormatter } from '@
 import { describeProviderFailure } from '../../shared/describeProviderFailure.js';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
 import { describeLeadTime } from './describeLeadTime.js';
-import { describePeriod, getEventTitle } from './occurrenceTexts.js';
+import { describePeriod, getEventTitle } from '../../shared/occurrenceTexts.js';
 
 const ACTION_TEXTS = {
   create: 'Adding',

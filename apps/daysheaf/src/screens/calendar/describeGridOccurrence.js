@@ -1,5 +1,5 @@
 import { getLocalDate, isRepeatedTime } from '@daysheaf/core';
-import { getEventTitle } from './occurrenceTexts.js';
+import { getEventTitle } from '../../shared/occurrenceTexts.js';
 import { listStatusTexts } from './listStatusTexts.js';
 
 function describePeriod({ allDay, startMs, endMs }, formatter) {

@@ -9,7 +9,7 @@ import { showToast } from '@daysheaf/ui';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
-import { getEventTitle } from './occurrenceTexts.js';
+import { getEventTitle } from '../../shared/occurrenceTexts.js';
 import { describeGuestNotification, useChangeConfirmation } from './useChangeConfirmation.js';
 
 const REPLY_VERBS = { accepted: 'Accept', tentative: 'Say maybe to', declined: 'Decline' };

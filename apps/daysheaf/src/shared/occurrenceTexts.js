@@ -1,5 +1,12 @@
 import { getLocalDate } from '@daysheaf/core';
 
+/** The answers to an invitation. */
+export const REPLY_OPTIONS = [
+  { value: 'accepted', label: 'Accept' },
+  { value: 'tentative', label: 'Maybe' },
+  { value: 'declined', label: 'Decline' },
+];
+
 export const getEventTitle = ({ title }) => title || 'Untitled event';
 
 /**

@@ -1,0 +1,103 @@
+import { loadMoreMail, selectDrafts, selectMailList, watchMailView } from '@daysheaf/store/mail';
+import { Button, ListRow, Spinner } from '@daysheaf/ui';
+import VirtualList from '@daysheaf/ui/VirtualList';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useMessageActions } from '../actions/useMessageActions.js';
+import { useAccountBadges } from '../useAccountBadges.js';
+import { usePublishListedMessages } from '../useCloseChangedMessage.js';
+import DraftRow from './DraftRow.js';
+import EmptyMailbox from './EmptyMailbox.js';
+import MessageRow from './MessageRow.js';
+import SelectionBar from './SelectionBar.js';
+import { useSelection } from './useSelection.js';
+
+const FOOTER_ROW = { key: 'footer', type: 'footer' };
+
+function listDraftRows(drafts, { folderId, accountId, isUnreadOnly, query }) {
+  if (folderId !== 'drafts' || isUnreadOnly || query) return [];
+  return drafts
+    .filter((draft) => !accountId || draft.accountId === accountId)
+    .map((draft) => ({ key: draft.id, type: 'draft', draft }));
+}
+
+/** The messages of a view, which refresh while the screen is visible. */
+const MailboxContent = ({ view, mailbox, isRefreshing, onRefresh }) => {
+  const dispatch = useDispatch();
+  const badges = useAccountBadges();
+  const drafts = useSelector(selectDrafts);
+  const { messages, hasMore, isLoading, isSearchingServers } = useSelector((state) =>
+    selectMailList(state, view),
+  );
+  const openParams = useNavigationState((state) => state.routes[1]?.params);
+  const { selectedMessages, selectedKeys, toggleKey, selectAll, clearSelection } = useSelection(
+    messages,
+    view,
+  );
+  const { getActions, actionSheet } = useMessageActions(clearSelection);
+  usePublishListedMessages(messages);
+
+  const isFocused = useIsFocused();
+  useEffect(
+    () => (isFocused ? dispatch(watchMailView(view)) : undefined),
+    [dispatch, isFocused, view],
+  );
+
+  const isBusy = isLoading || isSearchingServers;
+  const hasFooter = hasMore || (isBusy && messages.length > 0 && view.query !== '');
+  const rows = useMemo(
+    () => listDraftRows(drafts, view).concat(messages, hasFooter ? FOOTER_ROW : []),
+    [drafts, view, messages, hasFooter],
+  );
+  const loadMore = () => hasMore && dispatch(loadMoreMail(view));
+  const getBadge = ({ accountId }) => (Object.keys(badges).length > 1 ? badges[accountId] : null);
+
+  const renderRow = (row) => {
+    if (row.type === 'draft') return <DraftRow draft={row.draft} badge={getBadge(row.draft)} />;
+    if (row.type === 'footer') {
+      if (!isBusy) return <Button variant="plain" label="Show older mail" onPress={loadMore} />;
+      const description = view.query ? 'Searching older mail' : 'Fetching older mail';
+      return <ListRow leading={<Spinner />} description={description} />;
+    }
+    return (
+      <MessageRow
+        message={row}
+        listFolderId={view.folderId}
+        badge={getBadge(row)}
+        isCurrent={row.reference === openParams?.reference && row.accountId === openParams.id}
+        isSelected={selectedMessages.length > 0 ? selectedKeys.has(row.key) : undefined}
+        getActions={getActions}
+        onToggle={toggleKey}
+      />
+    );
+  };
+
+  return (
+    <>
+      {rows.length === 0 || (isBusy && rows[0] === FOOTER_ROW) ? (
+        <EmptyMailbox view={view} mailbox={mailbox} isBusy={isBusy} />
+      ) : (
+        <VirtualList
+          key={JSON.stringify(view)}
+          rows={rows}
+          renderRow={renderRow}
+          isRefreshing={isRefreshing}
+          onRefresh={onRefresh}
+          onEndReached={loadMore}
+        />
+      )}
+      {selectedMessages.length > 0 && (
+        <SelectionBar
+          selectedCount={selectedMessages.length}
+          actions={getActions(selectedMessages)}
+          onSelectAll={selectAll}
+          onClear={clearSelection}
+        />
+      )}
+      {actionSheet}
+    </>
+  );
+};
+
+export default MailboxContent;

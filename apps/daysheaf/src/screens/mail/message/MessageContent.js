@@ -1,0 +1,55 @@
+import { Notice, Stack } from '@daysheaf/ui';
+import { MessageFrame } from '@daysheaf/ui/mail';
+import { useState } from 'react';
+import { useServices } from '../../../context/ServicesContext.js';
+import { useCompose } from '../compose/useCompose.js';
+import { getDisplayName } from '../mailTexts.js';
+import AttachmentList from './AttachmentList.js';
+import BodyStatus from './BodyStatus.js';
+import InvitationCard from './InvitationCard.js';
+import SenderDetails from './SenderDetails.js';
+
+const Body = ({ message, body }) => {
+  const { browser } = useServices();
+  const { composeNew } = useCompose();
+  const [allowsRemoteContent, setAllowsRemoteContent] = useState(false);
+  const openLink = (url) =>
+    url.startsWith('mailto:')
+      ? composeNew({ accountId: message.accountId, mailtoUrl: url })
+      : browser.openUrl(url);
+
+  return (
+    <>
+      {body.invitation && <InvitationCard message={message} invitation={body.invitation} />}
+      <AttachmentList message={message} attachments={body.attachments} />
+      {body.hasRemoteContent && !allowsRemoteContent && (
+        <Notice
+          message="Images are blocked, so the sender can’t tell that you opened this."
+          action={{ label: 'Show images', onPress: () => setAllowsRemoteContent(true) }}
+        />
+      )}
+      <MessageFrame
+        html={body.html}
+        hasOwnColours={body.hasOwnColours}
+        allowsRemoteContent={allowsRemoteContent}
+        title={`Message from ${getDisplayName(message.from)}`}
+        onOpenLink={openLink}
+      />
+      {body.isShortened && <Notice message="This message is too long to show in full." />}
+    </>
+  );
+};
+
+/** One message: its sender, invitation, attachments and text. */
+const MessageContent = ({ message, body, failureReason, onRetry }) => (
+  <Stack gap="ms">
+    <SenderDetails message={message} body={body} />
+    {body ? (
+      <Body message={message} body={body} />
+    ) : (
+      <BodyStatus failureReason={failureReason} onRetry={onRetry} />
+    )}
+  </Stack>
+);
+
+export default MessageContent;
