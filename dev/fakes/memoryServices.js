@@ -22,6 +22,19 @@ function createEventSource() {
   };
 }
 
+function createAppLifecycle() {
+  const exitGuards = new Set();
+  return {
+    ...createEventSource(),
+    isExitPrevented: () => exitGuards.size > 0,
+    preventExit() {
+      const releaseGuard = () => void exitGuards.delete(releaseGuard);
+      exitGuards.add(releaseGuard);
+      return releaseGuard;
+    },
+  };
+}
+
 function createNetworkMonitor() {
   const { emit, subscribe } = createEventSource();
   let isOnline = true;
@@ -59,7 +72,8 @@ function createLogger() {
 
 /**
  * Creates every service of one app instance in memory. Tests also get `backend`, `credentials`,
- * `networkMonitor.setOnline(boolean)`, `appLifecycle.emit(state)` and `logger.entries`.
+ * `networkMonitor.setOnline(boolean)`, `appLifecycle.emit(state)`,
+ * `appLifecycle.isExitPrevented()` and `logger.entries`.
  * Another device shares `backend`. A restart also shares `storage` and `credentials`, and another
  * tab also takes its `tabCoordinator` from the same `createMemoryTabGroup()`.
  * @param {object} [options] Its other properties replace the services of the same name.
@@ -79,7 +93,7 @@ export function createMemoryServices({
     secureStorage: createSecureStorage(),
     tabCoordinator: createMemoryTabGroup().createCoordinator(),
     networkMonitor: createNetworkMonitor(),
-    appLifecycle: createEventSource(),
+    appLifecycle: createAppLifecycle(),
     clock: { now: () => Date.now(), getTimeZone: () => 'Europe/Berlin' },
     locale: {
       getSettings: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
@@ -92,7 +106,13 @@ export function createMemoryServices({
       openUrl: async () => {},
     },
     clipboard: { copyText: async () => true },
-    fileSystem: { pickFile: async () => null },
+    fileSystem: {
+      pickFile: async () => null,
+      pickAttachments: async () => {},
+      saveFile: async () => {},
+      openFile: async () => {},
+      removeSharedFile() {},
+    },
     localAuthentication: { isAvailable: async () => true, authenticate: async () => true },
     logger: createLogger(),
     ...overrides,

@@ -6,6 +6,7 @@ export const TAB_MESSAGE = Object.freeze({
   /** The command queue or the event cache has changed. */
   accountDataChanged: 'accountDataChanged',
   mailCacheChanged: 'mailCacheChanged',
+  mailDraftChanged: 'mailDraftChanged',
   /** Asks the leader to refresh the folders that another tab shows. */
   mailRefreshRequested: 'mailRefreshRequested',
   syncRequested: 'syncRequested',

@@ -6,3 +6,7 @@ export {
   mailTargetSchema,
   outgoingMessageSchema,
 } from './outgoingMessageSchema.js';
+export * from './deriveDraft.js';
+export * from './drafts.js';
+export * from './parseMailtoUrl.js';
+export * from './recipients.js';

@@ -1,9 +1,12 @@
 import { AppState } from 'react-native';
+import { preventExit } from './preventExit';
 
 /**
  * @typedef {object} AppLifecycle
  * @property {(onChange: (state: 'active' | 'background') => void) => () => void} subscribe
  *   Reports each move to the foreground or background. On the web this is the tab's visibility.
+ * @property {() => () => void} preventExit Makes a browser ask before it closes the tab, until the
+ *   returned function is called.
  */
 
 /**
@@ -12,6 +15,7 @@ import { AppState } from 'react-native';
  */
 export function createAppLifecycle() {
   return {
+    preventExit,
     subscribe(onChange) {
       let lastState = AppState.currentState === 'background' ? 'background' : 'active';
       // iOS passes through `inactive` for a system prompt, which is no move to the background.

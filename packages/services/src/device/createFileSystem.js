@@ -1,7 +1,8 @@
 import { LIMITS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { throwFileError } from './throwFileError.js';
 
 /**
@@ -12,11 +13,30 @@ import { throwFileError } from './throwFileError.js';
  */
 
 /**
+ * @typedef {object} PickedAttachment
+ * @property {string} name
+ * @property {string} contentType Empty if the system does not know it.
+ * @property {number} byteCount
+ * @property {() => Promise<string>} readBase64
+ */
+
+/** @typedef {{name: string, contentType: string, content: string}} FileContent In Base64. */
+
+/**
  * @typedef {object} FileSystem
  * @property {(filter: {mimeTypes: string[], extensions: string[]}) => Promise<PickedFile | null>} pickFile
  *   Opens the system's picker; null when it is cancelled. Phones filter by `mimeTypes` only.
  *   A file that cannot be read rejects with `fileUnreadable`.
+ * @property {(onPick: (files: PickedAttachment[]) => Promise<void>) => Promise<void>} pickAttachments
+ *   Opens the picker for any number of files of any type. They are readable until `onPick` settles.
+ * @property {(file: FileContent) => Promise<void>} saveFile A download, or a phone's share sheet.
+ * @property {(file: FileContent) => Promise<void>} openFile The same, except that a browser shows
+ *   the types that cannot run scripts in a new tab.
+ * @property {() => void} removeSharedFile Deletes the copy that the share sheet last received.
  */
+
+// At 4 bytes per character, a name stays within the file systems' 255 bytes.
+const MAX_NAME_LENGTH = 63;
 
 async function pickFile({ mimeTypes }) {
   const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
@@ -37,10 +57,56 @@ async function pickFile({ mimeTypes }) {
   }
 }
 
+async function pickAttachments(onPick) {
+  const { canceled, assets } = await getDocumentAsync({ multiple: true }).catch(throwFileError);
+  if (canceled) return;
+  const cachedCopies = assets.map(({ uri }) => new File(uri));
+  try {
+    await onPick(
+      assets.map(({ name, mimeType }, index) => ({
+        name,
+        contentType: mimeType ?? '',
+        byteCount: cachedCopies[index].size,
+        readBase64: () => cachedCopies[index].base64().catch(throwFileError),
+      })),
+    );
+  } finally {
+    cachedCopies.forEach((cachedCopy) => cachedCopy.delete());
+  }
+}
+
+const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
+
+function removeSharedFile() {
+  const directory = getSharedDirectory();
+  if (directory.exists) directory.delete();
+}
+
+// The sender of a message chooses the name, so it must not be able to leave the directory.
+function createSafeName(name) {
+  const characters = [...name.replace(/[\p{Cc}/\\:%?#]|^\.*$/gu, '_')];
+  return characters.slice(-MAX_NAME_LENGTH).join('');
+}
+
+// The receiving app can read the file after the sheet has closed, so it stays until the next one.
+async function shareFile({ name, contentType, content }) {
+  removeSharedFile();
+  const file = new File(getSharedDirectory(), createSafeName(name));
+  file.create({ intermediates: true });
+  file.write(content, { encoding: 'base64' });
+  await shareAsync(file.uri, { mimeType: contentType });
+}
+
 /**
- * Creates the adapter for the phone's document picker.
+ * Creates the adapter for the phone's document picker and share sheet.
  * @returns {FileSystem}
  */
 export function createFileSystem() {
-  return { pickFile: (filter) => pickFile(filter).catch(throwFileError) };
+  return {
+    pickFile: (filter) => pickFile(filter).catch(throwFileError),
+    pickAttachments,
+    saveFile: shareFile,
+    openFile: shareFile,
+    removeSharedFile,
+  };
 }

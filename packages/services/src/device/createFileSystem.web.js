@@ -1,8 +1,45 @@
+import { MINUTE_MS } from '@daysheaf/config';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { throwFileError } from './throwFileError.js';
 
+// A blob's page has the app's origin, so a type that can run scripts, such as SVG, is never opened.
+const VIEWABLE_TYPE_PATTERN =
+  /^(application\/pdf|text\/plain|image\/(png|jpeg|gif|webp|avif|bmp))$/;
+
+function createBlobUrl(content, type) {
+  const url = URL.createObjectURL(new Blob([toByteArray(content)], { type }));
+  setTimeout(() => URL.revokeObjectURL(url), 10 * MINUTE_MS);
+  return url;
+}
+
+async function saveFile({ name, content }) {
+  const link = document.createElement('a');
+  link.href = createBlobUrl(content, 'application/octet-stream');
+  link.download = name;
+  link.click();
+}
+
+async function openFile(file) {
+  const { contentType, content } = file;
+  const type = contentType === 'text/plain' ? 'text/plain;charset=utf-8' : contentType;
+  // A browser blocks the tab if the content arrived too long after the click.
+  const tab = VIEWABLE_TYPE_PATTERN.test(contentType) && window.open(createBlobUrl(content, type));
+  if (tab) tab.opener = null;
+  else await saveFile(file);
+}
+
+const readBytes = async (file) => new Uint8Array(await file.arrayBuffer().catch(throwFileError));
+
+async function pickFiles(options) {
+  const { canceled, assets } = await getDocumentAsync({ ...options, base64: false });
+  if (canceled) return [];
+  assets.forEach(({ uri }) => URL.revokeObjectURL(uri));
+  return assets.map(({ file }) => file);
+}
+
 /**
- * Creates the adapter for the browser's file input.
+ * Creates the adapter for the browser's file input and downloads.
  * @returns {import('./createFileSystem.js').FileSystem}
  */
 export function createFileSystem() {
@@ -10,15 +47,25 @@ export function createFileSystem() {
     async pickFile({ mimeTypes, extensions }) {
       // `type` becomes the input's `accept` attribute, where an extension needs its leading dot.
       const type = [...mimeTypes, ...extensions.map((extension) => extension.replace(/^\.?/, '.'))];
-      const { canceled, assets } = await getDocumentAsync({ type, base64: false });
-      if (canceled || assets.length === 0) return null;
-      const [{ file, uri }] = assets;
-      URL.revokeObjectURL(uri);
-      return {
-        name: file.name,
-        byteCount: file.size,
-        readBytes: async () => new Uint8Array(await file.arrayBuffer().catch(throwFileError)),
-      };
+      const [file] = await pickFiles({ type });
+      return file
+        ? { name: file.name, byteCount: file.size, readBytes: () => readBytes(file) }
+        : null;
     },
+    async pickAttachments(onPick) {
+      const files = await pickFiles({ multiple: true });
+      if (files.length === 0) return;
+      await onPick(
+        files.map((file) => ({
+          name: file.name,
+          contentType: file.type,
+          byteCount: file.size,
+          readBase64: async () => fromByteArray(await readBytes(file)),
+        })),
+      );
+    },
+    saveFile,
+    openFile,
+    removeSharedFile() {},
   };
 }

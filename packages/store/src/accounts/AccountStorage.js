@@ -64,12 +64,15 @@ export class AccountStorage {
 
   /**
    * Changes the stored data in one transaction, and publishes it.
-   * @param {(data: object) => {commands?: object[], eventIndexes?: object, values?: object}} transform
+   * @param {(data: object, otherValues: (string | null)[]) =>
+   *   {commands?: object[], eventIndexes?: object, values?: object}} transform
    *   `values` are written under their own keys.
+   * @param {string[]} [otherKeys] The keys of `otherValues`.
    */
-  async update(transform) {
-    await this.scope.update(KEYS, (storedValues) => {
-      const { commands, eventIndexes, values } = transform(parseValues(storedValues));
+  async update(transform, otherKeys = []) {
+    await this.scope.update([...KEYS, ...otherKeys], (storedValues) => {
+      const otherValues = storedValues.slice(KEYS.length);
+      const { commands, eventIndexes, values } = transform(parseValues(storedValues), otherValues);
       return {
         ...values,
         ...(commands && { [COMMANDS_KEY]: JSON.stringify(commands) }),

@@ -10,7 +10,7 @@ import { selectUnreadableChunkIds } from '../calendar/provider/eventCache.js';
 import { EventCacheWriter } from '../calendar/provider/EventCacheWriter.js';
 import { startAutomaticSync } from '../calendar/provider/startAutomaticSync.js';
 import { updateEventCache } from '../calendar/provider/updateEventCache.js';
-import { getQueueKey, isUnanswered } from '../commands/commandQueue.js';
+import { getQueueKey, isUnanswered, sendsMail } from '../commands/commandQueue.js';
 import { removeCommands } from '../commands/commandThunks.js';
 import { sendCommands } from '../commands/sendCommands.js';
 import { selectRecord } from '../records/recordSelectors.js';
@@ -28,7 +28,7 @@ function updateDeviceData(accountId, signal) {
       return dispatch(updateEventCache(accountId, signal));
     }
     // Without its command, a message is a draft again. One that was sent has to be settled instead.
-    const isSentMessage = ({ dataKey, status }) => dataKey && status === 'answered';
+    const isSentMessage = (command) => sendsMail(command) && command.status === 'answered';
     await dispatch(
       removeCommands((command) => command.accountId === accountId && !isSentMessage(command)),
     );

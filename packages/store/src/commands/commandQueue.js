@@ -24,6 +24,12 @@ import { UNDO_TIMEOUT_MS } from '@daysheaf/config';
 
 const MAX_SETTLED_COMMAND_COUNT = 50;
 
+/** The callable that sends a message. */
+export const SEND_MAIL_FUNCTION = 'sendMail';
+
+/** @type {(command: Command) => boolean} */
+export const sendsMail = ({ functionName }) => functionName === SEND_MAIL_FUNCTION;
+
 /** @type {(command: Command) => boolean} */
 export const isUnanswered = ({ status }) => status === 'queued' || status === 'sent';
 

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { CALENDAR_COMMAND_FUNCTION } from '../calendar/provider/commandEffects.js';
-import { isUnanswered } from './commandQueue.js';
+import { isUnanswered, sendsMail } from './commandQueue.js';
+
+const isUnapplied = (command) => isUnanswered(command) || command.status === 'refused';
 
 /** @type {(state: object) => import('./commandQueue.js').Command[]} The queue, oldest first. */
 export const selectCommands = createSelector(
@@ -27,7 +29,19 @@ export function selectPendingCommandCount(state) {
 export function selectUnsentCommandCount(state, accountId) {
   return selectCommands(state)
     .filter((command) => command.accountId === accountId)
-    .filter((command) => isUnanswered(command) || command.status === 'refused').length;
+    .filter(isUnapplied).length;
+}
+
+/**
+ * @param {object} state
+ * @returns {number} The pending edits of records, and the pending or refused commands other than
+ *   those that send mail.
+ */
+export function selectUnsentChangeCount(state) {
+  return (
+    state.replica.pendingCount +
+    selectCommands(state).filter((command) => isUnapplied(command) && !sendsMail(command)).length
+  );
 }
 
 /**

@@ -16,6 +16,8 @@ export const REJECTED_EDIT_PREFIX = 'rejectedEdits/';
 export const COMMANDS_KEY = 'commands';
 /** Key of the indexes of the connected accounts' cached events. */
 export const EVENT_INDEXES_KEY = 'eventIndexes';
+/** Prefix of the keys of unsent messages, which end with the draft's id. */
+export const MAIL_DRAFT_PREFIX = 'mailDrafts/';
 
 /** Partition of deleted records and of those that Today will never need again. */
 export const ARCHIVE_PARTITION = '$archive';

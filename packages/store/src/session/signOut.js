@@ -13,6 +13,7 @@ export async function finishSignOut(context) {
   if (!signedOutUid) return;
   await clearUserScope(context.services, signedOutUid);
   await context.services.auth.signOut();
+  context.services.fileSystem.removeSharedFile();
   await writeStoredSession(context, null);
 }
 

@@ -1,0 +1,7 @@
+/**
+ * A phone cannot refuse to close an app.
+ * @returns {() => void}
+ */
+export function preventExit() {
+  return () => {};
+}
