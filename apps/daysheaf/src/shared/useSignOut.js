@@ -1,17 +1,16 @@
 import {
-  selectRefusedCommands,
+  countUnsentMail,
   selectSyncProblems,
-  selectSyncStatus,
+  selectUnsentChangeCount,
   signOut,
 } from '@daysheaf/store';
 import { Dialog, hideToast, useFormatter } from '@daysheaf/ui';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useReportingDispatch } from './useReportingDispatch.js';
 
 const selectUnsyncedCount = (state) =>
-  selectSyncStatus(state).pendingCount +
-  selectRefusedCommands(state).length +
+  selectUnsentChangeCount(state) +
   selectSyncProblems(state).filter(({ kind }) => kind === 'rejectedEdit').length;
 
 /**
@@ -19,17 +18,33 @@ const selectUnsyncedCount = (state) =>
  * @returns {{requestSignOut: () => void, signOutDialog: import('react').ReactNode}}
  */
 export function useSignOut({ confirmsWhenSynced = true } = {}) {
-  const dispatch = useReportingDispatch();
+  const dispatch = useDispatch();
+  const dispatchReporting = useReportingDispatch();
   const { formatCount } = useFormatter();
   const unsyncedCount = useSelector(selectUnsyncedCount);
   const [isConfirming, setIsConfirming] = useState(false);
-  const isSynced = unsyncedCount === 0;
+  const [unsentMailCount, setUnsentMailCount] = useState(0);
+  const warnings = [
+    unsyncedCount > 0 &&
+      `This device has ${formatCount(unsyncedCount, 'change')} not yet synced. Unsynced changes are lost when you sign out.`,
+    unsentMailCount > 0 &&
+      `Signing out deletes ${formatCount(unsentMailCount, 'unsent message')} from this device’s Drafts and Outbox.`,
+  ].filter(Boolean);
+  const isSynced = warnings.length === 0;
   const closeDialog = () => setIsConfirming(false);
 
   const confirmSignOut = () => {
     closeDialog();
     hideToast();
-    dispatch(signOut());
+    dispatchReporting(signOut());
+  };
+
+  const requestSignOut = async () => {
+    // Storage that cannot be read must not prevent signing out.
+    const mailCount = await dispatch(countUnsentMail()).catch(() => 0);
+    setUnsentMailCount(mailCount);
+    if (confirmsWhenSynced || unsyncedCount + mailCount > 0) setIsConfirming(true);
+    else confirmSignOut();
   };
 
   const signOutDialog = isConfirming && (
@@ -38,7 +53,7 @@ export function useSignOut({ confirmsWhenSynced = true } = {}) {
       message={
         isSynced
           ? 'Everything is synced. Your data leaves this device and returns when you sign in again.'
-          : `This device has ${formatCount(unsyncedCount, 'change')} not yet synced. Unsynced changes are lost when you sign out.`
+          : warnings.join(' ')
       }
       actions={[
         { label: 'Stay signed in', onPress: closeDialog },
@@ -52,9 +67,5 @@ export function useSignOut({ confirmsWhenSynced = true } = {}) {
     />
   );
 
-  return {
-    requestSignOut: () =>
-      isSynced && !confirmsWhenSynced ? confirmSignOut() : setIsConfirming(true),
-    signOutDialog,
-  };
+  return { requestSignOut, signOutDialog };
 }
