@@ -12,7 +12,7 @@ import { selectClock } from '../clock/clockSlice.js';
 import { selectUserPreference } from '../preferences/preferencesSlice.js';
 import { setUserPreference } from '../preferences/preferenceThunks.js';
 import { selectRecord } from '../records/recordSelectors.js';
-import { sendMessage } from './compose/outboxThunks.js';
+import { sendMessage } from './compose/sendThunks.js';
 
 /** @typedef {import('@daysheaf/core/mail').MailInvitation} MailInvitation */
 
