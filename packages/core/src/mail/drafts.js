@@ -132,7 +132,7 @@ const formatSignature = (signature) => (signature.trim() ? `\n\n-- \n${signature
  */
 export function replaceSignature(text, oldSignature, newSignature) {
   const oldBlock = formatSignature(oldSignature);
-  const index = text.lastIndexOf(oldBlock);
+  const index = `${text}\n`.lastIndexOf(`${oldBlock}\n`);
   if (index === -1 || (!oldBlock && text.includes('\n-- \n'))) return text;
   return text.slice(0, index) + formatSignature(newSignature) + text.slice(index + oldBlock.length);
 }

@@ -23,7 +23,8 @@ function parseEntry(entry) {
     recipients.push({ name: parseName(entry.slice(nameStart, index)), address });
     nameStart = index + token.length;
   }
-  return recipients.length > 0 ? recipients : [{ name: '', address: parseName(entry) }];
+  const remainder = entry.slice(nameStart).replace(/^\s+\(.*\)/, '');
+  return [...recipients, { name: '', address: parseName(remainder) }];
 }
 
 /**
