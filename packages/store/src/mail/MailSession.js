@@ -7,10 +7,12 @@ import {
   subscribeToState,
 } from '../background/subscriptions.js';
 import { userDataCleared } from '../session/sessionSlice.js';
+import { selectIsOffline } from '../sync/syncSelectors.js';
 import { subscribeToTabMessage, TAB_MESSAGE } from '../tabMessages.js';
 import { Mailbox } from './Mailbox.js';
 import { mailChanged } from './mailState.js';
 import { followCommands } from './work/followCommands.js';
+import { clearConnectionFailures } from './work/syncFolder.js';
 
 const UNLOGGED_REASONS = ['offline', 'storeClosed', 'cancelled'];
 
@@ -57,6 +59,7 @@ export class MailSession {
     const stop = combineStopFunctions([
       followCommands(this),
       this.subscribe([selectMailAccounts], () => this.listMailboxes()),
+      this.subscribe([selectIsOffline], () => clearConnectionFailures(this)),
       subscribeToTabMessage(this.services, TAB_MESSAGE.mailCacheChanged, reload),
       subscribeToForeground(this.services, reload),
       this.services.appLifecycle.subscribe((state) => (this.isInForeground = state === 'active')),

@@ -84,12 +84,12 @@ export class Mailbox {
     return mutex.runExclusive(task, priority);
   }
 
-  /** Calls `readMail`. It rejects with `cancelled` if `signal` aborts while the request waits. */
-  read(request, { priority, signal }) {
+  /** Calls `readMail`. It rejects with `cancelled` if `isCancelled()` holds when its turn comes. */
+  read(request, { priority, isCancelled }) {
     const { functionsClient } = this.session.services;
     const send = async () => {
       this.#assertOpen();
-      if (signal?.aborted) throw new ServiceError('cancelled', 'signal was aborted.');
+      if (isCancelled?.()) throw new ServiceError('cancelled', 'The request is no longer needed.');
       const data = { ...request, accountId: this.accountId };
       return functionsClient
         .call('readMail', data, { timeoutMs: MAIL.timeoutMs })

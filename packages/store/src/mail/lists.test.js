@@ -121,6 +121,26 @@ test('offline, everything cached shows, becomes stale, and refreshes on reconnec
   expect(device.select(selectMailProblems, ARCHIVE)).toEqual([]);
 });
 
+test('an account with old mail is named until its refresh ends', async () => {
+  const { device, server } = await createMailDevice(QUIET);
+  await device.run(refreshMail(ARCHIVE));
+  await advanceTime(16 * MINUTE_MS);
+  const deliver = holdResponses(server);
+  await device.watch(ARCHIVE);
+  expect(device.select(selectMailProblems, ARCHIVE)).toMatchObject([{ reason: 'stale' }]);
+  await deliver();
+  expect(device.select(selectMailProblems, ARCHIVE)).toEqual([]);
+});
+
+test('the backfill backs off from page tokens that always expire', async () => {
+  const server = createMailServer({ messages: createMessages(60) });
+  const refuse = throwReason('cursorExpired');
+  server.handleRead = (request, respond) => (request.pageToken ? refuse() : respond());
+  await signInMailDevice(server);
+  await advanceTime(MINUTE_MS);
+  expect(server.reads.filter(({ pageToken }) => pageToken)).toHaveLength(6);
+});
+
 test('changes of another client appear, and unchanged rows keep their identity', async () => {
   const { device, mailbox } = await createMailDevice({ messages: createMessages(4) });
   await device.watch();
@@ -146,7 +166,7 @@ test('presentIds and hasMore of a change list are followed', async () => {
   const { device, server } = await createMailDevice({ messages: createMessages(3) });
   const [first, second] = device.getList().messages;
   const responses = [
-    { cursor: '0', hasMore: true, presentIds: [first.id, second.id] },
+    { cursor: '99', hasMore: true, presentIds: [first.id, second.id] },
     { updates: [{ id: first.id, flagged: true }] },
   ];
   server.handleRead = (request, respond) => ({ ...respond(), ...responses.shift() });

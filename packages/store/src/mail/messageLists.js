@@ -102,12 +102,24 @@ export function takeSince(messages, since) {
   return since === 0 || count === messages.length ? messages : messages.slice(0, count);
 }
 
+const findRange = (messages, newest, oldest = newest) => [
+  findPrefixLength(messages, (other) => compareMessages(other, newest) < 0),
+  findPrefixLength(messages, (other) => compareMessages(other, oldest) <= 0),
+];
+
 /** @type {(messages: Message[], message: Message) => Message[]} `messages` must be sorted. */
-export function findCopies(messages, message) {
-  return messages.slice(
-    findPrefixLength(messages, (other) => compareMessages(other, message) < 0),
-    findPrefixLength(messages, (other) => compareMessages(other, message) <= 0),
-  );
+export const findCopies = (messages, message) => messages.slice(...findRange(messages, message));
+
+/** @type {(messages: Message[], removedMessages: Message[]) => Message[]} `messages` must be sorted. */
+export function removeCopies(messages, removedMessages) {
+  let remainingMessages = messages;
+  for (const { key, receivedAt } of removedMessages) {
+    const [start, end] = findRange(remainingMessages, { key, receivedAt });
+    if (start === end) continue;
+    if (remainingMessages === messages) remainingMessages = messages.slice();
+    remainingMessages.splice(start, end - start);
+  }
+  return remainingMessages;
 }
 
 function mergePair(left, right) {
@@ -136,6 +148,44 @@ export function mergeMessages(lists) {
     mergeMessages(filledLists.slice(0, middle)),
     mergeMessages(filledLists.slice(middle)),
   );
+}
+
+// The first and last message of the part of each list that the other lacks.
+function listChangedEnds(before, after) {
+  if (before === after) return [];
+  const maxCount = Math.min(before.length, after.length);
+  let prefixCount = 0;
+  let suffixCount = 0;
+  while (prefixCount < maxCount && before[prefixCount] === after[prefixCount]) prefixCount += 1;
+  while (
+    prefixCount + suffixCount < maxCount &&
+    before[before.length - 1 - suffixCount] === after[after.length - 1 - suffixCount]
+  ) {
+    suffixCount += 1;
+  }
+  return [before, after]
+    .filter(({ length }) => length > prefixCount + suffixCount)
+    .flatMap((list) => [list[prefixCount], list.at(-1 - suffixCount)]);
+}
+
+/**
+ * Gives the result of `mergeMessages(lists)`, merging only the range in which a list has changed.
+ * @param {Message[][]} lists
+ * @param {Message[][]} formerLists
+ * @param {Message[]} formerResult
+ * @returns {Message[]}
+ */
+export function mergeChangedRange(lists, formerLists, formerResult) {
+  if (lists.length !== formerLists.length) return mergeMessages(lists);
+  const ends = lists
+    .flatMap((list, index) => listChangedEnds(formerLists[index], list))
+    .sort(compareMessages);
+  if (ends.length === 0) return formerResult;
+  const findChangedRange = (list) => findRange(list, ends[0], ends.at(-1));
+  const merged = mergeMessages(lists.map((list) => list.slice(...findChangedRange(list))));
+  const [start, end] = findChangedRange(formerResult);
+  if (hasSameItems(merged, formerResult.slice(start, end))) return formerResult;
+  return formerResult.slice(0, start).concat(merged, formerResult.slice(end));
 }
 
 /** @type {(left: unknown[], right: unknown[]) => boolean} */

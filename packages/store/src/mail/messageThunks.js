@@ -92,7 +92,7 @@ export function loadMessage(link) {
 }
 
 /**
- * Asks the server for the messages of a conversation, which the cache can lack.
+ * Asks the server for the rest of the open message's conversation, once that message has loaded.
  * @param {Link} link
  * @returns {Function} A thunk that never rejects.
  */
@@ -100,13 +100,14 @@ export function loadConversation(link) {
   return createMailThunk(async (session) => {
     const mailbox = session.getMailbox(link.accountId);
     session.conversationLink = link;
-    if (!selectMessage(session.getState(), link)) await session.dispatch(loadMessage(link));
+    await session.dispatch(loadMessage(link));
     const message = selectMessage(session.getState(), link);
     if (!message?.threadId || !mailbox.canRead) return;
 
     const { threadId, subject } = message;
+    const isCancelled = () => session.conversationLink.reference !== link.reference;
     const request = mailbox
-      .read({ type: 'thread', threadId, subject }, { priority })
+      .read({ type: 'thread', threadId, subject }, { priority, isCancelled })
       .then(({ headers }) => createSortedMessages(link.accountId, headers))
       .then((messages) => setResult(mailbox, getThreadKey(message), { messages }))
       .catch((error) => session.logFailure('mail.threadFailed', error));

@@ -95,6 +95,14 @@ test.each([
   expect(chunks.flatMap((text) => JSON.parse(text))).toHaveLength(400);
 });
 
+test('the bodies of an unreadable index are removed at the next write', async () => {
+  const { device, mailbox } = await createMailDevice({ messages: createMessages(3) });
+  await writeValues(device, { mailBodies: '[[' });
+  mailbox.addMessage({});
+  await device.run(refreshMail(INBOX));
+  expect(Object.keys(device.getStoredValues('/bodies/'))).toHaveLength(1);
+});
+
 test('a full disk does not stop reading, and leaves no cursor ahead of its headers', async () => {
   const { device, mailbox } = await createMailDevice({ messages: createMessages(1) });
   device.services.storage.failWrites('storageFull');

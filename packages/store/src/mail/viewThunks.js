@@ -33,7 +33,7 @@ const priority = PRIORITY.user;
 const getCachedFolderId = ({ folderId }) => (folderId === SNOOZED_FOLDER_ID ? 'inbox' : folderId);
 
 // A search is repeated only on request, because it costs far more than a folder's changes.
-function refreshView(session, view, { searchMaxAgeMs, signal }) {
+function refreshView(session, view, { searchMaxAgeMs, isCancelled }) {
   async function refreshAccount(mailbox) {
     if (!getQuery(view)) await refreshFolder(mailbox, getCachedFolderId(view), { priority });
     const state = session.getState();
@@ -41,7 +41,7 @@ function refreshView(session, view, { searchMaxAgeMs, signal }) {
     const search = selectServerSearch(state, view, mailbox.accountId);
     const ageMs = Math.abs(session.services.clock.now() - search?.syncedAt);
     if (ageMs < searchMaxAgeMs && !search.failureReason) return;
-    await searchServer(mailbox, view, { signal });
+    await searchServer(mailbox, view, { isCancelled });
   }
   return Promise.all(session.listMailboxes(view.accountId).map(refreshAccount));
 }
@@ -91,9 +91,9 @@ export function loadMoreMail(view) {
 }
 
 function keepViewCurrent(session, view) {
-  const controller = new AbortController();
+  let isStopped = false;
   const refresh = (searchMaxAgeMs) =>
-    refreshView(session, view, { searchMaxAgeMs, signal: controller.signal });
+    refreshView(session, view, { searchMaxAgeMs, isCancelled: () => isStopped });
 
   function refreshPeriodically() {
     if (!session.isInForeground || selectIsOffline(session.getState())) return;
@@ -117,7 +117,7 @@ function keepViewCurrent(session, view) {
     subscribeToResume(session, () => refresh(SEARCH_MAX_AGE_MS)),
     session.subscribe([(state) => state.mail.folders, (state) => state.mail.commands], refillList),
     () => clearInterval(timer),
-    () => controller.abort(),
+    () => (isStopped = true),
   ]);
 }
 

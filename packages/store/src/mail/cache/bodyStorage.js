@@ -2,7 +2,12 @@ import { parseCachedValue } from '../../calendar/provider/eventCache.js';
 import { readBlob, removeBlobs, writeBlob } from '../../persistence/blobStorage.js';
 import { hashMessageKey } from '../messageLists.js';
 import { isStoredHeader } from './headerChunks.js';
-import { BODY_INDEX_KEY, getAccountPrefix } from './storageKeys.js';
+import {
+  ACCOUNTS_PREFIX,
+  BODY_INDEX_KEY,
+  createDeletions,
+  getAccountPrefix,
+} from './storageKeys.js';
 
 const MAX_BODY_COUNT = 500;
 const MAX_TOTAL_LENGTH = 30_000_000;
@@ -22,6 +27,20 @@ async function updateIndex(scope, changeLengths) {
     return { [BODY_INDEX_KEY]: lengths.size > 0 ? JSON.stringify([...lengths]) : null };
   });
   return lengths;
+}
+
+const listBodyKeys = async (scope) =>
+  (await scope.getKeys(ACCOUNTS_PREFIX)).filter((key) => key.includes('/bodies/'));
+
+async function removeUnlistedBodies(scope) {
+  const keys = await listBodyKeys(scope);
+  if (keys.length === 0) return;
+  await scope.update([BODY_INDEX_KEY], ([text]) => {
+    const listedKeys = [...parseIndex(text).keys()];
+    return createDeletions(
+      keys.filter((key) => !listedKeys.some((prefix) => key.startsWith(prefix))),
+    );
+  });
 }
 
 function recordUse(scope, key, length) {
@@ -57,6 +76,8 @@ export async function writeBody(scope, link, content) {
   const text = JSON.stringify(content);
   // The index names a body from before its write until after its removal, so none is orphaned.
   const lengths = await recordUse(scope, getBodyKey(link), text.length);
+  // An index without other entries can have been unreadable.
+  if (lengths.size === 1) await removeUnlistedBodies(scope);
   const keys = listEvictedKeys(lengths, { maxCount: MAX_BODY_COUNT, maxLength: MAX_TOTAL_LENGTH });
   for (const key of keys) await removeBlobs(scope, key);
   if (keys.length > 0) await removeIndexEntries(scope, (key) => keys.includes(key));
@@ -77,8 +98,8 @@ export async function readBody(scope, link) {
 
 /** @type {(scope: object, links: object[]) => Promise<object[]>} */
 export async function listLinksWithoutBody(scope, links) {
-  const lengths = parseIndex((await scope.getMany([BODY_INDEX_KEY]))[0]);
-  return links.filter((link) => !lengths.has(getBodyKey(link)));
+  const keys = new Set(await listBodyKeys(scope));
+  return links.filter((link) => !keys.has(getBodyKey(link)));
 }
 
 /** @type {(scope: object, isRemoved: (key: string) => boolean) => Promise} */

@@ -5,9 +5,9 @@ import { createRefusedCommandsSelector } from '../../commands/commandSelectors.j
 import { selectIsOffline } from '../../sync/syncSelectors.js';
 import { getFolderKey, SNOOZED_FOLDER_ID } from '../cache/folders.js';
 import { MAIL_COMMAND_FUNCTION } from '../commandEffects.js';
-import { hasSameItems, mergeMessages, takeSince } from '../messageLists.js';
+import { hasSameItems, takeSince } from '../messageLists.js';
 import { selectCanRead, selectFolders, selectViewAccounts } from './cacheSelectors.js';
-import { memoizeSelector } from './memoizeSelector.js';
+import { memoizeSelector, selectMergedMessages } from './memoizeSelector.js';
 import { selectAccountMessages } from './selectAccountMessages.js';
 import { getQuery, getViewKey, selectNeedsServerSearch, selectServerSearch } from './views.js';
 
@@ -65,8 +65,9 @@ const selectMessages = memoizeSelector({
   getInputs: selectSources,
   compute(state, view) {
     const [since, ...lists] = selectSources(state, view);
-    const shownLists = lists.map((messages) => takeSince(messages, since));
-    return shownLists.length === 1 ? shownLists[0] : mergeMessages(shownLists);
+    const messages =
+      lists.length === 1 ? lists[0] : selectMergedMessages(state, getViewKey(view), lists);
+    return takeSince(messages, since);
   },
   isSame: hasSameItems,
 });
@@ -109,18 +110,19 @@ function findProblem(state, view, { id: accountId, status }) {
   const createProblem = (reason) => ({ accountId, reason, syncedAt });
   if (status === 'needsReauth') return createProblem('needsReauth');
 
+  const isOffline = selectIsOffline(state);
   const failureReason = selectFailureReason(state, view, accountId);
-  if (selectCanRead(state, accountId) && !selectIsOffline(state) && failureReason !== 'offline') {
-    return failureReason && createProblem(failureReason);
-  }
-  const isLoaded = state.mail.folders.has(accountId);
-  const isStale = isLoaded && selectClock(state).nowMs - syncedAt > MAIL.staleAfterMs;
+  if (failureReason && failureReason !== 'offline' && !isOffline)
+    return createProblem(failureReason);
+  const isStale =
+    syncedAt === null
+      ? isOffline && state.mail.folders.has(accountId)
+      : selectClock(state).nowMs - syncedAt > MAIL.staleAfterMs;
   return isStale && createProblem('stale');
 }
 
 /**
- * Selects the accounts whose mail in a view may be missing or outdated. An account is `stale` only
- * while it cannot be refreshed.
+ * Selects the accounts whose mail in a view may be missing or outdated.
  * @type {(state: object, view: View) => {accountId: string, reason: string,
  *   syncedAt: number | null}[]}
  */

@@ -1,5 +1,5 @@
 import { getOrCompute } from '@daysheaf/core';
-import { hasSameItems } from '../messageLists.js';
+import { hasSameItems, mergeChangedRange, mergeMessages } from '../messageLists.js';
 
 const MAX_ENTRY_COUNT = 100;
 
@@ -11,10 +11,12 @@ const MAX_ENTRY_COUNT = 100;
  * @param {(state: object, ...parameters: unknown[]) => unknown[]} options.getInputs The result is
  *   computed again when one of these changes.
  * @param {(state: object, ...parameters: unknown[]) => unknown} options.compute
+ * @param {(inputs: unknown[], formerInputs: unknown[], formerResult: unknown) => unknown}
+ *   [options.update] Replaces `compute` once there is a former result.
  * @param {(left: unknown, right: unknown) => boolean} [options.isSame] Keeps an equal former result.
  * @returns {Function}
  */
-export function memoizeSelector({ getKey, getInputs, compute, isSame = Object.is }) {
+export function memoizeSelector({ getKey, getInputs, compute, update, isSame = Object.is }) {
   const entriesByUser = new WeakMap();
   return (state, ...parameters) => {
     const entries = getOrCompute(
@@ -26,7 +28,10 @@ export function memoizeSelector({ getKey, getInputs, compute, isSame = Object.is
     const inputs = getInputs(state, ...parameters);
     let entry = entries.get(key);
     if (!entry || !hasSameItems(entry.inputs, inputs)) {
-      const result = compute(state, ...parameters);
+      const result =
+        entry && update
+          ? update(inputs, entry.inputs, entry.result)
+          : compute(state, ...parameters);
       entry = { inputs, result: entry && isSame(entry.result, result) ? entry.result : result };
     }
     entries.delete(key);
@@ -35,3 +40,11 @@ export function memoizeSelector({ getKey, getInputs, compute, isSame = Object.is
     return entry.result;
   };
 }
+
+/** @type {(state: object, key: string, lists: object[][]) => object[]} As `mergeMessages`. */
+export const selectMergedMessages = memoizeSelector({
+  getKey: (key) => key,
+  getInputs: (state, key, lists) => lists,
+  compute: (state, key, lists) => mergeMessages(lists),
+  update: mergeChangedRange,
+});

@@ -1,7 +1,10 @@
 import { getOrCompute } from '@daysheaf/core';
 
-const MESSAGES_PER_SLICE = 1_000;
-const SLICE_DELAY_MS = 10;
+const MESSAGES_PER_SLICE = 500;
+const SLICE_DELAY_MS = 5;
+const HASH_MULTIPLIER = 0x9e3779b1;
+const HASH_BIT_COUNT = 9;
+const SIGNATURE_LENGTH = 2 ** HASH_BIT_COUNT / 8;
 // Letters that Unicode does not decompose.
 const BASE_LETTERS = {
   ß: 'ss',
@@ -33,9 +36,24 @@ export function foldText(text) {
 /** @type {(query: string | undefined) => string[]} */
 export const listWords = (query = '') => foldText(query).split(/\s+/).filter(Boolean);
 
+// A Bloom filter of the trigrams of `texts`.
+function createSignature(texts) {
+  const bytes = new Array(SIGNATURE_LENGTH).fill(0);
+  for (const text of texts) {
+    for (let index = 0, trigram = 0; index < text.length; index += 1) {
+      trigram = ((trigram << 8) | (text.charCodeAt(index) & 0xff)) & 0xffffff;
+      const bitIndex = Math.imul(trigram, HASH_MULTIPLIER) >>> (32 - HASH_BIT_COUNT);
+      if (index >= 2) bytes[bitIndex >> 3] |= 1 << (bitIndex & 7);
+    }
+  }
+  return bytes;
+}
+
+// The text starts with its signature, by which most messages are ruled out without a scan.
 function createSearchText({ subject, from, to, snippet }) {
   const people = [from, ...to].map(({ name, address }) => `${name} ${address}`);
-  return foldText([subject, ...people, snippet].join(' '));
+  const text = foldText([subject, ...people, snippet].join(' '));
+  return [String.fromCharCode(...createSignature([text])), text].join('');
 }
 
 function extendTexts(messages, maxAddedCount) {
@@ -59,11 +77,22 @@ function extendTexts(messages, maxAddedCount) {
 export function searchMessages(messages, words) {
   if (words.length === 0) return messages;
   const texts = extendTexts(messages, Infinity);
-  // The longest word is the likeliest to be absent.
-  const sortedWords = [...words].sort((left, right) => right.length - left.length);
-  return messages.filter((message, index) =>
-    sortedWords.every((word) => texts[index].includes(word)),
-  );
+  const masks = createSignature(words).flatMap((bits, offset) => (bits ? { bits, offset } : []));
+  function isMatch(text) {
+    for (const { bits, offset } of masks) {
+      if ((text.charCodeAt(offset) & bits) !== bits) return false;
+    }
+    for (const word of words) {
+      if (!text.includes(word, SIGNATURE_LENGTH)) return false;
+    }
+    return true;
+  }
+
+  const matches = [];
+  for (let index = 0; index < texts.length; index += 1) {
+    if (isMatch(texts[index])) matches.push(messages[index]);
+  }
+  return matches;
 }
 
 /**

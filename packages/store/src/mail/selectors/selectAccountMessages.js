@@ -1,11 +1,17 @@
 import { coversMessage, SNOOZED_FOLDER_ID } from '../cache/folders.js';
 import { listCachedCopies } from '../commandEffects.js';
-import { compareMessages, mergeMessages, NO_MESSAGES, takeSince } from '../messageLists.js';
+import {
+  compareMessages,
+  hasSameItems,
+  NO_MESSAGES,
+  removeCopies,
+  takeSince,
+} from '../messageLists.js';
 import { selectEffects, selectFolders } from './cacheSelectors.js';
-import { memoizeSelector } from './memoizeSelector.js';
+import { memoizeSelector, selectMergedMessages } from './memoizeSelector.js';
 import { listWords, searchMessages } from './searchMessages.js';
 import { selectIsSnoozed, selectSnoozedMessages } from './snoozeSelectors.js';
-import { getQuery, getViewKey, includesFolder, selectServerSearch } from './views.js';
+import { getQuery, getViewKey, includesFolder, listUnread, selectServerSearch } from './views.js';
 
 // A Gmail message is listed in several folders; its copy in the inbox represents it.
 const compareFolderIds = (left, right) => Number(right === 'inbox') - Number(left === 'inbox');
@@ -48,15 +54,12 @@ function listMessages(state, view, searchSince) {
   );
   if (isSnoozedView) return shownSnoozes;
 
-  const { copiesByKey } = selectEffects(state, view.accountId);
+  const predictedCopies = [...selectEffects(state, view.accountId).copiesByKey.values()].flat();
   const snoozedKeys = new Set(snoozedMessages.map(({ key }) => key));
-  const replacedKeys = new Set([...copiesByKey.keys(), ...snoozedKeys]);
-  const cachedLists = listCachedLists(state, view).map((messages) => {
-    const matches = searchMessages(messages, words);
-    if (replacedKeys.size === 0 && !view.isUnreadOnly) return matches;
-    return matches.filter((message) => passesFilter(message) && !replacedKeys.has(message.key));
-  });
-  const otherMessages = searchMessages([...copiesByKey.values()].flat(), words)
+  const cachedLists = listCachedLists(state, view)
+    .map((messages) => searchMessages(view.isUnreadOnly ? listUnread(messages) : messages, words))
+    .map((matches) => removeCopies(matches, [...predictedCopies, ...snoozedMessages]));
+  const otherMessages = searchMessages(predictedCopies, words)
     .concat(listServerMatches(state, view, searchSince))
     .filter((message) => includesFolder(view, message.folderId))
     .filter((message) => passesFilter(message) && !snoozedKeys.has(message.key))
@@ -64,7 +67,8 @@ function listMessages(state, view, searchSince) {
       (left, right) =>
         compareMessages(left, right) || compareFolderIds(left.folderId, right.folderId),
     );
-  return mergeMessages([...cachedLists, otherMessages, shownSnoozes]);
+  const lists = [...cachedLists, otherMessages, shownSnoozes];
+  return selectMergedMessages(state, getViewKey(view), lists);
 }
 
 /**
@@ -86,4 +90,5 @@ export const selectAccountMessages = memoizeSelector({
     ];
   },
   compute: listMessages,
+  isSame: hasSameItems,
 });

@@ -7,6 +7,7 @@ import { memoizeSelector } from './memoizeSelector.js';
 import { foldText, listWords } from './searchMessages.js';
 
 const MAX_SUGGESTION_COUNT = 6;
+const MAX_SCANNED_MESSAGE_COUNT = 5_000;
 const SCORES = { recipient: 100, sender: 5, otherRecipient: 1 };
 const UNATTENDED_PATTERN = /^(no|do-?not)[-_.]?reply|^mailer-daemon@/;
 
@@ -22,7 +23,7 @@ function listContacts(messages, ownAddress) {
     contact.score += score;
   }
 
-  for (const { folderId, from, to } of messages) {
+  for (const { folderId, from, to } of messages.slice(0, MAX_SCANNED_MESSAGE_COUNT)) {
     addContact(from, SCORES.sender);
     const score = folderId === 'sent' ? SCORES.recipient : SCORES.otherRecipient;
     for (const recipient of to) addContact(recipient, score);

@@ -12,6 +12,10 @@ import {
 import { selectEffects, selectFolders } from './cacheSelectors.js';
 import { memoizeSelector } from './memoizeSelector.js';
 
+const getReference = ({ reference }) => reference;
+const mapByReference = (messages) =>
+  new Map(messages.map((message) => [message.reference, message]));
+
 /** @type {(state: object) => object[]} */
 export const selectSnoozes = (state) => selectRecords(state, mailSnoozeCollection.name);
 
@@ -19,29 +23,40 @@ export const selectSnoozes = (state) => selectRecords(state, mailSnoozeCollectio
 export const selectAccountSnoozes = (state, accountId) =>
   selectSnoozes(state).filter((snooze) => snooze.accountId === accountId);
 
+/** @type {(state: object, accountId: string) => Map<string, object>} Snoozed ones, by reference. */
+export const selectCachedInboxCopies = memoizeSelector({
+  getKey: (accountId) => accountId,
+  getInputs: (state, accountId) => [
+    selectFolders(state, accountId).get('inbox')?.messages,
+    ...selectAccountSnoozes(state, accountId).map(getReference),
+  ],
+  compute(state, accountId) {
+    const references = new Set(selectAccountSnoozes(state, accountId).map(getReference));
+    const messages = selectFolders(state, accountId).get('inbox')?.messages ?? NO_MESSAGES;
+    return mapByReference(messages.filter(({ reference }) => references.has(reference)));
+  },
+});
+
 function listSnoozedMessages(state, accountId) {
   const snoozes = selectAccountSnoozes(state, accountId);
   if (snoozes.length === 0) return NO_MESSAGES;
   const folders = selectFolders(state, accountId);
-  const inbox = folders.get('inbox');
-  const uncachedMessages = [...state.mail.results.values()]
-    .filter((result) => result.accountId === accountId)
-    .concat(folders.get(SNOOZED_FOLDER_ID) ?? [])
-    .flatMap(({ messages }) => messages)
-    .filter((message) => !coversMessage(inbox, message));
-
-  const copiesByReference = new Map(snoozes.map(({ reference }) => [reference, NO_MESSAGES]));
-  for (const message of uncachedMessages.concat(inbox?.messages ?? [])) {
-    if (copiesByReference.has(message.reference))
-      copiesByReference.set(message.reference, [message]);
-  }
+  const cachedCopies = selectCachedInboxCopies(state, accountId);
+  const otherCopies = mapByReference(
+    [...state.mail.results.values()]
+      .filter((result) => result.accountId === accountId)
+      .concat(folders.get(SNOOZED_FOLDER_ID) ?? [])
+      .flatMap(({ messages }) => messages)
+      .filter((message) => !coversMessage(folders.get('inbox'), message)),
+  );
   const { copiesByKey } = selectEffects(state, accountId);
   return snoozes
-    .flatMap((snooze) =>
-      (copiesByKey.get(getMessageKey(snooze)) ?? copiesByReference.get(snooze.reference))
-        .filter(({ folderId }) => folderId === 'inbox')
-        .map((copy) => changeMessage(copy, { snoozedUntil: snooze.until })),
-    )
+    .flatMap((snooze) => {
+      const knownCopy = cachedCopies.get(snooze.reference) ?? otherCopies.get(snooze.reference);
+      return (copiesByKey.get(getMessageKey(snooze)) ?? [knownCopy])
+        .filter((copy) => copy?.folderId === 'inbox')
+        .map((copy) => changeMessage(copy, { snoozedUntil: snooze.until }));
+    })
     .sort(compareMessages);
 }
 

@@ -12,7 +12,7 @@ import { selectFolders } from './cacheSelectors.js';
  * @property {string} query
  */
 
-const unreadCountsByList = new WeakMap();
+const unreadMessagesByList = new WeakMap();
 
 /** @type {View} */
 export const INBOX_VIEW = Object.freeze({
@@ -44,13 +44,16 @@ export function includesFolder(view, folderId) {
 export const getSearchKey = (view, accountId) =>
   `search/${getViewKey({ ...view, accountId, folderId: getOnlyFolderId(view) })}`;
 
+/** @type {(messages: object[]) => object[]} */
+export const listUnread = (messages) =>
+  getOrCompute(unreadMessagesByList, messages, () => messages.filter(({ unread }) => unread));
+
 /** @type {(state: object, view: View, accountId: string) => boolean} */
 export function selectNeedsServerSearch(state, view, accountId) {
   if (getQuery(view)) return true;
   const folder = selectFolders(state, accountId).get(view.folderId);
   if (!view.isUnreadOnly || !folder?.nextPageToken) return false;
-  const countUnread = (messages) => messages.filter(({ unread }) => unread).length;
-  return folder.unreadCount > getOrCompute(unreadCountsByList, folder.messages, countUnread);
+  return folder.unreadCount > listUnread(folder.messages).length;
 }
 
 /**

@@ -3,7 +3,7 @@ import { mailSnoozeCollection } from '@daysheaf/core';
 import { deleteRecords } from '../../records/recordThunks.js';
 import { getMessageKey } from '../messageLists.js';
 import { selectEffects } from '../selectors/cacheSelectors.js';
-import { selectAccountSnoozes } from '../selectors/snoozeSelectors.js';
+import { selectAccountSnoozes, selectCachedInboxCopies } from '../selectors/snoozeSelectors.js';
 import { fetchMessages } from './fetchMessages.js';
 import { createSortedMessages } from './results.js';
 
@@ -14,9 +14,8 @@ const MIN_SPENT_AGE_MS = 10 * MINUTE_MS;
 export function listUncachedSnoozes({ session, accountId, folders }) {
   const snoozes = selectAccountSnoozes(session.getState(), accountId);
   if (snoozes.length === 0 || !folders.has('inbox')) return [];
-  const snoozesByReference = new Map(snoozes.map((snooze) => [snooze.reference, snooze]));
-  for (const { reference } of folders.get('inbox').messages) snoozesByReference.delete(reference);
-  return [...snoozesByReference.values()];
+  const cachedCopies = selectCachedInboxCopies(session.getState(), accountId);
+  return snoozes.filter(({ reference }) => !cachedCopies.has(reference));
 }
 
 /** @type {(snoozes: {id: string}[]) => Function} */

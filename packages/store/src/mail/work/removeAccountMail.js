@@ -1,9 +1,12 @@
+import { selectCommands } from '../../commands/commandSelectors.js';
+import { removeCommands } from '../../commands/commandThunks.js';
 import { removeIndexEntries } from '../cache/bodyStorage.js';
 import { ACCOUNTS_PREFIX, createDeletions } from '../cache/storageKeys.js';
+import { MAIL_COMMAND_FUNCTION } from '../commandEffects.js';
 import { selectIsMailRemoved } from '../Mailbox.js';
 
 /**
- * Removes the mail of disconnected accounts from memory and storage.
+ * Removes from memory and storage what belongs to accounts that no longer have mail.
  * @param {import('../MailSession.js').MailSession} session
  * @returns {Promise<void>}
  */
@@ -16,6 +19,12 @@ export async function removeAccountMail(session) {
     const names = ['folders', 'folderLists', 'failures', 'results', 'bodies'];
     const entries = names.map((name) => [name, new Map([...session.state[name]].filter(isKept))]);
     session.publish(Object.fromEntries(entries));
+  }
+
+  const isRemovedCommand = ({ accountId, functionName }) =>
+    functionName === MAIL_COMMAND_FUNCTION && isRemoved(accountId);
+  if (selectCommands(session.getState()).some(isRemovedCommand)) {
+    await session.dispatch(removeCommands(isRemovedCommand));
   }
 
   const isRemovedKey = (key) => session.isOpen && isRemoved(key.split('/')[1]);

@@ -9,10 +9,10 @@ import { createSortedMessages, setResult, trackResultRequest } from './results.j
  * reply never shows in another.
  * @param {import('../Mailbox.js').Mailbox} mailbox
  * @param {import('../selectors/views.js').View} view
- * @param {{isNextPage?: boolean, signal?: AbortSignal}} options
+ * @param {{isNextPage?: boolean, isCancelled?: () => boolean}} options
  * @returns {Promise<void>} Never rejects.
  */
-export function searchServer(mailbox, view, { isNextPage, signal }) {
+export function searchServer(mailbox, view, { isNextPage, isCancelled }) {
   const { session, accountId } = mailbox;
   const key = getSearchKey(view, accountId);
   const getResult = () => session.state.results.get(key) ?? { messages: NO_MESSAGES, since: 0 };
@@ -28,7 +28,7 @@ export function searchServer(mailbox, view, { isNextPage, signal }) {
   async function search() {
     try {
       const syncedAt = session.services.clock.now();
-      const page = await mailbox.read(request, { priority: PRIORITY.user, signal });
+      const page = await mailbox.read(request, { priority: PRIORITY.user, isCancelled });
       if (pageToken && pageToken !== getResult().nextPageToken) return;
       const messages = mergeMessages([
         createSortedMessages(accountId, page.headers),
@@ -37,7 +37,7 @@ export function searchServer(mailbox, view, { isNextPage, signal }) {
       setResult(mailbox, key, { messages, syncedAt, ...getPageEnd(page) });
     } catch (error) {
       const failureReason = session.logFailure('mail.searchFailed', error);
-      if (!signal?.aborted) setResult(mailbox, key, { ...getResult(), failureReason });
+      if (!isCancelled?.()) setResult(mailbox, key, { ...getResult(), failureReason });
     }
   }
   return trackResultRequest(mailbox, search());

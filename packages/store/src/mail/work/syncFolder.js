@@ -84,6 +84,19 @@ export async function reportFolderFailure(mailbox, folderId, error) {
 }
 
 /**
+ * Drops the failures that a lost connection caused, so that none shows after reconnection.
+ * @param {import('../MailSession.js').MailSession} session
+ */
+export function clearConnectionFailures(session) {
+  const { failures, results } = session.state;
+  const isKept = (reason) => !UNREACHABLE_REASONS.includes(reason);
+  session.publish({
+    failures: new Map([...failures].filter(([, reason]) => isKept(reason))),
+    results: new Map([...results].filter(([, { failureReason }]) => isKept(failureReason))),
+  });
+}
+
+/**
  * Refreshes a folder after the requests that are changing it. Calls that wait together share one.
  * @param {Mailbox} mailbox
  * @param {string} folderId
