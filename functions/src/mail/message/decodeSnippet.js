@@ -1,6 +1,6 @@
 import { decode as decodeCharset } from 'libmime/lib/charset';
 import libqp from 'libqp';
-import { extractText } from './html/scanHtml.js';
+import { extractText } from './html/extractText.js';
 import { createSnippet } from './parseHeaders.js';
 
 const MAX_CONTENT_BYTES = 100_000;

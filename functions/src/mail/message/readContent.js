@@ -1,8 +1,6 @@
 import { unescape } from 'node:querystring';
-import escapeHtml from 'escape-html';
-import { formatPlainText, PLAIN_TEXT_MARKER } from './html/formatPlainText.js';
-import { parseHtml } from './html/htmlTree.js';
-import { extractText } from './html/scanHtml.js';
+import { PLAIN_TEXT_MARKER } from './html/formatPlainText.js';
+import { extractText } from './html/extractText.js';
 import { MESSAGE_LIMITS } from './messageLimits.js';
 
 const DATA_IMAGE_PATTERN = /(?<=["'(=])data:(image\/[\w+.-]{1,20});base64,([\w+/=\s%]*)/gi;
@@ -14,9 +12,9 @@ export const isRasterImage = ({ contentType }) => RASTER_TYPE_PATTERN.test(conte
 /**
  * @typedef {object} MessageContent
  * @property {string} text
- * @property {NonNullable<ReturnType<typeof parseHtml>>} tree
+ * @property {string} html Not sanitised. Empty for a plain-text message.
  * @property {(url: string) => {contentType: string, content: Buffer, index?: number} | undefined}
- *   findImage Finds the raster image that the message holds for a URL in `tree`.
+ *   findImage Finds the raster image that the message holds for a URL in `html`.
  * @property {boolean} isShortened
  */
 
@@ -37,7 +35,7 @@ function indexPartsByUrl(parts) {
 }
 
 /**
- * Reads the body of a message within `MESSAGE_LIMITS`. HTML that is too complex becomes plain text.
+ * Reads the body of a message within `MESSAGE_LIMITS`.
  * @param {Awaited<ReturnType<typeof import('./readMime.js').readMime>>} mime
  * @returns {MessageContent}
  */
@@ -55,9 +53,7 @@ export function readContent(mime) {
   const text = truncate(fullText, MESSAGE_LIMITS.textLength);
   return {
     text,
-    tree:
-      parseHtml(html || formatPlainText(text)) ??
-      parseHtml(`${PLAIN_TEXT_MARKER}">${escapeHtml(html ? extractText(html) : text)}`),
+    html,
     findImage(url) {
       const image = imagesByUrl.get(normaliseKey(url));
       const isUntyped = image?.contentType === 'application/octet-stream';

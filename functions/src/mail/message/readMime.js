@@ -4,12 +4,9 @@ import mailsplit from '@zone-eu/mailsplit';
 import { MailParser } from 'mailparser';
 import { formatPlainText } from './html/formatPlainText.js';
 import { MESSAGE_LIMITS } from './messageLimits.js';
+import { splitMessage, SPLITTER_OPTIONS } from './splitMessage.js';
 
-// An attached message stays one attachment.
-const SPLITTER_OPTIONS = { ignoreEmbedded: true };
 const PARSER_OPTIONS = { ...SPLITTER_OPTIONS, skipHtmlToText: true, checksumAlgo: false };
-// A byte order mark and blank lines, read as Latin-1.
-const PREFIX_PATTERN = /^(?:\xef\xbb\xbf)?(?:\s+(?=[\w-]+:))?/;
 
 class MessageParser extends MailParser {
   remainingTextLength = MESSAGE_LIMITS.htmlLength;
@@ -20,13 +17,6 @@ class MessageParser extends MailParser {
     this.remainingTextLength -= start.length;
     return formatPlainText(start);
   }
-}
-
-// mailparser would merge an inline text file into the body, and drop its name.
-function markTextFileAsAttachment(node) {
-  if (node.root || !node.filename || !/^text\//.test(node.contentType)) return;
-  const disposition = node.headers.getFirst('Content-Disposition');
-  node.headers.update('Content-Disposition', disposition.replace(/^[^;]*/, 'attachment'));
 }
 
 /**
@@ -48,20 +38,8 @@ function markTextFileAsAttachment(node) {
  *   parts: MimePart[], isIncomplete: boolean}>} `headerLines` hold bytes as Latin-1.
  */
 export async function readMime(raw) {
-  const message = { headerLines: [], text: '', html: '', parts: [], isIncomplete: false };
-
-  async function* splitMessage() {
-    const splitter = new mailsplit.Splitter(SPLITTER_OPTIONS);
-    const chunks = [];
-    splitter.on('data', (chunk) => chunks.push(chunk));
-    const [prefix] = PREFIX_PATTERN.exec(raw.toString('latin1', 0, 1_000));
-    message.isIncomplete = await new Promise((resolve) => {
-      splitter.on('end', () => resolve(false)).on('error', () => resolve(true));
-      splitter.end(raw.subarray(prefix.length));
-    });
-    chunks.filter(({ type }) => type === 'node').forEach(markTextFileAsAttachment);
-    yield* chunks;
-  }
+  const { chunks, isIncomplete } = await splitMessage(raw);
+  const message = { headerLines: [], text: '', html: '', parts: [], isIncomplete };
 
   async function collectContent(items) {
     for await (const item of items) {
@@ -78,7 +56,7 @@ export async function readMime(raw) {
   const parser = new MessageParser(PARSER_OPTIONS);
   parser.on('headerLines', (headerLines) => Object.assign(message, { headerLines }));
   try {
-    await pipeline(splitMessage, new mailsplit.Joiner(), parser, collectContent);
+    await pipeline(chunks, new mailsplit.Joiner(), parser, collectContent);
   } catch {
     message.isIncomplete = true;
   }

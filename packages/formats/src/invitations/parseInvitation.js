@@ -1,6 +1,6 @@
 import { LIMITS } from '@daysheaf/config';
 import { findOccurrence } from '@daysheaf/core';
-import { listValidProperties } from '../calendarObjects/contentLines.js';
+import { formatComponent, listValidProperties } from '../calendarObjects/contentLines.js';
 import { getShownZone } from '../calendarObjects/externalEvents.js';
 import { readParticipant } from '../calendarObjects/participants.js';
 import { readSourceEvents } from '../calendarObjects/readSourceEvents.js';
@@ -54,7 +54,7 @@ function readInvitation(calendarText, viewerZone) {
     },
     isSeries: source.record.recurrence !== null,
     organiser: readOrganiser(event),
-    calendarText,
+    calendarText: formatComponent(object.calendar),
   };
 }
 

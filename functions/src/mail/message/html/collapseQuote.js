@@ -1,7 +1,7 @@
 import { Element, isTag, isText, Text } from 'domhandler';
 import { textContent } from 'domutils';
 import { formatHtml, replaceChildren } from './htmlTree.js';
-import { extractText } from './scanHtml.js';
+import { extractText } from './extractText.js';
 
 const MAX_ATTRIBUTION_LENGTH = 300;
 const REPLY_SUBJECT = /^(?:\[[^\]]*\] ?)*(?:re|aw|sv|antw|odp|res|r|ynt|回复|答复) ?[:：]/i;

@@ -8,8 +8,9 @@ const ORIGINAL_MESSAGE_PATTERN =
   /^(?:-{3,10} ?Original Message ?-{3,10}|_{20,80})\n\*?\p{L}+ ?:/imu;
 const QUOTED_LINES_PATTERN = /((?:^>.*(?:\n|$)){2,5000}|^>[ >].*\n?)/m;
 
-// The HTML parser drops a line break that directly follows the start tag.
-function formatBlock(text, className = '') {
+/** Converts plain text to one HTML element. */
+export function formatTextBlock(text, className = '') {
+  // The HTML parser drops a line break that directly follows the start tag.
   return text && `${PLAIN_TEXT_MARKER} ${className}">\n${escapeHtml(text)}</pre>`;
 }
 
@@ -18,9 +19,11 @@ function formatTextBeforeQuote(text) {
   const lines = text.trimEnd().split('\n');
   const isWrapped = /^(?:On|Am|Le|El|Op|Il|Em) .*\d{4}/.test(lines.at(-2)) && !lines.at(-3)?.trim();
   const attribution = lines.slice(isWrapped ? -2 : -1).join('\n');
-  if (!isAttribution(attribution)) return formatBlock(text);
+  if (!isAttribution(attribution)) return formatTextBlock(text);
   const index = text.trimEnd().length - attribution.length;
-  return formatBlock(text.slice(0, index)) + formatBlock(text.slice(index), 'mail-attribution');
+  return (
+    formatTextBlock(text.slice(0, index)) + formatTextBlock(text.slice(index), 'mail-attribution')
+  );
 }
 
 /**
@@ -32,8 +35,8 @@ export function formatPlainText(text) {
   const originalIndex = ORIGINAL_MESSAGE_PATTERN.exec(text)?.index ?? text.length;
   const blocks = text.slice(0, originalIndex).trimEnd().split(QUOTED_LINES_PATTERN);
   const formattedBlocks = blocks.map((block, index) => {
-    if (index % 2 === 1) return formatBlock(block, 'mail-quoted-lines');
-    return index < blocks.length - 1 ? formatTextBeforeQuote(block) : formatBlock(block);
+    if (index % 2 === 1) return formatTextBlock(block, 'mail-quoted-lines');
+    return index < blocks.length - 1 ? formatTextBeforeQuote(block) : formatTextBlock(block);
   });
-  return formattedBlocks.join('') + formatBlock(text.slice(originalIndex), 'mail-original');
+  return formattedBlocks.join('') + formatTextBlock(text.slice(originalIndex), 'mail-original');
 }

@@ -3,32 +3,20 @@ import { textContent } from 'domutils';
 import { parse, serializeOuter } from 'parse5';
 import { adapter } from 'parse5-htmlparser2-tree-adapter';
 import { MESSAGE_LIMITS } from '../messageLimits.js';
-import { getMaxAttributeCount } from './scanHtml.js';
 
 const UNRENDERED_TAGS = new Set(
   'iframe noembed noframes script select style svg template textarea title'.split(' '),
 );
 
-// parse5 takes quadratic time in the depth of a document, and copies unclosed formatting elements.
 function createBoundedAdapter() {
   let depth = 0;
   let elementCount = 0;
-  let attributeLength = 0;
   return {
     ...adapter,
-    createElement(tagName, namespace, attributes) {
-      elementCount += 1;
-      for (const { name, value } of attributes) attributeLength += name.length + value.length;
-      if (
-        elementCount > MESSAGE_LIMITS.elementCount ||
-        attributeLength > MESSAGE_LIMITS.htmlLength
-      ) {
-        throw new RangeError('html has too many elements or attributes');
-      }
-      return adapter.createElement(tagName, namespace, attributes);
-    },
     onItemPush() {
       depth += 1;
+      elementCount += 1;
+      if (elementCount > MESSAGE_LIMITS.elementCount) throw new RangeError('html is too large');
       if (depth > MESSAGE_LIMITS.elementDepth) throw new RangeError('html is nested too deeply');
     },
     onItemPop() {
@@ -64,22 +52,16 @@ function removeUnrenderedNodes(parent, styleSheets) {
 /**
  * Parses HTML as a browser does, so that misnested markup keeps the layout that its sender saw.
  * @param {string} html
- * @returns {{body: import('domhandler').Element, styleSheets: string[]} | null} Null if it has no
- *   body or exceeds a limit on its structure.
+ * @returns {{body: import('domhandler').Element, styleSheets: string[]}}
+ * @throws {RangeError} If it exceeds a limit on its structure, or is a frameset.
  */
 export function parseHtml(html) {
-  if (getMaxAttributeCount(html) > MESSAGE_LIMITS.attributeCount) return null;
-  let document;
-  try {
-    document = parse(html, { treeAdapter: createBoundedAdapter(), scriptingEnabled: false });
-  } catch (error) {
-    if (error instanceof RangeError) return null;
-    throw error;
-  }
+  const document = parse(html, { treeAdapter: createBoundedAdapter(), scriptingEnabled: false });
   const styleSheets = [];
   removeUnrenderedNodes(document, styleSheets);
   const body = document.children[0].children.find(({ name }) => name === 'body');
-  return body ? { body, styleSheets } : null;
+  if (!body) throw new RangeError('html has no body');
+  return { body, styleSheets };
 }
 
 /** Serialises a node with its descendants. */

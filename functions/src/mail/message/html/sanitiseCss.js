@@ -1,7 +1,6 @@
 import generate from 'css-tree/generator';
 import parse from 'css-tree/parser';
 import walk from 'css-tree/walker';
-import { MESSAGE_LIMITS } from '../messageLimits.js';
 
 /** The classes of the elements that replace a message's `html` and `body`. */
 export const ROOT_CLASS = 'mail-root';
@@ -81,7 +80,6 @@ function formatRule({ type, name, prelude, block }, policy) {
 }
 
 function sanitiseCss(css, context, formatChild, policy) {
-  if (css.length > MESSAGE_LIMITS.cssLength) return '';
   try {
     return formatChildren(parse(css, { context, parseCustomProperty: true }), formatChild, policy);
   } catch {

@@ -1,7 +1,5 @@
 import { Tokenizer } from 'htmlparser2';
 
-// These functions build no tree, so their time is linear in the input however it is nested.
-
 const HIDDEN_TAGS = new Set(['script', 'style', 'title']);
 const CELL_TAGS = new Set(['td', 'th']);
 const PARAGRAPH_TAG_PATTERN = /^(?:p|h[1-6]|blockquote)$/;
@@ -14,24 +12,11 @@ const IGNORED_EVENTS = Object.fromEntries(
     .map((name) => [name, () => {}]),
 );
 
-function tokenise(html, handlers) {
-  const tokenizer = new Tokenizer({}, { ...IGNORED_EVENTS, ...handlers });
-  tokenizer.write(html);
-  tokenizer.end();
-}
-
-/** @returns {number} The largest number of attributes in one tag of `html`. */
-export function getMaxAttributeCount(html) {
-  let count = 0;
-  let maxCount = 0;
-  tokenise(html, {
-    onopentagname: () => (count = 0),
-    onattribname: () => (maxCount = Math.max(maxCount, (count += 1))),
-  });
-  return maxCount;
-}
-
-/** @returns {string} The text of `html`, with its lines and paragraphs. */
+/**
+ * Builds no tree, so its time is linear in the input however that is nested.
+ * @param {string} html
+ * @returns {string} The text, with its lines and paragraphs.
+ */
 export function extractText(html) {
   const lines = [];
   let line = '';
@@ -61,13 +46,17 @@ export function extractText(html) {
     if (!isHidden) line += text;
   }
 
-  tokenise(html, {
+  const handlers = {
+    ...IGNORED_EVENTS,
     onopentagname: (startIndex, endIndex) => handleTag(startIndex, endIndex, true),
     onclosetag: (startIndex, endIndex) => handleTag(startIndex, endIndex, false),
     onselfclosingtag: () => (isHidden = false),
     ontext: (startIndex, endIndex) => addText(html.slice(startIndex, endIndex)),
     ontextentity: (codePoint) => addText(String.fromCodePoint(codePoint)),
-  });
+  };
+  const tokenizer = new Tokenizer({}, handlers);
+  tokenizer.write(html);
+  tokenizer.end();
   endLine({ keepsBlankLine: false });
   return lines
     .join('\n')
