@@ -1,8 +1,8 @@
+import { MAIL } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { ensureFolder } from './folders.js';
 import { hashValue } from './hashValue.js';
 import { findByReferences, locateMessages } from './locateMessages.js';
-import { MAX_MESSAGE_BYTES } from './openImapSession.js';
 import { getUids } from './uidSets.js';
 
 /** Sets the flags that are given on each target that still exists. */
@@ -15,7 +15,7 @@ export async function markMessages(session, { targets, unread, flagged }) {
 
 /** Returns a value that is equal only for exact copies. */
 async function fetchFingerprint(session, { uid, reference, size }) {
-  const [fetched] = size > MAX_MESSAGE_BYTES ? [] : await session.fetch([uid], { source: true });
+  const [fetched] = size > MAIL.maxMessageBytes ? [] : await session.fetch([uid], { source: true });
   return `${reference} ${size} ${hashValue(fetched?.source || '')}`;
 }
 

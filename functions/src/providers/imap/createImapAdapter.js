@@ -1,3 +1,4 @@
+import { MAIL } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { STANDARD_FOLDER_IDS } from '@daysheaf/core/mail';
 import pLimit from 'p-limit';
@@ -8,7 +9,7 @@ import { countUnread, formatCursor, readEntries } from './folderState.js';
 import { listChanges } from './listChanges.js';
 import { listPage } from './listPage.js';
 import { locateMessages } from './locateMessages.js';
-import { MAX_MESSAGE_BYTES, openImapSession } from './openImapSession.js';
+import { openImapSession } from './openImapSession.js';
 import { saveSentCopy } from './saveSentCopy.js';
 import { listThread, searchMessages } from './searchMessages.js';
 import { submitMessage, verifySmtp } from './smtp.js';
@@ -31,8 +32,8 @@ async function listMessages(session, { folderId, pageToken, limit }) {
 async function readMessage(session, target) {
   for await (const { folder, messages } of locateMessages(session, [target])) {
     const [{ uid, size }] = messages;
-    if (size > MAX_MESSAGE_BYTES) {
-      throw new ServiceError('responseTooLarge', `The message exceeds ${MAX_MESSAGE_BYTES} bytes.`);
+    if (size > MAIL.maxMessageBytes) {
+      throw new ServiceError('responseTooLarge', 'The message exceeds MAIL.maxMessageBytes.');
     }
     const [header] = await fetchHeaders(session, folder, [uid]);
     const [fetched] = await session.fetch([uid], { source: true });

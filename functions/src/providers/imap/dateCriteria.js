@@ -1,6 +1,8 @@
+import { DAY_MS } from '@daysheaf/config';
+
 // SINCE and BEFORE compare days in a zone that the server chooses. With this margin they match a
 // superset in every zone, and callers compare the exact times.
-const MARGIN_MS = 24 * 60 * 60 * 1_000;
+const MARGIN_MS = DAY_MS;
 // Some servers refuse dates beyond a signed 32-bit timestamp.
 const MAX_TIME_MS = 2 ** 31 * 1_000 - MARGIN_MS;
 

@@ -14,7 +14,7 @@ const REASONS_BY_RESPONSE_CODE = new Map([
   ['TRYCREATE', 'folderNotFound'],
 ]);
 // Servers without the response codes of RFC 5530 say this only in the text.
-const TEMPORARY_LOGIN_PATTERN = /temporar|again later|too many|maximum number|unavailable|busy/i;
+const TEMPORARY_PATTERN = /temporar|again later|too many|maximum number|unavailable|busy/i;
 
 function getReason(error) {
   if (error.mailboxMissing) return 'folderNotFound';
@@ -23,9 +23,8 @@ function getReason(error) {
   if (error.tlsFailed && !error.code) return 'insecureUrl';
   const reason = REASONS_BY_RESPONSE_CODE.get(error.serverResponseCode?.toUpperCase());
   if (reason) return reason;
-  if (error.authenticationFailed) {
-    return TEMPORARY_LOGIN_PATTERN.test(error.responseText) ? 'providerUnavailable' : 'needsReauth';
-  }
+  if (TEMPORARY_PATTERN.test(error.responseText)) return 'providerUnavailable';
+  if (error.authenticationFailed) return 'needsReauth';
   return ['NO', 'BAD'].includes(error.responseStatus) ? 'providerRefused' : null;
 }
 

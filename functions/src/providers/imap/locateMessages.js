@@ -1,18 +1,30 @@
+import { DAY_MS } from '@daysheaf/config';
 import { createSinceCriteria, createUntilCriteria } from './dateCriteria.js';
 import { findFolder, listFoldersExcept, openFolders } from './folders.js';
 import { fetchIdentities, parseReferenceTime, parseUid } from './identities.js';
 import { getUids } from './uidSets.js';
 
+const MAX_PERIOD_MS = 30 * DAY_MS;
+
+/** Nearby times share one SEARCH, which saves round trips. */
+function groupIntoPeriods(times) {
+  const periods = [];
+  for (const timeMs of times.toSorted((first, second) => first - second)) {
+    if (timeMs - periods.at(-1)?.startMs < MAX_PERIOD_MS) periods.at(-1).endMs = timeMs;
+    else periods.push({ startMs: timeMs, endMs: timeMs });
+  }
+  return periods;
+}
+
 /** Finds the visible messages of the open folder that have one of `references`, by their dates. */
 export async function findByReferences(session, references) {
   const times = references.map(parseReferenceTime).filter(Number.isFinite);
-  if (times.length === 0) return [];
-  const candidates = await session.fetch(
-    await session.search({
-      ...createSinceCriteria(Math.min(...times)),
-      ...createUntilCriteria(Math.max(...times)),
-    }),
-  );
+  const results = [];
+  for (const { startMs, endMs } of groupIntoPeriods(times)) {
+    const criteria = { ...createSinceCriteria(startMs), ...createUntilCriteria(endMs) };
+    results.push(await session.search(criteria));
+  }
+  const candidates = await session.fetch(results.flat());
   const uids = getUids(candidates.filter(({ receivedAt }) => times.includes(receivedAt)));
   const messages = await fetchIdentities(session, uids);
   return messages.filter(({ reference }) => references.includes(reference));

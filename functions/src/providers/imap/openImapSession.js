@@ -1,13 +1,31 @@
+import { MAIL } from '@daysheaf/config';
 import { ImapFlow } from 'imapflow';
 import { throwImapConnectError, throwImapError } from './imapErrors.js';
 import { resolveEndpoint } from './resolveEndpoint.js';
 import { formatUidSets } from './uidSets.js';
 
-/** The size of the largest message that can be read. */
-export const MAX_MESSAGE_BYTES = 60_000_000;
 const MAX_LINE_BYTES = 16_000_000;
+const MAX_REPLY_BYTES = MAIL.maxMessageBytes + MAX_LINE_BYTES;
 const LOGOUT_TIMEOUT_MS = 1_000;
 const BY_UID = Object.freeze({ uid: true });
+
+async function fetchUidSet(client, uidSet, query) {
+  const maxReceivedBytes = client.stats().received + MAX_REPLY_BYTES;
+  const messages = [];
+  for await (const message of client.fetch(uidSet, { ...query, internalDate: true }, BY_UID)) {
+    if (client.stats().received > maxReceivedBytes) {
+      client.close();
+      throw Object.assign(new Error('FETCH exceeds MAX_REPLY_BYTES.'), {
+        code: 'ResponseTooLarge',
+      });
+    }
+    // Another client's flag changes arrive as further responses, without a date.
+    if (!('internalDate' in message)) continue;
+    message.receivedAt = Math.max(new Date(message.internalDate).getTime() || 0, 0);
+    messages.push(message);
+  }
+  return messages;
+}
 
 /**
  * Logs in, and returns the commands that the adapter uses. They address messages by UID, apply to
@@ -24,8 +42,8 @@ export async function openImapSession(connection) {
     disableCompression: true,
     disableIMAP4rev2: true,
     maxLineLength: MAX_LINE_BYTES,
-    maxLiteralSize: MAX_MESSAGE_BYTES,
-    maxResponseSize: MAX_MESSAGE_BYTES + MAX_LINE_BYTES,
+    maxLiteralSize: MAIL.maxMessageBytes,
+    maxResponseSize: MAX_REPLY_BYTES,
   });
   let lastResponse = {};
   client.on('response', (response) => (lastResponse = response));
@@ -77,18 +95,7 @@ export async function openImapSession(connection) {
     searchAmong: (uids, criteria) =>
       runOnUids(uids, (uid) => client.search({ uid, ...criteria }, BY_UID)),
     /** Leaves out messages that are gone. Every result has `receivedAt`. */
-    async fetch(uids, query = {}) {
-      const responses = await runOnUids(uids, (uidSet) =>
-        client.fetchAll(uidSet, { ...query, internalDate: true }, BY_UID),
-      );
-      // Another client's flag changes arrive as further responses, without a date.
-      return responses
-        .filter((message) => 'internalDate' in message)
-        .map((message) => ({
-          ...message,
-          receivedAt: Math.max(new Date(message.internalDate).getTime() || 0, 0),
-        }));
-    },
+    fetch: (uids, query) => runOnUids(uids, (uidSet) => fetchUidSet(client, uidSet, query)),
     setFlag: (uids, flag, isSet) =>
       runOnUids(uids, (uidSet) =>
         client[isSet ? 'messageFlagsAdd' : 'messageFlagsRemove'](uidSet, [flag], BY_UID),

@@ -1,9 +1,9 @@
+import { MAIL } from '@daysheaf/config';
 import { getFolder, listFoldersExcept, openFolders } from './folders.js';
 import { fetchIdentities } from './identities.js';
 import { listPage } from './listPage.js';
 import { getUids } from './uidSets.js';
 
-const MAX_THREAD_SIZE = 50;
 const MAX_THREAD_CANDIDATE_COUNT = 2_000;
 const MAX_SUBJECT_WORD_COUNT = 3;
 const SEARCHED_FIELDS = ['subject', 'from', 'to', 'cc', 'body'];
@@ -55,7 +55,7 @@ export async function listThread(session, { threadId, subject }) {
     return !seenKeys.has(key) && seenKeys.add(key);
   }
   const { headers } = await listPage(session, openFolders(session, folders), {
-    limit: MAX_THREAD_SIZE,
+    limit: MAIL.maxThreadSize,
     criteria: criteriaList[0],
     maxCandidateCount: MAX_THREAD_CANDIDATE_COUNT,
     async filterUids(uids) {
