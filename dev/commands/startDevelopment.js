@@ -28,7 +28,7 @@ await runCommand(async (command) => {
   console.log(`
 Daysheaf is running at ${getOrigin(ports.web)}
 
-Sign up with any address, or sign in as ${TEST_LOGIN_EMAIL} for a sample week.
+Sign up with any address, or sign in as ${TEST_LOGIN_EMAIL} for a sample week and mail.
 Sign-in codes appear here and in the page's development panel.
 Data: ${path.relative('', dataDirectory)}  Logs: ${path.relative('', getStackPath(''))}  Stop: Ctrl+C
 `);

@@ -3,6 +3,7 @@ import { getAddressId, SERVER_COLLECTIONS } from '@daysheaf/functions/administra
 import cors from 'cors';
 import express from 'express';
 import * as v from 'valibot';
+import { drawSampleImage } from '../sampleData/mail/sampleImages.js';
 import { connectToEmulators } from './connectToEmulators.js';
 import { createAdjustableClock } from './createAdjustableClock.js';
 import { createBillingRouter } from './createBillingRouter.js';
@@ -34,6 +35,12 @@ function requireLoopbackOrigin({ headers }, response, next) {
   next();
 }
 
+function sendSampleImage({ params }, response) {
+  const image = drawSampleImage(params.name);
+  if (!image) throw new ServiceError('notFound', `No sample image is named ${params.name}.`);
+  response.type('png').send(image);
+}
+
 function sendError(error, request, response, next) {
   if (response.headersSent) return next(error);
   const isInvalidInput = v.isValiError(error) || error.status === 400;
@@ -59,6 +66,7 @@ export function createControlApp({ ports, stateDirectory, mailServer, drivers })
     .use(requireLoopbackOrigin, cors({ origin: true }), express.json({ limit: '200mb' }))
     .use('/billing', createBillingRouter(billing, { auth, firestore, clock }))
     .use('/providers', createProviderRouter(drivers))
+    .get('/images/:name.png', sendSampleImage)
     .get('/mail', (request, response) => {
       response.json(mailServer.listMessages(v.parse(optionalEmailSchema, request.query.to)));
     })

@@ -1,25 +1,47 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { callProvider } from '../control/requestControl.js';
-import { FAULT_NAMES } from '../providers/faultNames.js';
-import { SAMPLE_EMAILS } from '../sampleData/index.js';
-import SelectField from './SelectField.js';
-import { usePolledValue } from './usePolledValue.js';
+import FaultField from './FaultField.js';
 
-const NO_FAULT = 'none';
+const createMessage = () => ({
+  from: 'Maya Okafor <maya@family.test>',
+  subject: `Are you free? (${new Date().toLocaleTimeString()})`,
+  text: 'Call me when you have a minute. Nothing urgent.',
+});
 
-/** Revokes access to one provider's sample account, or sets a fault until it is cleared. */
-export default function ProviderControls({ ports, provider, title, children }) {
-  const email = SAMPLE_EMAILS[provider];
-  const callDriver = useCallback(
-    (methodName, argument) => callProvider(ports, provider, methodName, { email, ...argument }),
-    [email, ports, provider],
-  );
-  const { value, submit } = usePolledValue(useCallback(() => callDriver('getFault'), [callDriver]));
-  const [revokedAt, setRevokedAt] = useState(null);
-  const setFault = (choice) =>
-    submit(callDriver('setFault', { fault: choice === NO_FAULT ? null : choice, count: null }));
-  const revokeAccess = () =>
-    submit(callDriver('revokeAccess').then(() => setRevokedAt(new Date())));
+/** Sets the faults of one sample account, delivers a message to it, or revokes access to it. */
+export default function ProviderControls({
+  ports,
+  title,
+  email,
+  calendarProvider,
+  mailProvider,
+  children,
+}) {
+  const [status, setStatus] = useState(null);
+  const providersByService = { calendar: calendarProvider, mail: mailProvider, send: mailProvider };
+  const showOutcome = (action, promise) =>
+    promise.then(
+      () => setStatus(`${action} at ${new Date().toLocaleTimeString()}`),
+      (error) => setStatus(error.message),
+    );
+  const deliverMessage = () =>
+    showOutcome(
+      'Delivered',
+      callProvider(ports, mailProvider, 'addMessages', { email, messages: [createMessage()] }),
+    );
+  function revokeAccess() {
+    const providers = [...new Set([calendarProvider, mailProvider])].filter(Boolean);
+    // iCloud's calendar and mail servers need the same new password.
+    const password = crypto.randomUUID();
+    showOutcome(
+      'Revoked',
+      Promise.all(
+        providers.map((provider) =>
+          callProvider(ports, provider, 'revokeAccess', { email, password }),
+        ),
+      ),
+    );
+  }
 
   return (
     <fieldset>
@@ -28,16 +50,25 @@ export default function ProviderControls({ ports, provider, title, children }) {
         Account <code>{email}</code>
       </p>
       {children}
-      <SelectField
-        label="Fault"
-        value={value?.fault ?? NO_FAULT}
-        choices={[NO_FAULT, ...FAULT_NAMES]}
-        onChange={setFault}
-      />
+      {Object.entries(providersByService).map(
+        ([service, provider]) =>
+          provider && (
+            <FaultField
+              key={service}
+              ports={ports}
+              provider={provider}
+              email={email}
+              service={service}
+            />
+          ),
+      )}
+      <button type="button" onClick={deliverMessage}>
+        Deliver a message
+      </button>{' '}
       <button type="button" onClick={revokeAccess}>
         Revoke access
       </button>{' '}
-      <output>{revokedAt && `Revoked at ${revokedAt.toLocaleTimeString()}`}</output>
+      <output>{status}</output>
     </fieldset>
   );
 }

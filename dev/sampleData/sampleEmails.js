@@ -3,6 +3,7 @@ export const SAMPLE_EMAILS = {
   google: 'sample@gmail.test',
   microsoft: 'sample@company.test',
   caldav: 'sample@icloud.test',
+  imap: 'sample@mailbox.test',
 };
 
 /** The account at the CalDAV stand-in that publishes the sample feed. */

@@ -1,9 +1,9 @@
+import { connectStandInAccount } from '../control/connectStandInAccount.js';
 import { connectToEmulators } from '../control/connectToEmulators.js';
 import { signIn } from '../control/functionsClient.js';
 import { callProvider } from '../control/requestControl.js';
 import { seedAccount } from '../control/seedAccount.js';
 import { getOrigin } from '../ports.js';
-import { submitConsent } from '../providers/oauth/submitConsent.js';
 import {
   createSampleAccounts,
   createSampleWeek,
@@ -11,35 +11,47 @@ import {
   SAMPLE_FEED_EMAIL,
   TEST_LOGIN_EMAIL,
 } from '../sampleData/index.js';
+import { createSampleMail } from '../sampleData/mail/createSampleMail.js';
 import { createActivePlan } from './createActivePlan.js';
 
-async function seedProviderAccounts(ports, clock) {
+async function hasAccount(ports, provider, email) {
   try {
-    await callProvider(ports, 'caldav', 'getAccount', { email: SAMPLE_FEED_EMAIL });
+    await callProvider(ports, provider, 'getAccount', { email });
+    return true;
   } catch (error) {
     if (error.reason !== 'notFound') throw error;
+    return false;
+  }
+}
+
+async function seedProviderAccounts(ports, clock) {
+  if (!(await hasAccount(ports, 'caldav', SAMPLE_FEED_EMAIL))) {
     for (const { provider, ...account } of createSampleAccounts(clock)) {
       await callProvider(ports, provider, 'createAccount', account);
     }
   }
+  if (!(await hasAccount(ports, 'imap', SAMPLE_EMAILS.imap))) {
+    const mailboxes = createSampleMail(clock, `${getOrigin(ports.control)}/images`);
+    for (const { provider, ...mailbox } of mailboxes) {
+      const methodName = provider === 'imap' ? 'createAccount' : 'addMessages';
+      await callProvider(ports, provider, methodName, mailbox);
+    }
+  }
 }
 
-async function connectSampleAccount(ports, { call }, provider) {
-  const returnUrl = `${getOrigin(ports.web)}/accounts`;
-  const { authorizationUrl } = await call('startAccountConnection', { provider, returnUrl });
-  // With a developer's own OAuth client, the URL is the real provider's.
-  if (new URL(authorizationUrl).origin !== getOrigin(ports[provider])) return;
-
-  const callbackUrl = await submitConsent(authorizationUrl, { email: SAMPLE_EMAILS[provider] });
-  const { headers } = await fetch(callbackUrl, { redirect: 'manual' });
-  const code = new URL(headers.get('Location')).searchParams.get('connection');
-  const { accountId } = await call('finishAccountConnection', { code });
-  await call('syncCalendarAccount', { accountId });
+async function connectSampleAccount(ports, user, provider) {
+  const account = await connectStandInAccount(ports, user, {
+    provider,
+    email: SAMPLE_EMAILS[provider],
+  });
+  if (account && provider !== 'imap') {
+    await user.call('syncCalendarAccount', { accountId: account.accountId });
+  }
 }
 
 /**
  * Creates the stand-ins' sample accounts and the test login, unless they exist. A new test login
- * gets its sample week, and is connected to the Google and Microsoft accounts.
+ * gets its sample week, and is connected to the Google, Microsoft and IMAP accounts.
  * @param {Record<string, number>} ports
  */
 export async function seedTestLogin(ports) {
@@ -58,5 +70,7 @@ export async function seedTestLogin(ports) {
     plan: createActivePlan(),
   });
   const user = await signIn('signInWithCustomToken', { token: await auth.createCustomToken(uid) });
-  for (const provider of ['google', 'microsoft']) await connectSampleAccount(ports, user, provider);
+  for (const provider of ['google', 'microsoft', 'imap']) {
+    await connectSampleAccount(ports, user, provider);
+  }
 }
