@@ -98,6 +98,26 @@ describe('the owner', () => {
   });
 });
 
+describe('mail', () => {
+  test.each(['mailSnoozes', 'mailSettings'])('only the owner reads and writes %s', async (name) => {
+    const path = account.getPath(name, 'current');
+    await assertSucceeds(account.push(name, [createRecord(name)]));
+    await assertSucceeds(account.database.doc(path).get());
+    await assertNoAccess(await CALLERS['another user'](), path, createRecord(name));
+  });
+
+  test.each(['accountCredentials', 'mailSends'])(
+    'the owner cannot reach their %s',
+    async (name) => {
+      const { uid, database } = account;
+      const path = `${name}/${uid}_stored`;
+      await fixture.writeAsServer({ [path]: { uid } });
+      await assertNoAccess(database, path, { uid });
+      await assertFails(database.collection(name).where('uid', '==', uid).get());
+    },
+  );
+});
+
 describe.each(['eventIndexes', 'eventChunks'])('a document of %s', (name) => {
   const getPath = () => account.getPath(name, 'current');
   beforeEach(() => fixture.writeAsServer({ [getPath()]: { hash: 'stored' } }));

@@ -1,5 +1,6 @@
 import { LIMITS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
+import { joinLines } from '@daysheaf/core/mail';
 
 const BINARY_TYPE = 'application/octet-stream';
 const CONTENT_TYPE_PATTERN = /^(?!multipart\/)[\w.+-]{1,127}\/[\w.+-]{1,127}(; charset=[\w-]+)?$/i;
@@ -17,7 +18,7 @@ function selectContentType({ contentType, content }) {
 function createAttachment(part, contentId) {
   const defaultName = /^message\/rfc822$/i.test(part.contentType) ? 'message.eml' : 'attachment';
   return {
-    name: part.name.replace(/\p{Cc}+/gu, ' ').trim() || defaultName,
+    name: joinLines(part.name).trim() || defaultName,
     contentType: selectContentType(part),
     content: part.content,
     ...(contentId && { contentId: contentId.replace(/[\p{Cc}<>]/gu, '') }),

@@ -1,5 +1,6 @@
 import { domainToASCII } from 'node:url';
 import { ServiceError } from '@daysheaf/core';
+import { joinLines } from '@daysheaf/core/mail';
 import { createInvitationReply } from '@daysheaf/formats/invitations';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import { collectAttachments } from './collectAttachments.js';
@@ -11,8 +12,7 @@ const MAX_REFERENCE_COUNT = 20;
 // Printable ASCII that fits a line of 998 characters, since an id cannot be encoded or folded.
 const MESSAGE_ID_PATTERN = /^<[!-;=?-~]{1,900}>$/;
 
-const removeLineBreaks = (text) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ').trim();
-const cleanAddress = ({ name, address }) => ({ name: removeLineBreaks(name), address });
+const cleanAddress = ({ name, address }) => ({ name: joinLines(name).trim(), address });
 
 /** A long chain keeps its first id, by which other programs find the thread, and its newest ones. */
 function createThreadHeaders({ inReplyTo, references }) {
@@ -69,7 +69,7 @@ export async function composeMessage({ address, commandId, message, nowMs, sourc
     to: message.to.map(cleanAddress),
     cc: message.cc.map(cleanAddress),
     bcc: message.bcc.map(cleanAddress),
-    subject: removeLineBreaks(message.subject),
+    subject: joinLines(message.subject),
     messageId,
     date: new Date(nowMs),
     ...(thread && createThreadHeaders(thread)),
