@@ -70,7 +70,7 @@ test('swipes and selections change messages on the server, with Undo', async ({
   await getButton(page, 'Undo').click();
   await expectSubjects(page, ['Alpha', 'Bravo', 'Charlie', 'Delta', 'Echo']);
   await dragRow(page, 'Alpha', { dx: 150 });
-  await expect(page.getByText('4 unread')).toBeVisible();
+  await expect(page.getByRole('main').getByText('4 unread')).toBeVisible();
   await expect(getMessagePane(page)).toBeHidden();
   await dragRow(page, 'Bravo', { dx: -120 });
   await getButton(page, 'Delete').first().click();

@@ -3,6 +3,8 @@ import { isBackendUrl } from './backendConnection.js';
 
 // Firestore loads this image after a lost connection; the page's Content Security Policy blocks it.
 const BLOCKED_PROBE_PATTERN = /www\.google\.com\/images\/cleardot\.gif.*Content Security Policy/;
+// Playwright's clock tries to run in every frame, also in that of a message.
+const BLOCKED_CLOCK_PATTERN = /^Blocked script execution in .* frame is sandboxed/;
 
 /** Chromium itself logs every refused request and error status, also those that the app handles. */
 function isBackendFailureLog(message) {
@@ -28,7 +30,10 @@ export function collectPageProblems(context, onProblem) {
   });
   context.on('console', (message) => {
     if (message.type() !== 'error' || isBackendFailureLog(message)) return;
-    if (BLOCKED_PROBE_PATTERN.test(message.text())) return;
+    if (
+      [BLOCKED_PROBE_PATTERN, BLOCKED_CLOCK_PATTERN].some((pattern) => pattern.test(message.text()))
+    )
+      return;
     onProblem(`Console error: ${message.text()} (${message.location().url})`);
   });
   // The browser resolves no host but loopback, so every request to another one fails.

@@ -19,8 +19,10 @@ export async function buildFunctions(outputDirectory) {
   );
   await build({
     entryPoints: [path.join(SOURCE_DIRECTORY, main)],
-    outfile: path.join(outputDirectory, main),
+    outdir: outputDirectory,
     bundle: true,
+    // Keeps the libraries behind a dynamic import out of the other functions' cold start.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     external: Object.keys(registryDependencies),

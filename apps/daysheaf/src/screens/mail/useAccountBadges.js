@@ -5,23 +5,26 @@ import { useSelector } from 'react-redux';
 
 const PROVIDER_NAMES = { google: 'Gmail', microsoft: 'Outlook', icloud: 'iCloud' };
 
-function listShortNames({ provider, label, address }) {
+function listNames({ provider, label, address }) {
   if (label !== address) return [label];
   const [localPart, domain] = address.split('@');
-  return [PROVIDER_NAMES[provider], domain, localPart].filter(Boolean);
+  return [PROVIDER_NAMES[provider], domain, localPart, address].filter(Boolean);
+}
+
+// Takes the first name of each list. Lists that share it move on to their next names.
+function chooseNames(nameLists) {
+  const needsNextName = (names) =>
+    names.length > 1 && nameLists.some((other) => other !== names && other[0] === names[0]);
+  if (!nameLists.some(needsNextName)) return nameLists.map(([name]) => name);
+  return chooseNames(nameLists.map((names) => (needsNextName(names) ? names.slice(1) : names)));
 }
 
 function selectAccountBadges(state) {
   const accounts = selectMailAccounts(state);
-  const allNames = accounts.flatMap(listShortNames);
-  const isUnique = (name) => allNames.indexOf(name) === allNames.lastIndexOf(name);
   return Object.fromEntries(
-    accounts.map((account, index) => [
-      account.id,
-      {
-        name: listShortNames(account).find(isUnique) ?? account.address,
-        colour: CALENDAR_COLOURS[index % CALENDAR_COLOURS.length].hex,
-      },
+    chooseNames(accounts.map(listNames)).map((name, index) => [
+      accounts[index].id,
+      { name, colour: CALENDAR_COLOURS[index % CALENDAR_COLOURS.length].hex },
     ]),
   );
 }
