@@ -150,6 +150,14 @@ test('disconnecting removes an account’s mail, also with a request in flight',
   expect(restarted.select(selectMailSummary)).toBeNull();
 });
 
+test('an account that is reconnected without mail loses its cache and its commands', async () => {
+  const { device, mailbox } = await createMailDevice({ messages: createMessages(1) });
+  await device.run(moveMessages(device.getList().messages, 'archive'));
+  mailbox.provider.updateAccount({ kind: 'calendar' });
+  await advanceTime();
+  expect(JSON.stringify(device.getStoredValues(''))).not.toContain('Mail 0');
+});
+
 test('a second tab shows what the leader reads and does, without requests of its own', async () => {
   const { device, mailbox } = await createMailDevice({ messages: createMessages(2) });
   await device.watch();
