@@ -16,6 +16,7 @@ test('a mail server is connected after each failure has named its cause and its 
   const { password, servers } = await control.callProvider('imap', 'createAccount', { email });
   await chooseMenuItem(await signInOnTuesday(page), 'Accounts');
   await enterMailAddress(page, email);
+  await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
   const validValues = {
     Password: password,
     'IMAP server': servers.imapHost,

@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeProviderFailure } from '../../shared/describeProviderFailure.js';
 import DisconnectDialog from './DisconnectDialog.js';
-import { PROVIDERS } from './providers.js';
+import { findMissingService, PROVIDERS } from './providers.js';
 import RenameAccountDialog from './RenameAccountDialog.js';
 
 function describeSkippedEvents({ name, skippedEventCount, skippedEvents }, formatCount) {
@@ -56,15 +56,15 @@ const AccountCard = ({ account, hasPlan, isConnecting, onConnect }) => {
   const closeDialog = () => setDialogName(null);
   const needsReconnect = status === 'needsReauth';
 
-  const canAddMail = hasPlan && PROVIDERS[provider].offersMail && !hasMail(account);
+  const missingService = findMissingService(account);
   // An administrator may have approved only the calendar scope.
   const reconnect = () => onConnect({ omitsMail: !hasMail(account) });
 
   const mailStatus = (hasMail(account) && mailSummary?.accounts[id]) || {};
   const mailText = mailStatus.syncedAt
-    ? `Last checked ${formatInstant(mailStatus.syncedAt)}`
+    ? `Last checked: ${formatInstant(mailStatus.syncedAt)}`
     : 'Not checked yet';
-  const syncText = lastSyncAt ? `Last synced ${formatInstant(lastSyncAt)}` : 'Not synced yet';
+  const syncText = lastSyncAt ? `Last synced: ${formatInstant(lastSyncAt)}` : 'Not synced yet';
   const warnings = [
     ...listMailWarnings(mailStatus),
     ...listCalendarWarnings(account, calendars, formatCount),
@@ -108,10 +108,10 @@ const AccountCard = ({ account, hasPlan, isConnecting, onConnect }) => {
         ))
       )}
       <Stack direction="wrap" style={styles.actions}>
-        {canAddMail && (
+        {hasPlan && missingService && (
           <Button
             variant="plain"
-            label="Add mail"
+            label={`Add ${missingService}`}
             isBusy={isConnecting}
             onPress={() => onConnect({ omitsMail: false })}
           />

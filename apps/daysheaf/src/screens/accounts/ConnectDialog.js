@@ -1,4 +1,4 @@
-import { hasMail, parseEmailAddress } from '@daysheaf/core';
+import { hasCalendar, hasMail, parseEmailAddress } from '@daysheaf/core';
 import { connectPasswordAccount, subscribeToCalendar } from '@daysheaf/store';
 import { useState } from 'react';
 import ConnectForm from './ConnectForm.js';
@@ -22,7 +22,7 @@ const ConnectDialog = ({ provider, account, onConnect, onClose }) => {
   const [values, setValues] = useState({
     url: '',
     serverUrl: account?.serverUrl ?? '',
-    username: account?.appleAccount ?? account?.address ?? '',
+    username: account && hasCalendar(account) ? (account.appleAccount ?? account.address) : '',
     mailAddress: account && hasMail(account) ? account.address : '',
     password: '',
   });

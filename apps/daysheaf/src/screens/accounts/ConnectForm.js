@@ -43,6 +43,7 @@ const ConnectForm = ({ form, values, errors, onChange, onSubmit, onClose, childr
       placeholder={field.placeholder}
       inputMode={field.inputMode}
       secureTextEntry={field.secureTextEntry}
+      autoFocus={field.autoFocus}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

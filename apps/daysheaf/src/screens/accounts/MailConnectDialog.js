@@ -8,7 +8,7 @@ import { APP_PASSWORD_FIELD, findAddressError, PROVIDERS, USERNAME_FIELD } from 
 
 const DEFAULT_SERVERS = { imapHost: '', imapPort: 993, smtpHost: '', smtpPort: 587 };
 const ADDRESS_FIELD = { name: 'address', label: 'Email address', inputMode: 'email' };
-const LOGIN_FIELDS = [ADDRESS_FIELD, { ...APP_PASSWORD_FIELD, label: 'Password' }];
+const LOGIN_FIELDS = [ADDRESS_FIELD, { ...APP_PASSWORD_FIELD, label: 'Password', autoFocus: true }];
 
 const createServerRow = (protocol) => [
   {

@@ -90,3 +90,9 @@ export const PROVIDERS = {
     },
   },
 };
+
+/** Names the service that an account's provider offers but the account lacks, or returns null. */
+export function findMissingService({ provider, kind }) {
+  if (!PROVIDERS[provider].offersMail || kind === 'both') return null;
+  return kind === 'mail' ? 'calendars' : 'mail';
+}

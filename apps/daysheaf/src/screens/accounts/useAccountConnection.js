@@ -10,14 +10,11 @@ import { useAsyncAction } from '../../shared/useAsyncAction.js';
 import AdminConsentDialog from './AdminConsentDialog.js';
 import ConnectDialog from './ConnectDialog.js';
 import MailConnectDialog from './MailConnectDialog.js';
-import { PROVIDERS } from './providers.js';
+import { findMissingService, PROVIDERS } from './providers.js';
 
-// A provider of both can give only one, which the user has to learn.
 function describeConnection(account) {
-  if (!PROVIDERS[account?.provider]?.offersMail || account.kind === 'both') {
-    return 'Account connected';
-  }
-  return `Account connected, without ${account.kind === 'mail' ? 'calendars' : 'mail'}`;
+  const missingService = account && findMissingService(account);
+  return missingService ? `Account connected, without ${missingService}` : 'Account connected';
 }
 
 /**
