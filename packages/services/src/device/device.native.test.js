@@ -1,9 +1,10 @@
 import { LIMITS } from '@daysheaf/config';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { getCalendars } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
 import { createAppLifecycle } from './createAppLifecycle.js';
 import { createClock } from './createClock.js';
@@ -13,7 +14,8 @@ import { createLocale } from './createLocale';
 import { createNetworkMonitor } from './createNetworkMonitor';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => ({ Directory: jest.fn(), File: jest.fn(), Paths: {} }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: jest.requireActual('expo-local-authentication').SecurityLevel,
   authenticateAsync: jest.fn(),
@@ -143,4 +145,34 @@ describe('fileSystem.pickFile', () => {
     await expect(pickFile()).rejects.toMatchObject({ reason: 'fileUnreadable' });
     expect(cachedCopy.delete).toHaveBeenCalledTimes(1);
   });
+});
+
+test('attachments are read only on request, and leave the cache even after a failure', async () => {
+  const cachedCopy = { size: 1, base64: jest.fn(async () => 'YQ=='), delete: jest.fn() };
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ name: 'a', mimeType: 'text/plain' }, { name: 'b' }],
+  });
+  File.mockImplementation(() => cachedCopy);
+  const picking = createFileSystem().pickAttachments(async ([file]) => {
+    throw new Error(`${file.name} ${file.contentType} ${await file.readBase64()}`);
+  });
+  await expect(picking).rejects.toThrow('a text/plain YQ==');
+  expect(cachedCopy.base64).toHaveBeenCalledTimes(1);
+  expect(cachedCopy.delete).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['../../Documents/a.pdf', '.._.._Documents_a.pdf'],
+  ['..', '_'],
+  [`${'🙂'.repeat(100)}.pdf`, `${'🙂'.repeat(59)}.pdf`],
+])('shared file %# replaces the previous one under a safe name', async (name, expectedName) => {
+  const directory = { exists: true, delete: jest.fn() };
+  const file = { uri: 'file:///cache/shared/a', create: jest.fn(), write: jest.fn() };
+  Directory.mockImplementation(() => directory);
+  File.mockImplementation(() => file);
+  await createFileSystem().saveFile({ name, contentType: 'application/pdf', content: 'YQ==' });
+  expect(directory.delete).toHaveBeenCalledTimes(1);
+  expect(File).toHaveBeenLastCalledWith(directory, expectedName);
+  expect(file.write).toHaveBeenCalledWith('YQ==', { encoding: 'base64' });
+  expect(shareAsync).toHaveBeenLastCalledWith(file.uri, { mimeType: 'application/pdf' });
 });

@@ -63,9 +63,11 @@ describe('drafts', () => {
     device.dispatch(updateDraft(id, { accountId }));
     const texts = recordChanges(device, () => device.select(selectDraft, id).text);
     const typedTexts = ['See', 'See you', 'See you at 9'];
+    const broadcast = jest.spyOn(device.services.tabCoordinator, 'broadcast');
     typedTexts.forEach((text) => device.dispatch(updateDraft(id, { text })));
     await device.run(updateDraft(id, { typedRecipients: { cc: 'bo' } }));
     expect(texts).toEqual(typedTexts);
+    expect(broadcast).toHaveBeenCalledTimes(1);
 
     expect((await device.restart()).select(selectDraft, id)).toMatchObject({
       accountId,

@@ -19,6 +19,9 @@ import { mailChanged } from '../mailState.js';
 
 const mutexesByStorage = new WeakMap();
 
+const broadcastChange = ({ tabCoordinator }, id) =>
+  tabCoordinator.broadcast({ type: TAB_MESSAGE.mailDraftChanged, id });
+
 /** @type {(id: string) => string} */
 export const getDraftKey = (id) => MAIL_DRAFT_PREFIX + id;
 
@@ -74,28 +77,44 @@ export function loadDrafts(changedId) {
  */
 export function announceDraft(id) {
   return (dispatch, getState, { services }) => {
-    services.tabCoordinator.broadcast({ type: TAB_MESSAGE.mailDraftChanged, id });
+    broadcastChange(services, id);
     return dispatch(loadDrafts(id));
   };
 }
 
 /**
- * Changes a stored draft in one transaction, unless it is absent or in the Outbox.
- * @param {object} scope
+ * Changes a stored draft in one transaction, together with this tab's unsaved edits of it. A draft
+ * that is absent or in the Outbox stays as it is.
  * @param {string} id
  * @param {(draft: StoredDraft) => object} getChanges
- * @returns {Promise<boolean>} Whether it was changed.
+ * @param {{requiresEdits?: boolean}} [options] Skips the write if an earlier one took the edits.
+ * @returns {Function} A thunk that resolves to whether the draft was changed.
  */
-export async function writeDraftChanges(scope, id, getChanges) {
-  let isChanged;
-  await scope.update([getDraftKey(id), COMMANDS_KEY], ([value, commands]) => {
-    const draft = JSON.parse(value);
-    const isInOutbox = draft?.status === 'submitted' && findSendCommand(JSON.parse(commands), id);
-    isChanged = Boolean(draft) && !isInOutbox;
-    if (!isChanged) return {};
-    return { [getDraftKey(id)]: JSON.stringify({ ...draft, ...getChanges(draft) }) };
-  });
-  return isChanged;
+export function writeDraft(id, getChanges, { requiresEdits = false } = {}) {
+  return (dispatch, getState, { services }) =>
+    dispatch(
+      runDraftTask(async ({ scope }, publish) => {
+        const edits = getState().mail.draftEdits?.get(id);
+        if (requiresEdits && !edits) return false;
+        let newDraft;
+        await scope.update([getDraftKey(id), COMMANDS_KEY], ([value, commands]) => {
+          const draft = value && { ...JSON.parse(value), ...edits };
+          const isInOutbox =
+            draft?.status === 'submitted' && findSendCommand(JSON.parse(commands), id);
+          newDraft = draft && !isInOutbox && { ...draft, ...getChanges(draft) };
+          return newDraft ? { [getDraftKey(id)]: JSON.stringify(newDraft) } : {};
+        });
+        broadcastChange(services, id);
+
+        const { mail } = getState();
+        const draftEdits = new Map(mail.draftEdits);
+        if (draftEdits.get(id) === edits) draftEdits.delete(id);
+        const drafts =
+          newDraft && mail.drafts ? new Map(mail.drafts).set(id, newDraft) : mail.drafts;
+        publish({ drafts, draftEdits });
+        return Boolean(newDraft);
+      }),
+    );
 }
 
 /**

@@ -11,14 +11,7 @@ import { removeBlobs, writeBlob } from '../../persistence/blobStorage.js';
 import { getAccountStorage } from '../../runtime.js';
 import { mailChanged } from '../mailState.js';
 import { selectDraft, selectDraftEdits, selectMailSettings } from './composeSelectors.js';
-import {
-  announceDraft,
-  deleteDraft,
-  getDraftKey,
-  getPartKey,
-  runDraftTask,
-  writeDraftChanges,
-} from './draftStorage.js';
+import { announceDraft, deleteDraft, getDraftKey, getPartKey, writeDraft } from './draftStorage.js';
 
 const LIFETIMES_BY_STATUS = { new: DAY_MS, discarded: MINUTE_MS };
 
@@ -33,18 +26,15 @@ export function createStatusFields(status, { clock }) {
   return { status, updatedAt, expiresAt: lifetimeMs && updatedAt + lifetimeMs };
 }
 
-function changeDraft(id, status, getChanges = () => ({})) {
-  return async (dispatch, getState, { services }) => {
-    const getFields = (draft) => ({
-      ...getChanges(draft),
-      ...createStatusFields(status, services),
-    });
-    const isChanged = await dispatch(
-      runDraftTask(({ scope }) => writeDraftChanges(scope, id, getFields)),
+function changeDraft(id, status, { getChanges, ...options } = {}) {
+  return (dispatch, getState, { services }) =>
+    dispatch(
+      writeDraft(
+        id,
+        (draft) => ({ ...getChanges?.(draft), ...createStatusFields(status, services) }),
+        options,
+      ),
     );
-    await dispatch(announceDraft(id));
-    return isChanged;
-  };
 }
 
 /**
@@ -81,40 +71,13 @@ export function createDraft(fields) {
   };
 }
 
-function setDraftEdits(id, edits) {
-  return (dispatch, getState) => {
-    const draftEdits = new Map(getState().mail.draftEdits);
-    if (edits) draftEdits.set(id, edits);
-    else draftEdits.delete(id);
-    dispatch(mailChanged({ draftEdits }));
-  };
-}
-
-const storedEdits = new WeakSet();
-
 /**
  * Stores a draft's edits. Those made during one write share the next.
  * @param {string} id
  * @returns {Function} A thunk. If it rejects, the edits stay in memory.
  */
 export function saveDraft(id) {
-  return async (dispatch, getState, { services }) => {
-    let edits;
-    await dispatch(
-      runDraftTask(async ({ scope }) => {
-        edits = selectDraftEdits(getState(), id);
-        if (!edits || storedEdits.has(edits)) return;
-        await writeDraftChanges(scope, id, () => ({
-          ...edits,
-          ...createStatusFields('edited', services),
-        }));
-        storedEdits.add(edits);
-      }),
-    );
-    if (!edits) return;
-    await dispatch(announceDraft(id));
-    if (selectDraftEdits(getState(), id) === edits) dispatch(setDraftEdits(id, null));
-  };
+  return changeDraft(id, 'edited', { requiresEdits: true });
 }
 
 /**
@@ -136,7 +99,7 @@ export function updateDraft(id, changes) {
       const getSignature = ({ accountId }) => selectMailSettings(state, accountId).signature;
       edits.text = replaceSignature(draft.text, getSignature(draft), getSignature(changes));
     }
-    dispatch(setDraftEdits(id, edits));
+    dispatch(mailChanged({ draftEdits: new Map(state.mail.draftEdits).set(id, edits) }));
     await dispatch(saveDraft(id));
   };
 }
@@ -147,10 +110,8 @@ export function updateDraft(id, changes) {
  * @returns {Function} A thunk that resolves to `{undoThunk}`.
  */
 export function discardDraft(id) {
-  return async (dispatch, getState) => {
-    const edits = selectDraftEdits(getState(), id);
-    await dispatch(changeDraft(id, 'discarded', () => edits));
-    dispatch(setDraftEdits(id, null));
+  return async (dispatch) => {
+    await dispatch(changeDraft(id, 'discarded'));
     return { undoThunk: changeDraft(id, 'edited') };
   };
 }
@@ -180,11 +141,8 @@ function addAttachment(draftId, { name, contentType, byteCount, readBase64 }) {
     await writeBlob(scope, key, await readBase64());
     let isAdded = false;
     try {
-      isAdded = await dispatch(
-        changeDraft(draftId, 'edited', ({ attachments }) => ({
-          attachments: [...attachments, attachment],
-        })),
-      );
+      const getChanges = ({ attachments }) => ({ attachments: [...attachments, attachment] });
+      isAdded = await dispatch(changeDraft(draftId, 'edited', { getChanges }));
     } finally {
       if (!isAdded) await removeBlobs(scope, key);
     }
@@ -228,16 +186,14 @@ export function addAttachments(draftId, files) {
 export function removeAttachment(draftId, file) {
   return async (dispatch, getState, { runtime }) => {
     const { scope } = getAccountStorage(runtime);
-    await dispatch(saveDraft(draftId));
-    const isRemoved = await dispatch(
-      changeDraft(draftId, 'edited', ({ attachments, source }) => ({
-        attachments: attachments.filter(({ id }) => id !== file.id),
-        source: source && {
-          ...source,
-          attachments: source.attachments.filter(({ index }) => index !== file.index),
-        },
-      })),
-    );
+    const getChanges = ({ attachments, source }) => ({
+      attachments: attachments.filter(({ id }) => id !== file.id),
+      source: source && {
+        ...source,
+        attachments: source.attachments.filter(({ index }) => index !== file.index),
+      },
+    });
+    const isRemoved = await dispatch(changeDraft(draftId, 'edited', { getChanges }));
     if (isRemoved && file.id) await removeBlobs(scope, getPartKey(draftId, file.id));
   };
 }

@@ -1,6 +1,6 @@
 import { SPACING } from '@daysheaf/config';
 import { joinLines, listDraftFiles, listDraftRecipients } from '@daysheaf/core/mail';
-import { Button, FormField, IconButton, ListGroup, ListRow, useFormatter } from '@daysheaf/ui';
+import { FormField, IconButton, ListGroup, ListRow, Touchable, useFormatter } from '@daysheaf/ui';
 import { PlainInput } from '@daysheaf/ui/mail';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -80,13 +80,12 @@ const DraftFields = ({ draft, accounts, errors, onChange, onRemoveFile }) => {
       <FormField error={errors.text}>
         <ListGroup>
           <FromField accounts={accounts} accountId={draft.accountId} onChange={onChange} />
-          {renderRecipients('to', {
-            label: 'To',
-            autoFocus: !startsInBody,
-            accessory: !showsCopies && (
-              <Button variant="plain" label="Cc/Bcc" onPress={() => setAreCopiesRequested(true)} />
-            ),
-          })}
+          {renderRecipients('to', { label: 'To', autoFocus: !startsInBody })}
+          {!showsCopies && (
+            <Touchable aria-label="Cc/Bcc" onPress={() => setAreCopiesRequested(true)}>
+              <HeaderRow label="Cc/Bcc" />
+            </Touchable>
+          )}
           {showsCopies && renderRecipients('cc', { label: 'Cc', autoFocus: areCopiesRequested })}
           {showsCopies && renderRecipients('bcc', { label: 'Bcc' })}
           <HeaderRow label="Subject" error={errors.subject}>
@@ -117,7 +116,7 @@ const DraftFields = ({ draft, accounts, errors, onChange, onRemoveFile }) => {
 };
 
 const styles = StyleSheet.create({
-  subject: { flex: 1, minWidth: 0 },
+  subject: { flex: 1, minWidth: 0, marginRight: SPACING.ms },
   body: { minHeight: 200, padding: SPACING.md },
 });
 

@@ -1,4 +1,4 @@
-import { SPACING } from '@daysheaf/config';
+import { RADII, SPACING } from '@daysheaf/config';
 import { Icon, ListRow, Text, Touchable } from '@daysheaf/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +56,15 @@ const FromField = ({ accounts, accountId, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.ms },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.ms,
+    borderRadius: RADII.tag,
+  },
   value: { flex: 1 },
 });
 

@@ -45,8 +45,8 @@ const DraftSummary = ({ draft }) => {
       <Text variant="small" numberOfLines={2}>
         {describeRecipients([...draft.to, ...draft.cc, ...draft.bcc])}
       </Text>
-      <Text variant="caption" tone="textMuted">
-        {[account?.address, formatInstant(draft.updatedAt)].filter(Boolean).join(' · ')}
+      <Text variant="caption" tone="textMuted" numberOfLines={1}>
+        {[formatInstant(draft.updatedAt), account?.address].filter(Boolean).join(' · ')}
       </Text>
       {text !== '' && (
         <Text variant="small" tone="textMuted" numberOfLines={3}>

@@ -1,4 +1,4 @@
-import { SPACING } from '@daysheaf/config';
+import { LAYOUT } from '@daysheaf/config';
 import {
   formatRecipient,
   isValidMailAddress,
@@ -26,7 +26,7 @@ function isEntryComplete(text) {
 }
 
 /** To, Cc or Bcc: chips, and an input that suggests addresses from the cached mail. */
-const RecipientField = ({ label, field, draft, error, accessory, autoFocus, onChange }) => {
+const RecipientField = ({ label, field, draft, error, autoFocus, onChange }) => {
   const styles = useStyles();
   const listId = useId();
   const inputRef = useRef(null);
@@ -119,10 +119,9 @@ const RecipientField = ({ label, field, draft, error, accessory, autoFocus, onCh
             onKeyPress={handleKeyPress}
             onSubmitEditing={acceptInput}
             onBlur={addTypedRecipients}
-            style={[styles.input, text.length > 2 && styles.filledInput]}
+            style={[styles.input, text !== '' && styles.filledInput]}
           />
         </View>
-        {accessory}
       </HeaderRow>
       {suggestions.length > 0 && (
         <View
@@ -153,9 +152,10 @@ const RecipientField = ({ label, field, draft, error, accessory, autoFocus, onCh
 };
 
 const useStyles = createStylesHook((colours) => ({
-  entries: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  input: { flexGrow: 1, width: SPACING.lg },
-  filledInput: { width: 240, maxWidth: '100%' },
+  // The empty input reaches into this padding, so it never needs a line of its own.
+  entries: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', paddingRight: LAYOUT.touchTarget },
+  input: { flexGrow: 1, width: LAYOUT.touchTarget, marginRight: -LAYOUT.touchTarget },
+  filledInput: { width: 200 },
   activeSuggestion: { backgroundColor: colours.accentFaintFill },
 }));
 

@@ -10,7 +10,7 @@ import {
   withdrawMessage,
 } from '@daysheaf/store/mail';
 import { showToast } from '@daysheaf/ui';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../../context/ServicesContext.js';
 import { describeFailure } from '../../../shared/describeFailure.js';
@@ -36,6 +36,14 @@ export function useDraftActions(id, onClose) {
   const isOffline = useSelector(selectIsOffline);
   const { runAction, pendingName, failure, clearFailure } = useAsyncAction();
   const [saveFailure, setSaveFailure] = useState(null);
+
+  // While an action waits for storage, another record can replace this one in the pane.
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => void (isMountedRef.current = false);
+  }, []);
+  const closeEditor = () => isMountedRef.current && onClose();
 
   const trackSave = (thunk) =>
     dispatch(thunk).then(
@@ -65,7 +73,7 @@ export function useDraftActions(id, onClose) {
     sendAndClose: () =>
       runAction('send', async () => {
         await dispatch(sendDraft(id));
-        onClose();
+        closeEditor();
         showToast({
           message: isOffline ? 'Your message will be sent when you’re online' : 'Sending…',
           durationMs: MAIL.undoSendMs,
@@ -75,12 +83,12 @@ export function useDraftActions(id, onClose) {
     discardAndClose: () =>
       runAction('discard', async () => {
         await discardWithUndo(id);
-        onClose();
+        closeEditor();
       }),
     saveAndClose: () =>
       runAction('close', async () => {
         const isKept = await dispatch(closeDraft(id));
-        onClose();
+        closeEditor();
         if (isKept) showToast({ message: 'Saved to Drafts' });
       }),
   };
