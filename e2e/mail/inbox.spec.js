@@ -21,6 +21,7 @@ import {
   leaveAndReturn,
   listSubjects,
   openMailbox,
+  openMessage,
   test,
 } from '../pages/mail.js';
 
@@ -129,6 +130,11 @@ test('pages, filters and searches accounts of different volume', async ({
   await expectSubjects(page, ['Café booking', 'Quiet and old']);
   await getCheckbox(page, 'Unread').click();
   await expectSubjects(page, ['Café booking']);
+  const pane = await openMessage(page, 'Café booking');
+  await expect(page.getByRole('tab', { name: 'Mail', exact: true })).toBeAttached();
+  await expectSubjects(page, ['Café booking']);
+  await getButton(pane, 'Close').click();
+  await expectSubjects(page, []);
   await getCheckbox(page, 'Unread').click();
 
   await getButton(page, 'Search').or(page.getByRole('searchbox')).click();

@@ -40,6 +40,7 @@ export const LIMITS = Object.freeze({
   mailSenderNameLength: 100,
   mailSignatureLength: 2_000,
   mailQueryLength: 200,
+  mailSelectionCount: 500,
 });
 
 /** Parameters of sign-in by e-mailed code. */

@@ -43,7 +43,11 @@ const MailRow = (props) => {
     <View
       onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse')}
       onPointerLeave={() => setIsHovered(false)}
-      style={[styles.row, (isCurrent || isSelected) && styles.highlighted]}
+      style={[
+        styles.row,
+        isHovered && styles.hovered,
+        (isCurrent || isSelected) && styles.highlighted,
+      ]}
     >
       {onToggle && (
         <Touchable
@@ -52,6 +56,7 @@ const MailRow = (props) => {
           aria-checked={Boolean(isSelected)}
           onPress={onToggle}
           style={styles.checkbox}
+          activeStyle={styles.transparent}
         >
           <Avatar
             name={name}
@@ -66,6 +71,7 @@ const MailRow = (props) => {
         onPress={isSelecting ? onToggle : onOpen}
         onLongPress={onToggle}
         style={[styles.content, onToggle && styles.contentAfterCheckbox]}
+        activeStyle={styles.transparent}
       >
         <View style={styles.line}>
           {isUnread && <View style={styles.unreadDot} />}
@@ -98,7 +104,9 @@ const MailRow = (props) => {
 
 const useStyles = createStylesHook((colours) => ({
   row: { flexDirection: 'row', backgroundColor: colours.card },
-  highlighted: { backgroundColor: colours.accentFaintFill },
+  hovered: { backgroundColor: colours.hoverFill },
+  highlighted: { backgroundColor: colours.accentFill },
+  transparent: { backgroundColor: colours.transparent },
   checkbox: { width: 52, alignItems: 'center', paddingTop: SPACING.ms },
   content: { flex: 1, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.ms },
   contentAfterCheckbox: { paddingLeft: 2 },

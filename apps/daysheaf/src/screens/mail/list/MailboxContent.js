@@ -1,7 +1,7 @@
-import { loadMoreMail, selectDrafts, selectMailList, watchMailView } from '@daysheaf/store/mail';
+import { loadMoreMail, selectDrafts, watchMailView } from '@daysheaf/store/mail';
 import { Button, ListRow, Spinner } from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useMessageActions } from '../actions/useMessageActions.js';
@@ -11,6 +11,7 @@ import DraftRow from './DraftRow.js';
 import EmptyMailbox from './EmptyMailbox.js';
 import MessageRow from './MessageRow.js';
 import SelectionBar from './SelectionBar.js';
+import { useMailList } from './useMailList.js';
 import { useSelection } from './useSelection.js';
 
 const FOOTER_ROW = { key: 'footer', type: 'footer' };
@@ -27,10 +28,7 @@ const MailboxContent = ({ view, mailbox, isRefreshing, onRefresh }) => {
   const dispatch = useDispatch();
   const badges = useAccountBadges();
   const drafts = useSelector(selectDrafts);
-  const { messages, hasMore, isLoading, isSearchingServers } = useSelector((state) =>
-    selectMailList(state, view),
-  );
-  const openParams = useNavigationState((state) => state.routes[1]?.params);
+  const { messages, openKey, hasMore, isLoading, isSearchingServers } = useMailList(view);
   const { selectedMessages, selectedKeys, toggleKey, selectAll, clearSelection } = useSelection(
     messages,
     view,
@@ -65,7 +63,7 @@ const MailboxContent = ({ view, mailbox, isRefreshing, onRefresh }) => {
         message={row}
         listFolderId={view.folderId}
         badge={getBadge(row)}
-        isCurrent={row.reference === openParams?.reference && row.accountId === openParams.id}
+        isCurrent={row.key === openKey}
         isSelected={selectedMessages.length > 0 ? selectedKeys.has(row.key) : undefined}
         getActions={getActions}
         onToggle={toggleKey}
@@ -90,6 +88,7 @@ const MailboxContent = ({ view, mailbox, isRefreshing, onRefresh }) => {
       {selectedMessages.length > 0 && (
         <SelectionBar
           selectedCount={selectedMessages.length}
+          listedCount={messages.length}
           actions={getActions(selectedMessages)}
           onSelectAll={selectAll}
           onClear={clearSelection}

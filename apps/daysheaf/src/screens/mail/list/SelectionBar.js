@@ -1,12 +1,14 @@
-import { SPACING } from '@daysheaf/config';
+import { LIMITS, SPACING } from '@daysheaf/config';
 import { ContentColumn, createStylesHook, IconButton, Text, useFormatter } from '@daysheaf/ui';
 import { View } from 'react-native';
 import { pickActions } from '../actions/createMessageActions.js';
 
 /** The actions for the selected messages. It is below the list, so that no row moves. */
-const SelectionBar = ({ selectedCount, actions, onSelectAll, onClear }) => {
+const SelectionBar = ({ selectedCount, listedCount, actions, onSelectAll, onClear }) => {
   const styles = useStyles();
   const { formatNumber } = useFormatter();
+  const limit = LIMITS.mailSelectionCount;
+  const selectAllLabel = listedCount > limit ? `Select the newest ${limit}` : 'Select all';
   return (
     <View role="toolbar" aria-label="Selection" style={styles.bar}>
       <ContentColumn direction="wrap" style={styles.content}>
@@ -14,7 +16,7 @@ const SelectionBar = ({ selectedCount, actions, onSelectAll, onClear }) => {
         <Text role="status" variant="smallLabel" style={styles.count}>
           {formatNumber(selectedCount)} selected
         </Text>
-        <IconButton icon="checkmark-done" label="Select all" onPress={onSelectAll} />
+        <IconButton icon="checkmark-done" label={selectAllLabel} onPress={onSelectAll} />
         {pickActions(actions, ['file', 'delete', 'more']).map((action) => (
           <IconButton key={action.label} {...action} />
         ))}

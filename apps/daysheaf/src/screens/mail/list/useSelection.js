@@ -1,3 +1,4 @@
+import { LIMITS } from '@daysheaf/config';
 import { useCallback, useMemo, useState } from 'react';
 
 const EMPTY_SELECTION = { view: null, keys: new Set() };
@@ -32,7 +33,8 @@ export function useSelection(messages, view) {
         }),
       [updateKeys],
     ),
-    selectAll: () => updateKeys(() => new Set(messages.map(({ key }) => key))),
+    selectAll: () =>
+      updateKeys(() => new Set(messages.slice(0, LIMITS.mailSelectionCount).map(({ key }) => key))),
     clearSelection: useCallback(() => updateKeys(() => EMPTY_SELECTION.keys), [updateKeys]),
   };
 }

@@ -24,7 +24,7 @@ const Body = ({ message, body }) => {
       <AttachmentList message={message} attachments={body.attachments} />
       {body.hasRemoteContent && !allowsRemoteContent && (
         <Notice
-          message="Images are blocked, so the sender can’t tell that you opened this."
+          message="Images are blocked for your privacy."
           action={{ label: 'Show images', onPress: () => setAllowsRemoteContent(true) }}
         />
       )}
