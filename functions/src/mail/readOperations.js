@@ -2,7 +2,7 @@ import { MAIL } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { parseMessage, readMessageParts } from './message/parseMessage.js';
 
-// A response holds 32 MB, and the body that passes this bound can add about 6 MB.
+// Leaves room in a response of 32 MB for the one body that passes this bound.
 const BATCH_BYTES = 4_000_000;
 const BATCH_DURATION_MS = MAIL.timeoutMs / 6;
 // A multiple of 3, so that the chunks' Base64 concatenates.
