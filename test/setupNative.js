@@ -10,3 +10,4 @@ jest.mock(
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -32,4 +32,4 @@ export {
   updateDraft,
 } from './compose/draftThunks.js';
 export { sendDraft, sendMessage, withdrawMessage } from './compose/sendThunks.js';
-export { answerInvitation, selectInvitationState } from './invitations.js';
+export { answerInvitation, removeInvitedEvent, selectInvitationState } from './invitations.js';

@@ -1,12 +1,14 @@
 import { LIMITS } from '@daysheaf/config';
-import { getZoneConverter, hasCalendar } from '@daysheaf/core';
+import { getZoneConverter } from '@daysheaf/core';
+import { waitForState } from '../background/subscriptions.js';
 import {
   selectEventDetailsReader,
   selectOccurrenceReader,
   selectSourceProblems,
 } from '../calendar/calendarSelectors.js';
-import { deleteEvent, refreshCalendars } from '../calendar/calendarThunks.js';
 import { importCalendarFile } from '../calendar/importCalendarFile.js';
+import { syncCalendarAccount } from '../calendar/provider/accountSync.js';
+import { isIndexOutdated, selectDeviceIndex } from '../calendar/provider/eventCache.js';
 import { replyToEvent } from '../calendar/provider/providerEdits.js';
 import { selectClock } from '../clock/clockSlice.js';
 import { selectUserPreference } from '../preferences/preferencesSlice.js';
@@ -16,6 +18,7 @@ import { sendMessage } from './compose/sendThunks.js';
 
 /** @typedef {import('@daysheaf/core/mail').MailInvitation} MailInvitation */
 
+const DOWNLOAD_TIMEOUT_MS = 10_000;
 const SUBJECT_PREFIXES = { accepted: 'Accepted', tentative: 'Tentative', declined: 'Declined' };
 
 // A rescheduled event needs a new reply.
@@ -31,7 +34,7 @@ const getScope = ({ isSeries, calendarText }) =>
  * @param {MailInvitation} invitation
  * @returns {{period: {allDay: boolean, startMs: number, endMs: number}, range: object,
  *   conflicts: object[], isCalendarComplete: boolean, response: string | null,
- *   providerEvent?: object, ownEvent?: object}} The last two are `{reference, scope}`.
+ *   providerCopy?: object, hasOwnCopy: boolean}}
  */
 export function selectInvitationState(state, invitation) {
   const { title, allDay, start, end } = invitation.fields;
@@ -47,7 +50,6 @@ export function selectInvitationState(state, invitation) {
   const providerCopy = occurrences.find(
     (other) => isSameEvent(other) && selectEventDetailsReader(state)(other)?.canReply,
   );
-  const createTarget = (reference) => reference && { reference, scope: getScope(invitation) };
   return {
     period: { allDay, startMs, endMs },
     range,
@@ -57,8 +59,20 @@ export function selectInvitationState(state, invitation) {
     isCalendarComplete: selectSourceProblems(state, range).length === 0,
     response:
       providerCopy?.response ?? selectUserPreference(state, getResponseKey(invitation)) ?? null,
-    providerEvent: createTarget(providerCopy),
-    ownEvent: createTarget(occurrences.find(isOwnCopy)),
+    providerCopy,
+    hasOwnCopy: occurrences.some(isOwnCopy),
+  };
+}
+
+function refreshEvents(accountId) {
+  const isCurrent = (state) =>
+    !isIndexOutdated(
+      selectDeviceIndex(state, accountId),
+      selectRecord(state, 'accounts', accountId) ?? {},
+    );
+  return async (dispatch) => {
+    await dispatch(syncCalendarAccount(accountId));
+    await dispatch(waitForState(isCurrent, DOWNLOAD_TIMEOUT_MS));
   };
 }
 
@@ -69,10 +83,19 @@ function replyByMail({ accountId, invitation: { organiser, fields, calendarText 
   return sendMessage({ accountId, message: { to: [organiser], subject, text, invitationReply } });
 }
 
-function importInvitation({ calendarText }) {
+function importText(calendarText) {
   const bytes = new TextEncoder().encode(calendarText);
   const readBytes = async () => bytes;
   return importCalendarFile({ name: 'Invitations.ics', byteCount: bytes.length, readBytes });
+}
+
+/**
+ * Removes an invitation's event or occurrence from the own calendar, wherever it is by now.
+ * @param {MailInvitation} invitation
+ * @returns {Function} A thunk.
+ */
+export function removeInvitedEvent({ calendarText }) {
+  return importText(calendarText.replace(/^METHOD\b.*/im, 'METHOD:CANCEL'));
 }
 
 /**
@@ -83,17 +106,18 @@ function importInvitation({ calendarText }) {
  */
 export function answerInvitation({ message: { accountId }, invitation, response }) {
   return async (dispatch, getState) => {
-    const readState = () => selectInvitationState(getState(), invitation);
-    const account = selectRecord(getState(), 'accounts', accountId);
+    const findProviderCopy = () => selectInvitationState(getState(), invitation).providerCopy;
     // Mail usually arrives before the next sync of the calendar.
-    if (!readState().providerEvent && hasCalendar(account)) {
-      await dispatch(refreshCalendars({ accountId }));
-    }
-    const { providerEvent, ownEvent } = readState();
-    if (providerEvent) return dispatch(replyToEvent({ ...providerEvent, response }));
+    if (!findProviderCopy()) await dispatch(refreshEvents(accountId));
+    const reference = findProviderCopy();
+    if (reference)
+      return dispatch(replyToEvent({ reference, scope: getScope(invitation), response }));
 
-    if (response !== 'declined') await dispatch(importInvitation(invitation));
-    else if (ownEvent) await dispatch(deleteEvent(ownEvent));
+    await dispatch(
+      response === 'declined'
+        ? removeInvitedEvent(invitation)
+        : importText(invitation.calendarText),
+    );
     await dispatch(replyByMail({ accountId, invitation, response }));
     return dispatch(setUserPreference(getResponseKey(invitation), response));
   };

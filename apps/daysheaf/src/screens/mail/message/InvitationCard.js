@@ -1,6 +1,6 @@
 import { SPACING } from '@daysheaf/config';
-import { deleteEvent, loadCalendarRange } from '@daysheaf/store';
-import { answerInvitation, selectInvitationState } from '@daysheaf/store/mail';
+import { loadCalendarRange } from '@daysheaf/store';
+import { answerInvitation, removeInvitedEvent, selectInvitationState } from '@daysheaf/store/mail';
 import { ListGroup, ListRow, Notice, SegmentedControl, useFormatter } from '@daysheaf/ui';
 import isEqual from 'fast-deep-equal';
 import { useEffect } from 'react';
@@ -41,7 +41,7 @@ const InvitationCard = ({ message, invitation }) => {
   const dispatch = useDispatch();
   const formatter = useFormatter();
   const { runAction, pendingName, failure } = useAsyncAction();
-  const { period, range, response, ownEvent, ...conflictState } = useSelector(
+  const { period, range, response, hasOwnCopy, ...conflictState } = useSelector(
     (state) => selectInvitationState(state, invitation),
     isEqual,
   );
@@ -54,7 +54,7 @@ const InvitationCard = ({ message, invitation }) => {
   const isRequest = method === 'request';
   const sendReply = (value) =>
     runAction(value, () => dispatch(answerInvitation({ message, invitation, response: value })));
-  const removeEvent = () => runAction('remove', () => dispatch(deleteEvent(ownEvent)));
+  const removeEvent = () => runAction('remove', () => dispatch(removeInvitedEvent(invitation)));
 
   return (
     <View role="group" aria-label={METHOD_NAMES[method]}>
@@ -81,7 +81,7 @@ const InvitationCard = ({ message, invitation }) => {
             />
           </View>
         )}
-        {method === 'cancel' && ownEvent && (
+        {method === 'cancel' && hasOwnCopy && (
           <ListRow
             icon="trash-outline"
             tone="error"
