@@ -111,8 +111,7 @@ export function sendDraft(id, { holdMs = MAIL.undoSendMs } = {}) {
  */
 export function sendMessage({ accountId, message }) {
   return async (dispatch) => {
-    const thread = message.thread && { ...message.thread, accountId };
-    const id = await dispatch(createDraft({ ...message, accountId, thread }));
+    const id = await dispatch(createDraft({ ...message, accountId }));
     await dispatch(sendDraft(id, { holdMs: 0 }));
   };
 }
