@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createEntitledUser } from './calendar/testSupport/connectTestAccount.js';
 import { CALLABLES } from './createFunctions.js';
 import { createOutgoingMessage } from './mail/testSupport/createOutgoingMessage.js';
 import {
@@ -147,7 +148,7 @@ describe.each(ACCOUNT_CALLABLES)('%s', (name) => {
 });
 
 test.each(Object.keys(CALLABLES))('%s refuses invalid arguments', async (name) => {
-  const user = await createUser();
+  const user = await createEntitledUser();
   for (const data of ['text', 7, { uid: 'other' }, ...INVALID_ARGUMENTS[name]]) {
     expect([data, await getOutcome(user.call(name, data))]).toEqual([data, 'invalidArgument']);
   }
