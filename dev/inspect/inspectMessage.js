@@ -5,6 +5,10 @@ const USAGE = 'Usage: node dev/inspect.js message FILE';
 const MAIL_HEADER_PATTERN =
   /^(?:from|to|subject|date|message-id|received|mime-version|content-type)[ \t]*:/im;
 
+// Servers never deliver lines that end in CR alone, but some editors save them.
+const convertCarriageReturns = (bytes) =>
+  bytes.includes('\n') ? bytes : bytes.map((byte) => (byte === 0x0d ? 0x0a : byte));
+
 function assertMessage(bytes, filePath) {
   const text = bytes.toString('utf8', 0, 1_000_000).trimStart();
   if (!text) throw new Error(`'${filePath}' is empty`);
@@ -24,7 +28,7 @@ function assertMessage(bytes, filePath) {
 export async function inspectMessage(args) {
   if (args.length !== 1) throw new Error(USAGE);
   const [filePath] = args;
-  const bytes = await readFile(filePath);
+  const bytes = convertCarriageReturns(await readFile(filePath));
   assertMessage(bytes, filePath);
   const { subject, from, text, attachments, isShortened } = await parseMessage(bytes);
   if (isShortened) console.error(`'${filePath}' exceeds a size limit and was shortened`);

@@ -22,5 +22,5 @@ export function decodeSnippet({ content, encoding, charset, isHtml }) {
   const start = content.subarray(0, MAX_CONTENT_BYTES);
   const bytes = decodeTransferEncoding(start, encoding?.toLowerCase());
   const text = decodeCharset(bytes, charset).replace(/\ufffd$/, '');
-  return createSnippet(isHtml ? extractText(text.replace(/(?:&#?\w{0,10}|<\/?)$/, '')) : text);
+  return createSnippet(isHtml ? extractText(text.replace(/(?:&#?\w{0,10}|<[/!]?-?)$/, '')) : text);
 }

@@ -10,6 +10,8 @@ export const MESSAGE_LIMITS = Object.freeze({
   renderedLength: 7_000_000,
   renderTimeoutMs: 4_000,
   referenceCount: 50,
+  attachedMessageCount: 5,
+  attachedMessageBytes: 100_000,
   calendarBytes: 200_000,
   fileNameLength: 255,
 });

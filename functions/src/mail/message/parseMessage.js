@@ -1,6 +1,7 @@
 import { LIMITS } from '@daysheaf/config';
 import { parseInvitation } from '@daysheaf/formats/invitations';
 import { decode as decodeCharset } from 'libmime/lib/charset';
+import { formatTextBlock } from './html/formatPlainText.js';
 import { renderForDisplay, renderForForwarding } from './html/renderHtml.js';
 import { MESSAGE_LIMITS } from './messageLimits.js';
 import { normaliseLine, parseAddresses, parseSender, parseSubject } from './parseHeaders.js';
@@ -12,14 +13,14 @@ const CONTENT_TYPE_PATTERN = /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/;
 const CALENDAR_TYPES = ['text/calendar', 'application/ics'];
 
 function parseMessageIds(value = '') {
-  return (value.includes('<') ? value : `<${value}>`).match(MESSAGE_ID_PATTERN) ?? [];
+  return (value.includes('<') ? value : `<${value.trim()}>`).match(MESSAGE_ID_PATTERN) ?? [];
 }
 
 function readHeaders({ headerLines }) {
   const listValues = (name) =>
     headerLines
       .filter(({ key }) => key === name)
-      .map(({ line }) => line.slice(line.indexOf(':') + 1).trim());
+      .map(({ line }) => line.slice(line.indexOf(':') + 1));
   const readFirst = (name) => Buffer.from(listValues(name)[0] ?? '', 'latin1');
   const readAddresses = (name) =>
     parseAddresses(Buffer.from(listValues(name).join(', '), 'latin1'), LIMITS.mailRecipientCount);
@@ -58,6 +59,21 @@ function readInvitation(parts, timeZone) {
   return parseInvitation(decodeCharset(part.content, charset), { timeZone });
 }
 
+async function formatAttachedMessage({ content }) {
+  const mime = await readMime(content.subarray(0, MESSAGE_LIMITS.attachedMessageBytes));
+  const { from, subject } = readHeaders(mime);
+  const sender = `${from.name} <${from.address}>`.trim();
+  return `\n----- Attached message -----\nFrom: ${sender}\nSubject: ${subject}\n\n${readContent(mime).text}`;
+}
+
+// A device may have no app that opens an attached message, so its text is shown below the body.
+function readAttachedMessages(parts) {
+  const messageParts = parts.filter(({ contentType }) => contentType === 'message/rfc822');
+  return Promise.all(
+    messageParts.slice(0, MESSAGE_LIMITS.attachedMessageCount).map(formatAttachedMessage),
+  );
+}
+
 /**
  * Parses a message for display. A malformed one gives whatever can be read of it.
  * @param {Buffer} raw
@@ -77,7 +93,9 @@ export async function parseMessage(raw, { timeZone = 'UTC' } = {}) {
     .filter((part) => part.filename || !(invitation && isCalendarPart(part)))
     .map((part) => ({ ...describePart(part, inlineIndexes), byteCount: part.content.length }));
   const { text, isShortened } = content;
-  return { ...headers, text, ...display, isShortened, attachments, invitation };
+  const attachedTexts = await readAttachedMessages(mime.parts);
+  const html = display.html + attachedTexts.map((item) => formatTextBlock(item)).join('');
+  return { ...headers, text, ...display, html, isShortened, attachments, invitation };
 }
 
 /**

@@ -7,8 +7,8 @@ import { parseHtml } from './htmlTree.js';
 const CALL_SCRIPT = new Script('callback()');
 const context = createContext();
 
-// The HTML and CSS parsers take quadratic or exponential time on some inputs, and only a script's
-// timeout can interrupt synchronous code.
+// The HTML and CSS parsers take quadratic time on some inputs, and only a script's timeout
+// can interrupt synchronous code.
 function callWithTimeout(callback) {
   context.callback = callback;
   try {

@@ -10,6 +10,7 @@ const PROPERTY_PATTERN = /^-{0,2}[a-z][\w-]*$/i;
 const REMOVED_PROPERTY_PATTERN =
   /^(?:mso-|(?:-\w+-)?(?:animation|transition|behavior|binding|color-scheme|scroll-snap))/;
 const IMAGE_PROPERTY_PATTERN = /^(?:background|list-style)(?:-image)?$/;
+const GENERIC_FONT_PATTERN = /serif|monospace|inherit|initial|unset|revert/i;
 // None of these can name a resource, unlike image-set(), src() or an escaped url().
 const FUNCTION_PATTERN =
   /^(?:rgba?|hsla?|hwb|(?:ok)?l(?:ab|ch)|color(?:-mix)?|calc|min|max|clamp|var|rect|minmax|repeat|(?:translate|scale|rotate)[xy]?|(?:-webkit-)?(?:repeating-)?(?:linear|radial|conic)-gradient)$/i;
@@ -48,8 +49,11 @@ function formatDeclaration(declaration, policy) {
   }
   const value = generate(declaration.value);
   if (property === 'position' && !/^(?:static|relative|absolute)$/i.test(value)) return '';
+  // Mail often names only a font of its sender's system, for which browsers substitute a serif.
+  const needsFallback = property === 'font-family' && !GENERIC_FONT_PATTERN.test(value);
+  const fallback = needsFallback ? ',sans-serif' : '';
   const priority = declaration.important ? '!important' : '';
-  return `${declaration.property}:${policy.adaptColour(property, value)}${priority};`;
+  return `${declaration.property}:${policy.adaptColour(property, value)}${fallback}${priority};`;
 }
 
 const formatChildren = ({ children }, formatChild, policy) =>

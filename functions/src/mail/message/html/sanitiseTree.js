@@ -94,5 +94,7 @@ export function sanitiseTree({ body, styleSheets }, policy) {
   }
   const html = sanitizeHtml(formatHtml(body), { ...OPTIONS, transformTags: { '*': transformTag } });
   const css = styleSheets.map((styleSheet) => sanitiseStyleSheet(styleSheet, policy)).join('');
-  return `${css && `<style>${css}</style>`}<div class="${ROOT_CLASS}">${html}</div>`;
+  // The browser would drop a line break that directly follows the start tag of a `pre`.
+  const content = html.replace(/<pre[^>]*>(?=\n)/g, '$&\n');
+  return `${css && `<style>${css}</style>`}<div class="${ROOT_CLASS}">${content}</div>`;
 }

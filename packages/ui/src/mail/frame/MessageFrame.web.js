@@ -23,18 +23,24 @@ const MessageFrame = ({ html, hasOwnColours, allowsRemoteContent, title, onOpenL
     const frame = frameRef.current;
     const options = { html, hasOwnColours, allowsRemoteContent, colours };
     const documentHtml = createFrameDocument({ ...options, platformCss: PLATFORM_CSS });
+    const connect = () => connectFrame(frame, (url) => openLink(url));
+    if (!allowsRemoteContent) {
+      // Unlike srcdoc, this needs no navigation, so the text is painted with the rest of the screen.
+      frame.contentDocument.open().write(documentHtml);
+      frame.contentDocument.close();
+      return connect();
+    }
+
+    // A blank frame inherits the app's policy, which forbids remote images; a loaded page does not.
     let disconnectFrame;
     function handleLoad() {
       disconnectFrame?.();
       if (!frame.contentDocument) return;
-      if (allowsRemoteContent) frame.contentDocument.documentElement.innerHTML = documentHtml;
-      if (!frame.contentDocument.body?.firstElementChild) return;
-      disconnectFrame = connectFrame(frame, (url) => openLink(url));
+      frame.contentDocument.documentElement.innerHTML = documentHtml;
+      disconnectFrame = connect();
     }
     frame.addEventListener('load', handleLoad);
-    // A srcdoc document inherits the app's policy, which forbids remote images; a page does not.
-    if (allowsRemoteContent) frame.contentWindow.location.replace(emptyPageUrl);
-    else frame.srcdoc = documentHtml;
+    frame.contentWindow.location.replace(emptyPageUrl);
     return () => {
       frame.removeEventListener('load', handleLoad);
       disconnectFrame?.();
@@ -51,7 +57,15 @@ const MessageFrame = ({ html, hasOwnColours, allowsRemoteContent, title, onOpenL
     // A frame is transparent only if it has the colour scheme of its document.
     colorScheme: isDark && !hasOwnColours ? 'dark' : 'light',
   };
-  return <iframe ref={frameRef} title={title} sandbox={SANDBOX} style={style} />;
+  return (
+    <iframe
+      key={allowsRemoteContent}
+      ref={frameRef}
+      title={title}
+      sandbox={SANDBOX}
+      style={style}
+    />
+  );
 };
 
 export default MessageFrame;
