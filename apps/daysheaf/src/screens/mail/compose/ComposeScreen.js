@@ -1,7 +1,16 @@
-import { validateDraft } from '@daysheaf/core/mail';
+import { listDraftFiles, validateDraft } from '@daysheaf/core/mail';
 import { selectMailAccounts } from '@daysheaf/store';
 import { loadDrafts, selectDraft } from '@daysheaf/store/mail';
-import { Button, DetailPane, Dialog, Notice, Stack, StatusMessage } from '@daysheaf/ui';
+import {
+  Button,
+  DetailPane,
+  Dialog,
+  Notice,
+  Stack,
+  StatusMessage,
+  Text,
+  useFormatter,
+} from '@daysheaf/ui';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,6 +36,7 @@ function describeEarlierSend({ status, sendFailure }) {
 
 const DraftEditor = ({ draft, actions, onClose }) => {
   const accounts = useSelector(selectMailAccounts);
+  const { formatCount } = useFormatter();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingSend, setIsConfirmingSend] = useState(false);
   const { pendingName, failure } = actions;
@@ -55,6 +65,7 @@ const DraftEditor = ({ draft, actions, onClose }) => {
   // The field that has an error can be scrolled out of view.
   const isInvalid = hasSubmitted && !isSendable(errors);
   const problem = failure?.message ?? (isInvalid && 'Not sent yet. Check the marked fields.');
+  const fileCount = listDraftFiles(draft).length;
   const warning = describeEarlierSend(draft);
   return (
     <DetailPane
@@ -75,6 +86,9 @@ const DraftEditor = ({ draft, actions, onClose }) => {
             isBusy={pendingName === 'attach'}
             onPress={actions.attachFiles}
           />
+          <Text role="status" variant="caption" tone="textMuted">
+            {fileCount > 0 && formatCount(fileCount, 'file')}
+          </Text>
           <Button
             variant="destructive"
             icon="trash-outline"

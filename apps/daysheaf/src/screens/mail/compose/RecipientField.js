@@ -18,11 +18,13 @@ import RecipientChip from './RecipientChip.js';
 // Phones have no role for a list of options.
 const LIST_ROLE = Platform.select({ web: 'listbox', default: 'list' });
 
+// Several addresses at once were pasted.
 function isEntryComplete(text) {
   const isInQuotes = text.split('"').length % 2 === 0;
-  return (
-    (!isInQuotes && /[,;\n]$/.test(text)) || (text.endsWith(' ') && isValidMailAddress(text.trim()))
-  );
+  const validCount = parseRecipients(text).filter(({ address }) =>
+    isValidMailAddress(address),
+  ).length;
+  return !isInQuotes && (/[,;\n]$/.test(text) || validCount > (text.endsWith(' ') ? 0 : 1));
 }
 
 /** To, Cc or Bcc: chips, and an input that suggests addresses from the cached mail. */
