@@ -22,6 +22,7 @@ async function sendDraft(page, title, fields) {
   }
   await getButton(editor, 'Send').click();
   await expect(editor).toBeHidden();
+  await getButton(page, 'Undo').click({ trial: true });
 }
 
 for (const provider of ['google', 'microsoft', 'imap']) {
@@ -46,9 +47,9 @@ for (const provider of ['google', 'microsoft', 'imap']) {
 
     await getButton(pane, 'Reply').click();
     await sendDraft(page, 'Reply', { Message: 'Signed, thank you.' });
-    await getButton(await openMessage(page, 'Lease'), 'Forward').click();
+    await getButton(pane, 'Forward').click();
     await sendDraft(page, 'Forward', { To: 'notary@example.net', Message: 'For your records.' });
-    await getButton(await openMessage(page, 'Lease'), 'Archive').click();
+    await getButton(pane, 'Archive').click();
     await expectSubjects(page, []);
     await leaveAndReturn(page);
 

@@ -11,8 +11,6 @@ import {
   setUpAppTests,
 } from './testSupport/renderApp.js';
 
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-
 setUpAppTests();
 
 const FILE = { name: 'a.txt', contentType: '', byteCount: 1, readBase64: async () => 'YQ==' };

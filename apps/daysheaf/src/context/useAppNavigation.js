@@ -8,8 +8,10 @@ export const NEW_RECORD_ID = 'new';
 /**
  * @returns {{
  *   openTool: (toolId: string, params?: object) => void,
- *   openRecordEditor: (target: {collection: string, id?: string, params?: object}) => void,
- * }} An editor opens beside or above the current screen; without `id` it creates a record.
+ *   openRecordEditor: (target: {collection: string, id?: string, params?: object,
+ *     isNested?: boolean}) => void,
+ * }} An editor opens beside or above the current screen; without `id` it creates a record. It
+ *   replaces an open record, unless `isNested`: then closing it returns there.
  */
 export function useAppNavigation() {
   const navigation = useNavigation();
@@ -18,11 +20,12 @@ export function useAppNavigation() {
     () => ({
       openTool: (toolId, params) =>
         navigation.navigate(toolId, { screen: 'Main', params, pop: true }),
-      openRecordEditor: ({ collection, id = NEW_RECORD_ID, params }) => {
+      openRecordEditor: ({ collection, id = NEW_RECORD_ID, params, isNested }) => {
         const { noun } = tools
           .flatMap(({ recordTypes = [] }) => recordTypes)
           .find((recordType) => recordType.collection === collection);
-        navigation.navigate('Record', { ...params, noun, id });
+        if (navigation.getState().index > 1) navigation.popToTop();
+        navigation[isNested ? 'push' : 'navigate']('Record', { ...params, noun, id });
       },
     }),
     [navigation, tools],

@@ -40,7 +40,7 @@ const RecordScreen = ({ route, navigation }) => {
       ? undefined
       : selectRecord(state, recordType.collection, id),
   );
-  const closeRecord = () => navigation.popToTop();
+  const closeRecord = () => navigation.pop();
 
   const isNew = id === NEW_RECORD_ID && recordType?.isCreatable;
   if (isNew || recordType?.isExternal || record?.deleted === false) {

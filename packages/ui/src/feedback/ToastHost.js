@@ -1,4 +1,5 @@
 import { LAYOUT, RADII, SPACING, UNDO_TIMEOUT_MS } from '@daysheaf/config';
+import { useLayoutEffect, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -10,6 +11,26 @@ import { createStylesHook } from '../theme/ThemeProvider.js';
 const CONFIRMATION_TIMEOUT_MS = 2_500;
 const TAB_BAR_CLEARANCE = 80;
 
+let toastState = { toast: null, modalCount: 0 };
+const listeners = new Set();
+
+function updateToastState(changes) {
+  toastState = { ...toastState, ...changes };
+  listeners.forEach((listener) => listener());
+}
+
+function addListener(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+const useToastState = () => useSyncExternalStore(addListener, () => toastState);
+
+function useBottomOffset() {
+  const clearance = useIsWideLayout() ? SPACING.lg : TAB_BAR_CLEARANCE;
+  return useSafeAreaInsets().bottom + clearance;
+}
+
 /**
  * Shows a message at the bottom of the window, replacing the previous one.
  * @param {{message: string, isError?: boolean, durationMs?: number,
@@ -17,7 +38,12 @@ const TAB_BAR_CLEARANCE = 80;
  */
 export function showToast(toast) {
   const defaultMs = toast.action || toast.isError ? UNDO_TIMEOUT_MS : CONFIRMATION_TIMEOUT_MS;
-  Toast.show({ type: 'message', visibilityTime: toast.durationMs ?? defaultMs, props: toast });
+  updateToastState({ toast });
+  Toast.show({
+    type: 'message',
+    visibilityTime: toast.durationMs ?? defaultMs,
+    onHide: () => toastState.toast === toast && updateToastState({ toast: null }),
+  });
 }
 
 /** Hides the current message. */
@@ -43,15 +69,36 @@ const ToastCard = ({ message, isError, action }) => {
   );
 };
 
-const TOAST_RENDERERS = {
-  message: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+const RootToast = () => {
+  const { toast, modalCount } = useToastState();
+  return toast && modalCount === 0 && <ToastCard {...toast} />;
 };
+const TOAST_RENDERERS = { message: ({ isVisible }) => isVisible && <RootToast /> };
 
 /** Renders the messages of `showToast`. */
-const ToastHost = () => {
-  const clearance = useIsWideLayout() ? SPACING.lg : TAB_BAR_CLEARANCE;
-  const bottomOffset = useSafeAreaInsets().bottom + clearance;
-  return <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={bottomOffset} />;
+const ToastHost = () => (
+  <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={useBottomOffset()} />
+);
+
+/**
+ * Takes over the current message in a modal, which covers `ToastHost`. A second host of the library
+ * would drop a message, and its Undo, when the modal opens or closes.
+ */
+export const ModalToast = () => {
+  const styles = useStyles();
+  const bottom = useBottomOffset();
+  const { toast } = useToastState();
+  useLayoutEffect(() => {
+    updateToastState({ modalCount: toastState.modalCount + 1 });
+    return () => updateToastState({ modalCount: toastState.modalCount - 1 });
+  }, []);
+  return (
+    toast && (
+      <View style={[styles.modalSlot, { bottom }]}>
+        <ToastCard {...toast} />
+      </View>
+    )
+  );
 };
 
 const useStyles = createStylesHook((colours) => ({
@@ -66,6 +113,12 @@ const useStyles = createStylesHook((colours) => ({
     borderRadius: RADII.card,
     backgroundColor: colours.hoverFill,
     boxShadow: `0 2px 12px ${colours.shadow}`,
+  },
+  modalSlot: {
+    position: 'absolute',
+    width: '100%',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
   },
   errorCard: { borderLeftColor: colours.error },
   message: { flex: 1, margin: SPACING.ms },

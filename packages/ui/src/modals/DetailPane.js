@@ -2,6 +2,7 @@ import { LAYOUT } from '@daysheaf/config';
 import { useRef } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalToast } from '../feedback/ToastHost.js';
 import { useIsWideLayout } from '../layout/useIsWideLayout.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import Overlay from './Overlay.js';
@@ -40,6 +41,7 @@ const DetailPane = ({ isExpanded, ...contentProps }) => {
       <Overlay label={title} onClose={onClose}>
         <View style={[styles.window, { paddingTop, paddingLeft, paddingRight }]}>
           <PaneContent {...contentProps} headerStyle={styles.windowHeader} />
+          <ModalToast />
         </View>
       </Overlay>
     );

@@ -1,9 +1,9 @@
-import { startMailWork } from '@daysheaf/store/mail';
+import { selectOutbox, startMailWork } from '@daysheaf/store/mail';
 import { showToast } from '@daysheaf/ui';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
-import { selectUnsentCount } from './list/selectUnsentCount.js';
+import { describeSendFailure } from './compose/sendTexts.js';
 
 /** Keeps mail current, and announces a failed send on whichever screen is open. */
 const MailWork = () => {
@@ -11,19 +11,16 @@ const MailWork = () => {
   const { openTool } = useAppNavigation();
   useEffect(() => dispatch(startMailWork()), [dispatch]);
 
-  const unsentCount = useSelector(selectUnsentCount);
-  const announcedCountRef = useRef(0);
-  const announceFailure = useEffectEvent(() =>
-    showToast({
-      message: 'There was a problem sending a message.',
-      isError: true,
-      action: { label: 'Outbox', onPress: () => openTool('mail', { folder: 'outbox' }) },
-    }),
-  );
+  const outbox = useSelector(selectOutbox);
+  const announcedIdsRef = useRef(new Set());
   useEffect(() => {
-    if (unsentCount > announcedCountRef.current) announceFailure();
-    announcedCountRef.current = unsentCount;
-  }, [unsentCount]);
+    for (const { commandId, failure } of outbox) {
+      if (!failure || announcedIdsRef.current.has(commandId)) continue;
+      announcedIdsRef.current.add(commandId);
+      const action = { label: 'Outbox', onPress: () => openTool('mail', { folder: 'outbox' }) };
+      showToast({ message: describeSendFailure(failure), isError: true, action });
+    }
+  }, [outbox, openTool]);
   return null;
 };
 

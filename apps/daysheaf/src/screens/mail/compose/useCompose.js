@@ -12,7 +12,8 @@ import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
  *   composeNew: (options?: {accountId?: string, mailtoUrl?: string}) => void,
  *   composeFrom: (mode: string, original: {message: object, body: object}) => void,
  *   openDraft: (id: string) => void,
- * }} Each opens the editor. `deriveDraft` lists the modes.
+ * }} Each opens the editor; closing one that was opened from a message returns there.
+ *   `deriveDraft` lists the modes.
  */
 export function useCompose() {
   const dispatchReporting = useReportingDispatch();
@@ -20,18 +21,21 @@ export function useCompose() {
   const { timeZone, formatDate, formatTime } = useFormatter();
   const { openRecordEditor } = useAppNavigation();
 
-  const openDraft = (id) => openRecordEditor({ collection: 'mailDrafts', id });
-  const openNewDraft = (fields) =>
-    dispatchReporting(async (dispatch) => openDraft(await dispatch(createDraft(fields))));
+  const openDraft = (id, isNested) => openRecordEditor({ collection: 'mailDrafts', id, isNested });
+  const openNewDraft = (fields, isNested) =>
+    dispatchReporting(async (dispatch) => openDraft(await dispatch(createDraft(fields)), isNested));
 
   return {
     openDraft,
     composeNew: ({ accountId, mailtoUrl } = {}) =>
-      openNewDraft({ accountId, ...(mailtoUrl && parseMailtoUrl(mailtoUrl)) }),
+      openNewDraft({ accountId, ...(mailtoUrl && parseMailtoUrl(mailtoUrl)) }, Boolean(mailtoUrl)),
     composeFrom(mode, { message, body }) {
       const date = getLocalDate(message.receivedAt, timeZone);
       const timeText = `${formatDate(date, 'withYear')} at ${formatTime(message.receivedAt)}`;
-      return openNewDraft(deriveDraft(mode, { message, body, accounts, timeText }));
+      return openNewDraft(
+        deriveDraft(mode, { message, body, accounts, timeText }),
+        mode !== 'continue',
+      );
     },
   };
 }

@@ -10,13 +10,9 @@ import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../context/useAppNavigation.js';
 import { useDelayedFlag } from '../../../shared/useDelayedFlag.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
-import { selectUnsentCount } from './selectUnsentCount.js';
 
 // Staleness and a queued message usually end within one request.
 const BRIEF_PROBLEM_DELAY_MS = 3_000;
-
-const selectQueuedCount = (state) =>
-  selectOutbox(state).filter(({ status }) => status === 'queued').length;
 
 function describeProblem({ reason, syncedAt }, { formatInstant }) {
   if (reason === 'needsReauth') return 'needs reconnecting';
@@ -48,8 +44,9 @@ const AccountNotice = ({ view, onRefresh }) => {
 
 const OutboxNotice = ({ onOpenOutbox }) => {
   const { formatCount } = useFormatter();
-  const unsentCount = useSelector(selectUnsentCount);
-  const queuedCount = useSelector(selectQueuedCount);
+  const outbox = useSelector(selectOutbox);
+  const unsentCount = outbox.filter(({ failure }) => failure).length;
+  const queuedCount = outbox.filter(({ status }) => status === 'queued').length;
   const isWaiting = useDelayedFlag(queuedCount > 0, BRIEF_PROBLEM_DELAY_MS);
   if (unsentCount === 0 && !isWaiting) return null;
   return (

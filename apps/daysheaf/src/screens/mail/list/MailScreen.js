@@ -1,11 +1,17 @@
 import { selectMailAccounts, selectMailSummary } from '@daysheaf/store';
-import { refreshMail, selectIsMailOffline, selectMailFolders } from '@daysheaf/store/mail';
+import {
+  loadDrafts,
+  refreshMail,
+  selectIsMailOffline,
+  selectMailFolders,
+} from '@daysheaf/store/mail';
 import { Button, StatusMessage, TitleBar, useFormatter } from '@daysheaf/ui';
-import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../context/useAppNavigation.js';
 import { useIsFirstSyncRunning } from '../../../shared/loadingState.js';
 import { useAsyncAction } from '../../../shared/useAsyncAction.js';
+import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
 import OutboxList from '../compose/OutboxList.js';
 import { useCompose } from '../compose/useCompose.js';
 import { getMailbox } from '../mailboxes.js';
@@ -42,7 +48,7 @@ function useSubtitle({ folderId, accountId }) {
 }
 
 const MailScreen = () => {
-  const dispatch = useDispatch();
+  const dispatch = useReportingDispatch();
   const { composeNew } = useCompose();
   const { runAction, pendingName } = useAsyncAction();
   const [searchText, setSearchText] = useState(null);
@@ -54,6 +60,10 @@ const MailScreen = () => {
     folderId,
     useSelector((state) => selectMailFolders(state, accountId)),
   );
+  // Without an account, `MailWork` does not run, but drafts can remain.
+  useEffect(() => {
+    if (!hasAccount) dispatch(loadDrafts());
+  }, [dispatch, hasAccount]);
   const isRefreshing = pendingName !== null;
   const refreshView = () => runAction('refresh', () => dispatch(refreshMail(view)));
 
