@@ -115,7 +115,7 @@ describe('a forward from another account', () => {
 
   test("marks only the source's account if its access is revoked", async () => {
     await sourceMailbox.callDriver('revokeAccess');
-    expect(await getOutcome(mailbox.send({ source }))).toBe('needsReauth');
+    expect(await getOutcome(mailbox.send({ source }))).toBe('sourceNeedsReauth');
     const accounts = [sourceMailbox, mailbox].map(({ user, accountId }) =>
       readAccount({ uid: user.uid, accountId }),
     );

@@ -8,14 +8,17 @@ const SEND_REASONS_BY_SOURCE_REASON = {
   notFound: 'sourceNotFound',
   folderNotFound: 'sourceNotFound',
   mailNotEnabled: 'sourceNotFound',
+  // As a transient reason, it would hold up the sending account's later messages.
+  needsReauth: 'sourceNeedsReauth',
   responseTooLarge: 'messageTooLarge',
 };
 
-async function readSource(dependencies, uid, { accountId, target }) {
+async function readSource(dependencies, { uid, accountId: senderId }, { accountId, target }) {
   try {
     const readMessage = (adapter) => adapter.readMessage(target);
     return (await runWithMailAdapter(dependencies, { uid, accountId }, readMessage)).raw;
   } catch (cause) {
+    if (cause.reason === 'needsReauth' && accountId === senderId) throw cause;
     const reason = SEND_REASONS_BY_SOURCE_REASON[cause.reason];
     throw reason ? new ServiceError(reason, `Reading the source gave ${cause.reason}.`) : cause;
   }
@@ -29,8 +32,11 @@ function createRecipientError(reason, message, { rejectedAddresses = [] }) {
 async function submitMessage(adapter, message, composedMessage) {
   try {
     const result = await adapter.sendMessage(composedMessage);
-    if (result.rejectedAddresses.length === 0) return;
-    throw createRecipientError('partlyRejected', message, result);
+    if (result.rejectedAddresses.length > 0) {
+      throw createRecipientError('partlyRejected', message, result);
+    }
+    // After a success, the device would delete the user's only copy.
+    if (result.isCopyMissing) throw new ServiceError('sentWithoutCopy', 'APPEND to Sent failed.');
   } catch (error) {
     const { reason, details } = error;
     if (reason === 'recipientsRejected') throw createRecipientError(reason, message, details);
@@ -53,7 +59,8 @@ export async function sendMessage(dependencies, { uid, accountId, commandId, mes
     commandId,
     message,
     nowMs: dependencies.clock.now(),
-    sourceRaw: message.source && (await readSource(dependencies, uid, message.source)),
+    sourceRaw:
+      message.source && (await readSource(dependencies, { uid, accountId }, message.source)),
   });
   await runWithMailAdapter(dependencies, { uid, accountId }, (adapter) =>
     submitMessage(adapter, message, composedMessage),

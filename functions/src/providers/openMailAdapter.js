@@ -55,9 +55,9 @@ const FACTORY_LOADERS = {
  *   pageToken: string | null, limit: number}) => Promise<MailPage>} searchMessages Every word must
  *   occur, as plain text. A null `folderId` is everything but junk and trash.
  * @property {(message: import('../mail/composeMessage.js').ComposedMessage) =>
- *   Promise<{rejectedAddresses: string[]}>} sendMessage Leaves one Sent copy. Gives
- *   `outcomeUnknown` if the provider may have accepted the message; any other ServiceError means
- *   that nothing was sent.
+ *   Promise<{rejectedAddresses: string[], isCopyMissing?: true}>} sendMessage Leaves one Sent copy,
+ *   unless storing it fails. Gives `outcomeUnknown` if the provider may have accepted the message;
+ *   any other ServiceError means that nothing was sent.
  * @property {() => Promise<void>} close Never rejects.
  */
 

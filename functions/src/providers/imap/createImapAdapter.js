@@ -79,13 +79,15 @@ export function createImapAdapter(connection) {
         envelope: message.envelope,
         raw,
       });
-      if (!connection.savesSentCopy) {
-        const saveCopy = () =>
-          bindSession(saveSentCopy)({ provider: connection.provider, message });
-        // The message is sent, so a second failure to store it must not reject.
-        await Promise.allSettled([saveCopy().catch(saveCopy)]);
-      }
-      return { rejectedAddresses };
+      if (connection.savesSentCopy) return { rejectedAddresses };
+      const saveCopy = () => bindSession(saveSentCopy)({ provider: connection.provider, message });
+      // The message is sent, so a second failure to store it must not reject.
+      return saveCopy()
+        .catch(saveCopy)
+        .then(
+          () => ({ rejectedAddresses }),
+          () => ({ rejectedAddresses, isCopyMissing: true }),
+        );
     },
     close: () => enqueue(async () => session?.close()),
   };

@@ -62,7 +62,7 @@ describe('the Sent copy', () => {
     async (reply) => {
       const imap = await startFailingProxy(server.port, / APPEND /, reply);
       const mailbox = (await openTestMailbox(server)).connectWith({ imap });
-      expect(await sendMessage(mailbox)).toEqual({ rejectedAddresses: [] });
+      expect(await sendMessage(mailbox)).toEqual({ rejectedAddresses: [], isCopyMissing: true });
       expect(await mailbox.callDriver('listDeliveries')).toHaveLength(1);
     },
   );

@@ -16,6 +16,7 @@ import { useDiscardDraft } from './useDiscardDraft.js';
 const REASONS_NEEDING_EDIT = [
   'recipientsRejected',
   'partlyRejected',
+  'sentWithoutCopy',
   'messageTooLarge',
   'sourceNotFound',
   'contentMissing',

@@ -6,6 +6,10 @@ const FAILURE_TEXTS = {
   sendLimitReached: 'Not sent: this account has reached its sending limit. Try again later.',
   sourceNotFound:
     'Not sent: the original message is no longer on the server. Remove it and its attachments to send the rest.',
+  sourceNeedsReauth:
+    'Not sent: reconnect the account that has the original message, then send it again.',
+  sentWithoutCopy:
+    'Sent, but your provider didn’t save a copy in Sent. Your mailbox may be full. The Outbox keeps it until you discard it.',
   contentMissing: 'Not sent: an attachment is no longer on this device. Attach it again.',
   providerRefused: 'Not sent: your mail provider refused this message.',
   insecureUrl: 'Not sent: the mail server doesn’t offer an encrypted connection.',

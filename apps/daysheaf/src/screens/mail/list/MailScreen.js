@@ -1,6 +1,7 @@
 import { selectMailAccounts, selectMailSummary } from '@daysheaf/store';
 import {
   loadDrafts,
+  loadMailFolders,
   refreshMail,
   selectIsMailOffline,
   selectMailFolders,
@@ -14,7 +15,7 @@ import { useAsyncAction } from '../../../shared/useAsyncAction.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
 import OutboxList from '../compose/OutboxList.js';
 import { useCompose } from '../compose/useCompose.js';
-import { getMailbox } from '../mailboxes.js';
+import { getMailbox, MAILBOXES } from '../mailboxes.js';
 import { describeUnreadCount } from '../mailTexts.js';
 import MailboxSheet from './MailboxSheet.js';
 import MailNotices from './MailNotices.js';
@@ -64,6 +65,10 @@ const MailScreen = () => {
   useEffect(() => {
     if (!hasAccount) dispatch(loadDrafts());
   }, [dispatch, hasAccount]);
+  const isOtherFolder = !MAILBOXES.has(folderId);
+  useEffect(() => {
+    if (isOtherFolder) dispatch(loadMailFolders());
+  }, [dispatch, isOtherFolder]);
   const isRefreshing = pendingName !== null;
   const refreshView = () => runAction('refresh', () => dispatch(refreshMail(view)));
 
