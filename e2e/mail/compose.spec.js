@@ -151,7 +151,7 @@ test.describe('at desktop width', () => {
     await getButton(editor, 'Remove bob@').click();
     await sendAtOnce(page);
 
-    await openMailbox(page, 'Outbox');
+    await getButton(page, 'Outbox').click();
     const card = page.getByRole('group', { name: 'Party' });
     await expect(card).toContainText('Sent to everyone except unknown@example.org');
     await expectAccessible(page);

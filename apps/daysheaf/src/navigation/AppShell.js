@@ -1,5 +1,6 @@
 import { selectAccess } from '@daysheaf/store';
 import { BrandBar, IconButton } from '@daysheaf/ui';
+import { NavigationContext } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -35,8 +36,11 @@ const AppShell = ({ state, navigation, children }) => {
       </BrandBar>
       <ReauthenticationNotice isBanner />
       {children}
-      {access === 'granted' &&
-        DESTINATIONS.map(({ id, Background }) => Background && <Background key={id} />)}
+      {access === 'granted' && (
+        <NavigationContext value={navigation}>
+          {DESTINATIONS.map(({ id, Background }) => Background && <Background key={id} />)}
+        </NavigationContext>
+      )}
       {isMenuOpen && (
         <AppMenu onOpenDestination={openDestination} onClose={() => setIsMenuOpen(false)} />
       )}

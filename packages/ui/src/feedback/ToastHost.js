@@ -5,11 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import Button from '../buttons/Button.js';
 import Text from '../general/Text.js';
-import { useIsWideLayout } from '../layout/useIsWideLayout.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 
 const CONFIRMATION_TIMEOUT_MS = 2_500;
-const TAB_BAR_CLEARANCE = 80;
+const BOTTOM_BAR_CLEARANCE = 80;
 
 let toastState = { toast: null, modalCount: 0 };
 const listeners = new Set();
@@ -26,10 +25,7 @@ function addListener(listener) {
 
 const useToastState = () => useSyncExternalStore(addListener, () => toastState);
 
-function useBottomOffset() {
-  const clearance = useIsWideLayout() ? SPACING.lg : TAB_BAR_CLEARANCE;
-  return useSafeAreaInsets().bottom + clearance;
-}
+const useBottomOffset = () => useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
 
 /**
  * Shows a message at the bottom of the window, replacing the previous one.

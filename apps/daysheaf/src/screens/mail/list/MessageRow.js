@@ -29,12 +29,11 @@ function listMarkers(message, listFolderId, { formatInstant }) {
 const MessageRow = ({ message, listFolderId, getActions, onToggle, ...rowProps }) => {
   const formatter = useFormatter();
   const openMessage = useOpenMessage();
-  const { hoverActions, ...swipeProps } = useMemo(() => {
+  const swipeProps = useMemo(() => {
     const actions = getActions([message]);
     return {
       leadingAction: actions.read,
       trailingActions: pickActions(actions, ['file', 'delete']),
-      hoverActions: pickActions(actions, ['file', 'delete', 'more']),
     };
   }, [getActions, message]);
   const isOutgoing = ['sent', 'drafts'].includes(message.folderId);
@@ -56,7 +55,7 @@ const MessageRow = ({ message, listFolderId, getActions, onToggle, ...rowProps }
           }
           markers={listMarkers(message, listFolderId, formatter)}
           isUnread={message.unread}
-          hoverActions={hoverActions}
+          hoverActions={swipeProps.trailingActions}
           onOpen={() => openMessage(message)}
           onToggle={() => onToggle(message.key)}
         />
