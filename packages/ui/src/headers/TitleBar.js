@@ -15,7 +15,7 @@ const TitleBar = ({ title, subtitle, onBack, actions = [] }) => {
     <View style={[styles.bar, onBack && styles.barWithBack]}>
       {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
       <View style={styles.titles}>
-        <Text variant="title" headingLevel={1}>
+        <Text variant="title" headingLevel={1} numberOfLines={2}>
           {title}
         </Text>
         {subtitle && (
