@@ -5,6 +5,7 @@ import Spinner from '../feedback/Spinner.js';
 import Icon from '../general/Icon.js';
 import { TEXT_STYLES } from '../general/Text.js';
 import { useColours } from '../theme/ThemeProvider.js';
+import { memoizeControl } from './memoizeControl.js';
 
 const VARIANTS = {
   primary: { mode: 'contained', tone: 'textOnAccent' },
@@ -39,7 +40,7 @@ const Button = ({
       icon={icon || isBusy ? renderIcon : undefined}
       disabled={isBusy || isDisabled}
       maxFontSizeMultiplier={1.4}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
       contentStyle={mode === 'text' ? styles.textContent : styles.content}
       labelStyle={TEXT_STYLES.label}
@@ -55,4 +56,4 @@ const styles = StyleSheet.create({
   textContent: { minHeight: LAYOUT.touchTarget },
 });
 
-export default Button;
+export default memoizeControl(Button);

@@ -2,6 +2,7 @@ import { RADII, SPACING } from '@daysheaf/config';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
+import { memoizeControl } from './memoizeControl.js';
 import Touchable from './Touchable.js';
 
 /** One compact choice. With the role `checkbox`, several of a group can be selected. */
@@ -38,4 +39,4 @@ const useStyles = createStylesHook((colours) => ({
   selected: { borderColor: colours.accent, backgroundColor: colours.accentFill },
 }));
 
-export default Chip;
+export default memoizeControl(Chip);

@@ -2,6 +2,7 @@ import { RADII } from '@daysheaf/config';
 import Spinner from '../feedback/Spinner.js';
 import Icon from '../general/Icon.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
+import { memoizeControl } from './memoizeControl.js';
 import Touchable from './Touchable.js';
 
 /** A round button with an icon. `label` is its accessible name. */
@@ -10,7 +11,7 @@ const IconButton = ({ icon, label, isPrimary = false, isBusy = false, onPress })
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
       activeStyle={isPrimary && styles.primary}
     >
@@ -24,4 +25,4 @@ const useStyles = createStylesHook((colours) => ({
   primary: { backgroundColor: colours.accent, outlineOffset: 2 },
 }));
 
-export default IconButton;
+export default memoizeControl(IconButton);

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColours } from '../theme/ThemeProvider.js';
 
@@ -9,4 +10,4 @@ const Icon = ({ name, size = 22, tone = 'text' }) => (
   </View>
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,6 +1,7 @@
 import { LAYOUT, RADII, SPACING } from '@daysheaf/config';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { memoizeControl } from '../buttons/memoizeControl.js';
 import Touchable from '../buttons/Touchable.js';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
@@ -8,6 +9,34 @@ import { createStylesHook } from '../theme/ThemeProvider.js';
 import { useIsWideLayout } from './useIsWideLayout.js';
 
 const MAX_BADGE_COUNT = 99;
+
+const NavigationItem = memoizeControl(function NavigationItem(props) {
+  const { title, icon, unreadCount, isSelected, isWide, onPress } = props;
+  const styles = useStyles();
+  const tone = isSelected ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={unreadCount > 0 ? `${title}, ${unreadCount} unread` : title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={isWide ? styles.sidebarItem : styles.bottomItem}
+      activeStyle={isSelected && styles.selected}
+    >
+      <Icon name={isSelected ? icon : `${icon}-outline`} tone={tone} />
+      <Text variant={isWide ? 'label' : 'captionLabel'} tone={tone} maxFontSizeMultiplier={1.4}>
+        {title}
+      </Text>
+      {unreadCount > 0 && (
+        <View style={[styles.badge, isWide ? styles.sidebarBadge : styles.bottomBadge]}>
+          <Text variant="captionLabel" tone="textOnAccent" maxFontSizeMultiplier={1.2}>
+            {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+});
 
 /**
  * The top-level `items`, each `{id, title, icon, unreadCount}`: a sidebar in wide windows,
@@ -20,37 +49,17 @@ const NavigationBar = ({ items, selectedId, onSelect }) => {
   return (
     <View role="navigation" style={[isWide ? styles.sidebar : styles.bottomBar, { paddingBottom }]}>
       <View role="tablist" style={isWide ? styles.sidebarItems : styles.bottomItems}>
-        {items.map(({ id, title, icon, unreadCount }) => {
-          const isSelected = id === selectedId;
-          const tone = isSelected ? 'accent' : 'textMuted';
-          return (
-            <Touchable
-              key={id}
-              role="tab"
-              aria-label={unreadCount > 0 ? `${title}, ${unreadCount} unread` : title}
-              aria-selected={isSelected}
-              onPress={() => onSelect(id)}
-              style={isWide ? styles.sidebarItem : styles.bottomItem}
-              activeStyle={isSelected && styles.selected}
-            >
-              <Icon name={isSelected ? icon : `${icon}-outline`} tone={tone} />
-              <Text
-                variant={isWide ? 'label' : 'captionLabel'}
-                tone={tone}
-                maxFontSizeMultiplier={1.4}
-              >
-                {title}
-              </Text>
-              {unreadCount > 0 && (
-                <View style={[styles.badge, isWide ? styles.sidebarBadge : styles.bottomBadge]}>
-                  <Text variant="captionLabel" tone="textOnAccent" maxFontSizeMultiplier={1.2}>
-                    {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
-                  </Text>
-                </View>
-              )}
-            </Touchable>
-          );
-        })}
+        {items.map(({ id, title, icon, unreadCount }) => (
+          <NavigationItem
+            key={id}
+            title={title}
+            icon={icon}
+            unreadCount={unreadCount}
+            isSelected={id === selectedId}
+            isWide={isWide}
+            onPress={() => onSelect(id)}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import { RADII } from '@daysheaf/config';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
@@ -33,4 +34,4 @@ const useStyles = createStylesHook((colours) => ({
   filled: { backgroundColor: colours.accent },
 }));
 
-export default Avatar;
+export default memo(Avatar);
