@@ -1,4 +1,5 @@
 import { SPACING } from '@daysheaf/config';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../buttons/Button.js';
@@ -10,13 +11,14 @@ import { createStylesHook } from '../theme/ThemeProvider.js';
 /**
  * The header and scrolling body of a pane or sheet. The header has `actions` (the props of
  * `IconButton`s), with Cancel and Save if `onSave` is given, else with a close button. `banner` and
- * `footer` do not scroll.
+ * `footer` do not scroll. The body returns to its top when `contentKey` changes.
  */
 const PaneContent = ({
   title,
   actions = [],
   banner,
   footer,
+  contentKey,
   headerStyle,
   saveLabel = 'Save',
   closeLabel,
@@ -27,6 +29,10 @@ const PaneContent = ({
 }) => {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.xs;
+  const scrollRef = useRef(null);
+  useLayoutEffect(() => {
+    if (contentKey) scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
   return (
     <>
       <View style={[styles.header, headerStyle]}>
@@ -50,7 +56,7 @@ const PaneContent = ({
         )}
       </View>
       {banner}
-      <ScrollPage>{children}</ScrollPage>
+      <ScrollPage ref={scrollRef}>{children}</ScrollPage>
       {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
     </>
   );

@@ -2,13 +2,28 @@ import { PALETTES, RADII } from '@daysheaf/config';
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useColours } from '../../theme/ThemeProvider.js';
 import { connectFrame } from './connectFrame.web.js';
-import { createFrameDocument } from './createFrameDocument.js';
+import { createFrameContent, createFrameDocument } from './createFrameDocument.js';
 import emptyPageUrl from './emptyPage.html';
 
 // The app measures the content, which needs its origin. Safari runs none of the app's listeners in
 // a frame without scripts, so there a link opens as a pop-up.
 const SANDBOX = 'allow-same-origin allow-popups allow-popups-to-escape-sandbox';
 const PLATFORM_CSS = 'html { overflow-y: hidden }';
+
+// Unlike srcdoc, this needs no navigation, so the text is painted with the rest of the screen.
+function writeMessage(frameDocument, options) {
+  const styleElement = frameDocument.querySelector('head > style');
+  if (!styleElement) {
+    frameDocument.open().write(createFrameDocument(options));
+    frameDocument.close();
+    return;
+  }
+  // Each write adds its policy to the earlier ones, and every style is checked against all of them.
+  const { css, bodyHtml } = createFrameContent(options);
+  styleElement.textContent = css;
+  frameDocument.body.innerHTML = bodyHtml;
+  frameDocument.documentElement.scrollLeft = 0;
+}
 
 /**
  * Shows a MailBody's `html` without scripts, at the height of its content. `onOpenLink` receives
@@ -21,13 +36,16 @@ const MessageFrame = ({ html, hasOwnColours, allowsRemoteContent, title, onOpenL
 
   useLayoutEffect(() => {
     const frame = frameRef.current;
-    const options = { html, hasOwnColours, allowsRemoteContent, colours };
-    const documentHtml = createFrameDocument({ ...options, platformCss: PLATFORM_CSS });
+    const options = {
+      html,
+      hasOwnColours,
+      allowsRemoteContent,
+      colours,
+      platformCss: PLATFORM_CSS,
+    };
     const connect = () => connectFrame(frame, (url) => openLink(url));
     if (!allowsRemoteContent) {
-      // Unlike srcdoc, this needs no navigation, so the text is painted with the rest of the screen.
-      frame.contentDocument.open().write(documentHtml);
-      frame.contentDocument.close();
+      writeMessage(frame.contentDocument, options);
       return connect();
     }
 
@@ -36,7 +54,7 @@ const MessageFrame = ({ html, hasOwnColours, allowsRemoteContent, title, onOpenL
     function handleLoad() {
       disconnectFrame?.();
       if (!frame.contentDocument) return;
-      frame.contentDocument.documentElement.innerHTML = documentHtml;
+      frame.contentDocument.documentElement.innerHTML = createFrameDocument(options);
       disconnectFrame = connect();
     }
     frame.addEventListener('load', handleLoad);

@@ -29,7 +29,7 @@ function getFontFaces() {
   return fontFaces;
 }
 
-function observeSize(frame) {
+function observeSize(frame, signal) {
   const { body, documentElement } = frame.contentDocument;
   const content = body.firstElementChild;
   let animationFrameId;
@@ -54,12 +54,12 @@ function observeSize(frame) {
   const observer = new ResizeObserver(scheduleFit);
   observer.observe(body);
   observer.observe(frame);
-  body.addEventListener('load', scheduleFit, true);
+  body.addEventListener('load', scheduleFit, { capture: true, signal });
   fitContent();
-  return () => {
+  signal.addEventListener('abort', () => {
     observer.disconnect();
     cancelAnimationFrame(animationFrameId);
-  };
+  });
 }
 
 /**
@@ -67,21 +67,26 @@ function observeSize(frame) {
  * Escape key to the app.
  * @param {HTMLIFrameElement} frame
  * @param {(url: string) => void} onOpenLink
- * @returns {() => void} Stops following the content's size.
+ * @returns {() => void} Disconnects the frame.
  */
 export function connectFrame(frame, onOpenLink) {
   const frameDocument = frame.contentDocument;
+  const controller = new AbortController();
+  const { signal } = controller;
+  const addListener = (type, listener) =>
+    frameDocument.addEventListener(type, listener, { signal });
   for (const fontFace of getFontFaces()) frameDocument.fonts.add(fontFace);
-  frameDocument.addEventListener('click', (event) => {
+  addListener('click', (event) => {
     const link = event.target.closest('a[href]');
     if (!link) return;
     event.preventDefault();
     if (isOpenableUrl(link.href)) onOpenLink(link.href);
   });
   for (const type of ['keydown', 'keyup']) {
-    frameDocument.addEventListener(type, ({ key }) => {
+    addListener(type, ({ key }) => {
       if (key === 'Escape') frame.dispatchEvent(new KeyboardEvent(type, { key, bubbles: true }));
     });
   }
-  return observeSize(frame);
+  observeSize(frame, signal);
+  return () => controller.abort();
 }

@@ -42,25 +42,38 @@ function createStyleSheet(themeColours, hasOwnColours) {
 }
 
 /**
- * Wraps a message's sanitised HTML in a document whose policy permits only styles and images.
+ * Returns the parts of a frame's document that differ between messages.
  * @param {{html: string, hasOwnColours: boolean, allowsRemoteContent: boolean,
  *   colours: Record<string, string>, platformCss: string}} options
- * @returns {string}
+ * @returns {{css: string, bodyHtml: string}}
  */
-export function createFrameDocument({
+export function createFrameContent({
   html,
   hasOwnColours,
   allowsRemoteContent,
   colours,
   platformCss,
 }) {
-  const imageSources = allowsRemoteContent ? 'data: https: http:' : 'data:';
   const content = allowsRemoteContent ? html.replace(PLACEHOLDER_PATTERN, '$1') : html;
+  return {
+    css: createStyleSheet(colours, hasOwnColours) + platformCss,
+    bodyHtml: `<div dir="auto">${content}</div>`,
+  };
+}
+
+/**
+ * Wraps a message's sanitised HTML in a document whose policy permits only styles and images.
+ * @param {object} options Those of `createFrameContent`.
+ * @returns {string}
+ */
+export function createFrameDocument(options) {
+  const imageSources = options.allowsRemoteContent ? 'data: https: http:' : 'data:';
+  const { css, bodyHtml } = createFrameContent(options);
   return `${DOCTYPE}<html><head><meta charset="utf-8">
     <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src ${imageSources}; form-action 'none'; base-uri 'none'">
     <meta http-equiv="x-dns-prefetch-control" content="off">
     <meta name="referrer" content="no-referrer">
     <meta name="viewport" content="width=device-width">
-    <style>${createStyleSheet(colours, hasOwnColours)}${platformCss}</style>
-    </head><body><div dir="auto">${content}</div></body></html>`;
+    <style>${css}</style>
+    </head><body>${bodyHtml}</body></html>`;
 }

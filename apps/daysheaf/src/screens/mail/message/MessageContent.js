@@ -1,6 +1,6 @@
 import { Notice, Stack } from '@daysheaf/ui';
 import { MessageFrame } from '@daysheaf/ui/mail';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useServices } from '../../../context/ServicesContext.js';
 import { useCompose } from '../compose/useCompose.js';
 import { getDisplayName } from '../mailTexts.js';
@@ -12,7 +12,8 @@ import SenderDetails from './SenderDetails.js';
 const Body = ({ message, body }) => {
   const { browser } = useServices();
   const { composeNew } = useCompose();
-  const [allowsRemoteContent, setAllowsRemoteContent] = useState(false);
+  const [allowedKey, setAllowedKey] = useState(null);
+  const allowsRemoteContent = allowedKey === message.key;
   const openLink = (url) =>
     url.startsWith('mailto:')
       ? composeNew({ accountId: message.accountId, mailtoUrl: url })
@@ -20,12 +21,14 @@ const Body = ({ message, body }) => {
 
   return (
     <>
-      {body.invitation && <InvitationCard message={message} invitation={body.invitation} />}
-      <AttachmentList message={message} attachments={body.attachments} />
+      <Fragment key={message.key}>
+        {body.invitation && <InvitationCard message={message} invitation={body.invitation} />}
+        <AttachmentList message={message} attachments={body.attachments} />
+      </Fragment>
       {body.hasRemoteContent && !allowsRemoteContent && (
         <Notice
           message="Images are blocked for your privacy."
-          action={{ label: 'Show images', onPress: () => setAllowsRemoteContent(true) }}
+          action={{ label: 'Show images', onPress: () => setAllowedKey(message.key) }}
         />
       )}
       <MessageFrame
@@ -40,10 +43,10 @@ const Body = ({ message, body }) => {
   );
 };
 
-/** One message: its sender, invitation, attachments and text. */
+/** A message's sender, invitation, attachments and text. Another `message` reuses the frame. */
 const MessageContent = ({ message, body, failureReason, onRetry }) => (
   <Stack gap="ms">
-    <SenderDetails message={message} body={body} />
+    <SenderDetails key={message.key} message={message} body={body} />
     {body ? (
       <Body message={message} body={body} />
     ) : (

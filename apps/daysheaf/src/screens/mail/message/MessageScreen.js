@@ -7,7 +7,7 @@ import {
 import { DetailPane, Icon, Section, Stack, Text, useFormatter } from '@daysheaf/ui';
 import { AccountBadge } from '@daysheaf/ui/mail';
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
 import { pickActions } from '../actions/createMessageActions.js';
@@ -19,6 +19,8 @@ import ConversationItem from './ConversationItem.js';
 import MessageContent from './MessageContent.js';
 import ReplyButtons from './ReplyButtons.js';
 import { useMessageBody } from './useMessageBody.js';
+
+const NO_MESSAGES = [];
 
 const SubjectHeading = ({ message, otherMessages }) => {
   const { formatCount, formatNumber } = useFormatter();
@@ -48,8 +50,12 @@ const SubjectHeading = ({ message, otherMessages }) => {
 const OpenMessage = ({ link, onClose }) => {
   const dispatch = useReportingDispatch();
   const message = useSelector((state) => selectMessage(state, link));
-  const conversation = useSelector((state) => selectConversation(state, link));
-  const bodyState = useMessageBody(link);
+  // The text is painted before the cache is scanned for the conversation and the mark is applied.
+  const isPainted = useDeferredValue(link.reference, null) === link.reference;
+  const conversation = useSelector((state) =>
+    isPainted ? selectConversation(state, link) : NO_MESSAGES,
+  );
+  const bodyState = useMessageBody(link, isPainted);
   const { getActions, actionSheet } = useMessageActions();
 
   const handleFound = useEffectEvent(() => {
@@ -58,8 +64,8 @@ const OpenMessage = ({ link, onClose }) => {
   });
   const isFound = message !== null;
   useEffect(() => {
-    if (isFound) handleFound();
-  }, [isFound]);
+    if (isFound && isPainted) handleFound();
+  }, [link.reference, isFound, isPainted]);
 
   if (!isFound) {
     return (
@@ -73,6 +79,7 @@ const OpenMessage = ({ link, onClose }) => {
     <DetailPane
       isExpanded
       title="Message"
+      contentKey={message.key}
       actions={pickActions(getActions([message]), ['file', 'delete', 'snooze', 'more'])}
       footer={<ReplyButtons message={message} body={bodyState.body} />}
       onClose={onClose}
@@ -100,7 +107,7 @@ const MessageScreen = ({ params: { reference = '', folder: folderId = 'inbox' },
     () => ({ accountId, reference, folderId }),
     [accountId, reference, folderId],
   );
-  return <OpenMessage key={reference} link={link} onClose={onClose} />;
+  return <OpenMessage link={link} onClose={onClose} />;
 };
 
 export default MessageScreen;
