@@ -1,5 +1,10 @@
 export { markMessages, moveMessages, snoozeMessages } from './actionThunks.js';
-export { downloadAttachment, loadConversation, loadMessage } from './messageThunks.js';
+export {
+  downloadAttachment,
+  loadConversation,
+  loadMessage,
+  preloadMessage,
+} from './messageThunks.js';
 export {
   selectIsMailOffline,
   selectMailFolders,

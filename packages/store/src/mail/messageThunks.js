@@ -92,6 +92,19 @@ export function loadMessage(link) {
 }
 
 /**
+ * Reads a stored body into memory, for a message that is likely to be opened. Makes no request.
+ * @param {Link} link
+ * @returns {Function} A thunk that never rejects.
+ */
+export function preloadMessage(link) {
+  return createMailThunk(async (session) => {
+    const key = getMessageKey(link);
+    if (session.state.bodies.has(key) || session.messageLoads.has(key)) return;
+    await showStoredBody(session.getMailbox(link.accountId), link);
+  });
+}
+
+/**
  * Asks the server for the rest of the open message's conversation, once that message has loaded.
  * @param {Link} link
  * @returns {Function} A thunk that never rejects.

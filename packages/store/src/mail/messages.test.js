@@ -7,6 +7,7 @@ import {
   loadConversation,
   loadMessage,
   moveMessages,
+  preloadMessage,
   selectConversation,
   selectMessage,
   selectMessageBody,
@@ -44,6 +45,20 @@ test('a cached body needs no request, unless it is a draft’s', async () => {
   await openMessage(device, device.getList().messages[0]);
   await openMessage(device, draft);
   expect(server.reads).toMatchObject([{ targets: [{ reference: draft.reference }] }]);
+});
+
+test('preloading reads a stored body, and requests no other', async () => {
+  const { device, server } = await createMailDevice({
+    messages: createMessages(30, { text: 'Hello' }),
+  });
+  server.reads.length = 0;
+  const links = ['Mail 0', 'Mail 29'].map((subject) => device.findMessage(subject));
+  for (const link of links) await device.run(preloadMessage(link));
+  expect(links.map((link) => device.select(selectMessageBody, link))).toMatchObject([
+    { body: { text: 'Hello' } },
+    { body: null, failureReason: null },
+  ]);
+  expect(server.reads).toEqual([]);
 });
 
 test('a link opens a message that has moved, and reports one that is gone', async () => {

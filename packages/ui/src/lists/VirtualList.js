@@ -6,7 +6,8 @@ import WindowedList from './WindowedList';
 
 /**
  * A centred list that mounts only its visible `rows`. Each row has a `key` and a `type`. Optional
- * props: `initialRowIndex`, `onEndReached`, and `onRefresh` with `isRefreshing` for a pull.
+ * props: `initialRowIndex`, `estimatedRowHeight`, `onEndReached`, and `onRefresh` with
+ * `isRefreshing` for a pull. The list returns to its top when `contentKey` changes.
  */
 const VirtualList = ({ renderRow, ...listProps }) => {
   const renderCentredRow = useCallback(

@@ -10,6 +10,7 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 const WindowedList = ({
   rows,
   renderRow,
+  contentKey,
   initialRowIndex,
   paddingBottom,
   isRefreshing,
@@ -17,6 +18,7 @@ const WindowedList = ({
   onEndReached,
 }) => (
   <FlashList
+    key={contentKey}
     data={rows}
     initialScrollIndex={initialRowIndex}
     keyExtractor={getRowKey}

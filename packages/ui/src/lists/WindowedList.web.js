@@ -1,10 +1,21 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const ESTIMATED_ROW_HEIGHT = 72;
 const OVERSCAN_ROW_COUNT = 6;
+// More than any window shows.
+const FIRST_PAINT_ROW_COUNT = 100;
 const PULL_DISTANCE = 80;
+const ROW_STYLE = { position: 'absolute', width: '100%', display: 'flex', flexDirection: 'column' };
 
 // react-native-web's RefreshControl does nothing.
 function usePullHandlers(onRefresh) {
@@ -19,6 +30,19 @@ function usePullHandlers(onRefresh) {
   };
 }
 
+// The first rows of new content take over the elements of the former content's first rows.
+function useElementKeys(rows, contentKey) {
+  const createState = () => ({
+    contentKey,
+    indexesByKey: new Map(
+      rows.slice(0, FIRST_PAINT_ROW_COUNT).map(({ key }, index) => [key, index]),
+    ),
+  });
+  const [state, setState] = useState(createState);
+  if (state.contentKey !== contentKey) setState(createState());
+  return (rowKey) => state.indexesByKey.get(rowKey) ?? `row:${rowKey}`;
+}
+
 /**
  * Scrolls `rows` with elements in document order. FlashList recycles elements out of order, and a
  * browser takes the focus order and the reading order from the document.
@@ -26,22 +50,38 @@ function usePullHandlers(onRefresh) {
 const WindowedList = ({
   rows,
   renderRow,
+  contentKey = '',
   initialRowIndex,
+  estimatedRowHeight = ESTIMATED_ROW_HEIGHT,
   paddingBottom,
   onRefresh,
   onEndReached,
 }) => {
   const viewportRef = useRef(null);
   const [firstRowIndex] = useState(initialRowIndex);
+  // The visible rows do not wait for the overscan, or for the offsets of thousands of other rows.
+  const isFirstPaint = useDeferredValue(contentKey, null) !== contentKey && !firstRowIndex;
+  const getElementKey = useElementKeys(rows, contentKey);
   const virtualizer = useVirtualizer({
-    count: rows.length,
+    count: isFirstPaint ? Math.min(rows.length, FIRST_PAINT_ROW_COUNT) : rows.length,
     getItemKey: useCallback((index) => rows[index]?.key, [rows]),
     getScrollElement: () => viewportRef.current,
-    estimateSize: () => ESTIMATED_ROW_HEIGHT,
-    overscan: OVERSCAN_ROW_COUNT,
+    estimateSize: () => estimatedRowHeight,
+    overscan: isFirstPaint ? 0 : OVERSCAN_ROW_COUNT,
     paddingEnd: paddingBottom,
     useFlushSync: false,
   });
+
+  useLayoutEffect(() => {
+    const viewport = viewportRef.current;
+    // React does not pass a reused element to its ref again.
+    for (const element of viewport.firstChild.children) virtualizer.measureElement(element);
+    if (virtualizer.scrollOffset > 0) {
+      viewport.scrollTop = 0;
+      // The browser's own event would come after a frame without rows.
+      viewport.dispatchEvent(new Event('scroll'));
+    }
+  }, [virtualizer, contentKey]);
 
   useLayoutEffect(() => {
     if (firstRowIndex) virtualizer.scrollToIndex(firstRowIndex, { align: 'start' });
@@ -60,14 +100,14 @@ const WindowedList = ({
     <View ref={viewportRef} style={styles.viewport} {...pullHandlers}>
       <View style={{ height: virtualizer.getTotalSize() }}>
         {items.map(({ key, index, start }) => (
-          <View
-            key={key}
+          <div
+            key={getElementKey(key)}
             ref={virtualizer.measureElement}
-            dataSet={{ index }}
-            style={[styles.row, { top: start }]}
+            data-index={index}
+            style={{ ...ROW_STYLE, top: start }}
           >
             {renderRow(rows[index])}
-          </View>
+          </div>
         ))}
       </View>
     </View>
@@ -76,7 +116,6 @@ const WindowedList = ({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflowY: 'auto', overscrollBehaviorY: 'contain' },
-  row: { position: 'absolute', width: '100%' },
 });
 
 export default WindowedList;

@@ -1,5 +1,5 @@
 import { RADII, SPACING } from '@daysheaf/config';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import IconButton from '../buttons/IconButton.js';
 import Touchable from '../buttons/Touchable.js';
@@ -8,6 +8,37 @@ import Text from '../general/Text.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import AccountBadge from './AccountBadge.js';
 import Avatar from './Avatar.js';
+
+const SummaryLines = memo(function SummaryLines(props) {
+  const { name, subject, snippet, timeText, markers, badge, isUnread } = props;
+  const styles = useStyles();
+  const renderLine = (text, variant, tone) => (
+    <Text variant={variant} tone={tone} numberOfLines={1} style={styles.text}>
+      {text}
+    </Text>
+  );
+  return (
+    <>
+      <View style={styles.line}>
+        {isUnread && <View style={styles.unreadDot} />}
+        {renderLine(name, isUnread ? 'label' : 'body')}
+        <Text variant="caption" tone={isUnread ? 'accent' : 'textMuted'}>
+          {timeText}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        {renderLine(subject, isUnread ? 'smallLabel' : 'small')}
+        {markers.map(({ icon, tone = 'textMuted' }) => (
+          <Icon key={icon} name={icon} size={16} tone={tone} />
+        ))}
+      </View>
+      <View style={styles.line}>
+        {renderLine(snippet, 'small', 'textMuted')}
+        {badge && <AccountBadge {...badge} />}
+      </View>
+    </>
+  );
+});
 
 /**
  * The summary of a message.
@@ -18,10 +49,11 @@ import Avatar from './Avatar.js';
  * @param {boolean} [props.isSelected] Undefined while no message is selected.
  * @param {() => void} [props.onToggle] Makes the avatar a checkbox, which a long press toggles too.
  * @param {object[]} [props.hoverActions] The props of `IconButton`s that a mouse reveals.
+ * @param {() => void} [props.onPreload] Called when a pointer enters the row or a press begins.
  */
 const MailRow = (props) => {
   const { name, subject, snippet, timeText, markers, badge, hoverActions } = props;
-  const { isUnread, isCurrent, isSelected, onOpen, onToggle } = props;
+  const { isUnread, isCurrent, isSelected, onOpen, onToggle, onPreload } = props;
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
   const isSelecting = isSelected !== undefined;
@@ -33,15 +65,14 @@ const MailRow = (props) => {
     ...markers.map(({ label }) => label),
     badge?.name,
   ];
-  const renderLine = (text, variant, tone) => (
-    <Text variant={variant} tone={tone} numberOfLines={1} style={styles.text}>
-      {text}
-    </Text>
-  );
+  const handlePointerEnter = ({ nativeEvent }) => {
+    setIsHovered(nativeEvent.pointerType === 'mouse');
+    onPreload?.();
+  };
 
   return (
     <View
-      onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse')}
+      onPointerEnter={handlePointerEnter}
       onPointerLeave={() => setIsHovered(false)}
       style={[
         styles.row,
@@ -69,27 +100,12 @@ const MailRow = (props) => {
         aria-label={labelParts.filter(Boolean).join(', ')}
         aria-current={isCurrent}
         onPress={isSelecting ? onToggle : onOpen}
+        onPressIn={onPreload}
         onLongPress={onToggle}
         style={[styles.content, onToggle && styles.contentAfterCheckbox]}
         activeStyle={styles.transparent}
       >
-        <View style={styles.line}>
-          {isUnread && <View style={styles.unreadDot} />}
-          {renderLine(name, isUnread ? 'label' : 'body')}
-          <Text variant="caption" tone={isUnread ? 'accent' : 'textMuted'}>
-            {timeText}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          {renderLine(subject, isUnread ? 'smallLabel' : 'small')}
-          {markers.map(({ icon, tone = 'textMuted' }) => (
-            <Icon key={icon} name={icon} size={16} tone={tone} />
-          ))}
-        </View>
-        <View style={styles.line}>
-          {renderLine(snippet, 'small', 'textMuted')}
-          {badge && <AccountBadge {...badge} />}
-        </View>
+        <SummaryLines {...{ name, subject, snippet, timeText, markers, badge, isUnread }} />
       </Touchable>
       {isHovered && !isSelecting && hoverActions && (
         <View style={styles.hoverActions}>

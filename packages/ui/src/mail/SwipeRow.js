@@ -1,5 +1,5 @@
 import { SPACING } from '@daysheaf/config';
-import { useMemo, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 import { Animated, PanResponder, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Touchable from '../buttons/Touchable.js';
 import Icon from '../general/Icon.js';
@@ -36,12 +36,20 @@ const ActionButtons = ({ actions, isLeading, onChoose }) => {
 
 /**
  * A swipe to the right runs `leadingAction`. A short one to the left reveals `trailingActions`, and
- * a long one runs the first of them. An action is `{icon, label, tone?, onPress}`.
+ * a long one runs the first of them. An action is `{icon, label, tone?, onPress}`. A list reuses
+ * rows, so another `contentKey` closes the row at once.
  */
-const SwipeRow = ({ leadingAction, trailingActions, children }) => {
+const SwipeRow = ({ contentKey, leadingAction, trailingActions, children }) => {
   const [offset] = useState(() => new Animated.Value(0));
   const [isOpen, setIsOpen] = useState(false);
   const [zone, setZone] = useState(null);
+  const resetRow = useEffectEvent(() => {
+    if (zone === null) return;
+    offset.setValue(0);
+    setIsOpen(false);
+    setZone(null);
+  });
+  useLayoutEffect(() => resetRow(), [contentKey]);
 
   const { panHandlers, closeRow } = useMemo(() => {
     const openOffset = -BUTTON_WIDTH * trailingActions.length;

@@ -1,4 +1,4 @@
-import { loadMoreMail, selectDrafts, watchMailView } from '@daysheaf/store/mail';
+import { loadMoreMail, preloadMessage, selectDrafts, watchMailView } from '@daysheaf/store/mail';
 import { Button, ListRow, Spinner } from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
 import { useIsFocused } from '@react-navigation/native';
@@ -14,6 +14,8 @@ import SelectionBar from './SelectionBar.js';
 import { useMailList } from './useMailList.js';
 import { useSelection } from './useSelection.js';
 
+const ROW_HEIGHT = 90;
+const PRELOAD_DELAY_MS = 100;
 const FOOTER_ROW = { key: 'footer', type: 'footer' };
 
 function listDraftRows(drafts, { folderId, accountId, isUnreadOnly, query }) {
@@ -21,6 +23,19 @@ function listDraftRows(drafts, { folderId, accountId, isUnreadOnly, query }) {
   return drafts
     .filter((draft) => !accountId || draft.accountId === accountId)
     .map((draft) => ({ key: draft.id, type: 'draft', draft }));
+}
+
+// Archiving the open message opens the next one.
+function usePreloadNextMessage(messages, openKey) {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    if (!openKey) return undefined;
+    const timer = setTimeout(() => {
+      const nextMessage = messages[messages.findIndex(({ key }) => key === openKey) + 1];
+      if (nextMessage) dispatch(preloadMessage(nextMessage));
+    }, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, messages, openKey]);
 }
 
 /** The messages of a view, which refresh while the screen is visible. */
@@ -35,6 +50,7 @@ const MailboxContent = ({ view, mailbox, isRefreshing, onRefresh }) => {
   );
   const { getActions, actionSheet } = useMessageActions(clearSelection);
   usePublishListedMessages(messages);
+  usePreloadNextMessage(messages, openKey);
 
   const isFocused = useIsFocused();
   useEffect(
@@ -77,9 +93,10 @@ const MailboxContent = ({ view, mailbox, isRefreshing, onRefresh }) => {
         <EmptyMailbox view={view} mailbox={mailbox} isBusy={isBusy} />
       ) : (
         <VirtualList
-          key={JSON.stringify(view)}
+          contentKey={JSON.stringify(view)}
           rows={rows}
           renderRow={renderRow}
+          estimatedRowHeight={ROW_HEIGHT}
           isRefreshing={isRefreshing}
           onRefresh={onRefresh}
           onEndReached={loadMore}

@@ -1,6 +1,8 @@
+import { preloadMessage } from '@daysheaf/store/mail';
 import { Card, useFormatter } from '@daysheaf/ui';
 import { MailRow, SwipeRow } from '@daysheaf/ui/mail';
 import { memo, useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 import { pickActions } from '../actions/createMessageActions.js';
 import { getMailbox } from '../mailboxes.js';
 import {
@@ -27,6 +29,7 @@ function listMarkers(message, listFolderId, { formatInstant }) {
 }
 
 const MessageRow = ({ message, listFolderId, getActions, onToggle, ...rowProps }) => {
+  const dispatch = useDispatch();
   const formatter = useFormatter();
   const openMessage = useOpenMessage();
   const swipeProps = useMemo(() => {
@@ -36,13 +39,16 @@ const MessageRow = ({ message, listFolderId, getActions, onToggle, ...rowProps }
       trailingActions: pickActions(actions, ['file', 'delete']),
     };
   }, [getActions, message]);
+  const markers = useMemo(
+    () => listMarkers(message, listFolderId, formatter),
+    [message, listFolderId, formatter],
+  );
   const isOutgoing = ['sent', 'drafts'].includes(message.folderId);
   const isSnoozed = listFolderId === 'snoozed' && message.snoozedUntil;
 
   return (
     <Card>
-      {/* FlashList reuses a row for other messages, which must not inherit an open swipe. */}
-      <SwipeRow key={message.key} {...swipeProps}>
+      <SwipeRow contentKey={message.key} {...swipeProps}>
         <MailRow
           {...rowProps}
           name={isOutgoing ? describeRecipients(message.to) : getDisplayName(message.from)}
@@ -53,9 +59,10 @@ const MessageRow = ({ message, listFolderId, getActions, onToggle, ...rowProps }
               ? formatter.formatInstant(message.snoozedUntil)
               : formatListTime(message.receivedAt, formatter)
           }
-          markers={listMarkers(message, listFolderId, formatter)}
+          markers={markers}
           isUnread={message.unread}
           hoverActions={swipeProps.trailingActions}
+          onPreload={() => dispatch(preloadMessage(message))}
           onOpen={() => openMessage(message)}
           onToggle={() => onToggle(message.key)}
         />
