@@ -50,6 +50,7 @@ test('a newcomer plans a day and finds it in a second browser', async ({
     await expectLabels(getRegion(device, 'Tools').getByRole('button'), [
       'Tasks, pinned, 1 remaining',
       'Calendar, 1 event today',
+      'Mail, All your mail in one inbox',
     ]);
   }
 });
