@@ -21,7 +21,7 @@ const FOLDED_PATTERN = /[\u0300-\u036f]|[ßæœøłđıς’]/g;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 const textsByMessage = new WeakMap();
-const textsByList = new WeakMap();
+const indexesByList = new WeakMap();
 const preparingMailboxes = new WeakSet();
 
 /** @type {(text: string) => string} In lower case and without diacritics. */
@@ -56,17 +56,25 @@ function createSearchText({ subject, from, to, snippet }) {
   return [String.fromCharCode(...createSignature([text])), text].join('');
 }
 
-function extendTexts(messages, maxAddedCount) {
-  const texts = getOrCompute(textsByList, messages, () => []);
+// The signatures are copied side by side, because reading them from the texts misses the CPU's cache.
+function extendIndex(messages, maxAddedCount) {
+  const { texts, signatures } = getOrCompute(indexesByList, messages, () => ({
+    texts: [],
+    signatures: new Uint8Array(messages.length * SIGNATURE_LENGTH),
+  }));
   let addedCount = 0;
   const createText = (message) => {
     addedCount += 1;
     return createSearchText(message);
   };
   while (texts.length < messages.length && addedCount < maxAddedCount) {
-    texts.push(getOrCompute(textsByMessage, messages[texts.length], createText));
+    const text = getOrCompute(textsByMessage, messages[texts.length], createText);
+    for (let offset = 0; offset < SIGNATURE_LENGTH; offset += 1) {
+      signatures[texts.length * SIGNATURE_LENGTH + offset] = text.charCodeAt(offset);
+    }
+    texts.push(text);
   }
-  return texts;
+  return { texts, signatures };
 }
 
 /**
@@ -76,21 +84,21 @@ function extendTexts(messages, maxAddedCount) {
  */
 export function searchMessages(messages, words) {
   if (words.length === 0) return messages;
-  const texts = extendTexts(messages, Infinity);
+  const { texts, signatures } = extendIndex(messages, Infinity);
   const masks = createSignature(words).flatMap((bits, offset) => (bits ? { bits, offset } : []));
-  function isMatch(text) {
+  function isMatch(index) {
     for (const { bits, offset } of masks) {
-      if ((text.charCodeAt(offset) & bits) !== bits) return false;
+      if ((signatures[index * SIGNATURE_LENGTH + offset] & bits) !== bits) return false;
     }
     for (const word of words) {
-      if (!text.includes(word, SIGNATURE_LENGTH)) return false;
+      if (!texts[index].includes(word, SIGNATURE_LENGTH)) return false;
     }
     return true;
   }
 
   const matches = [];
   for (let index = 0; index < texts.length; index += 1) {
-    if (isMatch(texts[index])) matches.push(messages[index]);
+    if (isMatch(index)) matches.push(messages[index]);
   }
   return matches;
 }
@@ -104,14 +112,14 @@ export function prepareSearch(mailbox) {
     [...mailbox.folders.values()].find(
       ({ messages }) =>
         messages.length > MESSAGES_PER_SLICE &&
-        textsByList.get(messages)?.length !== messages.length,
+        indexesByList.get(messages)?.texts.length !== messages.length,
     );
   if (preparingMailboxes.has(mailbox) || !findUnpreparedFolder()) return;
   preparingMailboxes.add(mailbox);
   setTimeout(() => {
     preparingMailboxes.delete(mailbox);
     const folder = findUnpreparedFolder();
-    if (folder) extendTexts(folder.messages, MESSAGES_PER_SLICE);
+    if (folder) extendIndex(folder.messages, MESSAGES_PER_SLICE);
     prepareSearch(mailbox);
   }, SLICE_DELAY_MS);
 }

@@ -20,7 +20,7 @@ function writeMessage(frameDocument, options) {
   }
   // Each write adds its policy to the earlier ones, and every style is checked against all of them.
   const { css, bodyHtml } = createFrameContent(options);
-  styleElement.textContent = css;
+  if (styleElement.textContent !== css) styleElement.textContent = css;
   frameDocument.body.innerHTML = bodyHtml;
   frameDocument.documentElement.scrollLeft = 0;
 }
