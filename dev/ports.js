@@ -23,6 +23,8 @@ const BASE_PORTS = {
   submission: 4615,
   // Only the protocol tests and the mail benchmark start Dovecot.
   dovecot: 4616,
+  // Only the mail benchmark starts Roundcube.
+  roundcube: 4617,
   // Nothing listens here: requests that a tool cannot be told to skip are refused at this port.
   closed: 4619,
 };

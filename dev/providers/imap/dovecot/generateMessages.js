@@ -38,11 +38,12 @@ function formatBody(text, percentile) {
 /**
  * Generates a large inbox as seed messages, oldest first: plain text, Base64, newsletters,
  * alternatives, attachments and replies. The same arguments give the same messages.
- * @param {{email: string, count: number, nowMs: number}} options
- * @returns {import('../../mail/buildSeedMessage.js').SeedMessage[]} With `raw` and its `subject`.
+ * @param {{email: string, count: number, nowMs: number, seed?: number}} options
+ * @returns {import('../../mail/buildSeedMessage.js').SeedMessage[]} With `raw` and its `subject`,
+ *   `senderAddress` and `lines`. The last line is a code that no other message contains.
  */
-export function generateMessages({ email, count, nowMs }) {
-  const generator = mersenne(count);
+export function generateMessages({ email, count, nowMs, seed = count }) {
+  const generator = mersenne(seed);
   const getRandomIndex = (length) => uniformInt(generator, 0, length - 1);
   const generateWords = (length) =>
     Array.from({ length }, () => WORDS[getRandomIndex(WORDS.length)]).join(' ');
@@ -59,8 +60,10 @@ export function generateMessages({ email, count, nowMs }) {
     const subject = `${isReply ? 'Re: ' : ''}${root.subject}`;
     const senderIndex = getRandomIndex(300);
     const lines = Array.from({ length: 2 + getRandomIndex(30) }, () => generateWords(9));
+    lines.push(`R${index}X`);
+    const senderAddress = `sender${senderIndex}@example.org`;
     const raw = [
-      `From: ${encodeWord(NAMES[senderIndex % NAMES.length])} <sender${senderIndex}@example.org>`,
+      `From: ${encodeWord(NAMES[senderIndex % NAMES.length])} <${senderAddress}>`,
       `To: ${email}`,
       `Subject: ${subject}`,
       `Date: ${new Date(receivedAt).toUTCString()}`,
@@ -70,6 +73,6 @@ export function generateMessages({ email, count, nowMs }) {
       `${formatBody(lines.join('\r\n'), getRandomIndex(100))}\r\n`,
     ].join('\r\n');
     const [unread, flagged] = [getRandomIndex(10) === 0, getRandomIndex(50) === 0];
-    return { raw: encodeBase64(raw), subject, receivedAt, unread, flagged };
+    return { raw: encodeBase64(raw), subject, senderAddress, lines, receivedAt, unread, flagged };
   });
 }
