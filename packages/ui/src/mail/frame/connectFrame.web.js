@@ -24,9 +24,13 @@ function getFontFaces() {
       const source = style.getPropertyValue('src');
       return weight ? new FontFace(FRAME_FONT_FAMILY, source, { weight, display: 'swap' }) : [];
     });
-  // A face that fails to load leaves the system font.
-  Promise.allSettled(fontFaces.map((fontFace) => fontFace.load()));
   return fontFaces;
+}
+
+// Chromium does not restyle a frame when a face of another document finishes loading.
+async function addFontFace(frameDocument, fontFace) {
+  if (fontFace.status !== 'loaded') await fontFace.load();
+  frameDocument.fonts.add(fontFace);
 }
 
 function observeSize(frame, signal) {
@@ -75,7 +79,8 @@ export function connectFrame(frame, onOpenLink) {
   const { signal } = controller;
   const addListener = (type, listener) =>
     frameDocument.addEventListener(type, listener, { signal });
-  for (const fontFace of getFontFaces()) frameDocument.fonts.add(fontFace);
+  // A face that fails to load leaves the system font.
+  Promise.allSettled(getFontFaces().map((fontFace) => addFontFace(frameDocument, fontFace)));
   addListener('click', (event) => {
     const link = event.target.closest('a[href]');
     if (!link) return;
