@@ -9,6 +9,8 @@ import { createStylesHook } from '../theme/ThemeProvider.js';
 
 const CONFIRMATION_TIMEOUT_MS = 2_500;
 const BOTTOM_BAR_CLEARANCE = 80;
+// A press can miss an Undo button that is still moving.
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 let toastState = { toast: null, modalCount: 0 };
 const listeners = new Set();
@@ -73,7 +75,12 @@ const TOAST_RENDERERS = { message: ({ isVisible }) => isVisible && <RootToast />
 
 /** Renders the messages of `showToast`. */
 const ToastHost = () => (
-  <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={useBottomOffset()} />
+  <Toast
+    config={TOAST_RENDERERS}
+    position="bottom"
+    animationConfig={NO_ANIMATION}
+    bottomOffset={useBottomOffset()}
+  />
 );
 
 /**
