@@ -1,4 +1,4 @@
-const SNIPPET_LENGTH = 160;
+import { MAIL } from '@daysheaf/config';
 
 /**
  * @param {number} sequence Unique in the mailbox.
@@ -36,7 +36,7 @@ export function createHeader(message, folderId) {
     from,
     to: [...message.to, ...message.cc],
     subject,
-    snippet: message.text.replace(/\s+/g, ' ').slice(0, SNIPPET_LENGTH),
+    snippet: message.text.replace(/\s+/g, ' ').slice(0, MAIL.snippetLength),
     receivedAt,
     unread,
     flagged,

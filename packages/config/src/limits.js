@@ -88,6 +88,7 @@ export const CALENDAR_SYNC = Object.freeze({
 
 /** Parameters of mail. */
 export const MAIL = Object.freeze({
+  snippetLength: 160,
   pageSize: 50,
   maxPageSize: 1_000,
   maxTargetCount: 100,

@@ -1,10 +1,9 @@
-import { LIMITS } from '@daysheaf/config';
+import { LIMITS, MAIL } from '@daysheaf/config';
 import { truncateText } from '@daysheaf/formats/truncateText';
 import libmime from 'libmime';
 import { parseAddressHeader } from 'mailparser';
 
 const MAX_NAME_LENGTH = 200;
-const MAX_SNIPPET_LENGTH = 160;
 const MAX_LISTED_RECIPIENT_COUNT = 20;
 const MAX_SOURCE_LENGTH = 8_000;
 const SOURCE_LENGTH_PER_ADDRESS = 200;
@@ -93,5 +92,5 @@ export function createSnippet(text) {
   const source = (text ?? '').trimStart().slice(0, MAX_SOURCE_LENGTH);
   const ownText = source.replace(/^>(?:[ >].*)?$/gm, '').trim() || source;
   const line = ownText.replace(INVISIBLE_PADDING, '').replace(/\s+/g, ' ').trim();
-  return normaliseLine(line, MAX_SNIPPET_LENGTH);
+  return normaliseLine(line, MAIL.snippetLength);
 }

@@ -1,3 +1,4 @@
+import { MAIL } from '@daysheaf/config';
 import { mailSettingsCollection } from '@daysheaf/core';
 import {
   joinLines,
@@ -13,8 +14,6 @@ import { selectRecord } from '../../records/recordSelectors.js';
 import { selectRequest } from '../../requests/requestsSlice.js';
 import { selectIsOffline } from '../../sync/syncSelectors.js';
 import { findSendCommand } from './draftStorage.js';
-
-const SNIPPET_LENGTH = 160;
 
 /** @type {(state: object) => Map<string, object> | undefined} Undefined until they are loaded. */
 export const selectStoredDrafts = (state) => state.mail.drafts;
@@ -71,7 +70,7 @@ export const selectDrafts = createSelector(
         accountId: draft.accountId,
         to: listAllRecipients(draft),
         subject: draft.subject,
-        snippet: joinLines(draft.text.trim().slice(0, SNIPPET_LENGTH)),
+        snippet: joinLines(draft.text.trim().slice(0, MAIL.snippetLength)),
         updatedAt: draft.updatedAt,
         hasAttachments: listDraftFiles(draft).length > 0,
       })),
