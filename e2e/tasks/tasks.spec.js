@@ -76,12 +76,30 @@ test('unsaved text survives a reload, and Escape asks before discarding it', asy
   await expect(getTextbox(editor, 'Notes')).toHaveValue('Ask about the fine');
 
   await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Keep editing')).toBeHidden();
+  await page.keyboard.press('Escape');
   await getButton(page, 'Keep editing').click();
   await getButton(editor, 'Cancel').click();
   await getButton(page, 'Discard').click();
   await expect(page).toHaveURL('/tasks');
   await openTaskEditor(page, TITLE);
   await expect(getTextbox(editor, 'Notes')).toHaveValue('');
+});
+
+test('Escape closes an editor in its first frame', async ({ page }) => {
+  await openTaskEditor(page, TITLE);
+  await page.addInitScript(() => {
+    // The callback runs before React's passive effects; a real key press does only sometimes.
+    new MutationObserver((mutations, observer) => {
+      if (!document.querySelector('[role=dialog] textarea')) return;
+      observer.disconnect();
+      document.body.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape', bubbles: true }));
+    }).observe(document, { subtree: true, childList: true, attributes: true });
+  });
+  await page.reload();
+  await expect(page).toHaveURL('/tasks');
 });
 
 test('Back closes the editor and then returns to the previous screen', async ({ page }) => {

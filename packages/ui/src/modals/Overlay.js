@@ -1,6 +1,7 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../theme/ThemeProvider.js';
+import { useEscapeKey } from './useEscapeKey';
 
 /** While its value is true, overlays render nothing. Modals draw above any covering view. */
 export const OverlaysHiddenContext = createContext(false);
@@ -11,6 +12,8 @@ const SetParentCoveredContext = createContext(null);
 /** A modal layer with a backdrop. Escape and the Android back button call `onClose`. */
 const Overlay = ({ label, style, closesOnBackdrop = false, onClose, children }) => {
   const styles = useStyles();
+  const backdropRef = useRef(null);
+  useEscapeKey(backdropRef, onClose);
   const [isCovered, setIsCovered] = useState(false);
   const setParentCovered = useContext(SetParentCoveredContext);
   useEffect(() => {
@@ -29,6 +32,7 @@ const Overlay = ({ label, style, closesOnBackdrop = false, onClose, children }) 
       onRequestClose={onClose}
     >
       <View
+        ref={backdropRef}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
         onStartShouldSetResponder={() => closesOnBackdrop}
         onResponderRelease={() => onClose()}
