@@ -1,15 +1,12 @@
-import escapeHtml from 'escape-html';
+import { formatHtmlLines } from '../providers/http/htmlText.js';
 
 const QUOTE_STYLE = 'margin:0 0 0 0.8ex;border-left:1px solid #ccc;padding-left:1ex';
 
 const splitLines = (text) => text.split(/\r\n|\r|\n/);
 
-// Outlook ignores `white-space`, so indentation needs no-break spaces.
-const formatLine = (line) => escapeHtml(line).replace(/^ | (?= )/g, '&nbsp;');
-
 const createTextSection = (text) => ({
   text: splitLines(text).join('\n'),
-  html: `<div dir="auto">${splitLines(text).map(formatLine).join('<br>')}</div>`,
+  html: `<div dir="auto">${formatHtmlLines(text)}</div>`,
 });
 
 function createQuoteSection({ attribution, text }) {

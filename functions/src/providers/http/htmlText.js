@@ -28,10 +28,13 @@ export function convertHtmlToText(html) {
   return text.replaceAll(ZERO_WIDTH_SPACE, '').replaceAll(NO_BREAK_SPACE, ' ').trim();
 }
 
-/** Converts plain text to HTML that keeps its lines and its indentation. */
-export function convertTextToHtml(text) {
-  const lines = escapeHtml(text)
+/** Converts plain text to inline HTML that keeps its lines and its indentation. */
+export function formatHtmlLines(text) {
+  // Outlook ignores `white-space`, so indentation needs no-break spaces.
+  return escapeHtml(text)
     .replace(/^ | (?= |$)/gm, '&nbsp;')
-    .split(/\r?\n/);
-  return `<div>${lines.join('<br>')}</div>`;
+    .replace(/\r\n|\r|\n/g, '<br>');
 }
+
+/** Converts plain text to a block of HTML. */
+export const convertTextToHtml = (text) => `<div>${formatHtmlLines(text)}</div>`;
