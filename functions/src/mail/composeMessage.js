@@ -52,12 +52,16 @@ function createReplyPart(reply) {
  * @param {import('@daysheaf/core/mail').OutgoingMessage} options.message
  * @param {number} options.nowMs
  * @param {Buffer} [options.sourceRaw] The message that `message.source` names.
- * @returns {Promise<ComposedMessage>} Rejects with `messageTooLarge` or `sourceNotFound`.
+ * @returns {Promise<ComposedMessage>} Rejects with `messageTooLarge`, `sourceNotFound` or
+ *   `sourceTooLong`.
  */
 export async function composeMessage({ address, commandId, message, nowMs, sourceRaw }) {
   const { thread, invitationReply } = message;
   const source = sourceRaw && (await readMessageParts(sourceRaw));
   const isForward = Boolean(source) && message.source.preamble !== null;
+  if (isForward && source.isShortened) {
+    throw new ServiceError('sourceTooLong', 'sourceRaw exceeds MESSAGE_LIMITS.');
+  }
   const attachments = collectAttachments(message, {
     sourceParts: source?.attachments ?? [],
     keepsInlineParts: isForward,

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { simpleParser } from 'mailparser';
 import { buildSeedMessage } from '../../../dev/providers/mail/buildSeedMessage.js';
 import { composeMessage } from './composeMessage.js';
+import { MESSAGE_LIMITS } from './message/messageLimits.js';
 import { findRecipientIndexes } from './recipients.js';
 import {
   createFile,
@@ -123,6 +124,20 @@ describe('a source', () => {
     await expect(composeFrom({ attachmentIndexes: [2, 3] })).rejects.toMatchObject({
       reason: 'sourceNotFound',
     });
+  });
+
+  test('is forwarded whole or refused, but its attachments can always be copied', async () => {
+    const composeWithLength = (length, preamble) =>
+      compose(
+        { source: { preamble, attachmentIndexes: [] } },
+        Buffer.from(`Subject: Log\r\n\r\n${'end'.padStart(length, 'line\n')}`),
+      );
+    const { textLength } = MESSAGE_LIMITS;
+    expect((await parseMime(composeWithLength(textLength, ''))).text).toMatch(/end\s*$/);
+    await expect(composeWithLength(textLength + 1, '')).rejects.toMatchObject({
+      reason: 'sourceTooLong',
+    });
+    expect((await composeWithLength(textLength + 1, null)).attachments).toEqual([]);
   });
 
   test('counts towards the size limit', async () => {

@@ -101,9 +101,10 @@ export async function parseMessage(raw, { timeZone = 'UTC' } = {}) {
 /**
  * Reads what a forward or a download needs. Indexes are those of `parseMessage`.
  * @param {Buffer} raw
- * @returns {Promise<{text: string, html: string | null, attachments: {index: number, name: string,
- *   contentType: string, content: Buffer, contentId: string | null, isInline: boolean}[]}>} `html`
- *   refers to each inline attachment as `cid:<contentId>`.
+ * @returns {Promise<{text: string, html: string | null, isShortened: boolean,
+ *   attachments: {index: number, name: string, contentType: string, content: Buffer,
+ *   contentId: string | null, isInline: boolean}[]}>} `html` refers to each inline attachment as
+ *   `cid:<contentId>`.
  */
 export async function readMessageParts(raw) {
   const mime = await readMime(raw);
@@ -114,5 +115,6 @@ export async function readMessageParts(raw) {
     content: part.content,
     contentId: part.cid || null,
   }));
-  return { text: content.text, html: mime.html ? html : null, attachments };
+  const { text, isShortened } = content;
+  return { text, html: mime.html ? html : null, isShortened, attachments };
 }

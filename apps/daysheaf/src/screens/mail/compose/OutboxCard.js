@@ -19,6 +19,7 @@ const REASONS_NEEDING_EDIT = [
   'sentWithoutCopy',
   'messageTooLarge',
   'sourceNotFound',
+  'sourceTooLong',
   'contentMissing',
 ];
 

@@ -6,6 +6,8 @@ const FAILURE_TEXTS = {
   sendLimitReached: 'Not sent: this account has reached its sending limit. Try again later.',
   sourceNotFound:
     'Not sent: the original message is no longer on the server. Remove it and its attachments to send the rest.',
+  sourceTooLong:
+    'Not sent: the original message is too long to forward in full. Remove it to send the rest.',
   sourceNeedsReauth:
     'Not sent: reconnect the account that has the original message, then send it again.',
   sentWithoutCopy:
