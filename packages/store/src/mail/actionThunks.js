@@ -118,18 +118,23 @@ async function cancelCommand(session, { id, undoThunk, messages }) {
   }
 }
 
-const hasInboxLabel = ({ getState }, message) =>
+const hasLabel = ({ getState }, message, labelId) =>
   selectIsGmail(getState(), message.accountId) &&
-  selectCurrentCopies(getState(), message).some(({ folderId }) => folderId === 'inbox');
+  selectCurrentCopies(getState(), message).some(({ folderId }) => folderId === labelId);
 
 async function enqueueMove(session, messages, folderId) {
   const movedMessages = messages.filter((message) => message.folderId !== folderId);
-  // A Gmail message that is moved from one of its other labels can also leave the inbox.
-  const inboxKeys = new Set(
-    movedMessages
-      .filter((message) => message.folderId !== 'inbox' && hasInboxLabel(session, message))
-      .map(({ key }) => key),
-  );
+  // On Gmail, a move can remove the inbox's label, and the reverse move removes the destination's.
+  const restoredLabels = [...new Set(['inbox', folderId])]
+    .filter((labelId) => labelId !== 'archive')
+    .map((labelId) => ({
+      labelId,
+      keys: new Set(
+        movedMessages
+          .filter((message) => message.folderId !== labelId && hasLabel(session, message, labelId))
+          .map(({ key }) => key),
+      ),
+    }));
   const commands = await enqueueChanges(session, movedMessages, { folderId }, { isUndoable: true });
 
   async function undoCommand(command) {
@@ -138,12 +143,14 @@ async function enqueueMove(session, messages, folderId) {
       const copies = batch.map((message) => ({ ...message, folderId: sourceId }));
       return enqueueChanges(session, copies, { folderId: destinationId });
     };
-    const inboxMessages = command.messages.filter(({ key }) => inboxKeys.has(key));
+    const pickMessages = (keys) => command.messages.filter(({ key }) => keys.has(key));
     await Promise.all([
       ...listBatches(command.messages, (message) => message.folderId).map((batch) =>
         moveBack(batch, folderId, batch[0].folderId),
       ),
-      moveBack(inboxMessages, 'archive', 'inbox'),
+      ...restoredLabels.map(({ labelId, keys }) =>
+        moveBack(pickMessages(keys), 'archive', labelId),
+      ),
     ]);
   }
   return () => Promise.all(commands.map(undoCommand));
@@ -181,7 +188,7 @@ export function snoozeMessages(messages, untilMs) {
     const isLabelled = ({ accountId, folderId }) =>
       selectIsGmail(session.getState(), accountId) && !STANDARD_FOLDER_IDS.includes(folderId);
     const outsideMessages = messages
-      .filter((message) => untilMs && !hasInboxLabel(session, message))
+      .filter((message) => untilMs && !hasLabel(session, message, 'inbox'))
       .map((message) => (isLabelled(message) ? { ...message, folderId: 'archive' } : message));
     return combineSteps([
       setSnoozeTimes(session, messages, () => untilMs),

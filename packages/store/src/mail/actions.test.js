@@ -192,6 +192,8 @@ describe('a Gmail message with a label', () => {
   test.each([
     [{}, 'archive', ['work', 'archive']],
     [{}, 'trash', ['trash']],
+    [{}, 'work', ['work', 'archive']],
+    [LABEL, 'inbox', ['inbox']],
     [LABEL, 'archive', ['archive']],
     [LABEL, 'trash', ['trash']],
   ])('moves from %j to %s as predicted, and back', async (view, folderId, expectedIds) => {
