@@ -209,6 +209,21 @@ test('a finger swipes and scrolls over an event without moving it', async ({ pag
   await expectPeriod(page, 'agenda', '2026-09-01');
 });
 
+test('a long swipe turns the page instead of going back', async ({ page, hasTouch }) => {
+  test.skip(!hasTouch, 'A mouse drags instead');
+  const swipeRight = (y) => dragPointer(page, { x: 15, y }, { x: 300, isImmediate: true });
+  const dayHeading = await getButton(page, /October 18, 2026$/).boundingBox();
+  await swipeRight(dayHeading.y + dayHeading.height / 2);
+  await expectPeriod(page, 'week', '2026-10-13');
+  await getRadio(page, 'Agenda').click();
+  await expectPeriod(page, 'agenda', '2026-10-13');
+  for (const date of ['2026-09-01', '2026-08-01', '2026-07-01']) {
+    await swipeRight(400);
+    await expectPeriod(page, 'agenda', date);
+  }
+  await expect(getButton(page, /Independence Day/).first()).toBeInViewport();
+});
+
 test('the day on which clocks go back shows both passes of the hour', async ({ page }) => {
   await openCalendar(page, 'week', '2026-11-01');
   await expectHours(page.getByText('Clocks go back').locator('..'), [1, 2]);

@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A horizontal pan is the browser's Back gesture. Each scroll container would allow it again. */
+      [data-swipeable],
+      [data-swipeable] * {
+        touch-action: pan-y pinch-zoom;
+      }
     </style>
   </head>
   <body>

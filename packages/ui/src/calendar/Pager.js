@@ -7,6 +7,8 @@ import { useValueAfterFrame } from './useValueAfterFrame.js';
 const SLOT_COUNT = 3;
 // Longer than the animation that ends a swipe.
 const NEIGHBOUR_DELAY_MS = 180;
+// Selects the `touch-action` rule in index.html.
+const SWIPEABLE_DATA = { swipeable: true };
 
 /**
  * Lets the pages of a pager scroll together. The value is mutable and keeps its identity.
@@ -71,7 +73,7 @@ const Pager = ({ index, renderPage, onStep }) => {
     slots[getSlot(page.index)] = page;
 
   return (
-    <View style={styles.viewport} onLayout={handleLayout} {...panHandlers}>
+    <View dataSet={SWIPEABLE_DATA} style={styles.viewport} onLayout={handleLayout} {...panHandlers}>
       <Animated.View style={[styles.row, { transform: [{ translateX: offset }] }]}>
         {size &&
           slots.map((page, slot) => (
