@@ -96,6 +96,7 @@ test('an invitation is answered and joined, but not edited', async ({
   await source.connect(await signInOnTuesday(page));
   await openTab(page, 'Today');
   await getEventRows(page, 'Roadmap').click();
+  await expect(page).toHaveURL(/external-event/);
   await page.reload();
   await expect(getDialog(page, 'Event')).toContainText('Organiser');
   await expect(getButton(page, 'Edit event')).toBeHidden();
@@ -131,7 +132,7 @@ test('offline edits survive a reload, and never overwrite a change at the source
   for (const title of ['Audit', 'Workshop']) {
     await source.call('changeEvent', { title, changes: { location: 'Room 9' } });
   }
-  await expect(getDialog(page, 'Edit event')).toBeHidden();
+  await expect(page).not.toHaveURL(/external-event/);
   await page.reload();
   await expectSyncStatus(page, 'Offline, 2 pending');
   await expect(page.getByRole('status').filter({ hasText: /^Offline\./ })).toBeVisible();

@@ -77,6 +77,7 @@ test.describe('at phone width', () => {
     await setBackendReachable(page, false);
     await sendAtOnce(page);
     await openMailbox(page, 'Outbox');
+    await expect(page).toHaveURL(/outbox/);
     await page.reload();
     await expect(page.getByRole('group', { name: 'Notes' })).toContainText(/offline.*notes\.txt/);
 

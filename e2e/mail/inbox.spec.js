@@ -94,6 +94,7 @@ test('swipes and selections change messages on the server, with Undo', async ({
     { subject: 'Charlie', unread: true, flagged: false },
   ]);
   await openMailbox(page, 'Receipts');
+  await expect(page).toHaveURL(/account/);
   await page.reload();
   await expectScreen(page, 'Receipts');
   await expectSubjects(page, ['Alpha', 'Charlie']);

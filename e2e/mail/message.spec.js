@@ -49,6 +49,7 @@ test('shows a conversation with its quotes collapsed, also after a reload', asyn
   await openInbox(page);
   await expectSubjects(page, ['Re: Visit', 'Unrelated', '(No subject)']);
   const pane = await openMessage(page, 'Re: Visit');
+  await expect(page).toHaveURL(/\/message\//);
   await page.reload();
 
   const frame = getMessageFrame(page);
