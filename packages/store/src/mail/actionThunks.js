@@ -124,17 +124,16 @@ const hasLabel = ({ getState }, message, labelId) =>
 
 async function enqueueMove(session, messages, folderId) {
   const movedMessages = messages.filter((message) => message.folderId !== folderId);
+  const findLabelledKeys = (labelId) =>
+    new Set(
+      movedMessages
+        .filter((message) => message.folderId !== labelId && hasLabel(session, message, labelId))
+        .map(({ key }) => key),
+    );
   // On Gmail, a move can remove the inbox's label, and the reverse move removes the destination's.
   const restoredLabels = [...new Set(['inbox', folderId])]
     .filter((labelId) => labelId !== 'archive')
-    .map((labelId) => ({
-      labelId,
-      keys: new Set(
-        movedMessages
-          .filter((message) => message.folderId !== labelId && hasLabel(session, message, labelId))
-          .map(({ key }) => key),
-      ),
-    }));
+    .map((labelId) => ({ labelId, keys: findLabelledKeys(labelId) }));
   const commands = await enqueueChanges(session, movedMessages, { folderId }, { isUndoable: true });
 
   async function undoCommand(command) {
