@@ -132,6 +132,7 @@ test('offline edits survive a reload, and never overwrite a change at the source
   for (const title of ['Audit', 'Workshop']) {
     await source.call('changeEvent', { title, changes: { location: 'Room 9' } });
   }
+  await expect(getDialog(page, 'Edit event')).toBeHidden();
   await expect(page).not.toHaveURL(/external-event/);
   await page.reload();
   await expectSyncStatus(page, 'Offline, 2 pending');

@@ -126,7 +126,7 @@ describe('a source', () => {
     });
   });
 
-  test('is forwarded whole or refused, but its attachments can always be copied', async () => {
+  test('is forwarded whole or refused, and has no length limit without a preamble', async () => {
     const composeWithLength = (length, preamble) =>
       compose(
         { source: { preamble, attachmentIndexes: [] } },
