@@ -11,6 +11,14 @@ export const DAY_MS = 24 * HOUR_MS;
 export const LIMITS = Object.freeze({
   taskTitleLength: 200,
   taskNotesLength: 20_000,
+  taskTagLength: 60,
+  taskTagCount: 20,
+  taskDurationMinutes: 1_440,
+  taskListNameLength: 100,
+  taskQueryLength: 200,
+  quickAddLength: 1_000,
+  pastedTaskCount: 200,
+  repeatInterval: 999,
   calendarNameLength: 100,
   eventTitleLength: 1_000,
   eventLocationLength: 1_000,
@@ -59,6 +67,8 @@ export const OFFLINE_TOLERANCE_MS = 3 * DAY_MS;
 export const LOCK_TIMEOUT_MS = MINUTE_MS;
 /** How long Undo is offered. */
 export const UNDO_TIMEOUT_MS = 6_000;
+/** How long a deleted record keeps its content after the server has received the deletion. */
+export const TRASH_RETENTION_MS = 30 * DAY_MS;
 
 /** After these failures a device sends a command again with the same id. Any other refuses it. */
 export const TRANSIENT_COMMAND_REASONS = Object.freeze([

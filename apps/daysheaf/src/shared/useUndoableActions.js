@@ -4,24 +4,25 @@ import { useReportingDispatch } from './useReportingDispatch.js';
 
 /**
  * @returns {{
- *   dispatchWithUndo: (change: {thunk: Function, undoThunk: Function, message: string}) => Promise<void>,
- *   deleteWithUndo: (references: {collection: string, id: string}[], message: string) => Promise<void>,
- * }} Each shows `message` with an Undo button once the change is stored.
+ *   dispatchWithUndo: (thunk: Function, message: string) => Promise<boolean>,
+ *   deleteWithUndo: (references: {collection: string, id: string}[], message: string) => Promise<boolean>,
+ * }} Each shows `message` with an Undo button once the change is stored. `thunk` resolves to the
+ *   thunk that reverses it.
  */
 export function useUndoableActions() {
   const dispatch = useReportingDispatch();
 
-  const dispatchWithUndo = async ({ thunk, undoThunk, message }) => {
-    if (!(await dispatch(thunk))) return;
-    showToast({ message, action: { label: 'Undo', onPress: () => dispatch(undoThunk) } });
-  };
+  const dispatchWithUndo = (thunk, message) =>
+    dispatch(async (storeDispatch) => {
+      const undoThunk = await storeDispatch(thunk);
+      showToast({ message, action: { label: 'Undo', onPress: () => dispatch(undoThunk) } });
+    });
 
   const deleteWithUndo = (references, message) =>
-    dispatchWithUndo({
-      thunk: deleteRecords(references),
-      undoThunk: restoreRecords(references),
-      message,
-    });
+    dispatchWithUndo(async (storeDispatch) => {
+      await storeDispatch(deleteRecords(references));
+      return restoreRecords(references);
+    }, message);
 
   return { dispatchWithUndo, deleteWithUndo };
 }

@@ -17,7 +17,11 @@ function hasValidTimes({ allDay, start, end }) {
   );
 }
 
-function isValidRule(rule) {
+/**
+ * @param {string} rule
+ * @returns {boolean} Whether `rule` is an RRULE value that can be stored and expanded.
+ */
+export function isValidRule(rule) {
   if (!v.is(recurrence, { rules: [rule], hasNominalDuration: false })) return false;
   try {
     const { COUNT, UNTIL } = parseRule(rule);

@@ -1,3 +1,4 @@
+import { shiftDate } from '../time/localDates.js';
 import { describeRecurrence } from './describeRecurrence.js';
 import { createStoredFields } from './editing/storedFields.js';
 import { formatWallTime, readWallTime } from './editing/wallClock.js';
@@ -69,4 +70,12 @@ export function expandFields(fields, { fromMs, toMs }) {
  */
 export function describeRule(rule, times) {
   return describeRecurrence(createStoredFields({ times, rule }));
+}
+
+/**
+ * @param {string} date `YYYY-MM-DD`.
+ * @returns {import('./editing/wallClock.js').EventTimes} The whole of that day.
+ */
+export function createAllDayTimes(date) {
+  return { allDay: true, start: date, end: shiftDate(date, { days: 1 }), timeZone: null };
 }

@@ -7,7 +7,7 @@ import {
 import { entitlementCollection } from '../entitlement/entitlementCollection.js';
 import { mailSettingsCollection, mailSnoozeCollection } from '../mail/mailCollections.js';
 import { profileCollection } from '../profile/profileCollection.js';
-import { taskCollection } from '../tasks/taskCollection.js';
+import { taskCollection, taskListCollection } from '../tasks/taskCollections.js';
 
 /** Every synced collection by name, in pull order. */
 export const COLLECTIONS = Object.freeze(
@@ -21,6 +21,7 @@ export const COLLECTIONS = Object.freeze(
       mailSettingsCollection,
       mailSnoozeCollection,
       accountCollection,
+      taskListCollection,
       taskCollection,
       eventCollection,
     ].map((collection) => [collection.name, collection]),

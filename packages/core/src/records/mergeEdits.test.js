@@ -1,6 +1,6 @@
 import { LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
-import { taskCollection } from '../tasks/taskCollection.js';
+import { taskCollection } from '../tasks/taskCollections.js';
 import { defineCollection } from './defineCollection.js';
 import {
   coalesceEdits,

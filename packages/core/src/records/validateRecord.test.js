@@ -1,5 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
-import { taskCollection } from '../tasks/taskCollection.js';
+import { taskCollection } from '../tasks/taskCollections.js';
 import { addMissingDefaults, findRecordIssue, isValidRecord } from './index.js';
 
 const METADATA = {

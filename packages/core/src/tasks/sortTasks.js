@@ -1,46 +1,37 @@
-import { getOrCompute } from '../getOrCompute.js';
-import { getInstantMs } from '../time/localDates.js';
-import { hasDueTime } from './dueDates.js';
+import { getDeadlineMs } from './dueDates.js';
 
 const comparePriority = (left, right) => right.task.priority - left.task.priority;
 const compareDueTime = (left, right) => left.dueMs - right.dueMs;
 const COMPARATORS = {
   dueDate: (left, right) => compareDueTime(left, right) || comparePriority(left, right),
   priority: (left, right) => comparePriority(left, right) || compareDueTime(left, right),
+  manual: () => 0,
   completion: (left, right) => right.task.doneAt - left.task.doneAt,
 };
 
-// Zone offsets are slow to compute, and an account has few distinct due dates.
-const dayEndCache = new Map();
-
-function getDueMs(dueAt, timeZone) {
-  if (dueAt === null) return Number.MAX_SAFE_INTEGER;
-  if (hasDueTime(dueAt)) return Date.parse(dueAt);
-  return getOrCompute(dayEndCache, dueAt + timeZone, () =>
-    getInstantMs(dueAt, '23:59:59.999', timeZone),
-  );
+/**
+ * @param {object} task
+ * @returns {number} The task's key in the manual order, which starts as the order of creation.
+ */
+export function getTaskPosition({ position, createdAt }) {
+  return position ?? createdAt;
 }
 
+/** @type {(left: object, right: object) => number} Orders tasks alike on every device. */
+export const compareTaskPositions = (left, right) =>
+  getTaskPosition(left) - getTaskPosition(right) || (left.id < right.id ? -1 : 1);
+
 /**
- * Sorts tasks in the same order on every device. Within a day, timed tasks come first; ties keep
- * the order of creation.
+ * Sorts tasks. Within a day, timed tasks come first; ties keep the manual order.
  * @param {object[]} tasks
- * @param {'dueDate' | 'priority' | 'completion'} sortOrder
+ * @param {'dueDate' | 'priority' | 'manual' | 'completion'} sortOrder
  * @param {string} timeZone
  * @returns {object[]} A sorted copy.
  */
 export function sortTasks(tasks, sortOrder, timeZone) {
   const compare = COMPARATORS[sortOrder];
   return tasks
-    .map((task) => ({
-      task,
-      dueMs: sortOrder === 'completion' ? 0 : getDueMs(task.dueAt, timeZone),
-    }))
-    .sort(
-      (left, right) =>
-        compare(left, right) ||
-        left.task.createdAt - right.task.createdAt ||
-        (left.task.id < right.task.id ? -1 : 1),
-    )
+    .map((task) => ({ task, dueMs: getDeadlineMs(task, timeZone) }))
+    .sort((left, right) => compare(left, right) || compareTaskPositions(left.task, right.task))
     .map(({ task }) => task);
 }

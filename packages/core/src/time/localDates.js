@@ -31,17 +31,18 @@ export function isRepeatedTime(instantMs, timeZone) {
  * @returns {string} The `HH:mm` wall-clock time of the instant in `timeZone`.
  */
 export function getLocalTime(instantMs, timeZone) {
-  return DateTime.fromMillis(instantMs, { zone: timeZone }).toISOTime().slice(0, 5);
+  return formatEventTime(getZoneConverter({ timeZone }).toLocalMs(instantMs), false).slice(11, 16);
 }
 
 /**
  * @param {string} date `YYYY-MM-DD`.
- * @param {string} time `HH:mm`. A time that daylight saving skips moves forward.
+ * @param {string} time `HH:mm`. A time that daylight saving skips moves forward, and one that it
+ *   repeats is its first instant.
  * @param {string} timeZone
  * @returns {number} Epoch milliseconds.
  */
 export function getInstantMs(date, time, timeZone) {
-  return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis();
+  return getZoneConverter({ timeZone }).toEpochMs(Date.parse(`${date}T${time}Z`));
 }
 
 /**

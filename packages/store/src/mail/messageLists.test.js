@@ -1,3 +1,4 @@
+import { foldText, listWords } from '@daysheaf/core';
 import fc from 'fast-check';
 import {
   compareMessages,
@@ -5,7 +6,7 @@ import {
   mergeChangedRange,
   mergeMessages,
 } from './messageLists.js';
-import { foldText, listWords, searchMessages } from './selectors/searchMessages.js';
+import { searchMessages } from './selectors/searchMessages.js';
 
 const OPTIONS = { seed: 1, numRuns: 300 };
 

@@ -16,6 +16,7 @@ import { selectRecord } from './recordSelectors.js';
  * @property {object} fields Content fields and `deleted`. Other properties are ignored.
  * @property {object} [baseRecord] The version on which `fields` were edited.
  * @property {boolean} [mustExist] Whether an unknown `id` is an error instead of a new record.
+ * @property {boolean} [hasNewId] Whether `id` was just generated, so that no record can have it.
  */
 
 function getWritableCollection(name) {

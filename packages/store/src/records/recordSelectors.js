@@ -14,6 +14,17 @@ export function selectRecord(state, collection, id) {
 /**
  * @param {object} state
  * @param {string} collection
+ * @param {string | null | undefined} id
+ * @returns {object | undefined} The record, unless it is deleted.
+ */
+export function selectLiveRecord(state, collection, id) {
+  const record = selectRecord(state, collection, id);
+  return record?.deleted ? undefined : record;
+}
+
+/**
+ * @param {object} state
+ * @param {string} collection
  * @returns {object[]} The loaded records that are not deleted, in no particular order. The array
  *   and each record keep their identity until they change, and must not be mutated.
  */
@@ -42,6 +53,5 @@ export function selectHasCompletedFirstPull(state) {
  * @returns {object} The profile record, or the default values while there is none.
  */
 export function selectProfile(state) {
-  const profile = selectRecord(state, profileCollection.name, PROFILE_ID);
-  return profile && !profile.deleted ? profile : profileCollection.defaults;
+  return selectLiveRecord(state, profileCollection.name, PROFILE_ID) ?? profileCollection.defaults;
 }

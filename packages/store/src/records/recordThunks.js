@@ -1,5 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
-import { COLLECTIONS, ServiceError } from '@daysheaf/core';
+import { COLLECTIONS, pickFields, ServiceError } from '@daysheaf/core';
 import { getReplica } from '../runtime.js';
 import { saveEnded } from '../sync/syncSlice.js';
 import { prepareEdit } from './prepareEdit.js';
@@ -14,7 +14,12 @@ function mayBeUnloaded(state, { collection, id, hasNewId }) {
   return !selectRecord(state, collection, id);
 }
 
-function writeRecords(requests) {
+/**
+ * Applies all of `requests`, or none if one is invalid. No two may name the same record.
+ * @param {import('./prepareEdit.js').WriteRequest[]} requests
+ * @returns {Function} A thunk.
+ */
+export function writeRecords(requests) {
   return async (dispatch, getState, { services, runtime }) => {
     const replica = getReplica(runtime);
     if (requests.some((request) => mayBeUnloaded(getState(), request))) await replica.loadAll();
@@ -36,6 +41,24 @@ function writeRecords(requests) {
     }
     dispatch(saveEnded({ failureReason: null }));
     runtime.syncScheduler?.requestPush();
+  };
+}
+
+/**
+ * Like `writeRecords`, and reversible. A request's `undoFields` replace the former values; without
+ * them, undoing a new record deletes it.
+ * @param {(import('./prepareEdit.js').WriteRequest & {undoFields?: object})[]} requests
+ * @returns {Function} A thunk that resolves to the thunk which reverses it.
+ */
+export function writeRecordsWithUndo(requests) {
+  return async (dispatch, getState) => {
+    const undoRequests = requests.map(({ collection, id, fields, undoFields }) => {
+      const record = selectRecord(getState(), collection, id);
+      const formerFields = record ? pickFields(record, Object.keys(fields)) : { deleted: true };
+      return { collection, id, fields: undoFields ?? formerFields, mustExist: true };
+    });
+    await dispatch(writeRecords(requests));
+    return writeRecords(undoRequests);
   };
 }
 

@@ -1,5 +1,4 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daysheaf/config';
-import { createCompletionChanges } from '@daysheaf/core';
 import {
   deleteRecords,
   dismissSyncProblem,
@@ -28,7 +27,7 @@ test('concurrent offline edits keep both fields and both versions of the notes',
   await phone.setOnline(false);
   await laptop.setOnline(false);
 
-  await phone.updateTask(taskId, createCompletionChanges(true, START_MS));
+  await phone.updateTask(taskId, { done: true, doneAt: START_MS });
   await phone.updateTask(noteId, { notes: 'Text A' });
   jest.setSystemTime(START_MS + 5 * MINUTE_MS);
   await laptop.updateTask(taskId, { priority: 3 });

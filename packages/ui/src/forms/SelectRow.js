@@ -1,4 +1,5 @@
 import { SPACING } from '@daysheaf/config';
+import { foldText } from '@daysheaf/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import ColourDot from '../general/ColourDot.js';
@@ -9,20 +10,13 @@ import TextField from './TextField.js';
 
 const MAX_MATCH_COUNT = 6;
 
-const normaliseText = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-
 /** Options whose label starts with `query` come first. */
 function listMatches(options, query) {
-  const term = normaliseText(query);
-  const startsWithTerm = ({ label }) => normaliseText(label).startsWith(term);
+  const term = foldText(query.trim());
+  const startsWithTerm = ({ label }) => foldText(label).startsWith(term);
   return options
     .filter(({ label, description, keywords }) =>
-      normaliseText([label, description, keywords].join(' ')).includes(term),
+      foldText([label, description, keywords].join(' ')).includes(term),
     )
     .sort((left, right) => startsWithTerm(right) - startsWithTerm(left));
 }

@@ -1,5 +1,5 @@
 import { hasDueTime } from '@daysheaf/core';
-import { setTaskDone } from '@daysheaf/store';
+import { completeTasks, reopenTasks } from '@daysheaf/store';
 import { CheckRow, useFormatter } from '@daysheaf/ui';
 import { memo } from 'react';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
@@ -30,14 +30,13 @@ const TaskRow = ({ task, isOverdue = false }) => {
   const formatter = useFormatter();
   const { openRecordEditor } = useAppNavigation();
   const { dispatchWithUndo } = useUndoableActions();
-  const { id, title, done, doneAt } = task;
+  const { id, title, done } = task;
 
   const toggleDone = () =>
-    dispatchWithUndo({
-      thunk: setTaskDone({ id, isDone: !done }),
-      undoThunk: setTaskDone({ id, isDone: done, doneAt }),
-      message: `${done ? 'Reopened' : 'Completed'} “${title}”`,
-    });
+    dispatchWithUndo(
+      done ? reopenTasks([id]) : completeTasks([id]),
+      `${done ? 'Reopened' : 'Completed'} “${title}”`,
+    );
 
   return (
     <CheckRow

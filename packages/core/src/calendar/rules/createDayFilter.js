@@ -28,6 +28,15 @@ function matchesWeekday({ FREQ, BYDAY, BYMONTH }, dayMs) {
   return hasPosition(positions, dayMs, period, WEEK_MS);
 }
 
+function matchesMonthDay({ BYMONTHDAY, clampsMonthDay }, dayMs) {
+  const month = getMonth(dayMs);
+  const isClamped =
+    clampsMonthDay &&
+    dayMs + DAY_MS === month.endMs &&
+    month.startMs + BYMONTHDAY.at(-1) * DAY_MS > month.endMs;
+  return isClamped || hasPosition(BYMONTHDAY, dayMs, month, DAY_MS);
+}
+
 // A week belongs to the year of its fourth day.
 function matchesWeekNumber({ BYWEEKNO, WKST }, dayMs) {
   const fourthDayMs = dayMs + (3 - ((getWeekday(dayMs) - WKST + 7) % 7)) * DAY_MS;
@@ -63,7 +72,7 @@ export function createDayFilter(statedRule, startMs) {
   return (dayMs) =>
     (!BYMONTH || BYMONTH.includes((getMonth(dayMs).monthIndex % 12) + 1)) &&
     (!BYDAY || matchesWeekday(rule, dayMs)) &&
-    (!BYMONTHDAY || hasPosition(BYMONTHDAY, dayMs, getMonth(dayMs), DAY_MS)) &&
+    (!BYMONTHDAY || matchesMonthDay(rule, dayMs)) &&
     (!BYYEARDAY || hasPosition(BYYEARDAY, dayMs, getYear(dayMs), DAY_MS)) &&
     (!BYWEEKNO || matchesWeekNumber(rule, dayMs));
 }

@@ -18,6 +18,8 @@ import { MAX_PERIOD_MS, splitRule, WEEKDAY_CODES } from './ruleParts.js';
  * @property {number[]} [BYMINUTE]
  * @property {number[]} [BYSECOND]
  * @property {number[]} [BYSETPOS]
+ * @property {boolean} [clampsMonthDay] Whether a BYMONTHDAY that a month lacks selects its last
+ *   day. It is no part of an RRULE.
  */
 
 // Every parser in this file returns null for an invalid value.

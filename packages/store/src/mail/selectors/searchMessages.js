@@ -1,40 +1,14 @@
-import { getOrCompute } from '@daysheaf/core';
+import { foldText, getOrCompute } from '@daysheaf/core';
 
 const MESSAGES_PER_SLICE = 500;
 const SLICE_DELAY_MS = 5;
 const HASH_MULTIPLIER = 0x9e3779b1;
 const HASH_BIT_COUNT = 9;
 const SIGNATURE_LENGTH = 2 ** HASH_BIT_COUNT / 8;
-// Letters that Unicode does not decompose.
-const BASE_LETTERS = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-  '’': "'",
-};
-const FOLDED_PATTERN = /[\u0300-\u036f]|[ßæœøłđıς’]/g;
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 const textsByMessage = new WeakMap();
 const indexesByList = new WeakMap();
 const preparingMailboxes = new WeakSet();
-
-/** @type {(text: string) => string} In lower case and without diacritics. */
-export function foldText(text) {
-  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(FOLDED_PATTERN, (letter) => BASE_LETTERS[letter] ?? '');
-}
-
-/** @type {(query: string | undefined) => string[]} */
-export const listWords = (query = '') => foldText(query).split(/\s+/).filter(Boolean);
 
 // A Bloom filter of the trigrams of `texts`.
 function createSignature(texts) {

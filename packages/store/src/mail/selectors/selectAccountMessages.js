@@ -1,3 +1,4 @@
+import { listWords } from '@daysheaf/core';
 import { coversMessage, SNOOZED_FOLDER_ID } from '../cache/folders.js';
 import { listCachedCopies } from '../commandEffects.js';
 import {
@@ -9,7 +10,7 @@ import {
 } from '../messageLists.js';
 import { selectEffects, selectFolders } from './cacheSelectors.js';
 import { memoizeSelector, selectMergedMessages } from './memoizeSelector.js';
-import { listWords, searchMessages } from './searchMessages.js';
+import { searchMessages } from './searchMessages.js';
 import { selectIsSnoozed, selectSnoozedMessages } from './snoozeSelectors.js';
 import { getQuery, getViewKey, includesFolder, listUnread, selectServerSearch } from './views.js';
 

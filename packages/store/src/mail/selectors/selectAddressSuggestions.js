@@ -1,10 +1,9 @@
-import { getOrCompute } from '@daysheaf/core';
+import { foldText, getOrCompute, listWords } from '@daysheaf/core';
 import isEqual from 'fast-deep-equal';
 import { selectMailAccounts } from '../../accounts/accountSelectors.js';
 import { isDiscardFolder } from '../messageLists.js';
 import { selectFolders } from './cacheSelectors.js';
 import { memoizeSelector } from './memoizeSelector.js';
-import { foldText, listWords } from './searchMessages.js';
 
 const MAX_SUGGESTION_COUNT = 6;
 const MAX_SCANNED_MESSAGE_COUNT = 5_000;

@@ -1,0 +1,111 @@
+import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
+import * as v from 'valibot';
+import { isValidRule } from '../calendar/eventFieldSchemas.js';
+import { defineCollection } from '../records/defineCollection.js';
+import {
+  colourSchema,
+  createTextSchema,
+  recordIdSchema,
+  timestampSchema,
+} from '../records/fieldSchemas.js';
+import { getTaskPartition, isPastTaskPartition, isStartupTaskPartition } from './taskPartitions.js';
+
+const DATE_PATTERN = '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
+const TIME_PATTERN = '([01][0-9]|2[0-3]):[0-5][0-9]';
+const DURATION_MESSAGE = 'A duration can be from 1 minute to 24 hours.';
+
+const createTimeSchema = (pattern) =>
+  v.pipe(v.string(), v.regex(new RegExp(`^${pattern}$`), 'Choose a valid due date.'));
+const dueAtSchema = createTimeSchema(`${DATE_PATTERN}(T${TIME_PATTERN}:[0-5][0-9]Z)?`);
+const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+const timeZoneSchema = v.pipe(v.string(), v.minLength(1), v.maxLength(100));
+
+const repeatSchema = v.object({
+  rule: v.pipe(v.string(), v.maxLength(2_000), v.check(isValidRule, 'Choose how it repeats.')),
+  startDate: createTimeSchema(DATE_PATTERN),
+  time: v.nullable(createTimeSchema(TIME_PATTERN)),
+  timeZone: timeZoneSchema,
+  isAfterCompletion: v.boolean(),
+  occurrenceIndex: indexSchema,
+});
+
+/** The lists into which tasks are sorted. A task without one is in the inbox. */
+export const taskListCollection = defineCollection({
+  name: 'taskLists',
+  fields: {
+    name: createTextSchema({
+      label: 'Name',
+      maxLength: LIMITS.taskListNameLength,
+      isRequired: true,
+    }),
+    colour: colourSchema,
+  },
+  defaults: { colour: CALENDAR_COLOURS[0].hex },
+});
+
+/**
+ * Tasks, subtasks (with `parentId`) and completions of repeating tasks (with `completionOf`).
+ * `dueAt` is a date (`2027-03-10`), a UTC instant (`2027-03-10T14:00:00Z`) or null. A tag's `id` is
+ * its name. docs/task-records.md has the format.
+ */
+export const taskCollection = defineCollection({
+  name: 'tasks',
+  fields: {
+    title: createTextSchema({
+      label: 'Title',
+      maxLength: LIMITS.taskTitleLength,
+      isRequired: true,
+    }),
+    notes: createTextSchema({ label: 'Notes', maxLength: LIMITS.taskNotesLength }),
+    priority: v.picklist([0, 1, 2, 3]),
+    dueAt: v.nullable(dueAtSchema),
+    repeat: v.nullable(repeatSchema),
+    done: v.boolean(),
+    doneAt: v.nullable(timestampSchema),
+    completionOf: v.nullable(
+      v.object({ taskId: recordIdSchema, occurrenceIndex: indexSchema, timeZone: timeZoneSchema }),
+    ),
+    listId: v.nullable(recordIdSchema),
+    parentId: v.nullable(recordIdSchema),
+    tags: v.pipe(
+      v.array(
+        v.object({
+          id: createTextSchema({ label: 'Tag', maxLength: LIMITS.taskTagLength, isRequired: true }),
+        }),
+      ),
+      v.maxLength(LIMITS.taskTagCount, `A task can have up to ${LIMITS.taskTagCount} tags.`),
+    ),
+    durationMinutes: v.nullable(
+      v.pipe(
+        v.number(),
+        v.integer(),
+        v.minValue(1, DURATION_MESSAGE),
+        v.maxValue(LIMITS.taskDurationMinutes, DURATION_MESSAGE),
+      ),
+    ),
+    position: v.nullable(v.pipe(v.number(), v.finite())),
+  },
+  defaults: {
+    notes: '',
+    priority: 0,
+    dueAt: null,
+    repeat: null,
+    done: false,
+    doneAt: null,
+    completionOf: null,
+    listId: null,
+    parentId: null,
+    tags: [],
+    durationMinutes: null,
+    position: null,
+  },
+  mergeGroups: [
+    ['done', 'doneAt'],
+    ['dueAt', 'repeat'],
+  ],
+  itemListFields: ['tags'],
+  conflictCopy: { field: 'notes', titleField: 'title' },
+  getPartition: getTaskPartition,
+  isStartupPartition: isStartupTaskPartition,
+  isPastPartition: isPastTaskPartition,
+});

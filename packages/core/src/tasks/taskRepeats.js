@@ -1,0 +1,77 @@
+import { createAllDayTimes, describeRule } from '../calendar/eventFields.js';
+import { joinRule, splitRule } from '../calendar/rules/ruleParts.js';
+import { findRepeatDate } from '../time/findRepeatDate.js';
+import { getLocalDate, shiftDate } from '../time/localDates.js';
+import { getDueParts, joinDueAt } from './dueDates.js';
+
+/**
+ * How a task repeats. The task's `dueAt` is its open occurrence, which can be moved on its own.
+ * @typedef {object} TaskRepeat
+ * @property {string} rule An RRULE value. COUNT is the number of occurrences that remain.
+ * @property {string} startDate The anchor from which the rule counts.
+ * @property {string | null} time The `HH:mm` wall-clock time of each occurrence.
+ * @property {string} timeZone The zone in which `dueAt` was written.
+ * @property {boolean} isAfterCompletion Whether the rule counts from each completion instead.
+ * @property {number} occurrenceIndex The number of occurrences completed or skipped.
+ */
+
+/**
+ * @param {{rule: string, startDate: string, timeZone: string} & Partial<TaskRepeat>} fields
+ * @returns {TaskRepeat}
+ */
+export function createRepeat(fields) {
+  return { time: null, isAfterCompletion: false, occurrenceIndex: 0, ...fields };
+}
+
+/**
+ * @param {TaskRepeat} repeat
+ * @returns {string} For example `Every month on the 1st` or `Every 3 days after completion`.
+ */
+export function describeRepeat({ rule, startDate, isAfterCompletion }) {
+  const text = describeRule(rule, createAllDayTimes(startDate));
+  return isAfterCompletion
+    ? text.replace(/^(Every (?:\d+ )?\w+)[^,]*/, '$1 after completion')
+    : text;
+}
+
+/**
+ * @param {TaskRepeat} repeat
+ * @param {1 | -1} offset
+ * @returns {TaskRepeat} The repeat with its counters at the next or the previous occurrence.
+ */
+export function shiftOccurrenceIndex(repeat, offset) {
+  const parts = splitRule(repeat.rule);
+  return {
+    ...repeat,
+    rule: parts.COUNT ? joinRule({ ...parts, COUNT: parts.COUNT - offset }) : repeat.rule,
+    occurrenceIndex: repeat.occurrenceIndex + offset,
+  };
+}
+
+const getLaterDate = (left, right) => (left > right ? left : right);
+
+function findNextDate(repeat, { dueDate, today, isSkipped }) {
+  if (!repeat.isAfterCompletion) {
+    return findRepeatDate(repeat, getLaterDate(today, shiftDate(dueDate, { days: 1 })));
+  }
+  const startDate = isSkipped ? getLaterDate(today, dueDate) : today;
+  return findRepeatDate({ rule: repeat.rule, startDate }, shiftDate(startDate, { days: 1 }));
+}
+
+/**
+ * Finds the occurrence after a task's open one. Dates before today are passed over.
+ * @param {object} task
+ * @param {{nowMs: number, timeZone: string, isSkipped?: boolean}} options
+ * @returns {{dueAt: string, repeat: TaskRepeat} | null} Null when the task does not repeat again.
+ */
+export function findNextOccurrence(task, { nowMs, timeZone, isSkipped = false }) {
+  const { repeat } = task;
+  if (!repeat || task.dueAt === null || Number(splitRule(repeat.rule).COUNT) === 1) return null;
+  const dueDate = getDueParts(task, timeZone).date;
+  const date = findNextDate(repeat, { dueDate, today: getLocalDate(nowMs, timeZone), isSkipped });
+  if (date === null) return null;
+  return {
+    dueAt: joinDueAt({ date, time: repeat.time }, timeZone),
+    repeat: { ...shiftOccurrenceIndex(repeat, 1), timeZone },
+  };
+}
