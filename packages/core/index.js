@@ -17,3 +17,4 @@ export * from './src/byteCounts.js';
 export * from './src/getOrCompute.js';
 export * from './src/time/overlapsRange.js';
 export * from './src/time/findRepeatDate.js';
+export * from './src/time/durations.js';

@@ -10,8 +10,8 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import RootNavigator from '../navigation/RootNavigator.js';
 import AppLock from '../screens/lock/AppLock.js';
-import { preloadLazyComponents } from '../shared/createLazyComponent.js';
 import { describeFailure } from '../shared/describeFailure.js';
+import { preloadLazyModules } from '../shared/lazyModules.js';
 
 // Lets the first screen paint. A hidden browser tab runs timers but no animation frames.
 const BACKGROUND_WORK_DELAY_MS = 100;
@@ -31,7 +31,7 @@ const SessionGate = () => {
     if (!isReady) return undefined;
     const timer = setTimeout(() => {
       dispatch(startBackgroundWork());
-      preloadLazyComponents();
+      preloadLazyModules();
     }, BACKGROUND_WORK_DELAY_MS);
     return () => {
       clearTimeout(timer);

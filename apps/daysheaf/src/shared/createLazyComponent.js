@@ -1,7 +1,6 @@
 import { Button, StatusMessage } from '@daysheaf/ui';
 import { useEffect, useState } from 'react';
-
-const loaders = [];
+import { createLazyModule } from './lazyModules.js';
 
 /**
  * Creates a component whose code loads on first use. Unlike `React.lazy`, a failed load can be
@@ -15,17 +14,14 @@ export function createLazyComponent(
   importModule,
   { exportName = 'default', hasFallback = true } = {},
 ) {
-  let LoadedComponent;
-  const loadComponent = async () => {
-    LoadedComponent = (await importModule())[exportName];
-  };
-  loaders.push(loadComponent);
+  const { getModule, loadModule } = createLazyModule(importModule);
 
   return function LazyComponent({ retryKey, ...props }) {
+    const LoadedComponent = getModule()?.[exportName];
     const [status, setStatus] = useState(LoadedComponent ? 'loaded' : 'loading');
     useEffect(() => {
       if (status !== 'loading') return;
-      loadComponent().then(
+      loadModule().then(
         () => setStatus('loaded'),
         () => hasFallback && setStatus('failed'),
       );
@@ -44,9 +40,4 @@ export function createLazyComponent(
       </StatusMessage>
     );
   };
-}
-
-/** Loads every lazy component. One that fails is loaded again when it is rendered. */
-export function preloadLazyComponents() {
-  return Promise.allSettled(loaders.map((loadComponent) => loadComponent()));
 }

@@ -77,6 +77,7 @@ export function useDraftForm({
   };
 
   return {
+    baseRecord,
     values: { ...baseValues, ...formik.values },
     errors: filterEntries(formik.errors, (name) => hasSubmitted || name in formik.values),
     hasSubmitted,

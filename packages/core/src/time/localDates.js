@@ -55,6 +55,18 @@ export function shiftDate(date, duration) {
 }
 
 /**
+ * @param {string} today `YYYY-MM-DD`.
+ * @returns {{today: string, tomorrow: string, weekend: string, nextWeek: string}} The last two are
+ *   the first Saturday and Monday after `today`.
+ */
+export function getPresetDates(today) {
+  const findWeekday = (weekday) =>
+    shiftDate(today, { days: ((weekday - parseDate(today).weekday + 13) % 7) + 1 });
+  const tomorrow = shiftDate(today, { days: 1 });
+  return { today, tomorrow, weekend: findWeekday(6), nextWeek: findWeekday(1) };
+}
+
+/**
  * @param {string} date `YYYY-MM-DD`.
  * @returns {string} The first date of the same month.
  */

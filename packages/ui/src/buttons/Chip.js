@@ -18,7 +18,7 @@ const Chip = ({ role = 'radio', label, isSelected, onPress }) => {
       activeStyle={isSelected && styles.selected}
     >
       {isSelected && <Icon name="checkmark" size={16} tone="accent" />}
-      <Text variant="small" tone={isSelected ? 'accent' : 'text'}>
+      <Text variant="small" tone={isSelected ? 'accent' : 'text'} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -27,6 +27,7 @@ const Chip = ({ role = 'radio', label, isSelected, onPress }) => {
 
 const useStyles = createStylesHook((colours) => ({
   chip: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -36,6 +37,7 @@ const useStyles = createStylesHook((colours) => ({
     borderRadius: RADII.chip,
     backgroundColor: colours.card,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colours.accent, backgroundColor: colours.accentFill },
 }));
 

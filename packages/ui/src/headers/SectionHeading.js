@@ -1,11 +1,15 @@
 import { LAYOUT, RADII, SPACING } from '@daysheaf/config';
 import { View } from 'react-native';
+import Touchable from '../buttons/Touchable.js';
 import Text from '../general/Text.js';
 import { useFormatter } from '../theme/FormatterContext.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 
-/** The heading of a list section, with an optional count and trailing `children`. */
-const SectionHeading = ({ title, count, tone = 'text', children }) => {
+/**
+ * The heading of a list section, with an optional count. It ends with `children`, or with a button
+ * whose `label` and `onPress` are in `action`.
+ */
+const SectionHeading = ({ title, count, tone = 'text', action, children }) => {
   const styles = useStyles();
   const { formatNumber } = useFormatter();
   const hasCount = count > 0;
@@ -30,6 +34,13 @@ const SectionHeading = ({ title, count, tone = 'text', children }) => {
         )}
       </View>
       {children}
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="smallLabel" tone="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 };
@@ -38,6 +49,12 @@ const useStyles = createStylesHook((colours) => ({
   row: { minHeight: LAYOUT.touchTarget, flexDirection: 'row', alignItems: 'center' },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flexShrink: 1 },
+  action: {
+    maxWidth: '65%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.card,
+  },
   badge: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,

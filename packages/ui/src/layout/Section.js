@@ -3,9 +3,9 @@ import SectionHeading from '../headers/SectionHeading.js';
 import Stack from './Stack.js';
 
 /** A titled region of a page. */
-const Section = ({ title, count, tone, style, children }) => (
+const Section = ({ title, style, children, ...headingProps }) => (
   <View role="region" aria-label={title} style={style}>
-    <SectionHeading title={title} count={count} tone={tone} />
+    <SectionHeading title={title} {...headingProps} />
     <Stack>{children}</Stack>
   </View>
 );

@@ -1,65 +1,102 @@
 import { SPACING } from '@daysheaf/config';
+import { View } from 'react-native';
 import Touchable from '../buttons/Touchable.js';
+import ColourDot from '../general/ColourDot.js';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
-import Stack from '../layout/Stack.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import Card from './Card.js';
 
+const DOUBLE_PRESS_MS = 300;
+
+let lastPressMs = -Infinity;
+
+// A ticked row leaves at once, so the second press of a double press lands on the next row. A
+// browser counts clicks in `detail`, which is 0 for a key.
+function isRepeatedPress({ timeStamp, detail = 2 } = {}) {
+  const elapsedMs = timeStamp - lastPressMs;
+  lastPressMs = timeStamp;
+  return detail > 1 && elapsedMs < DOUBLE_PRESS_MS;
+}
+
+function getMarkProps(isChecked, isSelected) {
+  if (isSelected) return { name: 'checkbox', tone: 'accent' };
+  if (isSelected === false) return { name: 'square-outline', tone: 'controlBorder' };
+  if (isChecked) return { name: 'checkmark-circle', tone: 'success' };
+  return { name: 'ellipse-outline', tone: 'controlBorder' };
+}
+
 /**
- * An item that can be ticked and opened.
- * @param {{title: string, isChecked: boolean, tags: {icon: string, label: string, tone?: string}[],
- *   onToggle: () => void, onOpen: () => void}} props
+ * An item that can be ticked, opened and selected.
+ * @param {object} props `title`, `isChecked`, `onToggle`, `onOpen`, and:
+ * @param {{label: string, icon?: string, colour?: string, tone?: string}[]} props.details
+ * @param {boolean} [props.isSelected] Unless it is undefined, any press calls `onSelect`.
+ * @param {() => void} [props.onSelect] Also called by a long press.
+ * @param {import('react').ReactNode} [props.children] Trailing controls.
  */
-const CheckRow = ({ title, isChecked, tags, onToggle, onOpen }) => {
+const CheckRow = (props) => {
+  const { title, details, isChecked, isSelected, onToggle, onOpen, onSelect, children } = props;
   const styles = useStyles();
+  const isSelecting = isSelected !== undefined;
+  const description = [title, ...details.map(({ label }) => label)].join(', ');
+  const markProps = isSelecting
+    ? { 'aria-hidden': true, tabIndex: -1, onPress: onSelect }
+    : {
+        role: 'checkbox',
+        'aria-label': title,
+        'aria-checked': isChecked,
+        onPress: (event) => isRepeatedPress(event) || onToggle(),
+      };
   return (
-    <Card style={[styles.card, isChecked && styles.checkedCard]}>
-      <Touchable
-        role="checkbox"
-        aria-label={title}
-        aria-checked={isChecked}
-        onPress={onToggle}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-          size={28}
-          tone={isChecked ? 'success' : 'controlBorder'}
-        />
+    <Card style={[styles.card, isChecked && styles.checkedCard, isSelected && styles.selectedCard]}>
+      <Touchable {...markProps} style={styles.mark}>
+        <Icon size={28} {...getMarkProps(isChecked, isSelected)} />
       </Touchable>
       <Touchable
-        aria-label={[`Open ${title}`, ...tags.map(({ label }) => label)].join(', ')}
-        onPress={onOpen}
+        aria-label={`${isSelecting ? 'Select' : 'Open'} ${description}`}
+        {...(isSelecting && { role: 'checkbox', 'aria-checked': isSelected })}
+        onPress={isSelecting ? onSelect : onOpen}
+        onLongPress={onSelect}
         style={styles.content}
       >
         <Text tone={isChecked ? 'textMuted' : 'text'} style={isChecked && styles.checkedTitle}>
           {title}
         </Text>
-        {tags.length > 0 && (
-          <Stack direction="wrap" style={styles.tags}>
-            {tags.map(({ icon, label, tone = 'textMuted' }) => (
-              <Stack key={icon} direction="row" gap="xs">
-                <Icon name={icon} size={14} tone={tone} />
-                <Text variant="small" tone={tone}>
+        {details.length > 0 && (
+          <View style={styles.details}>
+            {details.map(({ icon, colour, label, tone = 'textMuted' }, index) => (
+              <View key={index} style={styles.detail}>
+                {icon && <Icon name={icon} size={14} tone={tone} />}
+                {colour && <ColourDot colour={colour} size={10} />}
+                <Text variant="small" tone={tone} numberOfLines={1} style={styles.detailText}>
                   {label}
                 </Text>
-              </Stack>
+              </View>
             ))}
-          </Stack>
+          </View>
         )}
       </Touchable>
+      {children}
     </Card>
   );
 };
 
 const useStyles = createStylesHook((colours) => ({
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', alignItems: 'center' },
   checkedCard: { backgroundColor: colours.successFill },
-  checkbox: { width: 52, alignItems: 'center', justifyContent: 'center' },
-  content: { flex: 1, justifyContent: 'center', padding: SPACING.ms, paddingLeft: SPACING.xs },
+  selectedCard: { borderColor: colours.accent, backgroundColor: colours.accentFaintFill },
+  mark: { width: 52, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: SPACING.ms,
+    paddingLeft: SPACING.xs,
+    userSelect: 'none',
+  },
   checkedTitle: { textDecorationLine: 'line-through' },
-  tags: { columnGap: SPACING.ms, rowGap: 0 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.ms },
+  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  detailText: { flexShrink: 1 },
 }));
 
 export default CheckRow;

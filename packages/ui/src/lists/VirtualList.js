@@ -7,15 +7,25 @@ import WindowedList from './WindowedList';
 /**
  * A centred list that mounts only its visible `rows`. Each row has a `key` and a `type`. Optional
  * props: `initialRowIndex`, `estimatedRowHeight`, `onEndReached`, and `onRefresh` with
- * `isRefreshing` for a pull. The list returns to its top when `contentKey` changes.
+ * `isRefreshing` for a pull. The list returns to its top when `contentKey` changes. The row with
+ * `draggedKey` is drawn above the others.
  */
-const VirtualList = ({ renderRow, ...listProps }) => {
+const VirtualList = ({ renderRow, draggedKey, ...listProps }) => {
   const renderCentredRow = useCallback(
-    (row) => <ContentColumn style={styles.row}>{renderRow(row)}</ContentColumn>,
-    [renderRow],
+    (row) => (
+      <ContentColumn style={[styles.row, row.key === draggedKey && styles.draggedRow]}>
+        {renderRow(row)}
+      </ContentColumn>
+    ),
+    [renderRow, draggedKey],
   );
   return (
-    <WindowedList {...listProps} renderRow={renderCentredRow} paddingBottom={2 * SPACING.xxl} />
+    <WindowedList
+      {...listProps}
+      renderRow={renderCentredRow}
+      isScrollEnabled={!draggedKey}
+      paddingBottom={2 * SPACING.xxl}
+    />
   );
 };
 
@@ -24,6 +34,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.sm,
   },
+  draggedRow: { zIndex: 1 },
 });
 
 export default VirtualList;

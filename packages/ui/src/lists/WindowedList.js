@@ -13,6 +13,7 @@ const WindowedList = ({
   contentKey,
   initialRowIndex,
   paddingBottom,
+  isScrollEnabled,
   isRefreshing,
   onRefresh,
   onEndReached,
@@ -25,6 +26,7 @@ const WindowedList = ({
     getItemType={getRowType}
     renderItem={useCallback(({ item }) => renderRow(item), [renderRow])}
     maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+    scrollEnabled={isScrollEnabled}
     refreshing={isRefreshing}
     onRefresh={onRefresh}
     onEndReached={onEndReached}

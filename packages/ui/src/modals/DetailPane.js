@@ -9,6 +9,7 @@ import Overlay from './Overlay.js';
 import PaneContent from './PaneContent.js';
 import SheetSurface from './SheetSurface.js';
 import { useEscapeKey } from './useEscapeKey';
+import { usePaneFocus } from './usePaneFocus';
 
 /**
  * The container of one record: a pane beside the list in wide windows, otherwise a bottom sheet.
@@ -21,6 +22,7 @@ const DetailPane = ({ isExpanded, ...contentProps }) => {
   const { top: paddingTop, left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
   const paneRef = useRef(null);
   useEscapeKey(paneRef, onClose);
+  usePaneFocus(paneRef, Boolean(onSave));
 
   if (isWide) {
     return (
@@ -28,6 +30,7 @@ const DetailPane = ({ isExpanded, ...contentProps }) => {
         ref={paneRef}
         role="dialog"
         aria-label={title}
+        tabIndex={-1}
         style={[styles.pane, isExpanded && styles.expandedPane]}
       >
         <KeyboardAvoidingView behavior="padding" style={styles.paneContent}>
@@ -58,6 +61,7 @@ const DetailPane = ({ isExpanded, ...contentProps }) => {
 const useStyles = createStylesHook((colours) => ({
   pane: {
     width: LAYOUT.detailPaneWidth,
+    outlineOffset: -2,
     borderLeftWidth: 1,
     borderLeftColor: colours.border,
     backgroundColor: colours.surface,

@@ -1,7 +1,7 @@
 import { Chip, FormField, Stack, Text, useFormatter } from '@daysheaf/ui';
 import { useState } from 'react';
+import { toggleNumber } from '../../shared/toggleMember.js';
 import { describeLeadTime } from './describeLeadTime.js';
-import { toggleNumber } from './toggleNumber.js';
 
 const PRESET_MINUTES = [0, 5, 10, 15, 30, 60, 1_440, 10_080];
 

@@ -1,8 +1,8 @@
 import { ListGroup, Notice, SelectRow, TextField } from '@daysheaf/ui';
 import RecordForm from '../../shared/RecordForm.js';
+import RepeatFields from '../../shared/RepeatFields.js';
 import AlertsField from './AlertsField.js';
 import GuestsField from './GuestsField.js';
-import RepeatFields from './RepeatFields.js';
 import ScheduleFields from './ScheduleFields.js';
 import { useEventForm } from './useEventForm.js';
 

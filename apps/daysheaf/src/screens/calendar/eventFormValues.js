@@ -1,14 +1,7 @@
-import {
-  eventFieldSchemas,
-  formatRepeatRule,
-  parseEmailAddress,
-  parseRepeatOptions,
-  validateFields,
-} from '@daysheaf/core';
+import { eventFieldSchemas, parseEmailAddress, validateFields } from '@daysheaf/core';
 import isEqual from 'fast-deep-equal';
+import { convertToRepeat, findRepeatError, formatRepeat } from '../../shared/repeatValues.js';
 import { convertToSchedule, convertToTimes, findScheduleError } from './scheduleValues.js';
-
-const MAX_REPEAT_NUMBER = 999;
 
 /** Splits typed or pasted addresses. In a list with `Name <address>` entries, names are dropped. */
 function splitAddresses(text) {
@@ -30,33 +23,19 @@ export function findGuestError(guestText) {
   return invalidAddress && `“${invalidAddress}” isn’t an email address.`;
 }
 
-/** @returns {object | null} Repeat options with numbers as text, or null if none fit the rule. */
-export function convertToRepeat({ rule, times, isSeries }) {
-  const options = isSeries && !rule ? null : parseRepeatOptions(rule, times);
-  return options && { ...options, interval: `${options.interval}`, count: `${options.count}` };
-}
-
-function findRepeatError({ repeat, schedule }) {
-  if (!repeat || repeat.frequency === 'none') return undefined;
-  const numberTexts = [repeat.interval, ...(repeat.endMode === 'count' ? [repeat.count] : [])];
-  const isInRange = (value) => Number.isInteger(value) && value >= 1 && value <= MAX_REPEAT_NUMBER;
-  if (!numberTexts.map(Number).every(isInRange)) {
-    return `Enter a whole number from 1 to ${MAX_REPEAT_NUMBER}.`;
-  }
-  const endsTooEarly = repeat.endMode === 'date' && repeat.endDate < schedule.startDate;
-  return endsTooEarly ? 'The repeat can’t end before the event starts.' : undefined;
-}
-
 const isRepeatEdited = (values, baseFields) => !isEqual(values.repeat, convertToRepeat(baseFields));
 
 // An untouched repeat keeps the stored rule, also when the event moves to another weekday.
 function convertToRule(values, times, baseFields) {
-  const { repeat } = values;
-  if (!repeat || !isRepeatEdited(values, baseFields) || findRepeatError(values)) {
+  const { repeat, schedule } = values;
+  if (
+    !repeat ||
+    !isRepeatEdited(values, baseFields) ||
+    findRepeatError(repeat, schedule.startDate)
+  ) {
     return baseFields.rule;
   }
-  const options = { ...repeat, interval: Number(repeat.interval), count: Number(repeat.count) };
-  return formatRepeatRule(options, times);
+  return formatRepeat(repeat, times);
 }
 
 /**
@@ -106,7 +85,10 @@ export function validateEventForm(changes, values, baseFields) {
   const errors = {
     ...fieldErrors,
     schedule: findScheduleError(values.schedule) ?? times,
-    repeat: (isRepeatEdited(values, baseFields) && findRepeatError(values)) || rule,
+    repeat:
+      (isRepeatEdited(values, baseFields) &&
+        findRepeatError(values.repeat, values.schedule.startDate)) ||
+      rule,
     guestText: findGuestError(values.guestText),
   };
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));

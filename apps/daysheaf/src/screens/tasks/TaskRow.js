@@ -1,50 +1,58 @@
-import { hasDueTime } from '@daysheaf/core';
-import { completeTasks, reopenTasks } from '@daysheaf/store';
+import { describeRepeat, formatDuration } from '@daysheaf/core';
+import { selectLiveRecord } from '@daysheaf/store';
 import { CheckRow, useFormatter } from '@daysheaf/ui';
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
-import { useUndoableActions } from '../../shared/useUndoableActions.js';
 import { PRIORITIES } from './priorities.js';
+import { describeDueAt, getSubtaskProgress } from './taskTexts.js';
+import { useSubtasks } from './useSubtasks.js';
+import { useTaskActions } from './useTaskActions.js';
 
-function listTags({ dueAt, priority, notes, done }, isOverdue, formatter) {
-  const tags = [];
-  if (dueAt) {
-    const label = hasDueTime(dueAt)
-      ? formatter.formatInstant(Date.parse(dueAt))
-      : formatter.formatRelativeDate(dueAt);
-    tags.push(
-      isOverdue
-        ? { icon: 'alert-circle-outline', label, tone: 'error' }
-        : { icon: 'calendar-clear-outline', label },
-    );
-  }
-  if (priority > 0) {
-    const { label, tone } = PRIORITIES[priority];
-    tags.push({ icon: 'flag', label, tone: done ? undefined : tone });
-  }
-  if (notes) tags.push({ icon: 'document-text-outline', label: 'Notes' });
-  return tags;
+function listDetails(task, { isOverdue, subtasks, parentTitle, list }, formatter) {
+  const { dueAt, repeat, priority, durationMinutes, tags, notes, done } = task;
+  return [
+    dueAt && {
+      label: describeDueAt(task, formatter),
+      icon: 'calendar-clear-outline',
+      ...(isOverdue && { icon: 'alert-circle-outline', tone: 'error' }),
+    },
+    repeat && !done && { icon: 'repeat', label: describeRepeat(repeat) },
+    priority > 0 && { icon: 'flag', ...PRIORITIES[priority], ...(done && { tone: 'textMuted' }) },
+    subtasks.length > 0 && { icon: 'list', ...getSubtaskProgress(subtasks, formatter) },
+    durationMinutes && { icon: 'hourglass-outline', label: formatDuration(durationMinutes) },
+    notes && { icon: 'document-text-outline', label: 'Notes' },
+    parentTitle && { icon: 'return-down-forward', label: `Part of ${parentTitle}` },
+    list && { colour: list.colour, label: list.name },
+    ...tags.map(({ id }) => ({ label: `#${id}` })),
+  ].filter(Boolean);
 }
 
-const TaskRow = ({ task, isOverdue = false }) => {
+/**
+ * A task that can be ticked and opened. `isNested` says that its parent is shown above it, and
+ * `isInEditor` that closing its editor returns to the open one. Other props go to `CheckRow`.
+ */
+const TaskRow = ({ task, isOverdue, isNested, isInEditor, hidesList, ...rowProps }) => {
   const formatter = useFormatter();
   const { openRecordEditor } = useAppNavigation();
-  const { dispatchWithUndo } = useUndoableActions();
+  const { completeTasks, reopenTasks } = useTaskActions();
   const { id, title, done } = task;
-
-  const toggleDone = () =>
-    dispatchWithUndo(
-      done ? reopenTasks([id]) : completeTasks([id]),
-      `${done ? 'Reopened' : 'Completed'} “${title}”`,
-    );
+  const subtasks = useSubtasks(id);
+  const parentTitle = useSelector(
+    (state) => !isNested && selectLiveRecord(state, 'tasks', task.parentId)?.title,
+  );
+  const list = useSelector(
+    (state) => !isNested && !hidesList && selectLiveRecord(state, 'taskLists', task.listId),
+  );
 
   return (
     <CheckRow
       title={title}
       isChecked={done}
-      tags={listTags(task, isOverdue, formatter)}
-      onToggle={toggleDone}
-      onOpen={() => openRecordEditor({ collection: 'tasks', id })}
+      details={listDetails(task, { isOverdue, subtasks, parentTitle, list }, formatter)}
+      onToggle={() => (done ? reopenTasks : completeTasks)([task])}
+      onOpen={() => openRecordEditor({ collection: 'tasks', id, isNested: isInEditor })}
+      {...rowProps}
     />
   );
 };

@@ -2,20 +2,29 @@ import { createLazyComponent } from '../../shared/createLazyComponent.js';
 import { DueTodayCard, OverdueCard, QuickAddCard } from './todayCards.js';
 import { useRemainingText } from './useRemainingText.js';
 
+const createTaskComponent = (exportName) =>
+  createLazyComponent(() => import('./lazyComponents.js'), { exportName });
+
 /** @type {import('../../context/ToolsContext.js').ToolManifest} */
 export const tasksManifest = {
   id: 'tasks',
   title: 'Tasks',
   description: 'What’s left to do',
   icon: 'checkmark-circle',
-  Screen: createLazyComponent(() => import('./TasksScreen.js')),
+  Screen: createTaskComponent('TasksScreen'),
   useSummary: useRemainingText,
   recordTypes: [
     {
       collection: 'tasks',
       noun: 'task',
       isCreatable: true,
-      Editor: createLazyComponent(() => import('./TaskEditor.js')),
+      Editor: createTaskComponent('TaskEditor'),
+    },
+    {
+      collection: 'taskLists',
+      noun: 'list',
+      isCreatable: true,
+      Editor: createTaskComponent('ListEditor'),
     },
   ],
   todayCards: [

@@ -3,8 +3,9 @@ import { ListGroup, ListRow, Section, Spinner, useFormatter } from '@daysheaf/ui
 import { useSelector } from 'react-redux';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
 import TodayRows from '../../shared/TodayRows.js';
-import QuickAddField from './QuickAddField.js';
+import QuickAddField from './quickAdd/QuickAddField.js';
 import TaskRow from './TaskRow.js';
+import { useMoveOverdueAction } from './useTaskActions.js';
 
 const MAX_OVERDUE_ROW_COUNT = 5;
 
@@ -12,15 +13,16 @@ export const QuickAddCard = () => (
   <QuickAddField
     draftId="todayQuickAdd"
     placeholder="Add a task for today"
-    dueAt={useFormatter().today}
+    defaultFields={{ dueAt: useFormatter().today }}
   />
 );
 
 export const OverdueCard = () => {
   const tasks = useSelector(selectOverdueTasks);
+  const moveAction = useMoveOverdueAction(tasks);
   if (tasks.length === 0) return null;
   return (
-    <Section title="Overdue" count={tasks.length} tone="error">
+    <Section title="Overdue" count={tasks.length} tone="error" action={moveAction}>
       <TodayRows
         toolId="tasks"
         items={tasks}

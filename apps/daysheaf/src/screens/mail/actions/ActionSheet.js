@@ -6,11 +6,10 @@ import {
   selectMailFolders,
   snoozeMessages,
 } from '@daysheaf/store/mail';
-import { useFormatter } from '@daysheaf/ui';
+import { ChoiceSheet, useFormatter } from '@daysheaf/ui';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { getMailbox } from '../mailboxes.js';
-import ChoiceSheet from './ChoiceSheet.js';
 import { pickActions } from './createMessageActions.js';
 import SnoozeTimeForm from './SnoozeTimeForm.js';
 

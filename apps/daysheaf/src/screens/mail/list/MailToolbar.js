@@ -1,6 +1,5 @@
 import { LIMITS, SPACING } from '@daysheaf/config';
-import { Chip, ContentColumn, IconButton, useIsWideLayout } from '@daysheaf/ui';
-import { SearchField } from '@daysheaf/ui/mail';
+import { Chip, ContentColumn, IconButton, SearchField, useIsWideLayout } from '@daysheaf/ui';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAccountBadges } from '../useAccountBadges.js';
 

@@ -1,9 +1,11 @@
+import { LIMITS } from '@daysheaf/config';
 import { loadMoreMail, preloadMessage, selectDrafts, watchMailView } from '@daysheaf/store/mail';
 import { Button, ListRow, Spinner } from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useSelection } from '../../../shared/useSelection.js';
 import { useMessageActions } from '../actions/useMessageActions.js';
 import { useAccountBadges } from '../useAccountBadges.js';
 import { usePublishListedMessages } from '../useCloseChangedMessage.js';
@@ -12,7 +14,6 @@ import EmptyMailbox from './EmptyMailbox.js';
 import MessageRow from './MessageRow.js';
 import SelectionBar from './SelectionBar.js';
 import { useMailList } from './useMailList.js';
-import { useSelection } from './useSelection.js';
 
 const ROW_HEIGHT = 90;
 const PRELOAD_DELAY_MS = 100;
@@ -44,10 +45,8 @@ const MailboxContent = ({ view, mailbox, isRefreshing, onRefresh }) => {
   const badges = useAccountBadges();
   const drafts = useSelector(selectDrafts);
   const { messages, openKey, hasMore, isLoading, isSearchingServers } = useMailList(view);
-  const { selectedMessages, selectedKeys, toggleKey, selectAll, clearSelection } = useSelection(
-    messages,
-    view,
-  );
+  const selection = useSelection(messages, view);
+  const { selectedItems: selectedMessages, selectedKeys, toggleKey, clearSelection } = selection;
   const { getActions, actionSheet } = useMessageActions(clearSelection);
   usePublishListedMessages(messages);
   usePreloadNextMessage(messages, openKey);
@@ -107,7 +106,7 @@ const MailboxContent = ({ view, mailbox, isRefreshing, onRefresh }) => {
           selectedCount={selectedMessages.length}
           listedCount={messages.length}
           actions={getActions(selectedMessages)}
-          onSelectAll={selectAll}
+          onSelectAll={() => selection.selectItems(messages.slice(0, LIMITS.mailSelectionCount))}
           onClear={clearSelection}
         />
       )}

@@ -1,5 +1,5 @@
 import { SPACING } from '@daysheaf/config';
-import { getMonthStart, listMonthWeeks, shiftDate } from '@daysheaf/core';
+import { createAllDayTimes, getMonthStart, listMonthWeeks, shiftDate } from '@daysheaf/core';
 import {
   Chip,
   DateRow,
@@ -13,8 +13,8 @@ import {
 } from '@daysheaf/ui';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { convertToRepeat } from './eventFormValues.js';
-import { toggleNumber } from './toggleNumber.js';
+import { convertToRepeat } from './repeatValues.js';
+import { toggleNumber } from './toggleMember.js';
 
 const CUSTOM_FREQUENCY = 'custom';
 const FREQUENCIES = [
@@ -82,13 +82,13 @@ const NumberRow = ({ label, value, onChange }) => (
 );
 
 const createDefaultRepeat = (date) =>
-  convertToRepeat({
-    rule: null,
-    times: { allDay: true, start: date, end: shiftDate(date, { days: 1 }), timeZone: null },
-  });
+  convertToRepeat({ rule: null, times: createAllDayTimes(date) });
 
-/** How an event repeats. `repeat` is null while it keeps a rule that these fields cannot express. */
-const RepeatFields = ({ repeat, customText, startDate, error, onChange }) => {
+/**
+ * How a record repeats. `repeat` is null while it keeps a rule that these fields cannot express.
+ * `children` are further rows of a repeating record.
+ */
+const RepeatFields = ({ repeat, customText, startDate, hidesDays, error, onChange, children }) => {
   const { formatDate } = useFormatter();
   const [hasCustomRule] = useState(repeat === null);
   const changeRepeat = (changes) =>
@@ -117,14 +117,15 @@ const RepeatFields = ({ repeat, customText, startDate, error, onChange }) => {
             onChange={(interval) => changeRepeat({ interval })}
           />
         )}
-        {frequency === 'weekly' && (
+        {units && children}
+        {frequency === 'weekly' && !hidesDays && (
           <WeekdayChips
             weekdays={repeat.weekdays}
             startDate={startDate}
             onChange={(weekdays) => changeRepeat({ weekdays })}
           />
         )}
-        {frequency === 'monthly' && (
+        {frequency === 'monthly' && !hidesDays && (
           <SelectRow
             label="Repeat on"
             options={listMonthlyModes(startDate, formatDate).filter(

@@ -1,15 +1,16 @@
-import { BottomSheet, ListGroup, ListRow } from '@daysheaf/ui';
+import ListGroup from '../lists/ListGroup.js';
+import ListRow from '../lists/ListRow.js';
+import BottomSheet from './BottomSheet.js';
 
-/** A sheet of `choices`, each `{icon, label, description?, onPress}`, above `children`. */
+/** A sheet of `choices`, each a `label` with the props of a `ListRow`, above `children`. */
 const ChoiceSheet = ({ title, choices, onClose, children }) => (
   <BottomSheet title={title} onClose={onClose}>
     <ListGroup>
-      {choices.map(({ icon, label, description, onPress }, index) => (
+      {choices.map(({ label, onPress, ...rowProps }, index) => (
         <ListRow
           key={`${index} ${label}`}
-          icon={icon}
+          {...rowProps}
           title={label}
-          description={description}
           onPress={() => {
             onClose();
             onPress();

@@ -1,0 +1,2 @@
+/** Phones have no focus order to keep. */
+export function usePaneFocus() {}
