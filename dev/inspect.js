@@ -1,9 +1,11 @@
 import { inspectCalendar } from './inspect/inspectCalendar.js';
 import { inspectMessage } from './inspect/inspectMessage.js';
+import { inspectQuickAdd } from './inspect/inspectQuickAdd.js';
 
 const COMMANDS = new Map([
   ['calendar', inspectCalendar],
   ['message', inspectMessage],
+  ['quick-add', inspectQuickAdd],
 ]);
 
 async function runCommand([commandName, ...commandArguments]) {

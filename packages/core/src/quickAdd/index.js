@@ -1,0 +1,2 @@
+export { parseQuickAdd } from './parseQuickAdd.js';
+export { splitTaskLines } from './splitTaskLines.js';
