@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 const listPipeItems = (schema) => schema.pipe?.flatMap(listPipeItems) ?? [schema];
 const findRequirement = (schema, type) =>
@@ -30,7 +31,9 @@ function createSampleValue(schema) {
       return {};
     case 'string': {
       const pattern = findRequirement(schema, 'regex');
-      return pattern ? fc.sample(fc.stringMatching(pattern), { seed: 1, numRuns: 1 })[0] : 'a';
+      if (!pattern) return 'a';
+      const samples = fc.sample(fc.stringMatching(pattern), { seed: 1, numRuns: 20 });
+      return samples.find((sample) => v.is(schema, sample));
     }
     case 'union':
     case 'variant':

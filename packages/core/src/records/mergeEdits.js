@@ -2,6 +2,15 @@ import isEqual from 'fast-deep-equal';
 import { mergeItemLists } from './mergeItemLists.js';
 import { getFieldsUpdatedAt, isPurgedRecord } from './recordContent.js';
 
+/**
+ * A collection's exception to "the later change wins". `base` and `edited` are the device's content
+ * before and after `changes`, `stored` is the server's, and `merged` is the result by time.
+ * @callback ConflictResolver
+ * @param {{base: object, edited: object, stored: object, merged: object}} versions
+ * @param {object} changes
+ * @returns {object} The fields that replace those of `merged`.
+ */
+
 const getEditUpdatedAt = (edit) => getFieldsUpdatedAt(edit, Object.keys(edit.changes));
 
 function createRecordFromEdit(collection, { edit, tombstone, userId }) {
@@ -47,7 +56,10 @@ function mergeFields(collection, record, edit) {
       }
     }
   }
-  return merged;
+  if (!collection.resolveConflict) return merged;
+  const { base, changes } = edit;
+  const versions = { base, edited: { ...base, ...changes }, stored: record, merged };
+  return Object.assign(merged, collection.resolveConflict(versions, changes));
 }
 
 // A value is lost when one side wrote it, the other never saw it, and the merge did not keep it.
@@ -62,8 +74,8 @@ function listLostValues(collection, { record, edit, merged }) {
 
 /**
  * Applies a device's edits of one record, in order, to the server's version. For each field or
- * merge group the later change wins. An edit that meets no record or a purged one recreates it
- * from the edit's base, unless it is a deletion.
+ * merge group the later change wins, unless the collection's `resolveConflict` decides. An edit
+ * that meets no record or a purged one recreates it from the edit's base, unless it is a deletion.
  * @param {object} collection A collection definition.
  * @param {{record?: object, edits: import('./createEdit.js').Edit[], userId: string}} options
  * @returns {{record: object | undefined, lostValues: unknown[]}} `lostValues` holds the values of

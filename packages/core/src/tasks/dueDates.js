@@ -1,5 +1,6 @@
 import { DAY_MS } from '@daysheaf/config';
 import { IANAZone } from 'luxon';
+import { formatEventTime } from '../calendar/eventTimes.js';
 import { getZoneConverter } from '../calendar/zoneConverters.js';
 import { getInstantMs, getLocalDate, getLocalTime } from '../time/localDates.js';
 
@@ -14,11 +15,13 @@ export function hasDueTime(dueAt) {
 /**
  * @param {string | null} dueAt
  * @param {string} timeZone
- * @returns {{date: string | null, time: string | null}} The date and `HH:mm` time in `timeZone`.
+ * @returns {{date: string | null, time: string | null}} The date and `HH:mm` time in `timeZone`. A
+ *   day past the end of its month, which the schema admits, is read as a day of the next month.
  */
 export function splitDueAt(dueAt, timeZone) {
-  if (dueAt === null || !hasDueTime(dueAt)) return { date: dueAt, time: null };
+  if (dueAt === null) return { date: null, time: null };
   const instantMs = Date.parse(dueAt);
+  if (!hasDueTime(dueAt)) return { date: formatEventTime(instantMs, true), time: null };
   return { date: getLocalDate(instantMs, timeZone), time: getLocalTime(instantMs, timeZone) };
 }
 
@@ -36,13 +39,30 @@ export function joinDueAt({ date, time }, timeZone) {
 /**
  * @param {{dueAt: string | null, repeat?: object | null}} task
  * @param {string} timeZone
+ * @returns {{date: string | null, time: string | null}} Like `getDueParts`, but an occurrence that
+ *   daylight saving moved has the date and time for which it was scheduled.
+ */
+export function getScheduledParts({ dueAt, repeat }, timeZone) {
+  if (!repeat || !IANAZone.create(repeat.timeZone).isValid) return splitDueAt(dueAt, timeZone);
+  const parts = splitDueAt(dueAt, repeat.timeZone);
+  if (!parts.time || !repeat.time || parts.time === repeat.time) return parts;
+  const daysMs = parts.time < repeat.time ? DAY_MS : 0;
+  const date = formatEventTime(Date.parse(parts.date) - daysMs, true);
+  const scheduledParts = { date, time: repeat.time };
+  return joinDueAt(scheduledParts, repeat.timeZone) === dueAt ? scheduledParts : parts;
+}
+
+/**
+ * @param {{dueAt: string | null, repeat?: object | null}} task
+ * @param {string} timeZone
  * @returns {string | null} `dueAt` on a device in `timeZone`. A repeating task keeps the date and
  *   wall-clock time that it has in `repeat.timeZone`.
  */
-export function resolveDueAt({ dueAt, repeat }, timeZone) {
-  const hasOtherZone =
-    repeat && repeat.timeZone !== timeZone && IANAZone.create(repeat.timeZone).isValid;
-  return hasOtherZone ? joinDueAt(splitDueAt(dueAt, repeat.timeZone), timeZone) : dueAt;
+export function resolveDueAt(task, timeZone) {
+  const { dueAt, repeat } = task;
+  const hasOtherZone = repeat && repeat.timeZone !== timeZone;
+  if (dueAt === null || (hasDueTime(dueAt) && !hasOtherZone)) return dueAt;
+  return joinDueAt(getScheduledParts(task, timeZone), timeZone);
 }
 
 /**

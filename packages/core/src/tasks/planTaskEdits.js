@@ -1,10 +1,10 @@
 import { getLocalDate } from '../time/localDates.js';
-import { getDeadlineMs, getDueParts, joinDueAt } from './dueDates.js';
+import { getDeadlineMs, getScheduledParts, joinDueAt } from './dueDates.js';
 import { getTaskPosition } from './sortTasks.js';
 
 /**
- * @typedef {{id: string, fields: object, undoFields?: object}} TaskWrite `undoFields` replaces the
- *   former values when the write is undone.
+ * @typedef {{id: string, fields: object, undoFields?: object}} TaskWrite `undoFields` is written
+ *   to undo the creation of a record.
  * @typedef {object} TaskContext
  * @property {number} nowMs
  * @property {string} timeZone
@@ -36,7 +36,7 @@ export function createDueChanges({ repeat }, dueParts, timeZone) {
  * @returns {TaskWrite[]}
  */
 export function planRescheduling(task, { date, nowMs, timeZone }) {
-  const fields = createDueChanges(task, { ...getDueParts(task, timeZone), date }, timeZone);
+  const fields = createDueChanges(task, { ...getScheduledParts(task, timeZone), date }, timeZone);
   const hasTimePassed =
     date === getLocalDate(nowMs, timeZone) && getDeadlineMs(fields, timeZone) <= nowMs;
   return [{ id: task.id, fields: hasTimePassed ? { ...fields, dueAt: date } : fields }];

@@ -1,6 +1,7 @@
 import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { isValidRule } from '../calendar/eventFieldSchemas.js';
+import { MAX_PERIOD_MS } from '../calendar/rules/ruleParts.js';
 import { defineCollection } from '../records/defineCollection.js';
 import {
   colourSchema,
@@ -8,10 +9,14 @@ import {
   recordIdSchema,
   timestampSchema,
 } from '../records/fieldSchemas.js';
+import { resolveTaskConflict } from './resolveTaskConflict.js';
 import { getTaskPartition, isPastTaskPartition, isStartupTaskPartition } from './taskPartitions.js';
 
 const DATE_PATTERN = '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
 const TIME_PATTERN = '([01][0-9]|2[0-3]):[0-5][0-9]';
+// Firestore rules check only this pattern, since they cannot run `isValidRule`.
+const RULE_PATTERN = new RegExp(`^(.+;)?FREQ=(${Object.keys(MAX_PERIOD_MS).join('|')})(;.+)?$`);
+const RULE_MESSAGE = 'Choose how it repeats.';
 const DURATION_MESSAGE = 'A duration can be from 1 minute to 24 hours.';
 
 const createTimeSchema = (pattern) =>
@@ -21,12 +26,26 @@ const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 const timeZoneSchema = v.pipe(v.string(), v.minLength(1), v.maxLength(100));
 
 const repeatSchema = v.object({
-  rule: v.pipe(v.string(), v.maxLength(2_000), v.check(isValidRule, 'Choose how it repeats.')),
+  rule: v.pipe(
+    v.string(),
+    v.maxLength(2_000),
+    v.regex(RULE_PATTERN, RULE_MESSAGE),
+    v.check(isValidRule, RULE_MESSAGE),
+  ),
   startDate: createTimeSchema(DATE_PATTERN),
   time: v.nullable(createTimeSchema(TIME_PATTERN)),
   timeZone: timeZoneSchema,
   isAfterCompletion: v.boolean(),
   occurrenceIndex: indexSchema,
+});
+
+const completionSchema = v.object({
+  taskId: recordIdSchema,
+  occurrenceIndex: indexSchema,
+  timeZone: timeZoneSchema,
+  doneSubtasks: v.optional(
+    v.array(v.object({ id: recordIdSchema, doneAt: v.nullable(timestampSchema) })),
+  ),
 });
 
 /** The lists into which tasks are sorted. A task without one is in the inbox. */
@@ -41,6 +60,7 @@ export const taskListCollection = defineCollection({
     colour: colourSchema,
   },
   defaults: { colour: CALENDAR_COLOURS[0].hex },
+  trash: { noun: 'list', icon: 'list-outline', titleField: 'name' },
 });
 
 /**
@@ -62,9 +82,7 @@ export const taskCollection = defineCollection({
     repeat: v.nullable(repeatSchema),
     done: v.boolean(),
     doneAt: v.nullable(timestampSchema),
-    completionOf: v.nullable(
-      v.object({ taskId: recordIdSchema, occurrenceIndex: indexSchema, timeZone: timeZoneSchema }),
-    ),
+    completionOf: v.nullable(completionSchema),
     listId: v.nullable(recordIdSchema),
     parentId: v.nullable(recordIdSchema),
     tags: v.pipe(
@@ -105,6 +123,14 @@ export const taskCollection = defineCollection({
   ],
   itemListFields: ['tags'],
   conflictCopy: { field: 'notes', titleField: 'title' },
+  resolveConflict: resolveTaskConflict,
+  trash: {
+    noun: 'task',
+    icon: 'checkmark-circle-outline',
+    titleField: 'title',
+    parentFields: { parentId: 'tasks', listId: 'taskLists' },
+    isHidden: ({ completionOf, done }) => completionOf !== null && !done,
+  },
   getPartition: getTaskPartition,
   isStartupPartition: isStartupTaskPartition,
   isPastPartition: isPastTaskPartition,

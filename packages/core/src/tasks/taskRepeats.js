@@ -1,8 +1,9 @@
 import { createAllDayTimes, describeRule } from '../calendar/eventFields.js';
 import { joinRule, splitRule } from '../calendar/rules/ruleParts.js';
+import { pickFields } from '../records/recordContent.js';
 import { findRepeatDate } from '../time/findRepeatDate.js';
 import { getLocalDate, shiftDate } from '../time/localDates.js';
-import { getDueParts, joinDueAt } from './dueDates.js';
+import { getScheduledParts, joinDueAt, splitDueAt } from './dueDates.js';
 
 /**
  * How a task repeats. The task's `dueAt` is its open occurrence, which can be moved on its own.
@@ -11,7 +12,8 @@ import { getDueParts, joinDueAt } from './dueDates.js';
  * @property {string} startDate The anchor from which the rule counts.
  * @property {string | null} time The `HH:mm` wall-clock time of each occurrence.
  * @property {string} timeZone The zone in which `dueAt` was written.
- * @property {boolean} isAfterCompletion Whether the rule counts from each completion instead.
+ * @property {boolean} isAfterCompletion Whether the rule's interval counts from each completion
+ *   instead. Days that the rule names are then ignored.
  * @property {number} occurrenceIndex The number of occurrences completed or skipped.
  */
 
@@ -23,39 +25,45 @@ export function createRepeat(fields) {
   return { time: null, isAfterCompletion: false, occurrenceIndex: 0, ...fields };
 }
 
+const getIntervalRule = (rule) =>
+  joinRule(pickFields(splitRule(rule), ['FREQ', 'INTERVAL', 'COUNT', 'UNTIL']));
+
 /**
  * @param {TaskRepeat} repeat
  * @returns {string} For example `Every month on the 1st` or `Every 3 days after completion`.
  */
 export function describeRepeat({ rule, startDate, isAfterCompletion }) {
-  const text = describeRule(rule, createAllDayTimes(startDate));
-  return isAfterCompletion
-    ? text.replace(/^(Every (?:\d+ )?\w+)[^,]*/, '$1 after completion')
-    : text;
+  const times = createAllDayTimes(splitDueAt(startDate, 'UTC').date);
+  if (!isAfterCompletion) return describeRule(rule, times);
+  const text = describeRule(getIntervalRule(rule), times);
+  return text.replace(/^(Every (?:\d+ )?\w+)[^,]*/, '$1 after completion');
 }
 
 /**
  * @param {TaskRepeat} repeat
- * @param {1 | -1} offset
- * @returns {TaskRepeat} The repeat with its counters at the next or the previous occurrence.
+ * @param {number} offset
+ * @returns {TaskRepeat} The repeat with its counters `offset` occurrences later.
  */
 export function shiftOccurrenceIndex(repeat, offset) {
   const parts = splitRule(repeat.rule);
   return {
     ...repeat,
-    rule: parts.COUNT ? joinRule({ ...parts, COUNT: parts.COUNT - offset }) : repeat.rule,
+    rule: parts.COUNT
+      ? joinRule({ ...parts, COUNT: Math.max(parts.COUNT - offset, 1) })
+      : repeat.rule,
     occurrenceIndex: repeat.occurrenceIndex + offset,
   };
 }
 
-const getLaterDate = (left, right) => (left > right ? left : right);
+const getLaterDate = (left, right) => (Date.parse(left) > Date.parse(right) ? left : right);
 
 function findNextDate(repeat, { dueDate, today, isSkipped }) {
   if (!repeat.isAfterCompletion) {
     return findRepeatDate(repeat, getLaterDate(today, shiftDate(dueDate, { days: 1 })));
   }
   const startDate = isSkipped ? getLaterDate(today, dueDate) : today;
-  return findRepeatDate({ rule: repeat.rule, startDate }, shiftDate(startDate, { days: 1 }));
+  const rule = getIntervalRule(repeat.rule);
+  return findRepeatDate({ rule, startDate }, shiftDate(startDate, { days: 1 }));
 }
 
 /**
@@ -67,7 +75,7 @@ function findNextDate(repeat, { dueDate, today, isSkipped }) {
 export function findNextOccurrence(task, { nowMs, timeZone, isSkipped = false }) {
   const { repeat } = task;
   if (!repeat || task.dueAt === null || Number(splitRule(repeat.rule).COUNT) === 1) return null;
-  const dueDate = getDueParts(task, timeZone).date;
+  const dueDate = getScheduledParts(task, timeZone).date;
   const date = findNextDate(repeat, { dueDate, today: getLocalDate(nowMs, timeZone), isSkipped });
   if (date === null) return null;
   return {

@@ -4,11 +4,9 @@ import { joinDueAt, splitDueAt } from './dueDates.js';
 import { sortTasks } from './sortTasks.js';
 import { taskCollection } from './taskCollections.js';
 import { groupTasksBySection } from './taskSections.js';
+import { BERLIN, createTask } from './testSupport/taskFixtures.js';
 
-const BERLIN = 'Europe/Berlin';
 const LOS_ANGELES = 'America/Los_Angeles';
-
-const createTask = (id, fields) => ({ ...taskCollection.defaults, id, createdAt: 0, ...fields });
 
 function getSectionId(fields, now, timeZone) {
   const clock = { nowMs: Date.parse(now), timeZone };

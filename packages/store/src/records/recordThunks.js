@@ -1,5 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
-import { COLLECTIONS, pickFields, ServiceError } from '@daysheaf/core';
+import { COLLECTIONS, isPurgedRecord, pickFields, ServiceError } from '@daysheaf/core';
 import { getReplica } from '../runtime.js';
 import { saveEnded } from '../sync/syncSlice.js';
 import { prepareEdit } from './prepareEdit.js';
@@ -9,9 +9,10 @@ const REQUESTS_PER_TASK = 2_000;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
-function mayBeUnloaded(state, { collection, id, hasNewId }) {
-  if (hasNewId || selectIsFullyLoaded(state) || !(collection in COLLECTIONS)) return false;
-  return !selectRecord(state, collection, id);
+function mayBeUnloaded(state, requests) {
+  const isMissing = ({ collection, id, hasNewId }) =>
+    !hasNewId && collection in COLLECTIONS && !selectRecord(state, collection, id);
+  return !selectIsFullyLoaded(state) && requests.some(isMissing);
 }
 
 /**
@@ -22,7 +23,7 @@ function mayBeUnloaded(state, { collection, id, hasNewId }) {
 export function writeRecords(requests) {
   return async (dispatch, getState, { services, runtime }) => {
     const replica = getReplica(runtime);
-    if (requests.some((request) => mayBeUnloaded(getState(), request))) await replica.loadAll();
+    if (mayBeUnloaded(getState(), requests)) await replica.loadAll();
 
     const edits = [];
     const nowMs = services.clock.now();
@@ -44,21 +45,32 @@ export function writeRecords(requests) {
   };
 }
 
+function getFormerFields(state, { collection, id, fields, undoFields = { deleted: true } }) {
+  const record = selectRecord(state, collection, id);
+  const hasContent = record && !isPurgedRecord(COLLECTIONS[collection], record);
+  return hasContent ? pickFields(record, Object.keys(fields)) : undoFields;
+}
+
 /**
- * Like `writeRecords`, and reversible. A request's `undoFields` replace the former values; without
- * them, undoing a new record deletes it.
+ * Like `writeRecords`, and reversible. Undoing a new record writes the request's `undoFields`, or
+ * deletes it. Undo is an edit of the written version, so it merges with changes made since.
  * @param {(import('./prepareEdit.js').WriteRequest & {undoFields?: object})[]} requests
  * @returns {Function} A thunk that resolves to the thunk which reverses it.
  */
 export function writeRecordsWithUndo(requests) {
-  return async (dispatch, getState) => {
-    const undoRequests = requests.map(({ collection, id, fields, undoFields }) => {
-      const record = selectRecord(getState(), collection, id);
-      const formerFields = record ? pickFields(record, Object.keys(fields)) : { deleted: true };
-      return { collection, id, fields: undoFields ?? formerFields, mustExist: true };
-    });
+  return async (dispatch, getState, { runtime }) => {
+    if (mayBeUnloaded(getState(), requests)) await getReplica(runtime).loadAll();
+    const formerFields = requests.map((request) => getFormerFields(getState(), request));
     await dispatch(writeRecords(requests));
-    return writeRecords(undoRequests);
+    return writeRecords(
+      requests.map(({ collection, id }, index) => ({
+        collection,
+        id,
+        fields: formerFields[index],
+        baseRecord: selectRecord(getState(), collection, id),
+        mustExist: true,
+      })),
+    );
   };
 }
 

@@ -1,10 +1,12 @@
 import {
+  addMissingDefaults,
   planCascade,
   planCompletion,
   planReopening,
   planReordering,
   planRescheduling,
   planSkip,
+  taskCollection,
 } from '@daysheaf/core';
 import { readClock } from '../clock/clockSlice.js';
 import { setUserPreference } from '../preferences/preferenceThunks.js';
@@ -76,9 +78,11 @@ export function saveTask({ baseRecord, changes, subtaskTitles }) {
     const { listId } = { ...selectLiveRecord(getState(), collection, id), ...changes };
     const movedSubtasks = 'listId' in changes ? selectSubtasks(getState(), id) : [];
     const newSubtasks = subtaskTitles.map((title) => ({ title, parentId: id, listId }));
+    // A draft can be older than a field.
+    const completeBase = baseRecord && addMissingDefaults(taskCollection, baseRecord);
     await dispatch(
       writeRecords([
-        { collection, id, fields: changes, baseRecord },
+        { collection, id, fields: changes, baseRecord: completeBase },
         ...movedSubtasks.map((subtask) => ({ collection, id: subtask.id, fields: { listId } })),
         ...createInsertRequests(newSubtasks, services),
       ]),
