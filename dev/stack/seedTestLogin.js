@@ -6,6 +6,7 @@ import { seedAccount } from '../control/seedAccount.js';
 import { getOrigin } from '../ports.js';
 import {
   createSampleAccounts,
+  createSampleLists,
   createSampleWeek,
   SAMPLE_EMAILS,
   SAMPLE_FEED_EMAIL,
@@ -66,7 +67,7 @@ export async function seedTestLogin(ports) {
   const { uid } = await seedAccount({
     ports,
     email: TEST_LOGIN_EMAIL,
-    records: createSampleWeek(clock),
+    records: [...createSampleWeek(clock), ...createSampleLists(clock)],
     plan: createActivePlan(),
   });
   const user = await signIn('signInWithCustomToken', { token: await auth.createCustomToken(uid) });

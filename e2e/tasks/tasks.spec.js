@@ -146,3 +146,9 @@ test('the keyboard adds one task for two presses of Enter and completes it', asy
   await getButton(page, 'Undo').press('Enter');
   await expectRemainingCount(page, 11);
 });
+
+test('a double click ticks one task, not also the row that moves up', async ({ page }) => {
+  await getCheckbox(page, 'Send the expense claim').dblclick();
+  await expect(page.getByText('Completed “Send the expense claim”')).toBeVisible();
+  await expectRemainingCount(page, 9);
+});
