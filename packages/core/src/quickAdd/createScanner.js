@@ -5,9 +5,11 @@ const TEXT_MASK = '_';
 const QUOTATION =
   /(?<![\p{L}\p{N}])(?:["“„][^"“”]*["“”]|«[^«»]*»|`[^`]*`|['‘].*?['’](?![\p{L}\p{N}]))/gu;
 
+const EMOJI_START = '[\\u2600-\\u27BF\\uD83C-\\uD83E]';
+
 // A phrase that any other word follows describes that word, as in "weekly report".
 const CLAUSE_END = new RegExp(
-  `^\\s*(?:$|[,.;:!?()@${PART_MASK}]|[-–—]\\s|https?:|${joinChoices(
+  `^\\s*(?:$|[,.;:!?()@${PART_MASK}]|[-–—]\\s|https?:|${EMOJI_START}|${joinChoices(
     'about|after|and|around|at|before|by|for|from|if|in|on|re|regarding|so|then|to|via|with|the',
     `starting|starts|beginning|until|till|ending|please|${NUMBER} times`,
     DATE,

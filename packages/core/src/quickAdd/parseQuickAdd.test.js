@@ -8,9 +8,9 @@ import {
   DATE_PHRASES,
   LABEL_PHRASES,
   OPTIONS,
-  PLAIN_TITLES,
   REPEAT_PHRASES,
 } from './testSupport/phrases.js';
+import { PLAIN_TITLES } from './testSupport/plainTitles.js';
 
 const DEFAULTS = { dueAt: null, priority: 0, tags: [], repeat: null, parts: expect.any(Array) };
 const parseText = (text, options) => parseQuickAdd(text, { ...OPTIONS, ...options });

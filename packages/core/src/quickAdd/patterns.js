@@ -16,8 +16,10 @@ export const compilePhrase = (source) =>
 export const compileExact = (...sources) => new RegExp(`^${joinChoices(...sources)}$`);
 
 export const NUMBER_WORDS = 'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve';
+export const POSITION_WORDS = 'first|second|third|fourth|fifth';
 export const NUMBER = `(?:\\d{1,3}|${NUMBER_WORDS})`;
 export const DATE_UNIT = '(?:day|week|month|year)s?';
+export const END_OF_DAY = '(?:eod|cob|(?:the )?end of (?:the )?day)';
 export const DAY_PERIOD = '(?:morning|afternoon|evening|night)';
 export const WEEKDAY =
   '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)';
@@ -53,11 +55,12 @@ export const NAMED_DATE = joinChoices(
 
 export const RELATIVE_DATE = joinChoices(
   '(?:the )?day after tomorrow|today|tonight|tomorrow|tmrw?|eo[dwm]',
-  `this (?:weekend|${DAY_PERIOD})|(?:at|on|over) the weekend|next (?:weekend|week|month|year)`,
+  `this (?:weekend|week|${DAY_PERIOD})|(?:at|on|over) the weekend|next (?:weekend|week|month|year)`,
   '(?:at )?(?:the )?end of (?:the |this |next )?(?:day|week|month|year)',
-  `(?:at )?(?:the )?end of ${MONTH}`,
-  `(?:in|within) (?:(?:${NUMBER}|a|a couple of|a few) ${DATE_UNIT}|a fortnight)`,
-  `(?:in )?(?:${NUMBER}|a) ${DATE_UNIT} from (?:now|today)`,
+  `(?:at )?(?:the )?end of ${MONTH}|(?:in )?mid(?:-| )${MONTH}`,
+  `(?:in|within) (?:(?:${NUMBER}|a|a couple of|a few) (?:${DATE_UNIT}|wks?)|a fortnight)`,
+  `(?:in )?(?:${NUMBER}|a) ${DATE_UNIT} (?:from|after|before) (?:now|today|tomorrow|${NAMED_DATE})`,
+  `(?<!\\bfor\\s)a week (?:today|tomorrow|on ${WEEKDAY})`,
 );
 export const DATE = joinChoices(NAMED_DATE, RELATIVE_DATE);
 
@@ -76,4 +79,14 @@ const PERIOD_SUFFIX = new RegExp(` (?:in the |at )?(${DAY_PERIOD})$`);
  */
 export function splitPeriod(phrase) {
   return { phrase: phrase.replace(PERIOD_SUFFIX, ''), period: PERIOD_SUFFIX.exec(phrase)?.[1] };
+}
+
+/**
+ * @param {string} word A cardinal or ordinal number in digits or letters.
+ * @returns {number} Its value; -1 for the last position.
+ */
+export function readNumber(word) {
+  const findValue = (words) => words.split('|').indexOf(word) + 1;
+  const value = { other: 2, a: 1, last: -1, end: -1 }[word];
+  return value || findValue(NUMBER_WORDS) || findValue(POSITION_WORDS) || parseInt(word, 10);
 }

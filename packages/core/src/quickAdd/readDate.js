@@ -1,13 +1,13 @@
 import { casual, GB } from 'chrono-node/en';
 import { formatEventTime } from '../calendar/eventTimes.js';
-import { joinRule } from '../calendar/rules/ruleParts.js';
+import { joinRule, WEEKDAY_CODES } from '../calendar/rules/ruleParts.js';
 import { getOrCompute } from '../getOrCompute.js';
 import { findRepeatDate } from '../time/findRepeatDate.js';
 import { getMonthStart, shiftDate } from '../time/localDates.js';
 import { BARE_DAY, CALENDAR_DATE, compileExact, MONTH, WEEKDAY } from './patterns.js';
 
 // chrono calculates with host-local Dates, so its references avoid the host's clock changes: noon
-// for dates, and for delays a week in which no zone changed its offset.
+// for dates, and for delays five days in which no zone changed its offset.
 const createReference = (date) => new Date(`${date}T12:00:00`);
 const FIXED_REFERENCE_DATE = '2018-06-10';
 
@@ -15,13 +15,16 @@ const CALENDAR_DATE_PATTERN = compileExact(`(?:${WEEKDAY},? )?(${CALENDAR_DATE})
 const BARE_DAY_PATTERN = compileExact(BARE_DAY);
 const MONTH_PATTERN = compileExact(MONTH);
 const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}\\b`);
+const OFFSET_PATTERN = /^(?:in )?(\w+ \w+) (from|after|before) (.+)$/;
 const SYNONYMS = [
   [/^(?:at )?(?:the )?end of (?:the |this )?/, 'end of '],
-  [/^(?:eod|end of day|tonight|this)$/, 'today'],
-  [/^(?:eow|end of (next )?week)$/, '$1friday'],
+  [/^(?:eod|end of day|tonight|this|now)$/, 'today'],
+  [/^(?:eow|this week|end of (next )?week)$/, '$1friday'],
   [/^eom$/, 'end of month'],
   [/^(?:the )?day after tomorrow$/, 'in 2 days'],
-  [/^(?:in )?(.*) from (?:now|today)$/, 'in $1'],
+  [/^a week (?:on |(?=to))/, 'a week from '],
+  [/\bwk/, 'week'],
+  [/^(?:in )?mid[- ]/, '15 '],
   [/a fortnight/, '2 weeks'],
   [/^next week$/, 'next monday'],
 ];
@@ -129,11 +132,21 @@ export function readDate(typedPhrase, { today, fromDate = today, languageTag }) 
   const calendarDate = MONTH_PATTERN.test(phrase)
     ? `1 ${phrase}`
     : CALENDAR_DATE_PATTERN.exec(phrase)?.[1];
-  if (calendarDate) return readCalendarDate(calendarDate, { fromDate, languageTag });
+  const weekdayCode = WEEKDAY_PATTERN.exec(phrase)?.[0].slice(0, 2).toUpperCase();
+  if (calendarDate) {
+    const date = readCalendarDate(calendarDate, { fromDate, languageTag });
+    return !weekdayCode || WEEKDAY_CODES[new Date(date).getUTCDay()] === weekdayCode ? date : null;
+  }
+  const [, duration, direction, basePhrase] = OFFSET_PATTERN.exec(phrase) ?? [];
+  if (duration) {
+    const baseDate = readDate(basePhrase, { today, languageTag });
+    return (
+      baseDate &&
+      parseRelativeDate(direction === 'before' ? `${duration} ago` : `in ${duration}`, baseDate)
+    );
+  }
   if (phrase.startsWith('end of ')) return readPeriodEnd(phrase.slice('end of '.length), today);
-  const weekdayCodes = phrase.endsWith('weekend')
-    ? 'SA,SU'
-    : WEEKDAY_PATTERN.exec(phrase)?.[0].slice(0, 2).toUpperCase();
+  const weekdayCodes = phrase.endsWith('weekend') ? 'SA,SU' : weekdayCode;
   return weekdayCodes
     ? readWeekday(phrase, weekdayCodes, { today, fromDate })
     : parseRelativeDate(phrase, today);

@@ -1,5 +1,15 @@
 import { LIMITS } from '@daysheaf/config';
-import { DAY_PERIOD, joinChoices, MONTH_DATE, NUMBER_WORDS, ORDINAL, WEEKDAY } from './patterns.js';
+import {
+  DAY_PERIOD,
+  joinChoices,
+  MONTH_DATE,
+  NUMBER_WORDS,
+  ORDINAL,
+  POSITION_WORDS,
+  TIME,
+  WEEKDAY,
+  readNumber,
+} from './patterns.js';
 import { readMonthDate } from './readDate.js';
 
 const UNITS = {
@@ -22,29 +32,32 @@ const UNIT_BY_ADVERB = {
   annually: 'year',
 };
 const WORKDAY_CODES = 'MO,TU,WE,TH,FR';
-const WEEK_CODES = `${WORKDAY_CODES},SA,SU`.split(',');
+const WEEK_NAMES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
 const createList = (item) => `${item}(?:(?:,? (?:and|&) |[,/]\\s*| )${item}){0,6}`;
 
-const POSITION_WORDS = 'first|second|third|fourth|fifth';
 const POSITION = `(?:${ORDINAL}|${POSITION_WORDS}|last)`;
 const WORKDAY = '(?:week|work|work |working |business )day';
 const EVERY = '(?:every!?|each)';
 const INTERVAL = `(?:other|${ORDINAL}|\\d+|${NUMBER_WORDS}|second|third)`;
 const UNIT = joinChoices(...Object.keys(UNITS));
-const ADVERB = joinChoices(...Object.keys(UNIT_BY_ADVERB));
-const WEEK_DAYS = `(?:${createList(`${WEEKDAY}s?`)}|${WORKDAY}s?|weekends?)`;
+export const ADVERB = joinChoices(...Object.keys(UNIT_BY_ADVERB));
+const WEEKDAY_RANGE = `(${WEEKDAY})(?:\\s?[-–]\\s?| (?:to|through) )(${WEEKDAY})`;
+const PLURAL_DAYS = `(?:${createList(`${WEEKDAY}(?<=day)s`)}|${WORKDAY}s|weekends)`;
+const SHORT_INTERVAL = `(?:${EVERY} (?:${INTERVAL} )?(?:hour|hr|minute|min)s?|hourly)`;
+const WEEK_DAYS = `(?:${WEEKDAY_RANGE}|${createList(`${WEEKDAY}s?`)}|${WORKDAY}s?|weekends?)`;
 const MONTH_DAYS = `${createList(`(?:the )?${POSITION}`)}(?: (?:${WEEKDAY}|${WORKDAY}|day))?`;
 const DAYS = joinChoices(MONTH_DATE, MONTH_DAYS, WEEK_DAYS);
 const AFTER_COMPLETION = ' after (?:completion|completing|completed|done)';
 
 /** The allow-list of repeat phrases. */
-export const REPEAT = `${joinChoices(
-  `(?:on |${EVERY} )?${MONTH_DAYS} (?:of the|(?:of )?${EVERY}(?: ${INTERVAL})?) months?`,
+export const REPEAT = `(?:due )?${joinChoices(
+  `(?:on |by |${EVERY} )?${MONTH_DAYS} (?:of the|(?:of )?${EVERY}(?: ${INTERVAL})?) months?`,
   `(?:at )?(?:the )?end of ${EVERY} month`,
   `(?:${EVERY} (?:${INTERVAL} )?${UNIT}s?|once a ${UNIT}|${ADVERB})(?: on ${DAYS})?`,
   `${EVERY} (?:other )?(?:${DAYS}|${DAY_PERIOD})`,
-  `on (?:${createList(`${WEEKDAY}(?<=day)s`)}|${WORKDAY}s|weekends)`,
+  `on ${PLURAL_DAYS}|${PLURAL_DAYS}(?= (?:at \\d|${TIME}))`,
+  SHORT_INTERVAL,
   `(?:${INTERVAL}|a) ${UNIT}s?(?=${AFTER_COMPLETION})`,
 )}(?: (?:in the )?${DAY_PERIOD}|${AFTER_COMPLETION})?`;
 
@@ -56,16 +69,16 @@ const INTERVAL_PATTERN = new RegExp(
 const MONTH_DATE_PATTERN = new RegExp(`\\b${MONTH_DATE}\\b`);
 const POSITION_PATTERN = new RegExp(`\\b(?:${POSITION}|end)\\b`, 'g');
 const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}s?\\b`, 'g');
+const RANGE_PATTERN = new RegExp(WEEKDAY_RANGE);
+const SHORT_INTERVAL_PATTERN = new RegExp(SHORT_INTERVAL);
 const WORKDAY_PATTERN = new RegExp(WORKDAY);
 
-/**
- * @param {string} word A cardinal or ordinal number in digits or letters.
- * @returns {number} Its value; -1 for the last position.
- */
-export function readNumber(word) {
-  const findValue = (words) => words.split('|').indexOf(word) + 1;
-  const value = { other: 2, a: 1, last: -1, end: -1 }[word];
-  return value || findValue(NUMBER_WORDS) || findValue(POSITION_WORDS) || parseInt(word, 10);
+function expandWeekdayRange(_, firstName, lastName) {
+  const [firstIndex, lastIndex] = [firstName, lastName].map((name) =>
+    WEEK_NAMES.indexOf(name.slice(0, 3)),
+  );
+  const getOffset = (index) => (index - firstIndex + 7) % 7;
+  return WEEK_NAMES.filter((name, index) => getOffset(index) <= getOffset(lastIndex)).join();
 }
 
 // Returns the frequency that the named days imply, and null `dayParts` when they do not exist.
@@ -73,9 +86,13 @@ function readDays(phrase) {
   const monthDate = MONTH_DATE_PATTERN.exec(phrase)?.[0];
   if (monthDate) return { frequency: 'yearly', dayParts: readMonthDate(monthDate) };
 
-  const names = phrase.replace('weekend', 'saturday').match(WEEKDAY_PATTERN) ?? [];
-  const codes = WEEK_CODES.filter((code) =>
-    names.some((name) => name.startsWith(code.toLowerCase())),
+  const names =
+    phrase
+      .replace('weekend', 'sat')
+      .replace(RANGE_PATTERN, expandWeekdayRange)
+      .match(WEEKDAY_PATTERN) ?? [];
+  const codes = WEEK_NAMES.filter((prefix) => names.some((name) => name.startsWith(prefix))).map(
+    (name) => name.slice(0, 2).toUpperCase(),
   );
   const BYDAY = WORKDAY_PATTERN.test(phrase) ? WORKDAY_CODES : codes.join();
   const positions = [...new Set(phrase.match(POSITION_PATTERN)?.map(readNumber))];
@@ -96,6 +113,7 @@ function createMonthlyParts(positions, BYDAY) {
  *   null} `dayParts` has the RRULE parts of named days. Null when no task can repeat that way.
  */
 export function readRepeat(typedPhrase) {
+  if (SHORT_INTERVAL_PATTERN.test(typedPhrase)) return null;
   const phrase = typedPhrase.replace(ADVERB_PATTERN, (adverb) => UNIT_BY_ADVERB[adverb]);
   const [, number = phrase.includes('other') ? '2' : '1', unit] =
     INTERVAL_PATTERN.exec(phrase) ?? [];

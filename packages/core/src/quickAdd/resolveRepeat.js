@@ -42,7 +42,8 @@ function formatRuleParts(options, date) {
  * @param {{startDate: string, fromDate: string, time: string | null}} start `startDate` supplies
  *   the days that were not named; the first occurrence is on or after `fromDate`.
  * @param {{today: string, timeZone: string, languageTag: string}} context
- * @returns {{dueAt: string, repeat: object} | null} Null when it ends before its first occurrence.
+ * @returns {{dueAt: string, repeat: object} | null} Null when its end does not exist or is before
+ *   its first occurrence.
  */
 export function resolveRepeat(typedRepeat, { startDate, fromDate, time }, context) {
   const { frequency, interval, count, isAfterCompletion } = typedRepeat;
@@ -51,7 +52,7 @@ export function resolveRepeat(typedRepeat, { startDate, fromDate, time }, contex
   const dayParts = isAfterCompletion ? {} : (typedRepeat.dayParts ?? impliedParts);
   const date = findFirstDate({ FREQ, ...dayParts }, fromDate);
   const endDate = findEndDate(typedRepeat, { startDate, firstDate: date }, context);
-  if (endDate !== null && endDate < date) return null;
+  if (endDate === null ? typedRepeat.endPhrase : endDate < date) return null;
 
   // A daily rule names no days, which leaves the interval and the end.
   const endMode = endDate ? 'date' : count && 'count';

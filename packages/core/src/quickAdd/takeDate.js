@@ -1,11 +1,13 @@
 import { takeLastValue } from './createScanner.js';
 import {
+  addBoundaries,
   BARE_DAY,
   compileExact,
   compilePhrase,
   DATE,
   DAY_PERIOD,
   DELAY,
+  END_OF_DAY,
   MONTH_DATE,
   NAMED_DATE,
   RELATIVE_DATE,
@@ -18,12 +20,14 @@ import { readDate, readDelayMs } from './readDate.js';
 // "on" and "by" can also finish a verb: "turn the heating on tomorrow", "stop by tomorrow".
 const LEAD = `(?:due:? )?(?:on (?=${NAMED_DATE})|(?<!\\b(?:stop|drop|swing|come|pop)\\s)by |before )?`;
 const PHRASE = `(?<phrase>${DATE}(?: (?:in the )?${DAY_PERIOD})?)`;
-const DATE_PATTERN = compilePhrase(`(?<lead>for |${LEAD})${PHRASE}`);
+const DATE_PATTERN = compilePhrase(
+  `(?<lead>for |${LEAD})(?:${END_OF_DAY} (?:on )?)?${PHRASE}(?: (?:by )?${END_OF_DAY}|\\.(?= (?:at )?\\d))?`,
+);
 const DELAY_PATTERN = compilePhrase(`(?:due )?(?<phrase>${DELAY})`);
 const RANGE_WORD = ' (?:[-–&]|to|until|till|through|or|and) ';
 const RANGE_PATTERN = compilePhrase(
   [
-    `${DATE}${RANGE_WORD}${DATE}`,
+    `${DATE}(?:${RANGE_WORD}${DATE}){1,3}`,
     `(?:from|between) \\d{1,2}${RANGE_WORD}(?:${MONTH_DATE}|${TIME})`,
     `${TIME}${RANGE_WORD}${TIME}`,
   ].join('|'),
@@ -34,35 +38,36 @@ const BARE_DAY_PATTERN = compileExact(BARE_DAY);
 const SHORT_NUMERIC_PATTERN = compileExact(SHORT_NUMERIC_DATE);
 const FRACTION = compileExact('1/[2348]|2/3|3/[48]|[57]/8|24/7');
 const TIME_AFTER = new RegExp(`^,?\\s+(?:(?:at\\s+|@\\s*)\\d|(?:at\\s+)?${TIME})`, 'i');
-const TIME_WORD = compileExact(TIME);
+const TIME_PATTERN = new RegExp(addBoundaries(TIME), 'i');
 const HOLIDAY = compileExact(
   '(?:black|good) friday|(?:cyber|easter) monday|(?:easter|palm) sunday|shrove tuesday|ash wednesday',
 );
 // Capitals that a date does not need mark an acronym or the name of a work.
-const NAME = /^(?:[a-z]+\s+)?(?:SAT|SUN)$|^in\s+\w+\s+[A-Z][a-z]/;
+const NAME = /^(?:[a-z]+\s+)?(?:SAT|SUN)$|^in\s+\w+\s+[A-Z][a-z]|^The\s+Day/;
+
+function isName({ text, wordsBefore }) {
+  return NAME.test(text) || HOLIDAY.test(`${wordsBefore.at(-1)} ${text}`.toLowerCase());
+}
+
+// Whether the phrase describes the word after it, as in "Friday meeting" or "end of year review".
+function isAdjective({ phrase, lead, isFirst, endsClause, textAfter }) {
+  if (endsClause) return false;
+  if (isFirst && (lead || /^(?:this|next)|\d{4}/.test(phrase) || TIME_PATTERN.test(textAfter)))
+    return false;
+  return !RELATIVE_PATTERN.test(phrase) || /^(?:(?:the )?end|eo|next)/.test(phrase);
+}
 
 function isDueDate(candidate) {
-  const { text, phrase, lead, isFirst, isObject, endsClause } = candidate;
-  const wordBefore = candidate.wordsBefore.at(-1)?.toLowerCase() ?? '';
-  if (
-    (isObject && !lead) ||
-    HOLIDAY.test(`${wordBefore} ${text.toLowerCase()}`) ||
-    NAME.test(text)
-  ) {
-    return false;
-  }
-  if (RELATIVE_PATTERN.test(phrase))
-    return endsClause || !/^(?:end|eo|next)/.test(phrase) || (isFirst && phrase.startsWith('next'));
+  const { text, phrase, lead, isObject, wordsBefore, textAfter } = candidate;
+  if ((isObject && !lead) || isName(candidate) || isAdjective(candidate)) return false;
+  if (TIME_AFTER.test(textAfter) || TIME_PATTERN.test(wordsBefore.at(-1) ?? '')) return true;
 
-  const hasLead = lead !== '' && lead !== 'for';
-  if (!endsClause && !(isFirst && (hasLead || /^(?:this|next)|\d{4}/.test(phrase)))) return false;
-  const hasTime = TIME_AFTER.test(candidate.textAfter) || TIME_WORD.test(wordBefore);
-  if (hasTime) return true;
+  // These have other meanings, so without a time they need a preposition.
   if (FRACTION.test(phrase)) return /on|due/.test(lead);
-  if (SHORT_NUMERIC_PATTERN.test(phrase)) {
-    return hasLead || phrase.split('/').some((number) => number > 12);
-  }
-  return hasLead || !(BARE_DAY_PATTERN.test(phrase) || /^(?:for\s+)?(?:sat|sun)$/.test(text));
+  const isAmbiguous = SHORT_NUMERIC_PATTERN.test(phrase)
+    ? phrase.endsWith('/16') || phrase.split('/').every((number) => number <= 12)
+    : BARE_DAY_PATTERN.test(phrase) || /^(?:for\s+)?(?:sat|sun)$/.test(text);
+  return !isAmbiguous || (lead !== '' && lead !== 'for');
 }
 
 /**

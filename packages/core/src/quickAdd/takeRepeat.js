@@ -1,7 +1,16 @@
 import { takeLastValue } from './createScanner.js';
-import { compilePhrase, DATE, DATE_UNIT, MONTH, NUMBER, splitPeriod } from './patterns.js';
+import {
+  compilePhrase,
+  DATE,
+  DATE_UNIT,
+  DAY_PERIOD,
+  MONTH,
+  NUMBER,
+  readNumber,
+  splitPeriod,
+} from './patterns.js';
 import { readDate } from './readDate.js';
-import { readNumber, readRepeat, REPEAT } from './repeatPhrases.js';
+import { ADVERB, readRepeat, REPEAT } from './repeatPhrases.js';
 
 const BOUND = `(?:on |in |from )?(?<phrase>${DATE}|${MONTH})`;
 const REPEAT_PATTERN = compilePhrase(`(?<phrase>${REPEAT})`);
@@ -10,9 +19,15 @@ const END_PATTERN = compilePhrase(`(?<lead>until|till|ending|ends|through) ${BOU
 const LENGTH_PATTERN = compilePhrase(
   `(?:for |(?=${NUMBER} times))(?<phrase>(?:${NUMBER}|a) (?:times|${DATE_UNIT}))(?! (?:an?|per)\\b)`,
 );
+// A repeat that goes on in one of these ways would be read only in part.
+const CONTINUATION = new RegExp(
+  `^\\s+(?:except|but|of|(?:and|or)\\s+(?:every|${ADVERB}|${DAY_PERIOD}))\\b`,
+  'i',
+);
 
 function isRepeat({ text, isFirst, isObject, endsClause, wordsBefore, textAfter }) {
-  if (isObject || /^\s+(?:except|but|of)\b/i.test(textAfter)) return false;
+  if (isObject || CONTINUATION.test(textAfter)) return false;
+  if (/^(?:and|or)$/i.test(wordsBefore.at(-1) ?? '')) return false;
   if (/\s/.test(text)) return endsClause || isFirst;
   // An adverb is also a name ("Guardian Weekly") or part of a rate ("twice daily").
   const isName = !isFirst && /^[A-Z][a-z]/.test(text);
@@ -22,6 +37,7 @@ function isRepeat({ text, isFirst, isObject, endsClause, wordsBefore, textAfter 
 function takeBound(scanner, pattern, context) {
   return takeLastValue(scanner, { pattern, type: 'repeat' }, (candidate) => {
     const { phrase, lead, adjoinsSchedule, endsClause, isFirst, wordsBefore } = candidate;
+    // The time is taken later, so it is still text here.
     const followsSchedule = adjoinsSchedule || /\d|^[ap]m$/i.test(wordsBefore.at(-1) ?? '');
     const isBound = (endsClause || isFirst) && (lead !== 'from' || followsSchedule);
     return isBound && readDate(phrase, context) ? phrase : null;
@@ -43,14 +59,16 @@ export function takeRepeat(scanner, context) {
       return value && { ...value, period: splitPeriod(candidate.phrase).period };
     },
   );
-  scanner.listCandidates(REPEAT_PATTERN).forEach(scanner.keepInTitle);
-  return (
-    repeat && {
-      ...repeat,
-      startPhrase: takeBound(scanner, START_PATTERN, context),
-      endPhrase: takeBound(scanner, END_PATTERN, context),
-    }
-  );
+  const otherCandidates = scanner.listCandidates(REPEAT_PATTERN);
+  otherCandidates.forEach(scanner.keepInTitle);
+  if (repeat) {
+    const startPhrase = takeBound(scanner, START_PATTERN, context);
+    return { ...repeat, startPhrase, endPhrase: takeBound(scanner, END_PATTERN, context) };
+  }
+  if (otherCandidates.some(isRepeat)) {
+    [START_PATTERN, END_PATTERN].flatMap(scanner.listCandidates).forEach(scanner.keepInTitle);
+  }
+  return null;
 }
 
 /**

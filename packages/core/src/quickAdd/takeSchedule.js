@@ -6,7 +6,7 @@ import { readDate } from './readDate.js';
 import { resolveRepeat } from './resolveRepeat.js';
 import { keepRanges, takeDate, takeDelayMs } from './takeDate.js';
 import { takeRepeat, takeRepeatLength } from './takeRepeat.js';
-import { resolveTime, takeTime } from './takeTime.js';
+import { NIGHT_END_TIME, resolveTime, takeTime } from './takeTime.js';
 
 // "this" is what `splitPeriod` leaves of "this evening".
 const TODAY_PHRASES = ['today', 'tonight', 'this'];
@@ -36,19 +36,21 @@ export function takeSchedule(scanner, { nowMs, timeZone, languageTag }) {
     return { dueAt: takeDelayedDueAt(scanner, nowMs), repeat: null };
   }
 
-  const impliedPeriod = typedTime && typedDate?.phrase === 'tonight' ? 'night' : undefined;
+  const datePeriod = typedTime && typedDate?.phrase === 'tonight' ? 'night' : typedDate?.period;
   const isToday = !typedRepeat && TODAY_PHRASES.includes(typedDate?.phrase);
   const time = resolveTime(typedTime, {
-    period: typedTime?.period ?? typedDate?.period ?? typedRepeat?.period ?? impliedPeriod,
+    period: typedTime?.period ?? datePeriod ?? typedRepeat?.period,
     earliestTime: isToday ? getLocalTime(nowMs, timeZone) : undefined,
   });
   const hasTimePassed = time !== null && getInstantMs(today, time, timeZone) < nowMs;
   const earliestDate = hasTimePassed ? shiftDate(today, { days: 1 }) : today;
+  const isAfterMidnight = datePeriod === 'night' && time !== null && time < NIGHT_END_TIME;
   // A passed time moves a weekday by a week, but never today's calendar date by a month or a year.
-  const fromDate = /\d/.test(typedDate?.phrase ?? '') ? today : earliestDate;
+  const fromDate = isAfterMidnight || /\d/.test(typedDate?.phrase ?? '') ? today : earliestDate;
   const date = typedDate && readDate(typedDate.phrase, { ...context, fromDate });
   if (!typedRepeat) {
-    return { dueAt: joinDueAt({ date: date ?? earliestDate, time }, timeZone), repeat: null };
+    const dueDate = isAfterMidnight ? shiftDate(date, { days: 1 }) : (date ?? earliestDate);
+    return { dueAt: joinDueAt({ date: dueDate, time }, timeZone), repeat: null };
   }
 
   const length = typedRepeat.endPhrase ? null : takeRepeatLength(scanner);
