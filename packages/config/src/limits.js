@@ -35,6 +35,7 @@ export const LIMITS = Object.freeze({
   recordBytes: 900_000,
   pushRecordCount: 100,
   pushBytes: 4_000_000,
+  purgeRecordCount: 250,
   importFileBytes: 100_000_000,
   importRecordCount: 100_000,
   seriesOccurrenceCount: 5_000,
@@ -69,6 +70,8 @@ export const LOCK_TIMEOUT_MS = MINUTE_MS;
 export const UNDO_TIMEOUT_MS = 6_000;
 /** How long a deleted record keeps its content after the server has received the deletion. */
 export const TRASH_RETENTION_MS = 30 * DAY_MS;
+/** How often the server looks for deleted records that are past `TRASH_RETENTION_MS`. */
+export const TRASH_PURGE_INTERVAL_MS = DAY_MS;
 
 /** After these failures a device sends a command again with the same id. Any other refuses it. */
 export const TRANSIENT_COMMAND_REASONS = Object.freeze([

@@ -71,6 +71,7 @@ export const calendarCollection = defineCollection({
     sourceName: v.nullable(identifierSchema),
   },
   defaults: { colour: CALENDAR_COLOURS[0].hex, visible: true, sourceName: null },
+  trash: { noun: 'calendar', icon: 'calendar-outline', titleField: 'name' },
 });
 
 /**
@@ -121,6 +122,12 @@ export const eventCollection = defineCollection({
   },
   mergeGroups: [['start', 'end', 'allDay', 'timeZone', 'customZone']],
   itemListFields: ['extraDates', 'excludedDates', 'overrides'],
+  trash: {
+    noun: 'event',
+    icon: 'time-outline',
+    titleField: 'title',
+    parentFields: { calendarId: 'calendars' },
+  },
   getPartition: getEventPartition,
   isStartupPartition: isStartupEventPartition,
   isPastPartition: isPastEventPartition,

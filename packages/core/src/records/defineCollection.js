@@ -15,6 +15,16 @@ const METADATA_FIELDS = {
 export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
 
 /**
+ * @typedef {object} TrashOptions
+ * @property {string} noun What users call a record. Its plural adds an "s".
+ * @property {string} icon An Ionicons name.
+ * @property {string} titleField
+ * @property {Record<string, string>} [parentFields] For each field that holds a parent's id, the
+ *   parent's collection; the nearest parent first.
+ * @property {(record: object) => boolean} [isHidden] Whether a deletion is only bookkeeping.
+ */
+
+/**
  * @typedef {object} CollectionDefinition
  * @property {string} name Firestore collection under `users/{uid}`.
  * @property {Record<string, object>} fields Valibot schemas of the content fields.
@@ -24,6 +34,9 @@ export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
  * @property {string[]} [itemListFields] Arrays of `{id}` objects that merge by item.
  * @property {{field: string, titleField: string}} [conflictCopy] A field whose losing value is
  *   kept in a copy of the record.
+ * @property {import('./mergeEdits.js').ConflictResolver} [resolveConflict] Overrides the merge by
+ *   time.
+ * @property {TrashOptions} [trash] Lists the collection's deleted records in Trash.
  * @property {(record: object) => object} [deriveFields] Recomputes dependent fields after a merge.
  * @property {(record: object) => string} [getPartition] Names the group of records, without a
  *   slash, with which a record is stored on the device.

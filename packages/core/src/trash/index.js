@@ -1,0 +1,3 @@
+export * from './deletionTimes.js';
+export * from './listTrashEntries.js';
+export * from './splitPurgeBatches.js';

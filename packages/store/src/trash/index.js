@@ -1,0 +1,2 @@
+export * from './emptyTrash.js';
+export * from './trashSelectors.js';
