@@ -9,6 +9,8 @@ test('the production entry exports every function', () => {
       'handleAccountCallback',
       'scheduleAccountSyncs',
       'syncAccountTask',
+      'scheduleTrashPurges',
+      'purgeTrashTask',
     ].sort(),
   );
 });

@@ -70,8 +70,11 @@ export const {
   readMail,
   runMailCommand,
   sendMail,
+  emptyTrash,
   scheduleAccountSyncs,
   syncAccountTask,
+  scheduleTrashPurges,
+  purgeTrashTask,
 } = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),

@@ -26,6 +26,12 @@ function parseFields({ collection, fields }) {
   return v.parse(v.strictObject(definition.fields), { ...definition.defaults, ...fields });
 }
 
+function createDeletionMetadata(deletedAt) {
+  if (deletedAt === undefined) return {};
+  const times = { createdAt: deletedAt, updatedAt: deletedAt };
+  return { ...times, deleted: true, fieldUpdatedAt: { deleted: deletedAt } };
+}
+
 /** Writes the head last, so that a device pulls all of the records or none. */
 async function writeRecords({ firestore, clock }, uid, records) {
   const headReference = getHeadReference(firestore, uid);
@@ -38,11 +44,13 @@ async function writeRecords({ firestore, clock }, uid, records) {
   const writeBatches = async () => {
     while (unwrittenRecords.length > 0) {
       const batch = firestore.batch();
-      for (const { collection, id, fields } of unwrittenRecords.splice(-BATCH_RECORD_COUNT)) {
-        batch.set(
-          getRecordReference(firestore, uid, collection, id),
-          createRecordVersion({ ...version, id, fields }),
-        );
+      for (const { collection, id, fields, deletedAt } of unwrittenRecords.splice(
+        -BATCH_RECORD_COUNT,
+      )) {
+        batch.set(getRecordReference(firestore, uid, collection, id), {
+          ...createRecordVersion({ ...version, id, fields }),
+          ...createDeletionMetadata(deletedAt),
+        });
       }
       await batch.commit();
     }
@@ -56,7 +64,7 @@ async function writeRecords({ firestore, clock }, uid, records) {
  * @param {object} options
  * @param {Record<string, number>} options.ports
  * @param {string} options.email
- * @param {{collection: string, id: string, fields: object}[]} [options.records]
+ * @param {{collection: string, id: string, fields: object, deletedAt?: number}[]} [options.records]
  * @param {object} [options.profile] Content fields of a new account's profile.
  * @param {{plan: string, status: string, expiresAt: number} | null} [options.plan] Becomes a
  *   purchase in the billing stand-in. A trial or an active plan renews.

@@ -27,6 +27,9 @@ export const {
   readMail,
   runMailCommand,
   sendMail,
+  emptyTrash,
   scheduleAccountSyncs,
   syncAccountTask,
+  scheduleTrashPurges,
+  purgeTrashTask,
 } = createFunctions(createDevelopmentDependencies(loadRealAccountSettings()));

@@ -1,5 +1,10 @@
-import { CALENDAR_SYNC } from '@daysheaf/config';
+import { CALENDAR_SYNC, TRASH_PURGE_INTERVAL_MS } from '@daysheaf/config';
 import { getFunctionUrl } from './environment.js';
+
+const INTERVALS_BY_FUNCTION_NAME = {
+  scheduleAccountSyncs: CALENDAR_SYNC.scheduleIntervalMs,
+  scheduleTrashPurges: TRASH_PURGE_INTERVAL_MS,
+};
 
 async function runScheduledFunction(functionName) {
   try {
@@ -12,12 +17,13 @@ async function runScheduledFunction(functionName) {
 }
 
 /**
- * Runs the scheduled function now and at its interval, because the emulator ignores schedules.
+ * Runs each scheduled function now and at its interval, because the emulator ignores schedules.
  * @returns {{stop: () => void}}
  */
 export function startScheduler() {
-  const scheduleSyncs = () => runScheduledFunction('scheduleAccountSyncs');
-  const timer = setInterval(scheduleSyncs, CALENDAR_SYNC.scheduleIntervalMs);
-  scheduleSyncs();
-  return { stop: () => clearInterval(timer) };
+  const timers = Object.entries(INTERVALS_BY_FUNCTION_NAME).map(([functionName, intervalMs]) => {
+    runScheduledFunction(functionName);
+    return setInterval(() => runScheduledFunction(functionName), intervalMs);
+  });
+  return { stop: () => timers.forEach(clearInterval) };
 }

@@ -5,3 +5,4 @@ export { savePurchase } from './billing/subscriptions.js';
 export * from './database/references.js';
 export { createRecordVersion } from './database/serverRecords.js';
 export { createAccountRecords } from './user/createAccountRecords.js';
+export { PURGED_COLLECTION_NAMES } from './trash/purgedCollections.js';

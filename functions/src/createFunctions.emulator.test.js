@@ -127,6 +127,12 @@ const INVALID_ARGUMENTS = {
     { message: createOutgoingMessage({ cc: [{ name: '', address: `${email}\r\nDATA` }] }) },
     { message: createOutgoingMessage({ text: { path: 'index.js' } }) },
   ].map((command) => ({ commandId: randomUUID(), accountId: 'account', ...command })),
+  emptyTrash: [
+    [{ collection: 'entitlements', id: 'current', revision: 1 }],
+    [{ collection: 'tasks', id: '../task', revision: 1 }],
+    [{ collection: 'tasks', id: 'task' }],
+    Array(251).fill({ collection: 'tasks', id: 'task', revision: 1 }),
+  ].map((versions) => ({ versions })),
 };
 
 describe.each(ACCOUNT_CALLABLES)('%s', (name) => {

@@ -31,6 +31,7 @@ import { createCallable } from './callables/createCallable.js';
 import { FUNCTION_OPTIONS, getFunctionOptions } from './callables/functionOptions.js';
 import { getHolidays, listHolidayCountries } from './holidays/holidayCallables.js';
 import { readMail, runMailCommand, sendMail } from './mail/mailCallables.js';
+import { createScheduledPurge, emptyTrash } from './trash/trashFunctions.js';
 import { initializeAccount } from './user/initializeAccount.js';
 
 /** Every callable's definition by function name. */
@@ -57,6 +58,7 @@ export const CALLABLES = {
   readMail,
   runMailCommand,
   sendMail,
+  emptyTrash,
 };
 
 /**
@@ -100,6 +102,7 @@ export function createFunctions(dependencies) {
   return {
     ...Object.fromEntries(callables),
     ...createScheduledSync(dependencies),
+    ...createScheduledPurge(dependencies),
     handleProviderCallback: onRequest(FUNCTION_OPTIONS, (request, response) =>
       handleProviderCallback(dependencies, request, response),
     ),

@@ -8,16 +8,26 @@ const UNINDEXED_FIELDS = [
 ];
 
 /**
- * Generates the content of firestore.indexes.json. Synced records are queried only by `revision`,
- * so their other fields are exempt from indexing and from its limit of 40,000 entries per document.
+ * Generates the content of firestore.indexes.json. Synced records are pulled by `revision`, so
+ * their other fields are exempt from indexing and from its limit of 40,000 entries per document.
+ * An exemption does not apply to the composite index with which the purge finds deleted records.
  * @param {string[]} syncedCollectionNames
  * @param {string[]} expiringCollectionNames Collections with a TTL policy on `deleteAt`.
+ * @param {string[]} purgedCollectionNames
  * @returns {object}
  */
-export function generateIndexes(syncedCollectionNames, expiringCollectionNames) {
+export function generateIndexes(
+  syncedCollectionNames,
+  expiringCollectionNames,
+  purgedCollectionNames,
+) {
   const revisionIndexes = [{ order: 'ASCENDING', queryScope: 'COLLECTION' }];
   return {
-    indexes: [],
+    indexes: purgedCollectionNames.map((collectionGroup) => ({
+      collectionGroup,
+      queryScope: 'COLLECTION',
+      fields: ['deleted', 'revision'].map((fieldPath) => ({ fieldPath, order: 'ASCENDING' })),
+    })),
     fieldOverrides: [
       ...syncedCollectionNames.flatMap((collectionGroup) => [
         // Firestore refuses a wildcard override that has a `ttl` key, even a false one.

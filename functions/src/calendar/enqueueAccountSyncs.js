@@ -1,6 +1,7 @@
 import { accountCollection, getOrCompute, hasCalendar } from '@daysheaf/core';
 import { hasEntitlement } from '../callables/hasEntitlement.js';
 import { logError } from '../callables/logError.js';
+import { readPages } from '../database/readPages.js';
 
 const PAGE_ACCOUNT_COUNT = 200;
 
@@ -24,13 +25,9 @@ async function enqueuePage(dependencies, accounts) {
  * @param {import('../createFunctions.js').Dependencies} dependencies
  */
 export async function enqueueAccountSyncs(dependencies) {
-  let query = dependencies.firestore
-    .collectionGroup(accountCollection.name)
-    .limit(PAGE_ACCOUNT_COUNT);
-  while (query) {
-    const { docs } = await query.get();
-    const accounts = docs.map((snapshot) => snapshot.data());
+  const query = dependencies.firestore.collectionGroup(accountCollection.name);
+  for await (const snapshots of readPages(query, PAGE_ACCOUNT_COUNT)) {
+    const accounts = snapshots.map((snapshot) => snapshot.data());
     await enqueuePage(dependencies, accounts);
-    query = docs.length === PAGE_ACCOUNT_COUNT && query.startAfter(docs.at(-1));
   }
 }

@@ -13,6 +13,7 @@ export const SERVER_COLLECTIONS = Object.freeze({
   providerAuthorizations: 'providerAuthorizations',
   providerResults: 'providerResults',
   purchaseOwners: 'purchaseOwners',
+  purgeStates: 'purgeStates',
   signInCodes: 'signInCodes',
   signInLimits: 'signInLimits',
   subscriptions: 'subscriptions',
@@ -44,4 +45,9 @@ export function getHeadReference(firestore, uid) {
 /** Returns the reference of the document whose existence marks an account as deleted. */
 export function getDeletionMarkerReference(firestore, uid) {
   return firestore.collection(SERVER_COLLECTIONS.deletedAccounts).doc(uid);
+}
+
+/** Returns the reference of `{cursors, nextPurgeAt}`, the progress of a user's Trash purges. */
+export function getPurgeStateReference(firestore, uid) {
+  return firestore.collection(SERVER_COLLECTIONS.purgeStates).doc(uid);
 }

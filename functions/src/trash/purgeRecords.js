@@ -1,0 +1,27 @@
+import { getRecordReference } from '../database/references.js';
+import { writeRecords } from '../database/serverRecords.js';
+
+const READ_OPTIONS = { fieldMask: ['deleted', 'revision', 'createdAt', 'updatedAt'] };
+
+/**
+ * Replaces deleted records with bare tombstones in one revision. A record that is not deleted or
+ * has another revision is left unchanged, so a restore wins and a repeated call writes nothing.
+ * @param {{firestore: object, clock: object}} dependencies
+ * @param {string} uid
+ * @param {{collection: string, id: string, revision: number}[]} versions A result of
+ *   `splitPurgeBatches`.
+ */
+export async function purgeRecords(dependencies, uid, versions) {
+  if (versions.length === 0) return;
+  const { firestore } = dependencies;
+  const references = versions.map(({ collection, id }) =>
+    getRecordReference(firestore, uid, collection, id),
+  );
+  await firestore.runTransaction(async (transaction) => {
+    const writes = (await transaction.getAll(...references, READ_OPTIONS))
+      .filter((snapshot, index) => snapshot.get('revision') === versions[index].revision)
+      .filter((snapshot) => snapshot.get('deleted') === true)
+      .map((snapshot) => ({ snapshot, fields: null }));
+    await writeRecords(dependencies, transaction, { uid, writes });
+  });
+}
