@@ -1,3 +1,4 @@
+import { COLLECTIONS, isPurgedRecord } from '@daysheaf/core';
 import { restoreRecords, selectRecord } from '@daysheaf/store';
 import { Button, DetailPane, StatusMessage } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
@@ -9,6 +10,15 @@ import { useReportingDispatch } from '../shared/useReportingDispatch.js';
 const UnavailableRecord = ({ recordType, record }) => {
   const dispatch = useReportingDispatch();
   const isAccountLoaded = useIsAccountLoaded();
+  if (record && isPurgedRecord(COLLECTIONS[recordType.collection], record)) {
+    return (
+      <StatusMessage
+        icon="trash-outline"
+        title={`This ${recordType.noun} is gone`}
+        description="It was deleted and is no longer in Trash, so it can’t be restored."
+      />
+    );
+  }
   if (record) {
     const reference = { collection: recordType.collection, id: record.id };
     return (

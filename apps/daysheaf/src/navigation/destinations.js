@@ -17,6 +17,13 @@ export const DESTINATIONS = [
     Screen: createLazyComponent(() => import('../screens/accounts/AccountsScreen.js')),
   },
   {
+    id: 'trash',
+    title: 'Trash',
+    icon: 'trash',
+    isInMenu: true,
+    Screen: createLazyComponent(() => import('../screens/trash/TrashScreen.js')),
+  },
+  {
     id: 'settings',
     title: 'Settings',
     icon: 'settings',
