@@ -43,13 +43,17 @@ export function planRescheduling(task, { date, nowMs, timeZone }) {
 }
 
 /**
- * Writes `fields` to a task and its subtasks.
+ * Writes `fields` to a task and its subtasks. An open completion, which an app without repeats can
+ * leave, becomes a task of its own, so that deleting it does not count as a withdrawal.
  * @param {object} task
  * @param {TaskContext & {fields: object}} context
  * @returns {TaskWrite[]}
  */
 export function planCascade(task, { fields, listSubtasks }) {
-  return [task, ...listSubtasks(task.id)].map(({ id }) => ({ id, fields }));
+  return [task, ...listSubtasks(task.id)].map(({ id, done, completionOf }) => ({
+    id,
+    fields: completionOf && !done ? { ...fields, completionOf: null } : fields,
+  }));
 }
 
 /**

@@ -1,6 +1,7 @@
 import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { isValidRule } from '../calendar/eventFieldSchemas.js';
+import { parseBasicTime } from '../calendar/eventTimes.js';
 import { MAX_PERIOD_MS } from '../calendar/rules/ruleParts.js';
 import { defineCollection } from '../records/defineCollection.js';
 import {
@@ -17,10 +18,12 @@ const TIME_PATTERN = '([01][0-9]|2[0-3]):[0-5][0-9]';
 // Firestore rules check only this pattern, since they cannot run `isValidRule`.
 const RULE_PATTERN = new RegExp(`^(.+;)?FREQ=(${Object.keys(MAX_PERIOD_MS).join('|')})(;.+)?$`);
 const RULE_MESSAGE = 'Choose how it repeats.';
+const DATE_MESSAGE = 'Choose a valid due date.';
 const DURATION_MESSAGE = 'A duration can be from 1 minute to 24 hours.';
 
+const isExistingDate = (date) => !Number.isNaN(parseBasicTime(date.replaceAll('-', '')));
 const createTimeSchema = (pattern) =>
-  v.pipe(v.string(), v.regex(new RegExp(`^${pattern}$`), 'Choose a valid due date.'));
+  v.pipe(v.string(), v.regex(new RegExp(`^${pattern}$`), DATE_MESSAGE));
 const dueAtSchema = createTimeSchema(`${DATE_PATTERN}(T${TIME_PATTERN}:[0-5][0-9]Z)?`);
 const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 const timeZoneSchema = v.pipe(v.string(), v.minLength(1), v.maxLength(100));
@@ -32,7 +35,7 @@ const repeatSchema = v.object({
     v.regex(RULE_PATTERN, RULE_MESSAGE),
     v.check(isValidRule, RULE_MESSAGE),
   ),
-  startDate: createTimeSchema(DATE_PATTERN),
+  startDate: v.pipe(createTimeSchema(DATE_PATTERN), v.check(isExistingDate, DATE_MESSAGE)),
   time: v.nullable(createTimeSchema(TIME_PATTERN)),
   timeZone: timeZoneSchema,
   isAfterCompletion: v.boolean(),

@@ -3,7 +3,7 @@ import { joinRule, splitRule } from '../calendar/rules/ruleParts.js';
 import { pickFields } from '../records/recordContent.js';
 import { findRepeatDate } from '../time/findRepeatDate.js';
 import { getLocalDate, shiftDate } from '../time/localDates.js';
-import { getScheduledParts, joinDueAt, splitDueAt } from './dueDates.js';
+import { getScheduledParts, joinDueAt } from './dueDates.js';
 
 /**
  * How a task repeats. The task's `dueAt` is its open occurrence, which can be moved on its own.
@@ -33,7 +33,7 @@ const getIntervalRule = (rule) =>
  * @returns {string} For example `Every month on the 1st` or `Every 3 days after completion`.
  */
 export function describeRepeat({ rule, startDate, isAfterCompletion }) {
-  const times = createAllDayTimes(splitDueAt(startDate, 'UTC').date);
+  const times = createAllDayTimes(startDate);
   if (!isAfterCompletion) return describeRule(rule, times);
   const text = describeRule(getIntervalRule(rule), times);
   return text.replace(/^(Every (?:\d+ )?\w+)[^,]*/, '$1 after completion');

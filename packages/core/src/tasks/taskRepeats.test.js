@@ -171,6 +171,15 @@ describe('rescheduling at 13:00 on 3 February in Berlin', () => {
   });
 });
 
+test.each([
+  { startDate: '2027-02-30' },
+  { rule: 'FREQ=DAILY;INTERVAL=0' },
+  { rule: 'FREQ=DAILY;COUNT=2;UNTIL=20270301' },
+])('a repeat with %j is invalid', (repeatFields) => {
+  const task = createRepeatingTask('FREQ=DAILY', '2027-02-01', repeatFields);
+  expect(Object.keys(validateFields(taskCollection, task))).toEqual(['repeat']);
+});
+
 test('a day past the end of its month resolves to a date that exists', () => {
   expect(resolveDueAt(createTask('a', { dueAt: '2027-04-31' }), BERLIN)).toBe('2027-05-01');
 });
@@ -178,13 +187,6 @@ test('a day past the end of its month resolves to a date that exists', () => {
 test.each([
   ['30 February', '2027-02-30', {}, '2027-03-02', '2027-03-03'],
   ['a time on 30 February', '2027-02-30T08:00:00Z', {}, '2027-03-02', '2027-03-03'],
-  [
-    'an anchor on 30 February',
-    '2027-02-01',
-    { startDate: '2027-02-30' },
-    '2027-02-01',
-    '2027-03-02',
-  ],
   ['a repeat without a date', null, {}, null, null],
   [
     'an unknown zone',

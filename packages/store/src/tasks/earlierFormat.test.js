@@ -2,6 +2,7 @@ import { createTags, pickFields, taskCollection } from '@daysheaf/core';
 import { createMemoryStorage } from '../../../../dev/fakes/memoryServices.js';
 import {
   completeTasks,
+  deleteTasks,
   reopenTasks,
   rescheduleTasks,
   restoreRecords,
@@ -47,6 +48,16 @@ test('a draft whose base has no tags keeps the tags added since', async () => {
   const changes = { dueAt: '2027-02-05', tags: createTags(['travel']) };
   await device.run(saveTask({ baseRecord, changes, subtaskTitles: [] }));
   expect(device.getTask(id)).toMatchObject({ ...changes, tags: createTags(['home', 'travel']) });
+});
+
+test('a completion unticked by an app without repeats goes to Trash when deleted', async () => {
+  const device = await signInDevice();
+  await device.run(completeTasks([await device.addTask(createDailyFields())]));
+  const [{ id }] = listCompletions(device);
+  await device.updateTask(id, { done: false, doneAt: null });
+  await device.run(deleteTasks([id]));
+  expect(device.getTask(id).deleted).toBe(true);
+  expect(taskCollection.trash.isHidden(device.getTask(id))).toBe(false);
 });
 
 describe('when an app without repeats has queued an edit of a repeating task', () => {
