@@ -23,6 +23,7 @@ afterAll(() => fixture.cleanUp());
 
 const createRecord = (name, id) =>
   account.createRecord(createSampleFields(COLLECTIONS[name].fields), id);
+const createTagList = (length) => Array.from({ length }, (item, index) => ({ id: `tag-${index}` }));
 const storeRecord = (name) =>
   fixture.writeAsServer({
     [account.headPath]: advanceHead(FIRST_HEAD, [name]),
@@ -98,14 +99,23 @@ describe('the owner', () => {
   });
 });
 
-describe('mail', () => {
-  test.each(['mailSnoozes', 'mailSettings'])('only the owner reads and writes %s', async (name) => {
-    const path = account.getPath(name, 'current');
-    await assertSucceeds(account.push(name, [createRecord(name)]));
-    await assertSucceeds(account.database.doc(path).get());
-    await assertNoAccess(await CALLERS['another user'](), path, createRecord(name));
-  });
+test.each([
+  ['a task', 'tasks', { completionOf: null }],
+  ['a completion', 'tasks', { id: 'current_2027-02-01_0', repeat: null }],
+  ['a task list', 'taskLists', {}],
+  ['a snooze', 'mailSnoozes', {}],
+  ['mail settings', 'mailSettings', {}],
+])('only the owner reads and writes %s', async (title, name, changes) => {
+  const record = { ...createRecord(name), ...changes };
+  const path = account.getPath(name, record.id);
+  await assertSucceeds(account.push(name, [record]));
+  await assertSucceeds(account.database.doc(path).get());
+  const otherUser = await CALLERS['another user']();
+  await assertNoAccess(otherUser, path, record);
+  await assertFails(account.push(name, [record], otherUser));
+});
 
+describe('mail', () => {
   test.each(['accountCredentials', 'mailSends'])(
     'the owner cannot reach their %s',
     async (name) => {
@@ -167,7 +177,26 @@ describe.each(listWrittenBy('owner'))('a push to %s', (name) => {
   });
 });
 
+// Emoji make the rules evaluate both halves of each length condition.
+test('a full push of tasks with every field at its limit stays within the expression limit', () => {
+  const task = createRecord('tasks');
+  const records = Array.from({ length: LIMITS.pushRecordCount }, (item, index) => ({
+    ...task,
+    id: `task-${index}`,
+    title: '🌾'.repeat(LIMITS.taskTitleLength),
+    notes: `🌾${'n'.repeat(LIMITS.taskNotesLength - 1)}`,
+    tags: createTagList(LIMITS.taskTagCount),
+  }));
+  v.assert(COLLECTIONS.tasks.recordSchema, records[0]);
+  expect(Object.values(records[0])).not.toContain(null);
+  return assertSucceeds(account.push('tasks', records));
+});
+
 describe('the rules agree with the schema on', () => {
+  const { repeat, completionOf } = createSampleFields(COLLECTIONS.tasks.fields);
+  const changeRepeat = (changes) => ({ repeat: { ...repeat, ...changes } });
+  const changeCompletion = (changes) => ({ completionOf: { ...completionOf, ...changes } });
+
   test.each([
     ['200 letters in a title', 'tasks', { title: 'a'.repeat(200) }, true],
     ['201 letters in a title', 'tasks', { title: 'a'.repeat(201) }, false],
@@ -185,6 +214,35 @@ describe('the rules agree with the schema on', () => {
     ['a fractional time', 'tasks', { updatedAt: 1.5 }, false],
     ['a negative time', 'tasks', { doneAt: -1 }, false],
     ['an id with a space', 'tasks', { id: 'a b' }, false],
+    ['a repeat without a time', 'tasks', changeRepeat({ time: null }), true],
+    ['a repeat that is a string', 'tasks', { repeat: 'FREQ=DAILY' }, false],
+    ['a repeat with only a rule', 'tasks', { repeat: { rule: 'FREQ=DAILY' } }, false],
+    ['an empty rule', 'tasks', changeRepeat({ rule: '' }), false],
+    ['a rule in words', 'tasks', changeRepeat({ rule: 'every day' }), false],
+    ['an unknown frequency', 'tasks', changeRepeat({ rule: 'FREQ=SOMETIMES' }), false],
+    [
+      'a frequency after an interval',
+      'tasks',
+      changeRepeat({ rule: 'INTERVAL=2;FREQ=DAILY' }),
+      true,
+    ],
+    ['a rule with signs', 'tasks', changeRepeat({ rule: 'FREQ=MONTHLY;BYDAY=+1MO,-1FR' }), true],
+    ['an anchor with a time', 'tasks', changeRepeat({ startDate: '2027-02-01T09:00:00Z' }), false],
+    ['a repeat at 24:00', 'tasks', changeRepeat({ time: '24:00' }), false],
+    ['a repeat without a zone', 'tasks', changeRepeat({ timeZone: '' }), false],
+    ['a negative occurrence', 'tasks', changeRepeat({ occurrenceIndex: -1 }), false],
+    ['a completion with only a task', 'tasks', { completionOf: { taskId: 'a' } }, false],
+    ['a completion of a path', 'tasks', changeCompletion({ taskId: 'a/b' }), false],
+    ['a fractional occurrence', 'tasks', changeCompletion({ occurrenceIndex: 0.5 }), false],
+    ['done subtasks in a map', 'tasks', changeCompletion({ doneSubtasks: {} }), false],
+    ['21 tags', 'tasks', { tags: createTagList(21) }, false],
+    ['a duration over a day', 'tasks', { durationMinutes: 1_441 }, false],
+    ['a fractional position', 'tasks', { position: -0.5 }, true],
+    ['an infinite position', 'tasks', { position: Infinity }, false],
+    ['100 emoji in a list name', 'taskLists', { name: '🌾'.repeat(100) }, true],
+    ['101 letters in a list name', 'taskLists', { name: 'a'.repeat(101) }, false],
+    ['an empty list name', 'taskLists', { name: '' }, false],
+    ['a named list colour', 'taskLists', { colour: 'red' }, false],
     ['31 pinned tools', 'profiles', { pinnedTools: Array(31).fill('tasks') }, false],
     ['an incomplete nested object', 'events', { recurrence: { rules: [] } }, false],
   ])('%s', async (title, name, changes, isValid) => {
