@@ -1,13 +1,6 @@
-import { getDeadlineMs } from './dueDates.js';
+import { getDeadlineReader } from './getDeadlineReader.js';
 
-const comparePriority = (left, right) => right.task.priority - left.task.priority;
-const compareDueTime = (left, right) => left.dueMs - right.dueMs;
-const COMPARATORS = {
-  dueDate: (left, right) => compareDueTime(left, right) || comparePriority(left, right),
-  priority: (left, right) => comparePriority(left, right) || compareDueTime(left, right),
-  manual: () => 0,
-  completion: (left, right) => right.task.doneAt - left.task.doneAt,
-};
+const comparePriority = (left, right) => right.priority - left.priority;
 
 /**
  * @param {object} task
@@ -22,16 +15,23 @@ export const compareTaskPositions = (left, right) =>
   getTaskPosition(left) - getTaskPosition(right) || (left.id < right.id ? -1 : 1);
 
 /**
- * Sorts tasks. Within a day, timed tasks come first; ties keep the manual order.
- * @param {object[]} tasks
+ * Within a day, timed tasks come first; ties keep the manual order.
  * @param {'dueDate' | 'priority' | 'manual' | 'completion'} sortOrder
  * @param {string} timeZone
- * @returns {object[]} A sorted copy.
+ * @returns {(left: object, right: object) => number}
  */
-export function sortTasks(tasks, sortOrder, timeZone) {
-  const compare = COMPARATORS[sortOrder];
-  return tasks
-    .map((task) => ({ task, dueMs: getDeadlineMs(task, timeZone) }))
-    .sort((left, right) => compare(left, right) || compareTaskPositions(left.task, right.task))
-    .map(({ task }) => task);
+export function createTaskComparator(sortOrder, timeZone) {
+  const getDeadlineMs = getDeadlineReader(timeZone);
+  const compareDueTime = (left, right) => getDeadlineMs(left) - getDeadlineMs(right);
+  const compareTasks = {
+    dueDate: (left, right) => compareDueTime(left, right) || comparePriority(left, right),
+    priority: (left, right) => comparePriority(left, right) || compareDueTime(left, right),
+    manual: () => 0,
+    completion: (left, right) => right.doneAt - left.doneAt,
+  }[sortOrder];
+  return (left, right) => compareTasks(left, right) || compareTaskPositions(left, right);
 }
+
+/** @type {(tasks: object[], sortOrder: string, timeZone: string) => object[]} A sorted copy. */
+export const sortTasks = (tasks, sortOrder, timeZone) =>
+  [...tasks].sort(createTaskComparator(sortOrder, timeZone));

@@ -14,20 +14,15 @@ export function groupSubtasks(tasks) {
 }
 
 /**
- * Omits the subtasks that show only under their parent. A subtask has a row of its own if it has a
- * date, if it is open although its parent is done, or if its parent is not a top-level task in
- * `tasks`.
- * @param {object[]} tasks
- * @returns {object[]} In their given order.
+ * Tests whether a task shows only under its parent. A subtask has a row of its own if it has a
+ * date, if it is open although its parent is done, or if its parent is not a top-level task in the
+ * view.
+ * @param {object} task
+ * @param {(id: string) => object | undefined} findTask Finds a task of the view.
+ * @returns {boolean}
  */
-export function omitNestedTasks(tasks) {
-  const parentIds = new Set(tasks.filter((task) => task.parentId).map((task) => task.parentId));
-  if (parentIds.size === 0) return tasks;
-  const parentsById = new Map(
-    tasks.filter(({ id }) => parentIds.has(id)).map((task) => [task.id, task]),
-  );
-  return tasks.filter(({ parentId, dueAt, done }) => {
-    const parent = parentsById.get(parentId);
-    return !parent || parentsById.has(parent.parentId) || dueAt !== null || (parent.done && !done);
-  });
+export function isNestedTask({ parentId, dueAt, done }, findTask) {
+  const parent = parentId && dueAt === null && findTask(parentId);
+  if (!parent || (parent.done && !done)) return false;
+  return !parent.parentId || !findTask(parent.parentId);
 }

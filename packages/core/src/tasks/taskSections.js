@@ -1,5 +1,5 @@
 import { getLocalDate } from '../time/localDates.js';
-import { getDeadlineMs } from './dueDates.js';
+import { getDeadlineReader } from './getDeadlineReader.js';
 
 /** Section ids in display order. */
 export const TASK_SECTION_IDS = Object.freeze(['overdue', 'today', 'upcoming', 'noDate', 'done']);
@@ -12,11 +12,12 @@ export const TASK_SECTION_IDS = Object.freeze(['overdue', 'today', 'upcoming', '
  * @returns {Record<string, object[]>} Tasks by section id, in their given order.
  */
 export function groupTasksBySection(tasks, { nowMs, timeZone }) {
-  const todayEndMs = getDeadlineMs({ dueAt: getLocalDate(nowMs, timeZone) }, timeZone);
+  const getDeadlineMs = getDeadlineReader(timeZone);
+  const todayEndMs = getDeadlineMs({ dueAt: getLocalDate(nowMs, timeZone) });
   const getSectionId = (task) => {
     if (task.done) return 'done';
     if (task.dueAt === null) return 'noDate';
-    const deadlineMs = getDeadlineMs(task, timeZone);
+    const deadlineMs = getDeadlineMs(task);
     if (deadlineMs < nowMs) return 'overdue';
     return deadlineMs <= todayEndMs ? 'today' : 'upcoming';
   };

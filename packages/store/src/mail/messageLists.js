@@ -1,4 +1,5 @@
 import { getOrCompute } from '@daysheaf/core';
+import { findPrefixLength } from '../findPrefixLength.js';
 
 /**
  * A `MailHeader` with `accountId`, a `key` that survives a move, and perhaps `snoozedUntil`.
@@ -79,22 +80,6 @@ export const getListTime = (message) => message.snoozedUntil ?? message.received
 export const compareMessages = (left, right) =>
   getListTime(right) - getListTime(left) ||
   Number(left.key < right.key) - Number(left.key > right.key);
-
-/**
- * @param {Message[]} messages
- * @param {(message: Message) => boolean} isInPrefix Holds for a prefix of `messages` only.
- * @returns {number} The length of that prefix.
- */
-export function findPrefixLength(messages, isInPrefix) {
-  let low = 0;
-  let high = messages.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isInPrefix(messages[middle])) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 /** @type {(messages: Message[], since: number) => Message[]} `messages` must be sorted. */
 export function takeSince(messages, since) {

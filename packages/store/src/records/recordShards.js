@@ -52,3 +52,25 @@ const listShardRecords = weakMapMemoize((shard) =>
 export const listLiveRecords = weakMapMemoize((shards) =>
   [].concat(...shards.map((shard) => listShardRecords(shard))),
 );
+
+/**
+ * Compares the live records of two versions. A changed record is both removed and added.
+ * @param {Map[]} shards
+ * @param {Map[]} nextShards
+ * @param {(record: object) => boolean} isIncluded
+ * @returns {{removedRecords: Set<object>, addedRecords: object[]}}
+ */
+export function diffShards(shards, nextShards, isIncluded) {
+  const subtractShards = (left, right) =>
+    left.flatMap((shard, index) =>
+      shard === right[index]
+        ? []
+        : listShardRecords(shard).filter(
+            (record) => isIncluded(record) && right[index].get(record.id) !== record,
+          ),
+    );
+  return {
+    removedRecords: new Set(subtractShards(shards, nextShards)),
+    addedRecords: subtractShards(nextShards, shards),
+  };
+}

@@ -1,51 +1,91 @@
 import {
+  compareTaskPositions,
+  createTaskComparator,
   filterTasks,
   getTaskListId,
   groupSubtasks,
   groupTasksBySection,
   INBOX_LIST_ID,
+  isNestedTask,
   listTagNames,
-  omitNestedTasks,
   searchTasks,
-  sortTasks,
 } from '@daysheaf/core';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { selectTodayRange } from '../calendar/requestedMonths.js';
 import { selectClock } from '../clock/clockSlice.js';
+import { findPrefixLength } from '../findPrefixLength.js';
 import { selectUserPreference } from '../preferences/preferencesSlice.js';
+import { createSortedSelector } from '../records/createSortedSelector.js';
 import { selectRecords } from '../records/recordSelectors.js';
+import { findShardedRecord } from '../records/recordShards.js';
 
 const NO_TASKS = [];
 
-const selectTasks = (state) => selectRecords(state, 'tasks');
-const selectTimeZone = (state) => selectClock(state).timeZone;
-const selectListedTasks = createSelector([selectTasks], omitNestedTasks);
-const selectTaskSections = createSelector([selectListedTasks, selectClock], groupTasksBySection);
-const selectSubtasksByParentId = createSelector([selectTasks], groupSubtasks);
+// The default memoizer would keep a result for every query that was typed.
+const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
 
-const createSectionSelector = (sectionId) =>
-  createSelector([selectTaskSections, selectTimeZone], (sections, timeZone) =>
-    sortTasks(sections[sectionId], 'dueDate', timeZone),
+const selectTasks = (state) => selectRecords(state, 'tasks');
+const selectTaskShards = (state) => state.replica.shardsByCollection.tasks;
+const selectTimeZone = (state) => selectClock(state).timeZone;
+
+const createOrderSelector = (sortOrder, isDone = false) =>
+  createSortedSelector(
+    'tasks',
+    ({ done }) => done === isDone,
+    createSelector([selectTimeZone], (timeZone) => createTaskComparator(sortOrder, timeZone)),
   );
 
+const OPEN_TASK_SELECTORS = {
+  dueDate: createOrderSelector('dueDate'),
+  priority: createOrderSelector('priority'),
+  manual: createOrderSelector('manual'),
+};
+const selectDoneTasks = createOrderSelector('completion', true);
+const selectAllSubtasks = createSortedSelector(
+  'tasks',
+  ({ parentId }) => parentId !== null,
+  () => compareTaskPositions,
+);
+const selectSubtasksByParentId = createSelector([selectAllSubtasks], groupSubtasks);
+
+function omitNestedTasks(tasks, shards, isInView = () => true) {
+  const findTask = (id) => {
+    const task = findShardedRecord(shards, id);
+    return task && !task.deleted && isInView(task) ? task : undefined;
+  };
+  return tasks.filter((task) => !isNestedTask(task, findTask));
+}
+
+const selectRemainingTasks = createSelector(
+  [OPEN_TASK_SELECTORS.dueDate, selectTaskShards],
+  omitNestedTasks,
+);
+const selectRemainingSections = createSelector(
+  [selectRemainingTasks, selectClock],
+  groupTasksBySection,
+);
+
 /** @type {(state: object) => object[]} Overdue tasks, oldest first. */
-export const selectOverdueTasks = createSectionSelector('overdue');
+export const selectOverdueTasks = (state) => selectRemainingSections(state).overdue;
 
 /** @type {(state: object) => object[]} Open tasks that are due in the rest of today. */
-export const selectDueTodayTasks = createSectionSelector('today');
+export const selectDueTodayTasks = (state) => selectRemainingSections(state).today;
 
 /**
  * @param {object} state
  * @returns {number} The number of loaded open tasks, without those nested under another.
  */
 export function selectRemainingTaskCount(state) {
-  return selectListedTasks(state).length - selectTaskSections(state).done.length;
+  return selectRemainingTasks(state).length;
 }
 
 /** @type {(state: object) => number} The number of tasks completed since local midnight. */
 export const selectDoneTodayCount = createSelector(
-  [selectTaskSections, selectTodayRange],
-  ({ done }, { fromMs }) => done.filter(({ doneAt }) => doneAt >= fromMs).length,
+  [selectDoneTasks, selectTaskShards, selectTodayRange],
+  (tasks, shards, { fromMs }) => {
+    const count = findPrefixLength(tasks, ({ doneAt }) => doneAt >= fromMs);
+    return omitNestedTasks(tasks.slice(0, count), shards).length;
+  },
 );
 
 /** @type {(state: object, taskId: string) => object[]} A task's subtasks in manual order. */
@@ -68,10 +108,10 @@ const selectListIds = createSelector(
 
 /** @type {(state: object) => Map<string, number>} The number of remaining tasks by list id. */
 export const selectRemainingCountsByList = createSelector(
-  [selectListedTasks, selectListIds],
+  [selectRemainingTasks, selectListIds],
   (tasks, listIds) => {
     const counts = new Map();
-    for (const task of tasks.filter(({ done }) => !done)) {
+    for (const task of tasks) {
       const listId = getTaskListId(task, listIds);
       counts.set(listId, (counts.get(listId) ?? 0) + 1);
     }
@@ -103,21 +143,20 @@ export const selectTaskFilter = createSelector(
  */
 export const selectSortedTaskSections = createSelector(
   [
-    selectTasks,
+    (state) => OPEN_TASK_SELECTORS[selectTaskSortOrder(state)](state),
+    selectDoneTasks,
+    selectTaskShards,
     selectTaskFilter,
     selectListIds,
-    selectTaskSortOrder,
     selectClock,
-    (_, query) => query,
+    (_, query) => query || '',
   ],
-  (tasks, filter, listIds, sortOrder, clock, query) => {
-    const filteredTasks = filterTasks(tasks, filter, listIds);
-    const listedTasks = query ? searchTasks(filteredTasks, query) : omitNestedTasks(filteredTasks);
-    return Object.fromEntries(
-      Object.entries(groupTasksBySection(listedTasks, clock)).map(([sectionId, sectionTasks]) => [
-        sectionId,
-        sortTasks(sectionTasks, sectionId === 'done' ? 'completion' : sortOrder, clock.timeZone),
-      ]),
-    );
+  (openTasks, doneTasks, shards, filter, listIds, clock, query) => {
+    const applyFilter = (tasks) => filterTasks(tasks, filter, listIds);
+    const listTasks = (tasks) =>
+      query
+        ? searchTasks(applyFilter(tasks), query)
+        : omitNestedTasks(applyFilter(tasks), shards, (task) => applyFilter([task]).length > 0);
+    return { ...groupTasksBySection(listTasks(openTasks), clock), done: listTasks(doneTasks) };
   },
 );
