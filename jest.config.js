@@ -1,3 +1,5 @@
+import { createRequire } from 'node:module';
+
 const NATIVE_ESM_PACKAGES =
   '(jest-)?(@?expo|@?react-native|@react-navigation)|standard-navigation|immer|react-redux|@reduxjs|@noble|@shopify/flash-list|@?firebase|color';
 
@@ -12,6 +14,10 @@ export const nodeProject = {
   },
   transformIgnorePatterns: ['/node_modules/(?!@noble|p-limit|yocto-queue|lowdb|steno)'],
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/', '<rootDir>/.data/'],
+  // Jest matches this path with chrono-node's "./*/*" export, which Node and Metro skip.
+  moduleNameMapper: {
+    '^chrono-node/en$': createRequire(import.meta.url).resolve('chrono-node/en'),
+  },
 };
 
 const createNativeProject = (platform) => ({
@@ -34,6 +40,7 @@ const createNativeProject = (platform) => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+  moduleNameMapper: nodeProject.moduleNameMapper,
 });
 
 export default {

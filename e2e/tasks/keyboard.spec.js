@@ -40,6 +40,7 @@ test('the keyboard alone adds, edits, completes and reopens a task', async ({
   await tabTo(getRadio(editor, 'High'));
   await keyboard.press('Space');
   await tabTo(getTextbox(editor, 'Title'), 'Shift+Tab');
+  await keyboard.press('ControlOrMeta+A');
   await keyboard.type('Call the branch\n');
   await expectTaskRow(page, 'Call the branch, Today, 11:00 AM, High');
   await expect(getButton(page, /^Open Call the branch/)).toBeFocused();

@@ -37,7 +37,7 @@ const useStyles = createStylesHook((colours) => ({
     borderRadius: RADII.chip,
     backgroundColor: colours.card,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   selected: { borderColor: colours.accent, backgroundColor: colours.accentFill },
 }));
 

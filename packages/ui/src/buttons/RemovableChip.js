@@ -28,7 +28,7 @@ const useStyles = createStylesHook((colours) => ({
     borderRadius: RADII.chip,
     backgroundColor: colours.accentFill,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));
 
 export default RemovableChip;

@@ -39,7 +39,8 @@ const GrowingField = ({ label, isInvalid, onSubmit, ...inputProps }) => {
 
 const useStyles = createStylesHook((colours) => ({
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     maxHeight: 144,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.ms,

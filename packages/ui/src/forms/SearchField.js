@@ -43,6 +43,7 @@ const useStyles = createStylesHook((colours) => ({
     borderWidth: 1,
     borderColor: colours.controlBorder,
     borderRadius: RADII.card,
+    outlineColor: colours.accent,
     backgroundColor: colours.card,
     color: colours.text,
   },

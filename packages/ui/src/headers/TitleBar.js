@@ -36,7 +36,7 @@ const useStyles = createStylesHook((colours) => ({
     minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderBottomWidth: 3,

@@ -12,6 +12,7 @@ export const tasksManifest = {
   description: 'What’s left to do',
   icon: 'checkmark-circle',
   Screen: createTaskComponent('TasksScreen'),
+  startupCollections: ['tasks'],
   useSummary: useRemainingText,
   recordTypes: [
     {

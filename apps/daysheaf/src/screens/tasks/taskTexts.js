@@ -3,6 +3,9 @@ import { hasDueTime, resolveDueAt } from '@daysheaf/core';
 /** The list of the tasks that are in no other. */
 export const INBOX = { id: null, name: 'Inbox' };
 
+/** @returns {{value: string | null, label: string, colour?: string}} A list as a choice. */
+export const convertToOption = ({ id, name, colour }) => ({ value: id, label: name, colour });
+
 /** @returns {string} The date, and any time, at which `task` is due on this device. */
 export function describeDueAt(task, formatter) {
   const dueAt = resolveDueAt(task, formatter.timeZone);

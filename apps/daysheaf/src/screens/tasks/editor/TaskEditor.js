@@ -3,6 +3,7 @@ import { selectClock, selectLiveRecord, selectTaskLists } from '@daysheaf/store'
 import {
   Button,
   FormField,
+  GrowingField,
   ListGroup,
   SegmentedControl,
   SelectRow,
@@ -13,7 +14,7 @@ import {
 import { useSelector } from 'react-redux';
 import RecordForm from '../../../shared/RecordForm.js';
 import { PRIORITIES } from '../priorities.js';
-import { describeDueAt, INBOX } from '../taskTexts.js';
+import { convertToOption, describeDueAt, INBOX } from '../taskTexts.js';
 import { useSubtasks } from '../useSubtasks.js';
 import { useTaskActions } from '../useTaskActions.js';
 import DurationField from './DurationField.js';
@@ -29,11 +30,7 @@ const ListField = ({ listId, onChange }) => {
     <ListGroup>
       <SelectRow
         label="List"
-        options={[INBOX, ...lists].map(({ id, name, colour }) => ({
-          value: id,
-          label: name,
-          colour,
-        }))}
+        options={[INBOX, ...lists].map(convertToOption)}
         value={lists.some(({ id }) => id === listId) ? listId : INBOX.id}
         onChange={onChange}
       />
@@ -80,16 +77,16 @@ const TaskEditor = ({ record, onClose }) => {
           Part of “{parent.title}”
         </Text>
       )}
-      <TextField
-        label="Title"
-        value={values.title}
-        error={errors.title}
-        autoFocus={!record}
-        autoComplete="off"
-        enterKeyHint="done"
-        onChangeText={(title) => setValues({ title })}
-        onSubmitEditing={form.submit}
-      />
+      <FormField label="Title" error={errors.title}>
+        <GrowingField
+          label="Title"
+          value={values.title}
+          isInvalid={Boolean(errors.title)}
+          autoFocus={!record}
+          onChangeText={(text) => setValues({ title: text.replace(/\n/g, ' ') })}
+          onSubmit={form.submit}
+        />
+      </FormField>
       {(isTopLevel || subtasks.length > 0) && <SubtasksField form={form} subtasks={subtasks} />}
       <ScheduleFields form={form} canRepeat={isTopLevel || Boolean(record.repeat)} />
       {record && <SkipButton task={record} form={form} />}

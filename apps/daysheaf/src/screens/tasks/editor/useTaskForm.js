@@ -97,7 +97,7 @@ export function useTaskForm(record, onClose) {
     const hasNewSchedule = SCHEDULE_FIELD_NAMES.some((name) => name in changes);
     return dispatch(
       saveTask({
-        baseRecord: baseRecord && getTask(baseRecord),
+        baseRecord,
         changes: { ...changes, ...(hasNewSchedule && pickFields(fields, SCHEDULE_FIELD_NAMES)) },
         subtaskTitles: listSubtaskTitles(values),
       }),

@@ -70,7 +70,7 @@ const FilterSheet = ({ onClose }) => {
             accessory={
               colour && (
                 <IconButton
-                  icon="pencil-outline"
+                  icon="create-outline"
                   label={`Edit ${name}`}
                   onPress={() => editList(id)}
                 />

@@ -1,5 +1,5 @@
 import { LIMITS, SPACING } from '@daysheaf/config';
-import { selectIsFullyLoaded } from '@daysheaf/store';
+import { selectHasCurrentRecords, selectIsFullyLoaded } from '@daysheaf/store';
 import { ContentColumn, SearchField, StatusMessage, TitleBar, useFormatter } from '@daysheaf/ui';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,7 @@ import QuickAddField from '../quickAdd/QuickAddField.js';
 import { useFilterFields } from '../useFilterFields.js';
 import BulkActions from './BulkActions.js';
 import EmptyTaskList from './EmptyTaskList.js';
-import FilterChips from './FilterChips.js';
+import FilterBar from './FilterBar.js';
 import FilterSheet from './FilterSheet.js';
 import TaskList from './TaskList.js';
 import { useTaskFilter } from './useTaskFilter.js';
@@ -87,6 +87,7 @@ const Toolbar = ({ selection, searchText, onChangeSearchText }) => {
 
 const TasksScreen = () => {
   const isFullyLoaded = useSelector(selectIsFullyLoaded);
+  const areOpenTasksLoaded = useSelector((state) => selectHasCurrentRecords(state, 'tasks'));
   const [searchText, setSearchText] = useState(null);
   const query = searchText?.trim() ?? '';
   const viewKey = JSON.stringify([useTaskFilter().filter, query]);
@@ -94,7 +95,7 @@ const TasksScreen = () => {
   const selection = useTaskSelection(rows, viewKey);
 
   const renderContent = () => {
-    if (!isFullyLoaded) return <StatusMessage />;
+    if (!(rows.length > 1 ? areOpenTasksLoaded : isFullyLoaded)) return <StatusMessage />;
     if (rows.length === 1) return <EmptyTaskList query={query} />;
     return (
       <TaskList {...{ rows, viewKey, selection, expandedIds }} onToggleExpanded={toggleExpanded} />
@@ -111,7 +112,7 @@ const TasksScreen = () => {
       <ContentColumn style={styles.toolbar}>
         <Toolbar selection={selection} searchText={searchText} onChangeSearchText={setSearchText} />
       </ContentColumn>
-      <FilterChips />
+      <FilterBar />
       {renderContent()}
     </>
   );

@@ -12,6 +12,7 @@ function listRows(sections, expandedSubtasks) {
       rows.push({ key: `heading:${sectionId}`, type: 'heading', sectionId, tasks });
     for (const task of tasks) {
       rows.push({ key: task.id, type: 'task', sectionId, parentKey: null, task });
+      if (expandedSubtasks.size === 0) continue;
       for (const subtask of expandedSubtasks.get(task.id) ?? []) {
         const key = `${task.id}/${subtask.id}`;
         rows.push({ key, type: 'task', sectionId, parentKey: task.id, task: subtask });

@@ -1,12 +1,13 @@
 import { SPACING } from '@daysheaf/config';
-import { Chip, ContentColumn, RemovableChip, Stack, useIsWideLayout } from '@daysheaf/ui';
+import { ChoiceStrip, ContentColumn, RemovableChip, useIsWideLayout } from '@daysheaf/ui';
 import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PRIORITIES } from '../priorities.js';
+import { convertToOption } from '../taskTexts.js';
 import { useTaskFilter } from './useTaskFilter.js';
 
 /** The active filters and the choice of a list. Without either, it shows nothing. */
-const FilterChips = () => {
+const FilterBar = () => {
   const isWide = useIsWideLayout();
   const { filter, changeFilter, listChoices, hasLists } = useTaskFilter();
   const { listId, tag, priority } = filter;
@@ -18,12 +19,12 @@ const FilterChips = () => {
   if (!showsLists && conditions.length === 0) return null;
 
   return (
-    <ContentColumn>
+    <ContentColumn style={styles.bar}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={isWide}
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={styles.content}
       >
         {conditions.map(({ name, ...chipProps }) => (
           <RemovableChip
@@ -34,16 +35,12 @@ const FilterChips = () => {
           />
         ))}
         {showsLists && (
-          <Stack role="radiogroup" aria-label="List" direction="row">
-            {listChoices.map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                isSelected={id === listId}
-                onPress={() => changeFilter({ listId: id })}
-              />
-            ))}
-          </Stack>
+          <ChoiceStrip
+            label="List"
+            options={listChoices.map(convertToOption)}
+            value={listId}
+            onChange={(value) => changeFilter({ listId: value })}
+          />
         )}
       </ScrollView>
     </ContentColumn>
@@ -51,7 +48,8 @@ const FilterChips = () => {
 };
 
 const styles = StyleSheet.create({
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  bar: { marginTop: -SPACING.xs },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
 });
 
-export default memo(FilterChips);
+export default memo(FilterBar);
