@@ -43,6 +43,7 @@ export { default as ChoiceSheet } from './src/modals/ChoiceSheet.js';
 export { default as DetailPane } from './src/modals/DetailPane.js';
 export { default as Dialog } from './src/modals/Dialog.js';
 export { default as SidePanel } from './src/modals/SidePanel.js';
+export { ignoreDoublePress } from './src/buttons/ignoreDoublePress.js';
 export { useIsWideLayout } from './src/layout/useIsWideLayout.js';
 export { OverlaysHiddenContext } from './src/modals/Overlay.js';
 export { useEscapeKey } from './src/modals/useEscapeKey';

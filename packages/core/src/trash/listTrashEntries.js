@@ -1,10 +1,7 @@
-import { DAY_MS } from '@daysheaf/config';
 import { getOrCompute } from '../getOrCompute.js';
 import { COLLECTIONS } from '../records/collections.js';
 import { getRecordKey } from '../records/recordContent.js';
-import { getDeletedAt, hasAdjustedDeletionTime } from './deletionTimes.js';
-
-const MAX_CLOCK_SKEW_MS = 2 * DAY_MS;
+import { getDeletedAt } from './deletionTimes.js';
 
 /** @typedef {{collection: string, id: string, record: object}} Deletion */
 
@@ -19,12 +16,9 @@ const MAX_CLOCK_SKEW_MS = 2 * DAY_MS;
  * @property {Deletion[]} descendants `deletions` without the named record.
  */
 
-// `clockMs` is what the deleting device's clock showed, which all records of one write share.
 function createNode(deletion) {
   const deletedAt = getDeletedAt(deletion.record);
-  const isAdjusted = hasAdjustedDeletionTime(deletion.record);
-  const clockMs = isAdjusted ? 0 : deletedAt;
-  return { key: getRecordKey(deletion), deletion, deletedAt, isAdjusted, clockMs, owner: null };
+  return { key: getRecordKey(deletion), deletion, deletedAt, owner: null };
 }
 
 function listParentReferences({ collection, record }) {
@@ -33,44 +27,27 @@ function listParentReferences({ collection, record }) {
     .map(([fieldName, name]) => ({ collection: name, id: record[fieldName] }));
 }
 
-function listParentLinks(nodes) {
-  const nodesByKey = new Map(nodes.map((node) => [node.key, node]));
-  return nodes.flatMap((child) =>
-    listParentReferences(child.deletion)
-      .map((reference) => ({ child, parent: nodesByKey.get(getRecordKey(reference)) }))
-      .filter(({ parent }) => parent),
-  );
-}
-
 const findRoot = (node) => (node.owner ? findRoot(node.owner) : node);
 
-function isSameWrite({ child, parent }) {
-  return child.isAdjusted ? child.deletedAt >= parent.clockMs : child.deletedAt === parent.clockMs;
-}
-
-function assignOwners(links) {
-  // A parent whose own time was adjusted takes the latest clock reading of its children.
-  for (const { child, parent } of links) {
-    const skewMs = parent.deletedAt - child.deletedAt;
-    if (parent.isAdjusted && !child.isAdjusted && skewMs >= 0 && skewMs <= MAX_CLOCK_SKEW_MS) {
-      parent.clockMs = Math.max(parent.clockMs, child.deletedAt);
-    }
-  }
-  for (const { child, parent } of links.filter(isSameWrite)) {
+function assignOwners(nodes) {
+  const nodesByKey = new Map(nodes.map((node) => [node.key, node]));
+  for (const child of nodes) {
     // Edits on two devices can make records each other's parent.
-    if (findRoot(parent) !== child) child.owner ??= parent;
+    child.owner = listParentReferences(child.deletion)
+      .map((reference) => nodesByKey.get(getRecordKey(reference)))
+      .find((parent) => parent?.deletedAt === child.deletedAt && findRoot(parent) !== child);
   }
 }
 
 // Keeps siblings in one entry where their parent has returned without them, as the default calendar
-// does for a new event, or where its deletion time is too far off to compare.
+// does for a new event.
 function assignSiblingOwners(nodes, findRecord) {
   const groupsByKey = new Map();
   for (const child of nodes.filter(({ owner }) => !owner)) {
     const [reference] = listParentReferences(child.deletion);
     const record = reference && findRecord(reference);
-    const isParentLater = record?.fieldUpdatedAt.deleted > child.deletedAt;
-    if (!isParentLater || (record.deleted && !hasAdjustedDeletionTime(record))) continue;
+    const hasReturned = !record?.deleted && record?.fieldUpdatedAt.deleted > child.deletedAt;
+    if (!hasReturned) continue;
     const group = getOrCompute(
       groupsByKey,
       `${getRecordKey(reference)}/${child.deletedAt}`,
@@ -86,16 +63,9 @@ function assignSiblingOwners(nodes, findRecord) {
   }
 }
 
-function createEntry({ key, deletion: { collection, record }, clockMs, deletedAt }) {
+function createEntry({ key, deletion: { collection, record }, deletedAt }) {
   const title = record[COLLECTIONS[collection].trash.titleField];
-  return {
-    key,
-    collection,
-    title,
-    deletedAt: clockMs || deletedAt,
-    deletions: [],
-    descendants: [],
-  };
+  return { key, collection, title, deletedAt, deletions: [], descendants: [] };
 }
 
 /**
@@ -109,7 +79,7 @@ export function listTrashEntries(deletions, findRecord) {
   const nodes = deletions
     .filter(({ collection, record }) => !COLLECTIONS[collection].trash.isHidden?.(record))
     .map(createNode);
-  assignOwners(listParentLinks(nodes));
+  assignOwners(nodes);
   assignSiblingOwners(nodes, findRecord);
 
   const entriesByRoot = new Map();

@@ -15,6 +15,14 @@ function mayBeUnloaded(state, requests) {
   return !selectIsFullyLoaded(state) && requests.some(isMissing);
 }
 
+// Trash groups the deletions of one write by their time, which must follow every earlier edit.
+function getEditTime(state, requests, nowMs) {
+  return requests
+    .filter(({ fields }) => fields.deleted)
+    .map(({ collection, id }) => selectRecord(state, collection, id)?.updatedAt ?? 0)
+    .reduce((timeMs, updatedAt) => Math.max(timeMs, updatedAt + 1), nowMs);
+}
+
 /**
  * Applies all of `requests`, or none if one is invalid. No two may name the same record.
  * @param {import('./prepareEdit.js').WriteRequest[]} requests
@@ -26,7 +34,7 @@ export function writeRecords(requests) {
     if (mayBeUnloaded(getState(), requests)) await replica.loadAll();
 
     const edits = [];
-    const nowMs = services.clock.now();
+    const nowMs = getEditTime(getState(), requests, services.clock.now());
     for (const [index, request] of requests.entries()) {
       if (index > 0 && index % REQUESTS_PER_TASK === 0) await yieldToEventLoop();
       const edit = prepareEdit(request, { state: getState(), uid: replica.uid, nowMs });

@@ -1,23 +1,12 @@
 import { SPACING } from '@daysheaf/config';
 import { View } from 'react-native';
+import { ignoreDoublePress } from '../buttons/ignoreDoublePress.js';
 import Touchable from '../buttons/Touchable.js';
 import ColourDot from '../general/ColourDot.js';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 import Card from './Card.js';
-
-const DOUBLE_PRESS_MS = 300;
-
-let lastPressMs = -Infinity;
-
-// A ticked row leaves at once, so the second press of a double press lands on the next row. A
-// browser counts clicks in `detail`, which is 0 for a key.
-function isRepeatedPress({ timeStamp, detail = 2 } = {}) {
-  const elapsedMs = timeStamp - lastPressMs;
-  lastPressMs = timeStamp;
-  return detail > 1 && elapsedMs < DOUBLE_PRESS_MS;
-}
 
 function getMarkProps(isChecked, isSelected) {
   if (isSelected) return { name: 'checkbox', tone: 'accent' };
@@ -45,7 +34,7 @@ const CheckRow = (props) => {
         role: 'checkbox',
         'aria-label': title,
         'aria-checked': isChecked,
-        onPress: (event) => isRepeatedPress(event) || onToggle(),
+        onPress: ignoreDoublePress(onToggle),
       };
   return (
     <Card style={[styles.card, isChecked && styles.checkedCard, isSelected && styles.selectedCard]}>

@@ -2,7 +2,16 @@ import { RADII, SPACING } from '@daysheaf/config';
 import { COLLECTIONS } from '@daysheaf/core';
 import { countRemainingDays } from '@daysheaf/core/trash';
 import { restoreRecords, selectClock } from '@daysheaf/store';
-import { Card, Icon, showToast, Stack, Text, Touchable, useFormatter } from '@daysheaf/ui';
+import {
+  Card,
+  Icon,
+  ignoreDoublePress,
+  showToast,
+  Stack,
+  Text,
+  Touchable,
+  useFormatter,
+} from '@daysheaf/ui';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
@@ -29,9 +38,7 @@ const TrashRow = ({ entry }) => {
   const timeText = formatter.formatInstant(Math.min(entry.deletedAt, nowMs));
   const dayCount = countRemainingDays(entry.deletedAt, nowMs);
 
-  const restoreEntry = async (event) => {
-    // The second click of a double click lands on the row that moved up.
-    if (event?.detail === 2) return;
+  const restoreEntry = async () => {
     const isRestored = await dispatch(restoreRecords(entry.deletions));
     if (isRestored) showToast({ message: `Restored “${title}”` });
   };
@@ -52,7 +59,11 @@ const TrashRow = ({ entry }) => {
         <Text variant="small" tone="textMuted" style={styles.fill}>
           Deleted {timeText.replace(/^(Today|Yesterday)/, (word) => word.toLowerCase())}
         </Text>
-        <Touchable aria-label={`Restore ${title}`} onPress={restoreEntry} style={styles.button}>
+        <Touchable
+          aria-label={`Restore ${title}`}
+          onPress={ignoreDoublePress(restoreEntry)}
+          style={styles.button}
+        >
           <Text variant="label" tone="accent" maxFontSizeMultiplier={1.4}>
             Restore
           </Text>

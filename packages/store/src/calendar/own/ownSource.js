@@ -61,10 +61,12 @@ function saveEvent({ event, fields, newRecords = [], isUndoable }) {
   };
 }
 
-/** Changes a calendar, and creates its record when only its events exist. */
+/** Changes a calendar, and restores or creates its record when only its events exist. */
 function setSettings({ calendarId, visible, colour }) {
   return (dispatch, getState) => {
-    const name = selectOwnCalendars(getState()).find(({ id }) => id === calendarId)?.name;
+    const name =
+      selectRecord(getState(), 'calendars', calendarId)?.name ??
+      selectOwnCalendars(getState()).find(({ id }) => id === calendarId)?.name;
     const fields = { name, visible, colour };
     return dispatch(saveRecords([{ collection: 'calendars', id: calendarId, fields }]));
   };

@@ -49,7 +49,12 @@ const FilterBar = () => {
 
 const styles = StyleSheet.create({
   bar: { marginTop: -SPACING.xs },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
 });
 
 export default memo(FilterBar);

@@ -15,6 +15,8 @@ const MOVES = [
 function createDragResponder(startDrag) {
   let drag = null;
   let hasDragged = false;
+  // `dy` restarts at 0 when the responder is granted.
+  let startDistance = 0;
   const endDrag = (distance) => {
     drag?.endDrag(distance);
     drag = null;
@@ -22,14 +24,17 @@ function createDragResponder(startDrag) {
     setTimeout(() => (hasDragged = false));
   };
   const { panHandlers } = PanResponder.create({
-    onMoveShouldSetPanResponderCapture: (event, { dy }) => Math.abs(dy) > DRAG_START_DISTANCE,
+    onMoveShouldSetPanResponderCapture(event, { dy }) {
+      if (!drag) startDistance = dy;
+      return Math.abs(dy) > DRAG_START_DISTANCE;
+    },
     onPanResponderTerminationRequest: () => false,
     onPanResponderGrant() {
       drag = startDrag();
       hasDragged = true;
     },
-    onPanResponderMove: (event, { dy }) => drag?.updateDrag(dy),
-    onPanResponderRelease: (event, { dy }) => endDrag(dy),
+    onPanResponderMove: (event, { dy }) => drag?.updateDrag(startDistance + dy),
+    onPanResponderRelease: (event, { dy }) => endDrag(startDistance + dy),
     onPanResponderTerminate: () => endDrag(0),
   });
   return { panHandlers, hasDragged: () => hasDragged, cancelDrag: () => drag && endDrag(0) };
