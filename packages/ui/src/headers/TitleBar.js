@@ -15,7 +15,7 @@ const TitleBar = ({ title, subtitle, onBack, actions = [] }) => {
     <View style={[styles.bar, onBack && styles.barWithBack]}>
       {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
       <View style={styles.titles}>
-        <Text variant="title" headingLevel={1} numberOfLines={2}>
+        <Text variant="title" headingLevel={1} numberOfLines={subtitle ? 1 : 2}>
           {title}
         </Text>
         {subtitle && (
@@ -36,7 +36,7 @@ const useStyles = createStylesHook((colours) => ({
     minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: 2,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderBottomWidth: 3,
