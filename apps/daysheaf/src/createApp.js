@@ -1,6 +1,7 @@
 import { createStore, restoreSession } from '@daysheaf/store';
 import { ToastHost } from '@daysheaf/ui';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ServicesContext } from './context/ServicesContext.js';
@@ -11,6 +12,11 @@ import SessionGate from './root/SessionGate.js';
 import ErrorBoundary from './shared/ErrorBoundary.js';
 import { TOOLS } from './toolRegistry.js';
 
+const findLinkedTool = () =>
+  Platform.OS === 'web'
+    ? TOOLS.find(({ id }) => globalThis.location.pathname.split('/')[1] === id)
+    : null;
+
 /**
  * Creates the app's root component and starts reading the stored session.
  * @param {object} services The adapters listed in docs/architecture.md.
@@ -18,7 +24,9 @@ import { TOOLS } from './toolRegistry.js';
  */
 export function createApp(services) {
   const store = createStore(services);
-  store.dispatch(restoreSession());
+  const linkedTool = findLinkedTool();
+  store.dispatch(restoreSession(linkedTool?.startupCollections));
+  linkedTool?.Screen.preloadCode();
   preventAutoHideAsync();
 
   return function App() {

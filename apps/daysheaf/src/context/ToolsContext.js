@@ -24,7 +24,8 @@ import { createContext, useContext } from 'react';
  * @property {string} title
  * @property {string} description
  * @property {string} icon An Ionicons name that also has an `-outline` variant.
- * @property {Function} Screen
+ * @property {Function} Screen From `createLazyComponent`.
+ * @property {string[]} [startupCollections] Their current records load first at the tool's URL.
  * @property {() => string | null} useSummary The status line of the tool's tile on Today.
  * @property {(state: object) => number} [selectUnreadCount] The badge of its tab.
  * @property {Function} [Background] Mounted on every screen while the user has a plan.

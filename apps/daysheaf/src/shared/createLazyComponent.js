@@ -8,7 +8,7 @@ import { createLazyModule } from './lazyModules.js';
  * @param {() => Promise<object>} importModule
  * @param {{exportName?: string, hasFallback?: boolean}} [options] Without `hasFallback`, nothing
  *   shows until the code has loaded, and each new value of the prop `retryKey` repeats a failed load.
- * @returns {Function}
+ * @returns {Function} Its `preloadCode()` starts the load.
  */
 export function createLazyComponent(
   importModule,
@@ -16,7 +16,7 @@ export function createLazyComponent(
 ) {
   const { getModule, loadModule } = createLazyModule(importModule);
 
-  return function LazyComponent({ retryKey, ...props }) {
+  function LazyComponent({ retryKey, ...props }) {
     const LoadedComponent = getModule()?.[exportName];
     const [status, setStatus] = useState(LoadedComponent ? 'loaded' : 'loading');
     useEffect(() => {
@@ -39,5 +39,7 @@ export function createLazyComponent(
         <Button label="Try again" onPress={() => setStatus('loading')} />
       </StatusMessage>
     );
-  };
+  }
+  // Rendering repeats and reports a failed load.
+  return Object.assign(LazyComponent, { preloadCode: () => loadModule().catch(() => {}) });
 }

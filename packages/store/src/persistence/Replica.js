@@ -18,9 +18,10 @@ import {
 const CHUNKS_PER_READ = 12;
 const MAX_UNPUBLISHED_RECORD_COUNT = 8_000;
 
-function isStartupChunk(chunkKey, nowMs) {
+function isStartupChunk(chunkKey, nowMs, startupCollections) {
   const { collection, partition } = parseChunkKey(chunkKey);
   if (partition === ARCHIVE_PARTITION || partition === INVALID_PARTITION) return false;
+  if (startupCollections.includes(collection)) return true;
   return COLLECTIONS[collection].isStartupPartition(partition, nowMs);
 }
 
@@ -65,14 +66,18 @@ export class Replica {
     this.#onWrite();
   }
 
-  /** Loads the outbox and the partitions that Today needs at `nowMs`. */
-  loadStartupPartitions(nowMs) {
+  /**
+   * Loads the outbox, the partitions that Today needs at `nowMs`, and `startupCollections` without
+   * their archives.
+   */
+  loadStartupPartitions(nowMs, startupCollections = []) {
     return this.mutex.runExclusive(async () => {
       const { manifest, outbox, chunkKeys } = await this.#readIndexes();
-      const startupKeys = chunkKeys.filter((key) => isStartupChunk(key, nowMs));
+      const startupKeys = chunkKeys.filter((key) => isStartupChunk(key, nowMs, startupCollections));
       await this.#loadChunks(manifest, startupKeys);
       await this.view.pendingEdits.loadOutbox(this.scope, outbox);
       this.view.setManifest(manifest);
+      this.view.startupCollections = startupCollections;
       this.view.isFullyLoaded = startupKeys.length === chunkKeys.length;
       this.publishChanges();
     });

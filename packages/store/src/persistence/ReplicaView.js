@@ -15,6 +15,7 @@ export class ReplicaView {
   pendingEdits = new PendingEdits(this.#markChanged);
   /** Rejected edits by storage key. */
   rejectedEdits = new Map();
+  startupCollections = [];
   isFullyLoaded = false;
 
   /** @param {string} uid */
@@ -51,6 +52,7 @@ export class ReplicaView {
   /** Returns everything besides records that selectors need. */
   getSummary() {
     return {
+      startupCollections: this.startupCollections,
       isFullyLoaded: this.isFullyLoaded,
       pulledCollections: Object.keys(this.manifest.cursors),
       lastSyncedAt: this.manifest.lastSyncedAt,

@@ -5,6 +5,7 @@ import {
   selectAccess,
   selectEventDetailsReader,
   selectDevicePreference,
+  selectHasCurrentRecords,
   selectIsFullyLoaded,
   selectProfile,
   selectRecords,
@@ -127,6 +128,18 @@ describe('with 2,000 tasks', () => {
     await nextRun.run(startBackgroundWork());
     expect(nextRun.listTitles()).toHaveLength(2_000);
     expect(nextRun.select(selectIsFullyLoaded)).toBe(true);
+  });
+
+  test('a start for the task list loads every task except the archived ones', async () => {
+    await device.updateTask('task-7', { done: true, doneAt: Date.parse('2020-01-01') });
+    const todayRun = await restoreDevice(device.persistentOptions);
+    expect(todayRun.select(selectHasCurrentRecords, 'tasks')).toBe(false);
+
+    const nextRun = await restoreDevice(device.persistentOptions, ['tasks']);
+    expect(nextRun.select(selectHasCurrentRecords, 'tasks')).toBe(true);
+    expect(nextRun.listTitles()).toHaveLength(1_999);
+    await nextRun.run(startBackgroundWork());
+    expect(nextRun.listTitles()).toHaveLength(2_000);
   });
 
   test('a write to a record that is not loaded yet waits for it', async () => {

@@ -42,6 +42,15 @@ export function selectIsFullyLoaded(state) {
 
 /**
  * @param {object} state
+ * @param {string} collection
+ * @returns {boolean} Whether its records are loaded, except perhaps deleted and past ones.
+ */
+export function selectHasCurrentRecords(state, collection) {
+  return selectIsFullyLoaded(state) || state.replica.startupCollections.includes(collection);
+}
+
+/**
+ * @param {object} state
  * @returns {boolean} Whether this device has received the whole account at least once.
  */
 export function selectHasCompletedFirstPull(state) {

@@ -7,6 +7,7 @@ const INITIAL_STATE = {
   shardsByCollection: Object.fromEntries(
     Object.keys(COLLECTIONS).map((name) => [name, EMPTY_SHARDS]),
   ),
+  startupCollections: [],
   isFullyLoaded: false,
   pulledCollections: [],
   lastSyncedAt: null,

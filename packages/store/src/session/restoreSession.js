@@ -5,10 +5,11 @@ import { closeUserData, openUserData } from './userData.js';
 
 /**
  * Makes this tab's user and preferences those in storage. The caller holds `sessionMutex`.
+ * @param {string[]} [startupCollections] See `restoreSession`.
  * @returns {Function} A thunk. It never rejects: a user whose data cannot be opened gives the
  *   session the status `failed`.
  */
-export function adoptStoredSession() {
+export function adoptStoredSession(startupCollections) {
   return async (dispatch, getState, context) => {
     const getStatus = () => selectSession(getState()).status;
     try {
@@ -23,7 +24,7 @@ export function adoptStoredSession() {
         await dispatch(loadPreferences('user'));
       } else {
         if (replica) dispatch(closeUserData({ status: 'restoring' }));
-        await dispatch(openUserData(user));
+        await dispatch(openUserData(user, startupCollections));
       }
     } catch (error) {
       context.services.logger.error('session.restoreFailed', error);
@@ -36,9 +37,10 @@ export function adoptStoredSession() {
 /**
  * Loads the session, the preferences and the records that Today needs, from local storage only.
  * `selectSession` holds the outcome; after the status `failed` it can be dispatched again.
+ * @param {string[]} [startupCollections] Collections whose current records the first screen needs.
  * @returns {Function} A thunk.
  */
-export function restoreSession() {
+export function restoreSession(startupCollections) {
   return (dispatch, getState, { runtime }) =>
-    runtime.sessionMutex.runExclusive(() => dispatch(adoptStoredSession()));
+    runtime.sessionMutex.runExclusive(() => dispatch(adoptStoredSession(startupCollections)));
 }

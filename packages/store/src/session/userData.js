@@ -26,9 +26,10 @@ export function closeUserData(session) {
 /**
  * Loads a user's preferences and the records that Today needs, then marks them as signed in.
  * @param {{uid: string, email: string}} user
+ * @param {string[]} [startupCollections] See `restoreSession`.
  * @returns {Function} A thunk.
  */
-export function openUserData(user) {
+export function openUserData(user, startupCollections) {
   return async (dispatch, getState, { services, runtime }) => {
     const scope = await openUserScope(services, user.uid);
     runtime.replica = new Replica({
@@ -45,7 +46,7 @@ export function openUserData(user) {
     });
     await Promise.all([
       dispatch(loadPreferences('user')),
-      runtime.replica.loadStartupPartitions(services.clock.now()),
+      runtime.replica.loadStartupPartitions(services.clock.now(), startupCollections),
       runtime.accountStorage.load(),
     ]);
     dispatch(sessionOpened(user));

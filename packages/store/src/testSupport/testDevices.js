@@ -45,7 +45,10 @@ export function createTaskEntries(count, getFields = () => ({})) {
 }
 
 /** Starts an app instance as far as the first paint. `options` go to `createMemoryServices`. */
-export async function restoreDevice({ tabGroup = createMemoryTabGroup(), ...options } = {}) {
+export async function restoreDevice(
+  { tabGroup = createMemoryTabGroup(), ...options } = {},
+  startupCollections,
+) {
   const services = createMemoryServices({
     identityEmail: EMAIL,
     tabCoordinator: tabGroup.createCoordinator(),
@@ -62,7 +65,7 @@ export async function restoreDevice({ tabGroup = createMemoryTabGroup(), ...opti
     return result;
   }
 
-  await dispatch(restoreSession());
+  await dispatch(restoreSession(startupCollections));
   return {
     services,
     persistentOptions,
