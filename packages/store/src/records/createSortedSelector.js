@@ -1,21 +1,5 @@
-import { findPrefixLength } from '../findPrefixLength.js';
 import { diffShards, EMPTY_SHARDS } from './recordShards.js';
-
-// Each insertion shifts the array, so one sort is faster for more records than this.
-const MAX_INSERTION_COUNT = 32;
-
-function applyDifference(records, { removedRecords, addedRecords }, compareRecords) {
-  if (removedRecords.size === 0 && addedRecords.length === 0) return records;
-  const nextRecords = records.filter((record) => !removedRecords.has(record));
-  if (addedRecords.length > MAX_INSERTION_COUNT) {
-    return nextRecords.concat(addedRecords).sort(compareRecords);
-  }
-  for (const record of addedRecords) {
-    const index = findPrefixLength(nextRecords, (other) => compareRecords(other, record) < 0);
-    nextRecords.splice(index, 0, record);
-  }
-  return nextRecords;
-}
+import { updateSortedRecords } from './updateSortedRecords.js';
 
 /**
  * Creates a selector of sorted live records, which applies only the changes since its last call.
@@ -32,7 +16,8 @@ export function createSortedSelector(collection, isIncluded, selectComparator) {
     if (comparator !== last.comparator) last = { comparator, shards: EMPTY_SHARDS, records: [] };
     if (shards !== last.shards) {
       const difference = diffShards(last.shards, shards, isIncluded);
-      last = { comparator, shards, records: applyDifference(last.records, difference, comparator) };
+      const records = updateSortedRecords(last.records, difference, comparator);
+      last = { comparator, shards, records };
     }
     return last.records;
   };

@@ -57,10 +57,10 @@ export const listLiveRecords = weakMapMemoize((shards) =>
  * Compares the live records of two versions. A changed record is both removed and added.
  * @param {Map[]} shards
  * @param {Map[]} nextShards
- * @param {(record: object) => boolean} isIncluded
- * @returns {{removedRecords: Set<object>, addedRecords: object[]}}
+ * @param {(record: object) => boolean} [isIncluded]
+ * @returns {{removedRecords: object[], addedRecords: object[]}}
  */
-export function diffShards(shards, nextShards, isIncluded) {
+export function diffShards(shards, nextShards, isIncluded = () => true) {
   const subtractShards = (left, right) =>
     left.flatMap((shard, index) =>
       shard === right[index]
@@ -70,7 +70,7 @@ export function diffShards(shards, nextShards, isIncluded) {
           ),
     );
   return {
-    removedRecords: new Set(subtractShards(shards, nextShards)),
+    removedRecords: subtractShards(shards, nextShards),
     addedRecords: subtractShards(nextShards, shards),
   };
 }

@@ -43,14 +43,10 @@ const changeArbitrary = fc
     id,
     record: task ? { ...taskCollection.defaults, ...task, id, done: !!task.doneAt } : undefined,
   }));
-const stepArbitrary = fc.record({
-  changes: fc.oneof(
-    { arbitrary: fc.array(changeArbitrary, { maxLength: 3 }), weight: 4 },
-    fc.array(changeArbitrary, { minLength: 250, maxLength: 250 }),
-  ),
+const viewArbitrary = fc.record({
   clock: fc.record({
     nowMs: fc.constantFrom(NOW_MS, NOW_MS + DAY_MS / 2),
-    timeZone: fc.constantFrom(...Array(6).fill('Europe/Berlin'), 'America/Los_Angeles'),
+    timeZone: fc.constantFrom('Europe/Berlin', 'America/Los_Angeles'),
   }),
   taskSortOrder: fc.constantFrom('dueDate', 'priority', 'manual'),
   taskFilter: fc.record({
@@ -60,6 +56,19 @@ const stepArbitrary = fc.record({
   }),
   query: fc.constantFrom('', '', 'call'),
 });
+const changesArbitrary = fc.oneof(
+  { arbitrary: fc.array(changeArbitrary, { maxLength: 3 }), weight: 30 },
+  fc.array(changeArbitrary, { minLength: 250, maxLength: 250 }),
+);
+// A view is updated incrementally only while it keeps its identity.
+const stepsArbitrary = fc
+  .array(fc.tuple(viewArbitrary, fc.array(changesArbitrary, { minLength: 8 })), {
+    minLength: 2,
+    maxLength: 5,
+  })
+  .map((groups) =>
+    groups.flatMap(([view, lists]) => lists.map((changes) => ({ ...view, changes }))),
+  );
 
 function omitNestedTasks(tasks) {
   const tasksById = new Map(tasks.map((task) => [task.id, task]));
@@ -75,7 +84,7 @@ const computeSections = (tasks, sortOrder, clock) =>
   );
 
 test('after any sequence of changes, the selectors equal a computation from all tasks', () => {
-  const property = fc.property(fc.array(stepArbitrary, { minLength: 10 }), (steps) => {
+  const property = fc.property(stepsArbitrary, (steps) => {
     let replica;
     for (const { changes, clock, taskSortOrder, taskFilter, query } of steps) {
       const taskLists = [{ id: 'work', record: { id: 'work', name: 'Work' } }];
@@ -108,5 +117,5 @@ test('after any sequence of changes, the selectors equal a computation from all 
       );
     }
   });
-  fc.assert(property, { seed: 1, numRuns: 15 });
+  fc.assert(property, { seed: 1, numRuns: 25 });
 });

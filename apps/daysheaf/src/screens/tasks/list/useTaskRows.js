@@ -3,21 +3,39 @@ import { selectSortedTaskSections, selectSubtasks } from '@daysheaf/store';
 import { useCallback, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { toggleMember } from '../../../shared/toggleMember.js';
+import { createIncrementalMapper } from './createIncrementalMapper.js';
+
+const ROW_MAPPERS = Object.fromEntries(
+  TASK_SECTION_IDS.map((sectionId) => [
+    sectionId,
+    createIncrementalMapper((task) => ({
+      key: task.id,
+      type: 'task',
+      sectionId,
+      parentKey: null,
+      task,
+    })),
+  ]),
+);
+
+function listSectionRows(sectionId, tasks) {
+  const heading = { key: `heading:${sectionId}`, type: 'heading', sectionId, tasks };
+  return tasks.length > 0 ? [heading].concat(ROW_MAPPERS[sectionId](tasks)) : [];
+}
 
 function listRows(sections, expandedSubtasks) {
-  const rows = [{ key: 'sort:', type: 'sort' }];
-  for (const sectionId of TASK_SECTION_IDS) {
-    const tasks = sections[sectionId];
-    if (tasks.length > 0)
-      rows.push({ key: `heading:${sectionId}`, type: 'heading', sectionId, tasks });
-    for (const task of tasks) {
-      rows.push({ key: task.id, type: 'task', sectionId, parentKey: null, task });
-      if (expandedSubtasks.size === 0) continue;
-      for (const subtask of expandedSubtasks.get(task.id) ?? []) {
-        const key = `${task.id}/${subtask.id}`;
-        rows.push({ key, type: 'task', sectionId, parentKey: task.id, task: subtask });
-      }
-    }
+  const rows = [{ key: 'sort:', type: 'sort' }].concat(
+    ...TASK_SECTION_IDS.map((sectionId) => listSectionRows(sectionId, sections[sectionId])),
+  );
+  for (const [parentKey, subtasks] of expandedSubtasks) {
+    const index = rows.findIndex(({ key }) => key === parentKey);
+    const createRow = (task) => ({
+      ...rows[index],
+      key: `${parentKey}/${task.id}`,
+      parentKey,
+      task,
+    });
+    if (index >= 0) rows.splice(index + 1, 0, ...subtasks.map(createRow));
   }
   return rows;
 }
