@@ -5,6 +5,7 @@ import {
   useIsFocused,
   useNavigationBuilder,
 } from '@react-navigation/native';
+import { Activity } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import ErrorBoundary from '../shared/ErrorBoundary.js';
 import RecordScreen from './RecordScreen.js';
@@ -30,12 +31,16 @@ const SplitNavigator = (props) => {
 const Split = createNavigatorFactory(SplitNavigator)();
 
 /** One destination's screen, with the record that was opened from it. */
-const DestinationNavigator = ({ destination: { title, Screen } }) => (
-  <Split.Navigator screenOptions={{ title }}>
-    <Split.Screen name="Main" component={Screen} />
-    <Split.Screen name="Record" component={RecordScreen} />
-  </Split.Navigator>
-);
+const DestinationNavigator = ({ destination: { title, Screen, pausesWhenHidden } }) => {
+  const mode = !useIsFocused() && pausesWhenHidden ? 'hidden' : 'visible';
+  const renderLayout = ({ children }) => <Activity mode={mode}>{children}</Activity>;
+  return (
+    <Split.Navigator screenOptions={{ title }}>
+      <Split.Screen name="Main" component={Screen} layout={renderLayout} />
+      <Split.Screen name="Record" component={RecordScreen} />
+    </Split.Navigator>
+  );
+};
 
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },

@@ -7,25 +7,16 @@ import WindowedList from './WindowedList';
 /**
  * A centred list that mounts only its visible `rows`. Each row has a `key` and a `type`. Optional
  * props: `initialRowIndex`, `estimatedRowHeight`, `onEndReached`, and `onRefresh` with
- * `isRefreshing` for a pull. The list returns to its top when `contentKey` changes. The row with
- * `draggedKey` is drawn above the others.
+ * `isRefreshing` for a pull. The list returns to its top when `contentKey` changes. With
+ * `draggedKey`, a phone stops scrolling and a browser draws that row above the others.
  */
-const VirtualList = ({ renderRow, draggedKey, ...listProps }) => {
+const VirtualList = ({ renderRow, ...listProps }) => {
   const renderCentredRow = useCallback(
-    (row) => (
-      <ContentColumn style={[styles.row, row.key === draggedKey && styles.draggedRow]}>
-        {renderRow(row)}
-      </ContentColumn>
-    ),
-    [renderRow, draggedKey],
+    (row) => <ContentColumn style={styles.row}>{renderRow(row)}</ContentColumn>,
+    [renderRow],
   );
   return (
-    <WindowedList
-      {...listProps}
-      renderRow={renderCentredRow}
-      isScrollEnabled={!draggedKey}
-      paddingBottom={2 * SPACING.xxl}
-    />
+    <WindowedList {...listProps} renderRow={renderCentredRow} paddingBottom={2 * SPACING.xxl} />
   );
 };
 
@@ -34,7 +25,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  draggedRow: { zIndex: 1 },
 });
 
 export default VirtualList;

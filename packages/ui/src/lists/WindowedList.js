@@ -13,7 +13,7 @@ const WindowedList = ({
   contentKey,
   initialRowIndex,
   paddingBottom,
-  isScrollEnabled,
+  draggedKey,
   isRefreshing,
   onRefresh,
   onEndReached,
@@ -26,7 +26,7 @@ const WindowedList = ({
     getItemType={getRowType}
     renderItem={useCallback(({ item }) => renderRow(item), [renderRow])}
     maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-    scrollEnabled={isScrollEnabled}
+    scrollEnabled={!draggedKey}
     refreshing={isRefreshing}
     onRefresh={onRefresh}
     onEndReached={onEndReached}

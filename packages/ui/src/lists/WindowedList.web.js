@@ -54,6 +54,7 @@ const WindowedList = ({
   initialRowIndex,
   estimatedRowHeight = ESTIMATED_ROW_HEIGHT,
   paddingBottom,
+  draggedKey,
   onRefresh,
   onEndReached,
 }) => {
@@ -61,14 +62,20 @@ const WindowedList = ({
   const [firstRowIndex] = useState(initialRowIndex);
   // The visible rows do not wait for the overscan, or for the offsets of thousands of other rows.
   const isFirstPaint = useDeferredValue(contentKey, null) !== contentKey && !firstRowIndex;
+  const hasNewRows = useDeferredValue(rows) !== rows;
+  const [endIndex, setEndIndex] = useState(0);
+  const urgentCount =
+    FIRST_PAINT_ROW_COUNT + (isFirstPaint ? 0 : Math.max(endIndex, firstRowIndex ?? 0));
+  const count = Math.min(rows.length, isFirstPaint || hasNewRows ? urgentCount : Infinity);
   const getElementKey = useElementKeys(rows, contentKey);
   const virtualizer = useVirtualizer({
-    count: isFirstPaint ? Math.min(rows.length, FIRST_PAINT_ROW_COUNT) : rows.length,
+    count,
     getItemKey: useCallback((index) => rows[index]?.key, [rows]),
     getScrollElement: () => viewportRef.current,
     estimateSize: () => estimatedRowHeight,
     overscan: isFirstPaint ? 0 : OVERSCAN_ROW_COUNT,
-    paddingEnd: paddingBottom,
+    paddingEnd: paddingBottom + (rows.length - count) * estimatedRowHeight,
+    onChange: ({ range }) => range && setEndIndex(range.endIndex),
     useFlushSync: false,
   });
 
@@ -87,7 +94,10 @@ const WindowedList = ({
     if (firstRowIndex) virtualizer.scrollToIndex(firstRowIndex, { align: 'start' });
   }, [virtualizer, firstRowIndex]);
 
-  const items = virtualizer.getVirtualItems();
+  const isUrgent = ({ key, index }) =>
+    virtualizer.elementsCache.has(key) ||
+    (index >= virtualizer.range.startIndex && index <= virtualizer.range.endIndex);
+  const items = virtualizer.getVirtualItems().filter((item) => !hasNewRows || isUrgent(item));
   const isAtEnd = items.at(-1)?.index === rows.length - 1;
   const reportEnd = useEffectEvent(() => onEndReached?.());
   useEffect(() => {
@@ -104,7 +114,11 @@ const WindowedList = ({
             key={getElementKey(key)}
             ref={virtualizer.measureElement}
             data-index={index}
-            style={{ ...ROW_STYLE, top: start }}
+            style={{
+              ...ROW_STYLE,
+              transform: `translateY(${start}px)`,
+              zIndex: Number(key === draggedKey),
+            }}
           >
             {renderRow(rows[index])}
           </div>
@@ -115,7 +129,7 @@ const WindowedList = ({
 };
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflowY: 'auto', overscrollBehaviorY: 'contain' },
+  viewport: { flex: 1, overflowY: 'auto', overscrollBehaviorY: 'contain', contain: 'strict' },
 });
 
 export default WindowedList;
