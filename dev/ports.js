@@ -25,6 +25,8 @@ const BASE_PORTS = {
   dovecot: 4616,
   // Only the mail benchmark starts Roundcube.
   roundcube: 4617,
+  // Only the tasks benchmark serves Super Productivity.
+  superProductivity: 4618,
   // Nothing listens here: requests that a tool cannot be told to skip are refused at this port.
   closed: 4619,
 };
