@@ -1,7 +1,7 @@
 import { hasCalendar, hasMail } from '@daysheaf/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectAccess } from '../billing/billingSlice.js';
-import { selectRecord, selectRecords } from '../records/recordSelectors.js';
+import { selectLiveRecord, selectRecords } from '../records/recordSelectors.js';
 
 /** @type {(state: object) => object[]} The connected accounts, oldest first. */
 export const selectAccounts = createSelector(
@@ -25,8 +25,8 @@ export const selectMailAccounts = createSelector([selectAccounts], (accounts) =>
  * @returns {object | null} The account, if it is connected and the user has a plan.
  */
 export function selectUsableAccount(state, accountId) {
-  const account = selectRecord(state, 'accounts', accountId);
-  return account && !account.deleted && selectAccess(state) === 'granted' ? account : null;
+  const account = selectLiveRecord(state, 'accounts', accountId);
+  return account && selectAccess(state) === 'granted' ? account : null;
 }
 
 /** @type {(state: object) => string[]} Also disconnected accounts that have data on the device. */

@@ -2,7 +2,7 @@ import { MAIL } from '@daysheaf/config';
 import { getOrCompute, mailSnoozeCollection } from '@daysheaf/core';
 import { STANDARD_FOLDER_IDS } from '@daysheaf/core/mail';
 import { enqueueCommand } from '../commands/commandThunks.js';
-import { selectRecord } from '../records/recordSelectors.js';
+import { selectLiveRecord } from '../records/recordSelectors.js';
 import { saveRecords } from '../records/recordThunks.js';
 import { MAIL_COMMAND_FUNCTION } from './commandEffects.js';
 import { createMailThunk } from './MailSession.js';
@@ -87,8 +87,8 @@ async function setSnoozeTimes(session, links, getUntil) {
   const records = links.map((link) => {
     const { accountId, reference } = link;
     const id = hashMessageKey(link);
-    const record = selectRecord(session.getState(), collection, id);
-    if (record && !record.deleted) formerTimes.set(link, record.until);
+    const record = selectLiveRecord(session.getState(), collection, id);
+    if (record) formerTimes.set(link, record.until);
     return { collection, id, fields: { accountId, reference, until: getUntil(link) } };
   });
   const endedRecords = records.filter(

@@ -6,7 +6,7 @@ import {
   ServiceError,
 } from '@daysheaf/core';
 import { selectClock } from '../../clock/clockSlice.js';
-import { selectRecord } from '../../records/recordSelectors.js';
+import { selectLiveRecord, selectRecord } from '../../records/recordSelectors.js';
 import {
   createRecord,
   deleteRecords,
@@ -24,9 +24,8 @@ import {
 const collection = 'events';
 
 function getEvent(state, eventId) {
-  const event = selectRecord(state, collection, eventId);
-  if (!event || event.deleted)
-    throw new ServiceError('notFound', 'No event has the given eventId.');
+  const event = selectLiveRecord(state, collection, eventId);
+  if (!event) throw new ServiceError('notFound', 'No event has the given eventId.');
   return event;
 }
 
@@ -43,7 +42,7 @@ function getReference(state, eventId, recurrenceId) {
 function createDefaultCalendar() {
   return async (dispatch, getState) => {
     const { id, name } = DEFAULT_CALENDAR;
-    if (selectRecord(getState(), 'calendars', id)?.deleted === false) return id;
+    if (selectLiveRecord(getState(), 'calendars', id)) return id;
     return dispatch(createRecord({ collection: 'calendars', id, fields: { name } }));
   };
 }

@@ -10,7 +10,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectMailAccounts } from '../../accounts/accountSelectors.js';
 import { getQueueKey, sendsMail } from '../../commands/commandQueue.js';
 import { selectCommands } from '../../commands/commandSelectors.js';
-import { selectRecord } from '../../records/recordSelectors.js';
+import { selectLiveRecord } from '../../records/recordSelectors.js';
 import { selectRequest } from '../../requests/requestsSlice.js';
 import { selectIsOffline } from '../../sync/syncSelectors.js';
 import { findSendCommand } from './draftStorage.js';
@@ -32,8 +32,10 @@ export const selectSendCommands = createSelector([selectCommands], (commands) =>
  * @returns {{senderName: string, signature: string}}
  */
 export function selectMailSettings(state, accountId) {
-  const record = selectRecord(state, mailSettingsCollection.name, accountId);
-  return record && !record.deleted ? record : mailSettingsCollection.defaults;
+  return (
+    selectLiveRecord(state, mailSettingsCollection.name, accountId) ??
+    mailSettingsCollection.defaults
+  );
 }
 
 const listAllRecipients = (draft) =>
