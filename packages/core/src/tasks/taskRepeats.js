@@ -25,7 +25,8 @@ export function createRepeat(fields) {
   return { time: null, isAfterCompletion: false, occurrenceIndex: 0, ...fields };
 }
 
-const getIntervalRule = (rule) =>
+/** @type {(rule: string) => string} The rule without the days that it names. */
+export const getIntervalRule = (rule) =>
   joinRule(pickFields(splitRule(rule), ['FREQ', 'INTERVAL', 'COUNT', 'UNTIL']));
 
 /**

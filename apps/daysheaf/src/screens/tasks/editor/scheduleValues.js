@@ -2,10 +2,9 @@ import {
   createAllDayTimes,
   createRepeat,
   getDueParts,
+  getIntervalRule,
   joinDueAt,
-  joinRule,
   parseTimeOfDay,
-  splitRule,
 } from '@daysheaf/core';
 import { INVALID_TIME_MESSAGE } from '@daysheaf/ui';
 import isEqual from 'fast-deep-equal';
@@ -16,11 +15,6 @@ const readOptions = (rule, date) => convertToRepeat({ rule, times: createAllDayT
 function omitEnd(options) {
   const { endMode, endDate, count, ...pattern } = options ?? {};
   return pattern;
-}
-
-function omitDays(rule) {
-  const { BYDAY, BYMONTHDAY, BYMONTH, ...parts } = splitRule(rule);
-  return joinRule(parts);
 }
 
 /**
@@ -80,7 +74,7 @@ function convertToRule(values, task, startDate, formatter) {
     isEqual(repeat, convertToScheduleValues(task, formatter).repeat);
   if (!repeat || isUnchanged || findRepeatError(repeat, dueDate)) return task.repeat?.rule ?? null;
   const rule = formatRepeat(repeat, createAllDayTimes(startDate));
-  return rule && repeat.isAfterCompletion ? omitDays(rule) : rule;
+  return rule && repeat.isAfterCompletion ? getIntervalRule(rule) : rule;
 }
 
 /** @returns {{dueAt: string | null, repeat: object | null}} The task fields of `values`. */
