@@ -9,6 +9,7 @@ export { default as ProgressMeter } from './src/feedback/ProgressMeter.js';
 export { default as Spinner } from './src/feedback/Spinner.js';
 export { default as StatusMessage } from './src/feedback/StatusMessage.js';
 export { default as ToastHost, hideToast, showToast } from './src/feedback/ToastHost.js';
+export { default as ChipGroup } from './src/forms/ChipGroup.js';
 export { default as ChoiceCard } from './src/forms/ChoiceCard.js';
 export { default as ChoiceStrip } from './src/forms/ChoiceStrip.js';
 export { default as ColourField } from './src/forms/ColourField.js';

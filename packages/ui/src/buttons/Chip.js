@@ -5,6 +5,16 @@ import { createStylesHook } from '../theme/ThemeProvider.js';
 import { memoizeControl } from './memoizeControl.js';
 import Touchable from './Touchable.js';
 
+/** The style that every kind of chip shares. */
+export const CHIP_LAYOUT = {
+  maxWidth: '100%',
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACING.xs,
+  paddingHorizontal: SPACING.ms,
+  borderRadius: RADII.chip,
+};
+
 /** One compact choice. With the role `checkbox`, several of a group can be selected. */
 const Chip = ({ role = 'radio', label, isSelected, onPress }) => {
   const styles = useStyles();
@@ -27,14 +37,9 @@ const Chip = ({ role = 'radio', label, isSelected, onPress }) => {
 
 const useStyles = createStylesHook((colours) => ({
   chip: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.ms,
+    ...CHIP_LAYOUT,
     borderWidth: 1,
     borderColor: colours.border,
-    borderRadius: RADII.chip,
     backgroundColor: colours.card,
   },
   label: { flexShrink: 1, minWidth: 0 },

@@ -1,7 +1,7 @@
-import { RADII, SPACING } from '@daysheaf/config';
 import Icon from '../general/Icon.js';
 import Text from '../general/Text.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
+import { CHIP_LAYOUT } from './Chip.js';
 import Touchable from './Touchable.js';
 
 /** A value that a press removes. `actionLabel` completes its accessible name. */
@@ -20,12 +20,7 @@ const RemovableChip = ({ icon, label, actionLabel, onPress }) => {
 
 const useStyles = createStylesHook((colours) => ({
   chip: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.ms,
-    borderRadius: RADII.chip,
+    ...CHIP_LAYOUT,
     backgroundColor: colours.accentFill,
   },
   label: { flexShrink: 1, minWidth: 0 },

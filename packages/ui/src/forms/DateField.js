@@ -1,9 +1,8 @@
 import { shiftDate } from '@daysheaf/core';
-import Chip from '../buttons/Chip.js';
 import IconButton from '../buttons/IconButton.js';
-import Stack from '../layout/Stack.js';
 import ListGroup from '../lists/ListGroup.js';
 import { useFormatter } from '../theme/FormatterContext.js';
+import ChipGroup from './ChipGroup.js';
 import DateRow from './DateRow.js';
 import FormField from './FormField.js';
 
@@ -36,19 +35,15 @@ const DateField = ({ label, value, onChange }) => {
           }
         />
       </ListGroup>
-      <Stack role="radiogroup" aria-label={`${label} shortcuts`} direction="wrap">
-        {PRESETS.map((preset) => {
-          const date = shiftDate(today, { days: preset.days });
-          return (
-            <Chip
-              key={preset.label}
-              label={preset.label}
-              isSelected={date === value}
-              onPress={() => onChange(date)}
-            />
-          );
-        })}
-      </Stack>
+      <ChipGroup
+        label={`${label} shortcuts`}
+        options={PRESETS.map((preset) => ({
+          label: preset.label,
+          value: shiftDate(today, { days: preset.days }),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
     </FormField>
   );
 };

@@ -1,7 +1,7 @@
 import { parseTimeOfDay } from '@daysheaf/core';
-import Chip from '../buttons/Chip.js';
 import Stack from '../layout/Stack.js';
 import { useFormatter } from '../theme/FormatterContext.js';
+import ChipGroup from './ChipGroup.js';
 import TextField from './TextField.js';
 
 /** The message for text that `parseTimeOfDay` refuses. */
@@ -24,16 +24,12 @@ const TimeField = ({ label, value, presets, onChangeText, ...textFieldProps }) =
         {...textFieldProps}
       />
       {presets && (
-        <Stack role="radiogroup" aria-label={`${label} shortcuts`} direction="wrap">
-          {presets.map((preset) => (
-            <Chip
-              key={preset}
-              label={formatTimeOfDay(preset)}
-              isSelected={preset === time}
-              onPress={() => onChangeText(formatTimeOfDay(preset))}
-            />
-          ))}
-        </Stack>
+        <ChipGroup
+          label={`${label} shortcuts`}
+          options={presets.map((preset) => ({ value: preset, label: formatTimeOfDay(preset) }))}
+          value={time}
+          onChange={(preset) => onChangeText(formatTimeOfDay(preset))}
+        />
       )}
     </Stack>
   );

@@ -1,7 +1,10 @@
 import { formatDuration, parseDuration } from '@daysheaf/core';
-import { Chip, Stack, TextField } from '@daysheaf/ui';
+import { ChipGroup, Stack, TextField } from '@daysheaf/ui';
 
-const PRESET_MINUTES = [15, 30, 60, 120];
+const PRESETS = [15, 30, 60, 120].map((minutes) => ({
+  value: minutes,
+  label: formatDuration(minutes),
+}));
 
 const DurationField = ({ form: { values, errors, hasSubmitted, setValues, submit } }) => (
   <Stack>
@@ -16,16 +19,12 @@ const DurationField = ({ form: { values, errors, hasSubmitted, setValues, submit
       onChangeText={(duration) => setValues({ duration })}
       onSubmitEditing={submit}
     />
-    <Stack role="radiogroup" aria-label="Estimated duration shortcuts" direction="wrap">
-      {PRESET_MINUTES.map((minutes) => (
-        <Chip
-          key={minutes}
-          label={formatDuration(minutes)}
-          isSelected={minutes === parseDuration(values.duration)}
-          onPress={() => setValues({ duration: formatDuration(minutes) })}
-        />
-      ))}
-    </Stack>
+    <ChipGroup
+      label="Estimated duration shortcuts"
+      options={PRESETS}
+      value={parseDuration(values.duration)}
+      onChange={(minutes) => setValues({ duration: formatDuration(minutes) })}
+    />
   </Stack>
 );
 

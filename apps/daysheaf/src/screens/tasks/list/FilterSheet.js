@@ -5,13 +5,12 @@ import {
 } from '@daysheaf/store';
 import {
   BottomSheet,
-  Chip,
+  ChipGroup,
   ColourDot,
   FormField,
   IconButton,
   ListGroup,
   ListRow,
-  Stack,
   Text,
   useFormatter,
 } from '@daysheaf/ui';
@@ -22,16 +21,12 @@ import { useTaskFilter } from './useTaskFilter.js';
 
 const ConditionField = ({ label, options, value, onChange }) => (
   <FormField label={label}>
-    <Stack role="radiogroup" aria-label={label} direction="wrap">
-      {[{ value: null, label: 'Any' }, ...options].map((option) => (
-        <Chip
-          key={option.label}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Stack>
+    <ChipGroup
+      label={label}
+      options={[{ value: null, label: 'Any' }, ...options]}
+      value={value}
+      onChange={onChange}
+    />
   </FormField>
 );
 

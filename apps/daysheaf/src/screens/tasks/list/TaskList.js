@@ -1,5 +1,5 @@
 import { selectTaskFilter, selectTaskSortOrder, setTaskSortOrder } from '@daysheaf/store';
-import { Chip, SectionHeading, Stack, Text } from '@daysheaf/ui';
+import { ChipGroup, SectionHeading, Text } from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
@@ -24,19 +24,16 @@ const SORT_OPTIONS = [
 const SortChoice = memo(function SortChoice({ sortOrder }) {
   const dispatch = useReportingDispatch();
   return (
-    <Stack role="radiogroup" aria-label="Sort by" direction="wrap">
+    <ChipGroup
+      label="Sort by"
+      options={SORT_OPTIONS}
+      value={sortOrder}
+      onChange={(value) => dispatch(setTaskSortOrder(value))}
+    >
       <Text variant="small" tone="textMuted">
         Sort
       </Text>
-      {SORT_OPTIONS.map(({ value, label }) => (
-        <Chip
-          key={value}
-          label={label}
-          isSelected={value === sortOrder}
-          onPress={() => dispatch(setTaskSortOrder(value))}
-        />
-      ))}
-    </Stack>
+    </ChipGroup>
   );
 });
 
