@@ -1,2 +1,3 @@
 export * from './src/limits.js';
 export * from './src/theme.js';
+export * from './src/notifications.js';

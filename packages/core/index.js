@@ -18,3 +18,6 @@ export * from './src/getOrCompute.js';
 export * from './src/time/overlapsRange.js';
 export * from './src/time/findRepeatDate.js';
 export * from './src/time/durations.js';
+export * from './src/time/findRepeatInstant.js';
+export * from './src/alarms/index.js';
+export * from './src/reminders/index.js';

@@ -42,8 +42,11 @@ const ACTION_TRANSLATORS = {
 };
 
 const SCHEMA_TRANSLATORS = {
-  // Rules cannot iterate, so the items of an array and the values of a record are not checked.
-  array: (value) => `${value} is list`,
+  // Rules cannot iterate, so only picklist items are checked, and no values of a record.
+  array: (value, { item }) => [
+    `${value} is list`,
+    ...(item.type === 'picklist' ? [`${value}.hasOnly(${formatLiteral(item.options)})`] : []),
+  ],
   record: (value) => `${value} is map`,
   boolean: (value) => `${value} is bool`,
   literal: (value, { literal }) => `${value} == ${formatLiteral(literal)}`,

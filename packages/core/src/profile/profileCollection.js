@@ -2,6 +2,7 @@ import { LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { defineCollection } from '../records/defineCollection.js';
 import { recordIdSchema } from '../records/fieldSchemas.js';
+import { timeOfDaySchema } from '../time/timeSchemas.js';
 
 /** Id of a user's only profile record. */
 export const PROFILE_ID = 'current';
@@ -11,7 +12,7 @@ export const profileCollection = defineCollection({
   name: 'profiles',
   fields: {
     focus: v.picklist(['work', 'personal', 'both']),
-    wakeTime: v.pipe(v.string(), v.regex(/^([01][0-9]|2[0-3]):[0-5][0-9]$/)),
+    wakeTime: timeOfDaySchema,
     pinnedTools: v.pipe(v.array(recordIdSchema), v.maxLength(LIMITS.pinnedToolCount)),
     lockEnabled: v.boolean(),
     holidayCountry: v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/))),

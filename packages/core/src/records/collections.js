@@ -1,4 +1,5 @@
 import { accountCollection } from '../accounts/accountCollection.js';
+import { alarmCollection } from '../alarms/alarmCollection.js';
 import { calendarCollection, eventCollection } from '../calendar/calendarCollections.js';
 import {
   calendarSettingsCollection,
@@ -6,7 +7,9 @@ import {
 } from '../calendar/providerCollections.js';
 import { entitlementCollection } from '../entitlement/entitlementCollection.js';
 import { mailSettingsCollection, mailSnoozeCollection } from '../mail/mailCollections.js';
+import { phoneCollection } from '../notifications/phoneCollection.js';
 import { profileCollection } from '../profile/profileCollection.js';
+import { reminderCollection } from '../reminders/reminderCollection.js';
 import { taskCollection, taskListCollection } from '../tasks/taskCollections.js';
 
 /** Every synced collection by name, in pull order. */
@@ -15,6 +18,9 @@ export const COLLECTIONS = Object.freeze(
     [
       entitlementCollection,
       profileCollection,
+      phoneCollection,
+      alarmCollection,
+      reminderCollection,
       calendarCollection,
       calendarSettingsCollection,
       providerCalendarCollection,

@@ -1,5 +1,6 @@
 export * from './dueDates.js';
 export * from './filterTasks.js';
+export * from './getTaskReminderTime.js';
 export * from './planCompletion.js';
 export * from './planTaskEdits.js';
 export * from './sortTasks.js';

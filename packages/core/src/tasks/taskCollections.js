@@ -1,7 +1,6 @@
 import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { isValidRule } from '../calendar/eventFieldSchemas.js';
-import { parseBasicTime } from '../calendar/eventTimes.js';
 import { MAX_PERIOD_MS } from '../calendar/rules/ruleParts.js';
 import { defineCollection } from '../records/defineCollection.js';
 import {
@@ -10,21 +9,20 @@ import {
   recordIdSchema,
   timestampSchema,
 } from '../records/fieldSchemas.js';
+import { DATE_PATTERN, dateSchema, TIME_PATTERN, timeOfDaySchema } from '../time/timeSchemas.js';
 import { resolveTaskConflict } from './resolveTaskConflict.js';
 import { getTaskPartition, isPastTaskPartition, isStartupTaskPartition } from './taskPartitions.js';
 
-const DATE_PATTERN = '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
-const TIME_PATTERN = '([01][0-9]|2[0-3]):[0-5][0-9]';
 // Firestore rules check only this pattern, since they cannot run `isValidRule`.
 const RULE_PATTERN = new RegExp(`^(.+;)?FREQ=(${Object.keys(MAX_PERIOD_MS).join('|')})(;.+)?$`);
 const RULE_MESSAGE = 'Choose how it repeats.';
 const DATE_MESSAGE = 'Choose a valid due date.';
 const DURATION_MESSAGE = 'A duration can be from 1 minute to 24 hours.';
 
-const isExistingDate = (date) => !Number.isNaN(parseBasicTime(date.replaceAll('-', '')));
-const createTimeSchema = (pattern) =>
-  v.pipe(v.string(), v.regex(new RegExp(`^${pattern}$`), DATE_MESSAGE));
-const dueAtSchema = createTimeSchema(`${DATE_PATTERN}(T${TIME_PATTERN}:[0-5][0-9]Z)?`);
+const dueAtSchema = v.pipe(
+  v.string(),
+  v.regex(new RegExp(`^${DATE_PATTERN}(T${TIME_PATTERN}:[0-5][0-9]Z)?$`), DATE_MESSAGE),
+);
 const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 const timeZoneSchema = v.pipe(v.string(), v.minLength(1), v.maxLength(100));
 
@@ -35,8 +33,8 @@ const repeatSchema = v.object({
     v.regex(RULE_PATTERN, RULE_MESSAGE),
     v.check(isValidRule, RULE_MESSAGE),
   ),
-  startDate: v.pipe(createTimeSchema(DATE_PATTERN), v.check(isExistingDate, DATE_MESSAGE)),
-  time: v.nullable(createTimeSchema(TIME_PATTERN)),
+  startDate: dateSchema,
+  time: v.nullable(timeOfDaySchema),
   timeZone: timeZoneSchema,
   isAfterCompletion: v.boolean(),
   occurrenceIndex: indexSchema,
@@ -104,6 +102,8 @@ export const taskCollection = defineCollection({
         v.maxValue(LIMITS.taskDurationMinutes, DURATION_MESSAGE),
       ),
     ),
+    reminderMinutes: v.nullable(v.pipe(indexSchema, v.maxValue(LIMITS.taskReminderMinutes))),
+    reminderTime: v.nullable(timeOfDaySchema),
     position: v.nullable(v.pipe(v.number(), v.finite())),
   },
   defaults: {
@@ -118,6 +118,8 @@ export const taskCollection = defineCollection({
     parentId: null,
     tags: [],
     durationMinutes: null,
+    reminderMinutes: 0,
+    reminderTime: null,
     position: null,
   },
   mergeGroups: [

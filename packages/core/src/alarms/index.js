@@ -1,0 +1,2 @@
+export * from './alarmCollection.js';
+export * from './alarmTimes.js';

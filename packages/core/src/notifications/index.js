@@ -1,0 +1,3 @@
+export * from './listDueRequests.js';
+export * from './planNotifications.js';
+export * from './requests.js';

@@ -1,0 +1,2 @@
+export * from './reminderCollection.js';
+export * from './reminderTimes.js';
