@@ -1,11 +1,12 @@
 import { createMemoryBackend } from './memoryBackend.js';
 import { createMemoryClients } from './memoryClients.js';
+import { createMemoryNotifier } from './memoryNotifier.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { createMemoryTabGroup } from './memoryTabs.js';
 
 export { connectMemoryMailbox } from './memoryMailCallables.js';
 export { MemoryProvider } from './memoryProvider.js';
-export { createMemoryBackend, createMemoryStorage, createMemoryTabGroup };
+export { createMemoryBackend, createMemoryNotifier, createMemoryStorage, createMemoryTabGroup };
 
 let createdIdCount = 0;
 
@@ -57,6 +58,27 @@ function createSecureStorage() {
   };
 }
 
+function createBackgroundTask() {
+  const backgroundTask = {
+    setHandler(handler) {
+      backgroundTask.run = handler;
+    },
+  };
+  return backgroundTask;
+}
+
+function createSoundPlayer() {
+  const plays = [];
+  return {
+    plays,
+    play(sound, options) {
+      const play = { sound, ...options, isStopped: false };
+      plays.push(play);
+      return () => void (play.isStopped = true);
+    },
+  };
+}
+
 function createLogger() {
   const entries = [];
   const createMethod = (level) => (eventName, error, fields) => {
@@ -73,7 +95,8 @@ function createLogger() {
 /**
  * Creates every service of one app instance in memory. Tests also get `backend`, `credentials`,
  * `networkMonitor.setOnline(boolean)`, `appLifecycle.emit(state)`,
- * `appLifecycle.isExitPrevented()` and `logger.entries`.
+ * `appLifecycle.isExitPrevented()`, `backgroundTask.run()`, `soundPlayer.plays` and
+ * `logger.entries`.
  * Another device shares `backend`. A restart also shares `storage` and `credentials`, and another
  * tab also takes its `tabCoordinator` from the same `createMemoryTabGroup()`.
  * @param {object} [options] Its other properties replace the services of the same name.
@@ -114,6 +137,9 @@ export function createMemoryServices({
       removeSharedFile() {},
     },
     localAuthentication: { isAvailable: async () => true, authenticate: async () => true },
+    backgroundTask: createBackgroundTask(),
+    soundPlayer: createSoundPlayer(),
+    screenWakeLock: { acquire: () => () => {} },
     logger: createLogger(),
     ...overrides,
   };
@@ -123,6 +149,7 @@ export function createMemoryServices({
     backend,
     credentials,
     ...createMemoryClients(backend, { credentials, identityEmail, networkMonitor, clock }),
+    notifier: createMemoryNotifier({ clock }),
     ...deviceServices,
   };
 }

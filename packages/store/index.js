@@ -32,3 +32,4 @@ export { selectSyncProblems, selectSyncStatus } from './src/sync/syncSelectors.j
 export { dismissSyncProblem, syncNow } from './src/sync/syncThunks.js';
 export * from './src/calendar/index.js';
 export * from './src/tasks/index.js';
+export * from './src/notifications/index.js';

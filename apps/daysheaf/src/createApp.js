@@ -1,4 +1,4 @@
-import { createStore, restoreSession } from '@daysheaf/store';
+import { createStore, registerNotificationHandlers, restoreSession } from '@daysheaf/store';
 import { ToastHost } from '@daysheaf/ui';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
@@ -26,6 +26,9 @@ export function createApp(services) {
   const store = createStore(services);
   const linkedTool = findLinkedTool();
   store.dispatch(restoreSession(linkedTool?.startupCollections));
+  store.dispatch(
+    registerNotificationHandlers(TOOLS.flatMap((tool) => tool.loadBackgroundThunk ?? [])),
+  );
   linkedTool?.Screen.preloadCode();
   preventAutoHideAsync();
 

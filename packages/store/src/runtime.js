@@ -21,7 +21,7 @@ export function createRuntime({ storage }) {
     accountSyncMutexes: new Map(),
     /** The `SyncScheduler`, while this tab leads. */
     syncScheduler: null,
-    /** `{restartUserWork, stop}` between `startBackgroundWork` and `stopBackgroundWork`. */
+    /** `{holders, restartUserWork, stop}` while the background work runs. */
     backgroundWork: null,
   };
 }

@@ -3,22 +3,30 @@ import { startAccountWork } from '../accounts/startAccountWork.js';
 import { watchEntitlementExpiry } from '../billing/watchEntitlementExpiry.js';
 import { startCalendarSources } from '../calendar/calendarThunks.js';
 import { startClock } from '../clock/startClock.js';
+import { leadNotifications, startNotifications } from '../notifications/startNotifications.js';
 import { restoreSession } from '../session/restoreSession.js';
 import { finishSignOut } from '../session/signOut.js';
 import { startSync } from '../sync/syncThunks.js';
 import { subscribeToTabMessage, TAB_MESSAGE } from '../tabMessages.js';
 import { combineStopFunctions, subscribeToForeground } from './subscriptions.js';
 
+const startLeaderWork = () => (dispatch) =>
+  combineStopFunctions([dispatch(startAccountWork()), dispatch(leadNotifications())]);
+
 /**
  * Starts what the first paint does not need: loading the remaining records, sync, clock ticks, the
- * entitlement refresh, connected calendars and following other tabs. It continues across sign-in
- * and sign-out.
+ * entitlement refresh, connected calendars, notifications and following other tabs. It continues
+ * across sign-in and sign-out.
+ * @param {unknown} [holder] Identifies the caller. The work runs until every holder has stopped it.
  * @returns {Function} A thunk.
  */
-export function startBackgroundWork() {
+export function startBackgroundWork(holder = 'app') {
   return (dispatch, getState, context) => {
     const { services, runtime } = context;
-    if (runtime.backgroundWork) return;
+    if (runtime.backgroundWork) {
+      runtime.backgroundWork.holders.add(holder);
+      return;
+    }
 
     let stopUserWork;
     function restartUserWork() {
@@ -26,7 +34,7 @@ export function startBackgroundWork() {
       stopUserWork =
         runtime.replica &&
         combineStopFunctions([
-          dispatch(startSync(startAccountWork)),
+          dispatch(startSync(startLeaderWork)),
           dispatch(watchEntitlementExpiry()),
           dispatch(followAccountData()),
           dispatch(startCalendarSources()),
@@ -36,11 +44,12 @@ export function startBackgroundWork() {
     const reloadSession = () => dispatch(restoreSession());
     const stop = combineStopFunctions([
       dispatch(startClock()),
+      dispatch(startNotifications()),
       subscribeToTabMessage(services, TAB_MESSAGE.sessionChanged, reloadSession),
       subscribeToForeground(services, reloadSession),
       () => stopUserWork?.(),
     ]);
-    runtime.backgroundWork = { restartUserWork, stop };
+    runtime.backgroundWork = { holders: new Set([holder]), restartUserWork, stop };
     restartUserWork();
 
     // Another tab can have changed the session before the subscriptions above existed.
@@ -52,12 +61,15 @@ export function startBackgroundWork() {
 }
 
 /**
- * Stops every timer and subscription of `startBackgroundWork`.
+ * Stops every timer and subscription of `startBackgroundWork`, unless it has another holder.
+ * @param {unknown} [holder]
  * @returns {Function} A thunk.
  */
-export function stopBackgroundWork() {
+export function stopBackgroundWork(holder = 'app') {
   return (dispatch, getState, { runtime }) => {
-    runtime.backgroundWork?.stop();
+    runtime.backgroundWork?.holders.delete(holder);
+    if (runtime.backgroundWork?.holders.size !== 0) return;
+    runtime.backgroundWork.stop();
     runtime.backgroundWork = null;
   };
 }

@@ -1,0 +1,78 @@
+import { MINUTE_MS } from '@daysheaf/config';
+import { combineStopFunctions, subscribeToState } from '../../background/subscriptions.js';
+import { clockTicked, readClock, selectClock } from '../../clock/clockSlice.js';
+import { selectSession } from '../../session/sessionSlice.js';
+import { selectDeviceAlarms, selectNotificationStatus } from '../notificationSelectors.js';
+import { SOURCES } from '../sources/index.js';
+import { alarmAnswers, snoozes, testAlarms, timers } from '../storedValues.js';
+import { reconcileNotifications } from './reconcileNotifications.js';
+
+// Lets an edit paint first, and joins the pages of a pull.
+const RECONCILE_DELAY_MS = 200;
+
+const PLAN_SELECTORS = [
+  selectSession,
+  selectClock,
+  selectDeviceAlarms,
+  (state) => selectNotificationStatus(state).isLeader,
+  (state) => selectNotificationStatus(state).permission,
+  alarmAnswers.select,
+  snoozes.select,
+  timers.select,
+  ...SOURCES.flatMap(({ selectors }) => selectors),
+];
+
+// Records fall due at the clock's ticks. These can fall due between two.
+const listSubMinuteTimes = (state) => [
+  ...Object.values(alarmAnswers.select(state)).map(({ snoozedUntil }) => snoozedUntil),
+  ...testAlarms.select(state).map(({ ringAt }) => ringAt),
+  ...[...snoozes.select(state), ...timers.select(state)].map(({ fireAt }) => fireAt),
+];
+
+/**
+ * Reconciles now, after each change of the plan's inputs, and when the app enters or leaves the
+ * foreground. The clock is an input, so that includes a change of zone.
+ * @returns {Function} A thunk that returns the function which stops this.
+ */
+export function watchNotifications() {
+  return (dispatch, getState, { services }) => {
+    const { appLifecycle, clock, logger, notifier } = services;
+    let reconcileTimer = null;
+    let tickTimer = null;
+    let { user } = selectSession(getState());
+    const updateClock = () => dispatch(clockTicked(readClock(services)));
+
+    function reconcile(options) {
+      clearTimeout(reconcileTimer);
+      reconcileTimer = null;
+      dispatch(reconcileNotifications(options));
+    }
+
+    function handleChange() {
+      reconcileTimer ??= setTimeout(reconcile, RECONCILE_DELAY_MS);
+      const { nowMs } = selectClock(getState());
+      const times = listSubMinuteTimes(getState()).filter((timeMs) => timeMs > nowMs);
+      const delayMs = Math.min(...times) - clock.now();
+      clearTimeout(tickTimer);
+      if (delayMs < MINUTE_MS) tickTimer = setTimeout(updateClock, Math.max(delayMs, 0));
+    }
+
+    function dismissAfterSignOut() {
+      const formerUser = user;
+      ({ user } = selectSession(getState()));
+      if (!formerUser || formerUser.uid === user?.uid) return;
+      notifier.dismiss().catch((error) => logger.warn('notifications.dismissFailed', error));
+    }
+
+    return combineStopFunctions([
+      dispatch(subscribeToState(PLAN_SELECTORS, handleChange)),
+      dispatch(subscribeToState([selectSession], dismissAfterSignOut)),
+      // Android stops timers in the background, so a waiting run cannot be left to its timer.
+      appLifecycle.subscribe((state) => {
+        if (state === 'active' || reconcileTimer) reconcile({ rereadsDevice: state === 'active' });
+      }),
+      notifier.subscribeToDeliveries(updateClock),
+      () => [reconcileTimer, tickTimer].forEach((timer) => clearTimeout(timer)),
+    ]);
+  };
+}

@@ -1,0 +1,43 @@
+import { getDeadlineMs, getTaskReminderTime, hasDueTime } from '@daysheaf/core';
+import { selectRecords } from '../../records/recordSelectors.js';
+import { completeTasks } from '../../tasks/taskThunks.js';
+
+const collection = 'tasks';
+
+function createSchedule(task, fireAt, { timeZone, formatTimeFrom }) {
+  const describeDue = () =>
+    hasDueTime(task.dueAt) ? formatTimeFrom(getDeadlineMs(task, timeZone), fireAt) : 'today';
+  return {
+    id: `${collection}/${task.id}`,
+    kind: 'reminder',
+    updatedAt: task.updatedAt,
+    findNext: (afterMs) => (fireAt > afterMs ? fireAt : null),
+    describe: () => ({
+      title: task.title,
+      body: `Due ${describeDue()}`,
+      link: { toolId: collection, noun: 'task', id: task.id },
+    }),
+  };
+}
+
+/** @type {import('./index.js').NotificationSource['list']} */
+function listSchedules(state, context) {
+  const schedules = [];
+  for (const task of selectRecords(state, collection)) {
+    const fireAt = getTaskReminderTime(task, context.timeZone);
+    if (fireAt !== null) schedules.push(createSchedule(task, fireAt, context));
+  }
+  return { schedules };
+}
+
+const completeTask = (id) => completeTasks([id]);
+
+/** @type {import('./index.js').NotificationSource} */
+export const taskSource = {
+  id: collection,
+  setting: 'reminders',
+  // Listing the records at each edit would delay its paint.
+  selectors: [(state) => state.replica.shardsByCollection[collection]],
+  list: listSchedules,
+  complete: completeTask,
+};

@@ -1,0 +1,23 @@
+import isEqual from 'fast-deep-equal';
+import { setUserPreference } from '../preferences/preferenceThunks.js';
+import { selectUserPreference } from '../preferences/preferencesSlice.js';
+
+function defineStoredValue(key, emptyValue) {
+  const select = (state) => selectUserPreference(state, key) ?? emptyValue;
+  const update = (reduce) => async (dispatch, getState) => {
+    const value = reduce(select(getState()));
+    if (!isEqual(value, select(getState()))) await dispatch(setUserPreference(key, value));
+  };
+  return { select, update };
+}
+
+/** An `AlarmAnswer` by alarm id. */
+export const alarmAnswers = defineStoredValue('alarmAnswers', {});
+/** The alarm of the editor's test ring, as the only item. */
+export const testAlarms = defineStoredValue('testAlarms', []);
+/** `{scheduleId, occurrenceAt, fireAt}` for each snoozed reminder, task and event. */
+export const snoozes = defineStoredValue('notificationSnoozes', []);
+/** `{id, fireAt, title, body, link}` for each running timer. */
+export const timers = defineStoredValue('timerNotifications', []);
+/** The requests that the app itself shows, oldest first, each with `isMissed`. */
+export const dueRequests = defineStoredValue('dueNotifications', []);
