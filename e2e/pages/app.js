@@ -36,6 +36,20 @@ export async function openTab(page, name) {
   await expectScreen(page, name);
 }
 
+/** Opens a tool that a narrow window lists under More. */
+export async function openTool(page, name) {
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  const moreTab = page.getByRole('tab', { name: 'More' });
+  if (!(await moreTab.isVisible())) return openTab(page, name);
+  await moreTab.click();
+  await getButton(getDialog(page, 'More tools'), name).click();
+  await expectScreen(page, name);
+}
+
+/** Returns the card of a notification that the app itself shows. */
+export const getNotification = (page, name) =>
+  getRegion(page, 'Notifications').getByRole('group', { name, exact: true });
+
 export async function chooseMenuItem(page, name) {
   await getButton(page, 'Menu').click();
   await getButton(getDialog(page, 'Menu'), name).click();

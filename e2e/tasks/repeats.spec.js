@@ -87,7 +87,7 @@ test('the editor sets each kind of repeat and its end', async ({ page, openTasks
   };
   await changeRepeat('Every week on Tuesday and Friday', async (editor) => {
     await chooseOption(editor, 'Repeat', 'Weekly');
-    await getCheckbox(editor, 'Fri').click();
+    await getCheckbox(editor, 'Friday').click();
   });
   await changeRepeat('Every year on the 20th of October', (editor) =>
     chooseOption(editor, 'Repeat', 'Yearly'),

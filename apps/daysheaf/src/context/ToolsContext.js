@@ -34,6 +34,7 @@ import { createContext, useContext } from 'react';
  * @property {RecordType[]} [recordTypes]
  * @property {TodayCard[]} [todayCards]
  * @property {{id: string, Row: Function}[]} [settingsRows]
+ * @property {{id: string, Row: Function}[]} [notificationSettingsRows]
  */
 
 export const ToolsContext = createContext([]);
@@ -42,7 +43,7 @@ export const ToolsContext = createContext([]);
 export const useTools = () => useContext(ToolsContext);
 
 /**
- * @param {'recordTypes' | 'todayCards' | 'settingsRows'} manifestKey
+ * @param {string} manifestKey The name of one of a manifest's lists.
  * @returns {object[]} The entries that all tools declare under `manifestKey`.
  */
 export const useToolEntries = (manifestKey) =>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import NotificationHost from '../screens/notifications/NotificationHost.js';
 import PaywallScreen from '../screens/paywall/PaywallScreen.js';
 import PlanCheckScreen from '../screens/paywall/PlanCheckScreen.js';
 import SyncStatusButton from '../screens/sync/SyncStatusButton.js';
@@ -35,6 +36,7 @@ const AppShell = ({ state, navigation, children }) => {
         <IconButton icon="menu" label="Menu" onPress={() => setIsMenuOpen(true)} />
       </BrandBar>
       <ReauthenticationNotice isBanner />
+      <NotificationHost navigation={navigation} />
       {children}
       {access === 'granted' && (
         <NavigationContext value={navigation}>

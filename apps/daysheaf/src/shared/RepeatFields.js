@@ -1,20 +1,18 @@
 import { SPACING } from '@daysheaf/config';
-import { createAllDayTimes, getMonthStart, listMonthWeeks, shiftDate } from '@daysheaf/core';
+import { createAllDayTimes, getWeekday, shiftDate } from '@daysheaf/core';
 import {
-  Chip,
   DateRow,
   FormField,
   ListGroup,
   ListRow,
   SelectRow,
-  Stack,
   TextField,
   useFormatter,
 } from '@daysheaf/ui';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { convertToRepeat } from './repeatValues.js';
-import { toggleNumber } from './toggleMember.js';
+import WeekdayField from './WeekdayField.js';
 
 const CUSTOM_FREQUENCY = 'custom';
 const FREQUENCIES = [
@@ -31,8 +29,6 @@ const END_MODES = [
 ];
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
-const getWeekday = (date) => new Date(date).getUTCDay() || 7;
-
 function listMonthlyModes(startDate, formatDate) {
   const day = Number(startDate.slice(8));
   const ordinal = ORDINALS[Math.floor((day - 1) / 7)];
@@ -44,25 +40,6 @@ function listMonthlyModes(startDate, formatDate) {
     { value: 'lastWeekday', label: `The last ${weekdayName}`, isAvailable: isLastWeekday },
   ];
 }
-
-const WeekdayChips = ({ weekdays, startDate, onChange }) => {
-  const { firstWeekday, formatDate } = useFormatter();
-  const selectedWeekdays = weekdays.length > 0 ? weekdays : [getWeekday(startDate)];
-  const [, fullWeek] = listMonthWeeks(getMonthStart(startDate), firstWeekday);
-  return (
-    <Stack role="group" aria-label="Repeat on" direction="wrap" style={styles.weekdays}>
-      {fullWeek.map((date) => (
-        <Chip
-          key={date}
-          role="checkbox"
-          label={formatDate(date, 'weekdayShort')}
-          isSelected={selectedWeekdays.includes(getWeekday(date))}
-          onPress={() => onChange(toggleNumber(selectedWeekdays, getWeekday(date)))}
-        />
-      ))}
-    </Stack>
-  );
-};
 
 const NumberRow = ({ label, value, onChange }) => (
   <ListRow
@@ -119,9 +96,11 @@ const RepeatFields = ({ repeat, customText, startDate, hidesDays, error, onChang
         )}
         {units && children}
         {frequency === 'weekly' && !hidesDays && (
-          <WeekdayChips
-            weekdays={repeat.weekdays}
-            startDate={startDate}
+          <WeekdayField
+            label="Repeat on"
+            isLabelHidden
+            value={repeat.weekdays.length > 0 ? repeat.weekdays : [getWeekday(startDate)]}
+            style={styles.weekdays}
             onChange={(weekdays) => changeRepeat({ weekdays })}
           />
         )}

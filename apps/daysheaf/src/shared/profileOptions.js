@@ -30,3 +30,13 @@ export function togglePinnedTool(pinnedTools, toolId) {
     ? pinnedTools.filter((pinnedId) => pinnedId !== toolId)
     : [...pinnedTools, toolId];
 }
+
+/**
+ * @param {{id: string}[]} tools
+ * @param {string[]} pinnedTools
+ * @returns {object[]} The pinned tools, then the others, each in their given order.
+ */
+export function sortPinnedFirst(tools, pinnedTools) {
+  const isPinned = ({ id }) => pinnedTools.includes(id);
+  return [...tools].sort((left, right) => isPinned(right) - isPinned(left));
+}

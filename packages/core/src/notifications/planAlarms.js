@@ -2,7 +2,13 @@ import { DAY_MS, NOTIFICATIONS } from '@daysheaf/config';
 import { findAlarmTime } from '../alarms/alarmTimes.js';
 import { formatEventTime } from '../calendar/eventTimes.js';
 import { getZoneConverter } from '../calendar/zoneConverters.js';
-import { getInstantMs, getLocalDate, getLocalTime, isRepeatedTime } from '../time/localDates.js';
+import {
+  getInstantMs,
+  getLocalDate,
+  getLocalTime,
+  getWeekday,
+  isRepeatedTime,
+} from '../time/localDates.js';
 import { createAlarmRequest, createRingRequest, getAlarmScheduleId } from './requests.js';
 import { takeSoonest } from './takeSoonest.js';
 
@@ -11,8 +17,6 @@ const PAST_TRANSITION_DAY_COUNT = 8;
 const MAX_TRANSITION_DAY_COUNT = 366;
 // Left to follow-ups and reminders when the alarms' own requests cannot all fit.
 const SHARED_REQUEST_COUNT = 20;
-
-const getWeekday = (date) => new Date(date).getUTCDay() || 7;
 
 /**
  * @param {object} alarm

@@ -105,3 +105,11 @@ export function listMonthWeeks(monthStart, firstWeekday) {
     }),
   );
 }
+
+/**
+ * @param {string} date `YYYY-MM-DD`.
+ * @returns {number} 1 for Monday to 7 for Sunday.
+ */
+export function getWeekday(date) {
+  return new Date(date).getUTCDay() || 7;
+}

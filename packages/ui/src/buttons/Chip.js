@@ -16,12 +16,12 @@ export const CHIP_LAYOUT = {
 };
 
 /** One compact choice. With the role `checkbox`, several of a group can be selected. */
-const Chip = ({ role = 'radio', label, isSelected, onPress }) => {
+const Chip = ({ role = 'radio', label, accessibleName = label, isSelected, onPress }) => {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibleName}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.chip}

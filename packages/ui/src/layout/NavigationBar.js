@@ -1,5 +1,5 @@
 import { LAYOUT, RADII, SPACING } from '@daysheaf/config';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { memoizeControl } from '../buttons/memoizeControl.js';
 import Touchable from '../buttons/Touchable.js';
@@ -45,22 +45,25 @@ const NavigationItem = memoizeControl(function NavigationItem(props) {
 const NavigationBar = ({ items, selectedId, onSelect }) => {
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const Container = isWide ? ScrollView : View;
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
     <View role="navigation" style={[isWide ? styles.sidebar : styles.bottomBar, { paddingBottom }]}>
-      <View role="tablist" style={isWide ? styles.sidebarItems : styles.bottomItems}>
-        {items.map(({ id, title, icon, unreadCount }) => (
-          <NavigationItem
-            key={id}
-            title={title}
-            icon={icon}
-            unreadCount={unreadCount}
-            isSelected={id === selectedId}
-            isWide={isWide}
-            onPress={() => onSelect(id)}
-          />
-        ))}
-      </View>
+      <Container>
+        <View role="tablist" style={isWide ? styles.sidebarItems : styles.bottomItems}>
+          {items.map(({ id, title, icon, unreadCount }) => (
+            <NavigationItem
+              key={id}
+              title={title}
+              icon={icon}
+              unreadCount={unreadCount}
+              isSelected={id === selectedId}
+              isWide={isWide}
+              onPress={() => onSelect(id)}
+            />
+          ))}
+        </View>
+      </Container>
     </View>
   );
 };

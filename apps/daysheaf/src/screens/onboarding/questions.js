@@ -23,7 +23,7 @@ export const QUESTIONS = [
     id: 'tools',
     field: 'pinnedTools',
     title: 'Which tools do you want to pin?',
-    description: 'Pinned tools come first on your Today screen.',
+    description: 'Pinned tools come first on Today and in your phone’s tabs.',
     listOptions: ({ tools }) =>
       tools.map(({ id, title, icon, description }) => ({
         value: id,

@@ -15,6 +15,7 @@ import { useProfile } from '../../shared/useProfile.js';
 import { useThemeMode } from '../../shared/useThemeMode.js';
 import AccountGroup from './AccountGroup.js';
 import AppLockRow from './AppLockRow.js';
+import NotificationsGroup from './NotificationsGroup.js';
 import WakeTimeRow from './WakeTimeRow.js';
 
 const THEME_OPTIONS = [
@@ -74,6 +75,7 @@ const SettingsScreen = () => {
             <Row key={id} />
           ))}
         </ListGroup>
+        <NotificationsGroup />
         <Text variant="small" tone="textMuted" isCentred>
           Daysheaf {Constants.expoConfig?.version}
         </Text>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTools } from '../../context/ToolsContext.js';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
+import { sortPinnedFirst } from '../../shared/profileOptions.js';
 
 const ToolTile = ({ tool: { id, title, description, icon, useSummary }, isPinned }) => {
   const { openTool } = useAppNavigation();
@@ -34,13 +35,12 @@ const ToolTile = ({ tool: { id, title, description, icon, useSummary }, isPinned
 /** A tile for each tool, pinned ones first. */
 const ToolGrid = () => {
   const { pinnedTools } = useSelector(selectProfile);
-  const isPinned = (tool) => pinnedTools.includes(tool.id);
-  const tools = [...useTools()].sort((left, right) => isPinned(right) - isPinned(left));
+  const tools = sortPinnedFirst(useTools(), pinnedTools);
   return (
     <Section title="Tools">
       <Stack direction="wrap" style={styles.grid}>
         {tools.map((tool) => (
-          <ToolTile key={tool.id} tool={tool} isPinned={isPinned(tool)} />
+          <ToolTile key={tool.id} tool={tool} isPinned={pinnedTools.includes(tool.id)} />
         ))}
       </Stack>
     </Section>

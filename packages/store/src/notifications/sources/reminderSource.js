@@ -28,8 +28,10 @@ function listSchedules(state, context) {
   return { schedules: reminders.map((reminder) => createSchedule(reminder, context)) };
 }
 
-const completeReminder = (id, doneUntil) =>
-  updateRecord({ collection, id, changes: { doneUntil } });
+/** @type {import('./index.js').NotificationSource['complete']} */
+function completeReminder(id, doneUntil) {
+  return updateRecord({ collection, id, changes: { doneUntil } });
+}
 
 /** @type {import('./index.js').NotificationSource} */
 export const reminderSource = {

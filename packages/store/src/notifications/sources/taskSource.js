@@ -30,7 +30,10 @@ function listSchedules(state, context) {
   return { schedules };
 }
 
-const completeTask = (id) => completeTasks([id]);
+/** @type {import('./index.js').NotificationSource['complete']} */
+function completeTask(id) {
+  return completeTasks([id]);
+}
 
 /** @type {import('./index.js').NotificationSource} */
 export const taskSource = {
