@@ -1,39 +1,45 @@
-import { ServiceError } from '@daysheaf/core';
-
-const MAX_PENDING_COUNT = 64;
-
-/** @typedef {{id: string, fireAt: number, title: string, body?: string, data?: object}} Request */
+import { createMemoryNotifier } from './memoryNotifier.js';
 
 /**
- * Creates a notifier that records its calls and keeps the limits of iOS: a time that is not in the
- * future is refused, an existing id is replaced, and only the last 64 requests stay, without error.
- * @param {{fakeStates: {read: Function}, clock: {now: () => number}}} options
- * @returns {{schedule: (request: Request) => Promise<void>, cancel: (id: string) => Promise<void>, listPending: () => Promise<Request[]>, permissionState: () => Promise<string>, calls: object[]}}
+ * Creates a notifier that records its calls and keeps the limit of iOS, as `createMemoryNotifier`
+ * does, and passes the requests on to `deviceNotifier`, so that they fire. The permission is the
+ * fake state `notificationPermission`, whose value `browser` selects that of `deviceNotifier`.
+ *
+ * Tests also get `calls` (`{method, request | id | scheduleId}`) and `respond({action, request})`.
+ * @param {{fakeStates: {read: Function}, clock: {now: () => number}, deviceNotifier: object}} options
+ * @returns {object} A `Notifier`.
  */
-export function createFakeNotifier({ fakeStates, clock }) {
-  const calls = [];
-  let requests = [];
+export function createFakeNotifier({ fakeStates, clock, deviceNotifier }) {
+  const recorder = createMemoryNotifier({ clock });
+  const callBoth = (method) => async (parameter) => {
+    await Promise.all([recorder[method](parameter), deviceNotifier[method](parameter)]);
+  };
+  let hasPrompted = false;
 
-  // iOS truncates the time to whole seconds.
-  const isInFuture = ({ fireAt }) => Math.floor(fireAt / 1000) * 1000 > clock.now();
-  const listOtherPending = (id) =>
-    requests.filter((request) => request.id !== id && isInFuture(request));
+  async function readPermission(readDevicePermission) {
+    const state = (await fakeStates.read()).notificationPermission;
+    if (state === 'browser') return readDevicePermission();
+    hasPrompted &&= state === 'undetermined';
+    return hasPrompted ? 'granted' : state;
+  }
 
   return {
-    calls,
+    ...deviceNotifier,
+    capacity: recorder.capacity,
+    calls: recorder.calls,
+    respond: recorder.respond,
     async schedule(request) {
-      calls.push({ method: 'schedule', request });
-      if (!isInFuture(request)) {
-        throw new ServiceError('invalidArgument', `fireAt ${request.fireAt} is not in the future.`);
-      }
-      const storedRequest = JSON.parse(JSON.stringify(request));
-      requests = [...listOtherPending(request.id), storedRequest].slice(-MAX_PENDING_COUNT);
+      await callBoth('schedule')(request);
+      const droppedRequests = (await deviceNotifier.listPending()).slice(0, -recorder.capacity);
+      await Promise.all(droppedRequests.map(({ id }) => deviceNotifier.cancel(id)));
     },
-    async cancel(id) {
-      calls.push({ method: 'cancel', id });
-      requests = listOtherPending(id);
+    cancel: callBoth('cancel'),
+    dismiss: callBoth('dismiss'),
+    setResponseHandler: callBoth('setResponseHandler'),
+    permissionState: () => readPermission(deviceNotifier.permissionState),
+    requestPermission() {
+      hasPrompted = true;
+      return readPermission(deviceNotifier.requestPermission);
     },
-    listPending: async () => requests.filter(isInFuture),
-    permissionState: async () => (await fakeStates.read()).notificationPermission,
   };
 }

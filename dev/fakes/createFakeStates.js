@@ -7,7 +7,7 @@ export const FAKE_STATE_CHOICES = {
   biometrics: ['success', 'failure', 'unavailable'],
   identityResult: ['success', 'cancelled', 'popupBlocked', 'providerUnavailable', 'useEmailCode'],
   purchaseSheet: ['confirmed', 'cancelled'],
-  notificationPermission: PERMISSION_STATES,
+  notificationPermission: [...PERMISSION_STATES, 'unavailable', 'browser'],
   calendarPermission: [...PERMISSION_STATES, 'blocked', 'unavailable'],
 };
 

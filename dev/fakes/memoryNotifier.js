@@ -1,8 +1,6 @@
-import { ServiceError } from '@daysheaf/core';
-
 /**
  * Creates a notifier that records its calls and never fires. Like iOS, it replaces an existing id,
- * refuses a time that has passed, and keeps only the last `capacity` requests, without an error.
+ * and keeps only the last `capacity` requests, without an error. A past time is shown at once.
  * Tests also get `calls`, `shownRequests`, `permission` and `respond(response)`.
  * @param {{clock: {now: () => number}, capacity?: number, isInPage?: boolean}} options
  * @returns {object} A `Notifier`.
@@ -23,12 +21,10 @@ export function createMemoryNotifier({ clock, capacity = 64, isInPage = true }) 
     async schedule(request) {
       notifier.calls.push({ method: 'schedule', request });
       const storedRequest = JSON.parse(JSON.stringify(request));
-      if (request.trigger === null) {
+      if (request.trigger === null || !isPending(request)) {
+        requests = listOthers(request.id);
         notifier.shownRequests.push(storedRequest);
         return;
-      }
-      if (!isPending(request)) {
-        throw new ServiceError('invalidArgument', `fireAt ${request.trigger.fireAt} has passed.`);
       }
       requests = [...listOthers(request.id), storedRequest].slice(-capacity);
     },

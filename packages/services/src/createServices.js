@@ -11,7 +11,11 @@ import { createTabCoordinator } from './device/createTabCoordinator';
 import { createFileSystem } from './device/createFileSystem';
 import { createIdGenerator } from './device/createIdGenerator.js';
 import { createLocale } from './device/createLocale';
+import { createScreenWakeLock } from './device/createScreenWakeLock';
+import { createSoundPlayer } from './device/createSoundPlayer';
 import { createDeviceCalendar } from './deviceCalendar/createDeviceCalendar';
+import { createBackgroundTask } from './notifications/createBackgroundTask';
+import { createNotifier } from './notifications/createNotifier';
 import { createSecureStorage } from './storage/createSecureStorage';
 import { createStorage } from './storage/createStorage';
 
@@ -38,6 +42,7 @@ export function createServices(configuration, { identityProvider } = {}) {
   return {
     ...backend,
     appLifecycle: createAppLifecycle(),
+    backgroundTask: createBackgroundTask(logger),
     billing: createBilling(),
     browser: createBrowser(),
     clipboard: createClipboard(),
@@ -49,7 +54,10 @@ export function createServices(configuration, { identityProvider } = {}) {
     locale: createLocale(),
     logger,
     networkMonitor: createNetworkMonitor(logger),
+    notifier: createNotifier({ storage, clock, logger }),
+    screenWakeLock: createScreenWakeLock(logger),
     secureStorage,
+    soundPlayer: createSoundPlayer(logger),
     storage,
     tabCoordinator: createTabCoordinator(),
   };
