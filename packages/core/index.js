@@ -21,3 +21,4 @@ export * from './src/time/durations.js';
 export * from './src/time/findRepeatInstant.js';
 export * from './src/alarms/index.js';
 export * from './src/reminders/index.js';
+export * from './src/routines/index.js';

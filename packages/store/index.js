@@ -33,3 +33,4 @@ export { dismissSyncProblem, syncNow } from './src/sync/syncThunks.js';
 export * from './src/calendar/index.js';
 export * from './src/tasks/index.js';
 export * from './src/notifications/index.js';
+export * from './src/routines/index.js';

@@ -10,6 +10,7 @@ import { mailSettingsCollection, mailSnoozeCollection } from '../mail/mailCollec
 import { phoneCollection } from '../notifications/phoneCollection.js';
 import { profileCollection } from '../profile/profileCollection.js';
 import { reminderCollection } from '../reminders/reminderCollection.js';
+import { routineCollection, routineRunCollection } from '../routines/routineCollections.js';
 import { taskCollection, taskListCollection } from '../tasks/taskCollections.js';
 
 /** Every synced collection by name, in pull order. */
@@ -29,6 +30,8 @@ export const COLLECTIONS = Object.freeze(
       accountCollection,
       taskListCollection,
       taskCollection,
+      routineCollection,
+      routineRunCollection,
       eventCollection,
     ].map((collection) => [collection.name, collection]),
   ),

@@ -1,0 +1,2 @@
+export * from './routineCollections.js';
+export * from './routineStatus.js';
