@@ -11,3 +11,5 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+// jest-expo has no mock of its native module.
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
