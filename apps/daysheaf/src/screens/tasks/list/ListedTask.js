@@ -4,8 +4,8 @@ import { createStylesHook, IconButton } from '@daysheaf/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import ReorderHandle from '../../../shared/ReorderHandle.js';
 import TaskRow from '../TaskRow.js';
-import ReorderHandle from './ReorderHandle.js';
 
 /** A `TaskRow` with the list's controls. With `reorderer`, it can be moved. */
 const ListedTask = (props) => {

@@ -1,6 +1,7 @@
 import { SPACING } from '@daysheaf/config';
 import { reorderTask } from '@daysheaf/store';
 import { useLayoutEffect, useRef, useState } from 'react';
+import { layoutDrag } from '../../../shared/layoutDrag.js';
 import { useUndoableActions } from '../../../shared/useUndoableActions.js';
 
 const ESTIMATED_ROW_HEIGHT = 64;
@@ -16,21 +17,6 @@ function listSiblingBlocks(rows, key, rowHeights) {
     blocks.at(-1).height += (rowHeights.get(row.key) ?? ESTIMATED_ROW_HEIGHT) + SPACING.sm;
   }
   return { blocks, fromIndex: blocks.findIndex(({ keys }) => keys[0] === key) };
-}
-
-// Each block that the dragged one has passed by half moves into the gap.
-function layoutDrag({ blocks, fromIndex }, distance) {
-  const { keys, height } = blocks[fromIndex];
-  const direction = distance < 0 ? -1 : 1;
-  const offsets = new Map(keys.map((key) => [key, distance]));
-  let toIndex = fromIndex;
-  let remainingDistance = Math.abs(distance);
-  while (remainingDistance > (blocks[toIndex + direction]?.height ?? Infinity) / 2) {
-    toIndex += direction;
-    remainingDistance -= blocks[toIndex].height;
-    for (const key of blocks[toIndex].keys) offsets.set(key, -direction * height);
-  }
-  return { key: keys[0], offsets, toIndex };
 }
 
 function createReorderer(latestRef, setDrag) {
