@@ -1,2 +1,3 @@
+export * from './groupReminders.js';
 export * from './reminderCollection.js';
 export * from './reminderTimes.js';
