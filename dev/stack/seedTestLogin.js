@@ -7,6 +7,7 @@ import { getOrigin } from '../ports.js';
 import {
   createSampleAccounts,
   createSampleLists,
+  createSampleReminders,
   createSampleWeek,
   SAMPLE_EMAILS,
   SAMPLE_FEED_EMAIL,
@@ -67,7 +68,11 @@ export async function seedTestLogin(ports) {
   const { uid } = await seedAccount({
     ports,
     email: TEST_LOGIN_EMAIL,
-    records: [...createSampleWeek(clock), ...createSampleLists(clock)],
+    records: [
+      ...createSampleWeek(clock),
+      ...createSampleLists(clock),
+      ...createSampleReminders(clock),
+    ],
     plan: createActivePlan(),
   });
   const user = await signIn('signInWithCustomToken', { token: await auth.createCustomToken(uid) });

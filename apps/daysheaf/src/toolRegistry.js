@@ -1,6 +1,14 @@
+import { alarmsManifest } from './screens/alarms/manifest.js';
 import { calendarManifest } from './screens/calendar/manifest.js';
 import { mailManifest } from './screens/mail/manifest.js';
+import { remindersManifest } from './screens/reminders/manifest.js';
 import { tasksManifest } from './screens/tasks/manifest.js';
 
 /** @type {import('./context/ToolsContext.js').ToolManifest[]} Every tool, in default order. */
-export const TOOLS = [calendarManifest, mailManifest, tasksManifest];
+export const TOOLS = [
+  calendarManifest,
+  mailManifest,
+  tasksManifest,
+  remindersManifest,
+  alarmsManifest,
+];

@@ -1,0 +1,71 @@
+import { selectSnooze } from '@daysheaf/store';
+import { CheckRow, IconButton, useFormatter } from '@daysheaf/ui';
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import { useAppNavigation } from '../../context/useAppNavigation.js';
+import { AWAITING_PHONE_TEXT, useIsAwaitingPhone } from '../../shared/usePhoneStatus.js';
+import { describeReminderRule } from './describeReminderRule.js';
+import { useReminderActions } from './useReminderActions.js';
+
+function listDetails({ reminder, dueAt, nextAt }, { snoozedUntil, isAwaitingPhone }, formatter) {
+  const { formatInstant, formatTime } = formatter;
+  const { fireAt, repeat, active } = reminder;
+  const isDue = dueAt !== null;
+  const dueDetail = snoozedUntil
+    ? { icon: 'time-outline', tone: 'warning', label: `Snoozed until ${formatTime(snoozedUntil)}` }
+    : isDue && {
+        icon: 'alert-circle-outline',
+        tone: 'error',
+        label: `Due ${formatInstant(dueAt)}`,
+      };
+  const timeLabel = repeat
+    ? active && nextAt && `${isDue ? 'Next: ' : ''}${formatInstant(nextAt)}`
+    : !isDue && formatInstant(fireAt);
+  return [
+    dueDetail,
+    !active && { icon: 'pause-circle-outline', label: 'Paused' },
+    timeLabel && { icon: 'calendar-clear-outline', label: timeLabel },
+    repeat && { icon: 'repeat', label: describeReminderRule(repeat, formatter) },
+    isAwaitingPhone && { icon: 'phone-portrait-outline', label: AWAITING_PHONE_TEXT },
+  ].filter(Boolean);
+}
+
+function getButtonProps({ reminder: { title, active }, dueAt, nextAt }, actions) {
+  if (dueAt !== null) {
+    return { icon: 'alarm-outline', label: `Snooze ${title}`, onPress: actions.snoozeReminder };
+  }
+  if (nextAt === null) return null;
+  return active
+    ? { icon: 'pause-outline', label: `Pause ${title}`, onPress: actions.pauseReminder }
+    : { icon: 'play-outline', label: `Resume ${title}`, onPress: actions.resumeReminder };
+}
+
+/** A `ReminderStatus` that can be ticked and opened, and snoozed, paused or resumed. */
+const ReminderRow = ({ status }) => {
+  const formatter = useFormatter();
+  const { openRecordEditor } = useAppNavigation();
+  const actions = useReminderActions(status);
+  const { reminder, dueAt, nextAt } = status;
+  const { id, title, fireAt, repeat, active, doneUntil } = reminder;
+  const isDone = !repeat && doneUntil >= fireAt;
+  const isAwaitingPhone = useIsAwaitingPhone('reminders', reminder) && active && nextAt !== null;
+  const snoozedUntil = useSelector((state) => {
+    const snooze = selectSnooze(state, 'reminders', reminder);
+    return snooze?.occurrenceAt === dueAt && snooze.fireAt;
+  });
+  const buttonProps = getButtonProps(status, actions);
+
+  return (
+    <CheckRow
+      title={title}
+      isChecked={isDone}
+      details={listDetails(status, { snoozedUntil, isAwaitingPhone }, formatter)}
+      onToggle={isDone ? actions.reopenReminder : actions.completeReminder}
+      onOpen={() => openRecordEditor({ collection: 'reminders', id })}
+    >
+      {buttonProps && <IconButton {...buttonProps} />}
+    </CheckRow>
+  );
+};
+
+export default memo(ReminderRow);
