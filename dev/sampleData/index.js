@@ -1,6 +1,7 @@
 export { createSampleAccounts } from './createSampleAccounts.js';
 export { createSampleLists } from './createSampleLists.js';
 export { createSampleReminders } from './createSampleReminders.js';
+export { createSampleRoutines } from './createSampleRoutines.js';
 export { createSampleWeek } from './createSampleWeek.js';
 export { ACCOUNT_SIZES, generateAccount } from './generateAccount.js';
 export { SAMPLE_EMAILS, SAMPLE_FEED_EMAIL } from './sampleEmails.js';

@@ -8,6 +8,7 @@ import {
   createSampleAccounts,
   createSampleLists,
   createSampleReminders,
+  createSampleRoutines,
   createSampleWeek,
   SAMPLE_EMAILS,
   SAMPLE_FEED_EMAIL,
@@ -71,6 +72,7 @@ export async function seedTestLogin(ports) {
     records: [
       ...createSampleWeek(clock),
       ...createSampleLists(clock),
+      ...createSampleRoutines(clock),
       ...createSampleReminders(clock),
     ],
     plan: createActivePlan(),

@@ -2,6 +2,7 @@ import { alarmsManifest } from './screens/alarms/manifest.js';
 import { calendarManifest } from './screens/calendar/manifest.js';
 import { mailManifest } from './screens/mail/manifest.js';
 import { remindersManifest } from './screens/reminders/manifest.js';
+import { routinesManifest } from './screens/routines/manifest.js';
 import { tasksManifest } from './screens/tasks/manifest.js';
 
 /** @type {import('./context/ToolsContext.js').ToolManifest[]} Every tool, in default order. */
@@ -11,4 +12,5 @@ export const TOOLS = [
   tasksManifest,
   remindersManifest,
   alarmsManifest,
+  routinesManifest,
 ];
