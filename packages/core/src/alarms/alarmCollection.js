@@ -53,5 +53,10 @@ export const alarmCollection = defineCollection({
   },
   mergeGroups: [['time', 'weekdays', 'ringAt']],
   itemListFields: ['exceptions'],
-  trash: { noun: 'alarm', icon: 'alarm-outline', titleField: 'label' },
+  trash: {
+    noun: 'alarm',
+    icon: 'alarm-outline',
+    titleField: 'label',
+    formatUntitled: ({ time }, { formatTimeOfDay }) => `${formatTimeOfDay(time)} alarm`,
+  },
 });

@@ -1,2 +1,3 @@
 export * from './alarmCollection.js';
 export * from './alarmTimes.js';
+export * from './formatRingDelay.js';

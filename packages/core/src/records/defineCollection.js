@@ -19,6 +19,8 @@ export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
  * @property {string} noun What users call a record. Its plural adds an "s".
  * @property {string} icon An Ionicons name.
  * @property {string} titleField
+ * @property {(record: object, formatter: object) => string} [formatUntitled] Names a record whose
+ *   `titleField` is empty.
  * @property {Record<string, string>} [parentFields] For each field that holds a parent's id, the
  *   parent's collection; the nearest parent first.
  * @property {(record: object) => boolean} [isHidden] Whether a deletion is only bookkeeping.

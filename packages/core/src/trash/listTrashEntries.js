@@ -8,7 +8,8 @@ import { getDeletedAt } from './deletionTimes.js';
 /**
  * @typedef {object} TrashEntry
  * @property {string} key
- * @property {string} collection Of the record after which the entry is named.
+ * @property {string} collection Of `record`.
+ * @property {object} record The record after which the entry is named.
  * @property {string} title
  * @property {number} deletedAt
  * @property {Deletion[]} deletions What restoring it restores. An entry of siblings is named after
@@ -65,7 +66,7 @@ function assignSiblingOwners(nodes, findRecord) {
 
 function createEntry({ key, deletion: { collection, record }, deletedAt }) {
   const title = record[COLLECTIONS[collection].trash.titleField];
-  return { key, collection, title, deletedAt, deletions: [], descendants: [] };
+  return { key, collection, record, title, deletedAt, deletions: [], descendants: [] };
 }
 
 /**

@@ -33,8 +33,8 @@ const TrashRow = ({ entry }) => {
   const dispatch = useReportingDispatch();
   const formatter = useFormatter();
   const { nowMs } = useSelector(selectClock);
-  const { noun, icon } = COLLECTIONS[entry.collection].trash;
-  const title = entry.title || `Untitled ${noun}`;
+  const { noun, icon, formatUntitled } = COLLECTIONS[entry.collection].trash;
+  const title = entry.title || (formatUntitled?.(entry.record, formatter) ?? `Untitled ${noun}`);
   const timeText = formatter.formatInstant(Math.min(entry.deletedAt, nowMs));
   const dayCount = countRemainingDays(entry.deletedAt, nowMs);
 
