@@ -48,5 +48,6 @@ export { ignoreDoublePress } from './src/buttons/ignoreDoublePress.js';
 export { useIsWideLayout } from './src/layout/useIsWideLayout.js';
 export { OverlaysHiddenContext } from './src/modals/Overlay.js';
 export { useEscapeKey } from './src/modals/useEscapeKey';
+export { usePaneFocus } from './src/modals/usePaneFocus';
 export { FormatterContext, useFormatter } from './src/theme/FormatterContext.js';
 export { createStylesHook, ThemeProvider, useColours } from './src/theme/ThemeProvider.js';

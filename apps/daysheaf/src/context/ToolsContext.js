@@ -29,6 +29,8 @@ import { createContext, useContext } from 'react';
  * @property {() => string | null} useSummary The status line of the tool's tile on Today.
  * @property {(state: object) => number} [selectUnreadCount] The badge of its tab.
  * @property {Function} [Background] Mounted on every screen while the user has a plan.
+ * @property {Function} [Gate] Wraps the whole app, which it receives as `children`, outside the
+ *   lock, the plan guard and navigation. It must not be lazy.
  * @property {() => Promise<Function>} [loadBackgroundThunk] Loads a thunk that a phone's periodic
  *   task dispatches after its pull, with no screen mounted.
  * @property {RecordType[]} [recordTypes]

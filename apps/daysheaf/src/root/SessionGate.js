@@ -8,9 +8,11 @@ import { Button, StatusMessage } from '@daysheaf/ui';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useTools } from '../context/ToolsContext.js';
 import RootNavigator from '../navigation/RootNavigator.js';
 import AppLock from '../screens/lock/AppLock.js';
 import { describeFailure } from '../shared/describeFailure.js';
+import ErrorBoundary from '../shared/ErrorBoundary.js';
 import { preloadLazyModules } from '../shared/lazyModules.js';
 
 // Lets the first screen paint. A hidden browser tab runs timers but no animation frames.
@@ -19,6 +21,7 @@ const BACKGROUND_WORK_DELAY_MS = 100;
 /** Shows the app once the stored session is read, then starts sync and preloading. */
 const SessionGate = () => {
   const dispatch = useDispatch();
+  const tools = useTools();
   const { status, failureReason } = useSelector(selectSession);
   const isRestoring = status === 'restoring';
   const isReady = !isRestoring && status !== 'failed';
@@ -51,10 +54,13 @@ const SessionGate = () => {
       </StatusMessage>
     );
   }
-  return (
-    <AppLock>
-      <RootNavigator />
-    </AppLock>
+  return tools.reduce(
+    (children, { Gate }) => (Gate ? <Gate>{children}</Gate> : children),
+    <ErrorBoundary>
+      <AppLock>
+        <RootNavigator />
+      </AppLock>
+    </ErrorBoundary>,
   );
 };
 

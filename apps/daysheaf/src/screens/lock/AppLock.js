@@ -1,11 +1,10 @@
 import { LOCK_TIMEOUT_MS } from '@daysheaf/config';
 import { selectProfile, selectSession } from '@daysheaf/store';
-import { hideToast, OverlaysHiddenContext } from '@daysheaf/ui';
 import { useEffect, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppLockContext } from '../../context/AppLockContext.js';
 import { useServices } from '../../context/ServicesContext.js';
+import HideableLayer from '../../shared/HideableLayer.js';
 import LockScreen from './LockScreen.js';
 
 const selectIsLockRequested = (state) =>
@@ -41,12 +40,6 @@ const AppLock = ({ children }) => {
     });
   }, [appLifecycle, clock, localAuthentication]);
 
-  useEffect(() => {
-    if (!isLocked) return;
-    hideToast();
-    Keyboard.dismiss();
-  }, [isLocked]);
-
   const appLock = useMemo(
     () => ({ isSupported, isEnabled, lockApp: () => setIsLocked(true) }),
     [isSupported, isEnabled],
@@ -54,14 +47,10 @@ const AppLock = ({ children }) => {
 
   return (
     <AppLockContext value={appLock}>
-      <View aria-hidden={isLocked} style={isLocked ? styles.hidden : styles.visible}>
-        <OverlaysHiddenContext value={isLocked}>{children}</OverlaysHiddenContext>
-      </View>
+      <HideableLayer isHidden={isLocked}>{children}</HideableLayer>
       {isLocked && isSupported && <LockScreen onUnlock={() => setIsLocked(false)} />}
     </AppLockContext>
   );
 };
-
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });
 
 export default AppLock;

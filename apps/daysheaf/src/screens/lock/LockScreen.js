@@ -1,5 +1,6 @@
 import { Button, FlowPage, Notice, Stack } from '@daysheaf/ui';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { PromptDeferredContext } from '../../context/PromptDeferredContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAsyncAction } from '../../shared/useAsyncAction.js';
 import { useSignOut } from '../../shared/useSignOut.js';
@@ -9,6 +10,8 @@ const LockScreen = ({ onUnlock }) => {
   const { runAction, pendingName, failure } = useAsyncAction();
   const { requestSignOut, signOutDialog } = useSignOut();
   const [wasRefused, setWasRefused] = useState(false);
+  const isPromptDeferred = useContext(PromptDeferredContext);
+  const hasPromptedRef = useRef(false);
 
   const requestUnlock = () =>
     runAction('unlock', async () => {
@@ -19,8 +22,10 @@ const LockScreen = ({ onUnlock }) => {
 
   const requestFirstUnlock = useEffectEvent(requestUnlock);
   useEffect(() => {
+    if (isPromptDeferred || hasPromptedRef.current) return;
+    hasPromptedRef.current = true;
     requestFirstUnlock();
-  }, []);
+  }, [isPromptDeferred]);
 
   return (
     <FlowPage
