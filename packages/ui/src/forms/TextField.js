@@ -4,17 +4,20 @@ import { TextInput } from 'react-native-paper';
 import { getFontFamily } from '../theme/ThemeProvider.js';
 import FormField from './FormField.js';
 
-/** A labelled text input. With `isLabelHidden`, `label` is only its accessible name. */
-const TextField = ({ label, isLabelHidden = false, error, style, ...inputProps }) => (
+/**
+ * A labelled text input. With `isLabelHidden`, `label` is only its accessible name. `isLarge` is
+ * for a form's one main value.
+ */
+const TextField = ({ label, isLabelHidden = false, isLarge, error, style, ...inputProps }) => (
   <FormField label={isLabelHidden ? undefined : label} error={error} style={style}>
     <TextInput
       mode="outlined"
       aria-label={label}
       aria-invalid={Boolean(error)}
       error={Boolean(error)}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isLarge ? 1.2 : 2}
       outlineStyle={styles.outline}
-      style={!inputProps.multiline && styles.singleLine}
+      style={[!inputProps.multiline && styles.singleLine, isLarge && styles.large]}
       contentStyle={[styles.content, inputProps.multiline && styles.multiline]}
       {...inputProps}
     />
@@ -25,6 +28,7 @@ const styles = StyleSheet.create({
   outline: { borderRadius: RADII.card },
   content: { fontFamily: getFontFamily('regular'), letterSpacing: 0, minWidth: 0 },
   singleLine: { height: 48 },
+  large: { height: 72, fontSize: 40, textAlign: 'center' },
   multiline: { minHeight: 120, paddingTop: SPACING.ms, paddingBottom: SPACING.ms },
 });
 

@@ -1,0 +1,26 @@
+import { getAlarmSound } from '@daysheaf/core';
+import { selectNotificationStatus } from '@daysheaf/store';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useServices } from '../../../context/ServicesContext.js';
+
+/**
+ * Loops an alarm's sound, unless the phone's notifications play it.
+ * @param {{sound: string}} alarm
+ * @returns {{isBlocked: boolean, retryPlayback: () => void}} A browser blocks audio until a press
+ *   or key, whose handler calls `retryPlayback`.
+ */
+export function useRingSound(alarm) {
+  const { notifier, soundPlayer } = useServices();
+  const permission = useSelector((state) => selectNotificationStatus(state).permission);
+  const [isBlocked, setIsBlocked] = useState(false);
+  const shouldPlay = (notifier.isInPage || permission !== 'granted') && !isBlocked;
+  const soundId = getAlarmSound(alarm).id;
+
+  useEffect(() => {
+    if (!shouldPlay) return undefined;
+    return soundPlayer.play(soundId, { isLooping: true, onBlocked: () => setIsBlocked(true) });
+  }, [soundPlayer, soundId, shouldPlay]);
+
+  return { isBlocked, retryPlayback: () => setIsBlocked(false) };
+}
