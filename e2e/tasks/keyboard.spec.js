@@ -42,7 +42,7 @@ test('the keyboard alone adds, edits, completes and reopens a task', async ({
   await tabTo(getTextbox(editor, 'Title'), 'Shift+Tab');
   await keyboard.press('ControlOrMeta+A');
   await keyboard.type('Call the branch\n');
-  await expectTaskRow(page, 'Call the branch, Today, 11:00 AM, High');
+  await expectTaskRow(page, 'Call the branch, Today, 11:00 AM, Reminder set, High');
   await expect(getButton(page, /^Open Call the branch/)).toBeFocused();
 
   await keyboard.press('Shift+Tab');

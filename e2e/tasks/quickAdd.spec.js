@@ -34,7 +34,7 @@ test('recognised parts show as chips and become fields', async ({ page }) => {
 
   await page.keyboard.type('Call Sam Friday 3pm p2\nSend report in 3 days\n');
   await page.keyboard.type('Check 3rd floor printer\n');
-  await expectTaskRow(page, 'Call Sam, Fri, Oct 23, 3:00 PM, Medium');
+  await expectTaskRow(page, 'Call Sam, Fri, Oct 23, 3:00 PM, Reminder set, Medium');
   await expectTaskRow(page, 'Send report, Fri, Oct 23');
   await expectTaskRow(page, 'Check 3rd floor printer');
 });

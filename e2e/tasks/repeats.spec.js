@@ -32,14 +32,17 @@ test('completing opens the next occurrence; Undo and unticking reverse both', as
   openTasks,
 }) => {
   await openTasks(SAMPLE_LISTS);
-  const openRow = `${TIMESHEET}, Today, 4:00 PM, Every week on Tuesday, Office`;
+  const openRow = `${TIMESHEET}, Today, 4:00 PM, Reminder set, Every week on Tuesday, Office`;
   await getCheckbox(page, TIMESHEET).click();
   await undoChange(page, `Completed “${TIMESHEET}”. Next: Tue, Oct 27, 4:00 PM`);
   await expectTaskRow(page, openRow);
 
   await getCheckbox(page, TIMESHEET).click();
   await expectSections(page, ['Upcoming, 3', 'No date, 1', 'Done, 1']);
-  await expectTaskRow(page, `${TIMESHEET}, Tue, Oct 27, 4:00 PM, Every week on Tuesday, Office`);
+  await expectTaskRow(
+    page,
+    `${TIMESHEET}, Tue, Oct 27, 4:00 PM, Reminder set, Every week on Tuesday, Office`,
+  );
   await getTick(page, TIMESHEET, true).click();
   await expectSections(page, ['Today, 1', 'Upcoming, 2', 'No date, 1']);
   await expectTaskRow(page, openRow);

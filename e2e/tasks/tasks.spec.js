@@ -65,7 +65,9 @@ test('the editor names invalid fields, keeps the text and then saves', async ({ 
   await getRadio(editor, 'High').click();
   await getTextbox(editor, 'Notes').fill('Two are in the car.');
   await saveEditor(editor);
-  await expect(getButton(page, /^Open <b>.*🌾, Today, 2:30\sPM, High, Notes$/)).toBeVisible();
+  await expect(
+    getButton(page, /^Open <b>.*🌾, Today, 2:30\sPM, Reminder set, High, Notes$/),
+  ).toBeVisible();
 });
 
 test('unsaved text survives a reload, and Escape asks before discarding it', async ({ page }) => {

@@ -5,7 +5,15 @@ import { getDueParts, resolveDueAt } from './dueDates.js';
 import { createDueChanges } from './planTaskEdits.js';
 import { findNextOccurrence, shiftOccurrenceIndex } from './taskRepeats.js';
 
-const COPIED_FIELD_NAMES = ['title', 'priority', 'listId', 'tags', 'durationMinutes'];
+const COPIED_FIELD_NAMES = [
+  'title',
+  'priority',
+  'listId',
+  'tags',
+  'durationMinutes',
+  'reminderMinutes',
+  'reminderTime',
+];
 const OPEN_FIELDS = { done: false, doneAt: null };
 // A deleted completion that is not done was withdrawn, so Trash does not list it.
 const WITHDRAWN_FIELDS = { ...OPEN_FIELDS, deleted: true };

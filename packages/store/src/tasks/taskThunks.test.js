@@ -148,7 +148,14 @@ describe('subtasks', () => {
 });
 
 describe('a repeating task', () => {
-  const FIELDS = { priority: 2, listId: 'home', tags: createTags(['garden']), durationMinutes: 5 };
+  const FIELDS = {
+    priority: 2,
+    listId: 'home',
+    tags: createTags(['garden']),
+    durationMinutes: 5,
+    reminderMinutes: 15,
+    reminderTime: '08:00',
+  };
   let id;
   let completionId;
 

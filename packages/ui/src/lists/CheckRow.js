@@ -18,7 +18,8 @@ function getMarkProps(isChecked, isSelected) {
 /**
  * An item that can be ticked, opened and selected.
  * @param {object} props `title`, `isChecked`, `onToggle`, `onOpen`, and:
- * @param {{label: string, icon?: string, colour?: string, tone?: string}[]} props.details
+ * @param {{label: string, icon?: string, colour?: string, tone?: string,
+ *   isLabelHidden?: boolean}[]} props.details A hidden label is only part of the accessible name.
  * @param {boolean} [props.isSelected] Unless it is undefined, any press calls `onSelect`.
  * @param {() => void} [props.onSelect] Also called by a long press.
  * @param {import('react').ReactNode} [props.children] Trailing controls.
@@ -53,13 +54,15 @@ const CheckRow = (props) => {
         </Text>
         {details.length > 0 && (
           <View style={styles.details}>
-            {details.map(({ icon, colour, label, tone = 'textMuted' }, index) => (
+            {details.map(({ icon, colour, label, tone = 'textMuted', isLabelHidden }, index) => (
               <View key={index} style={styles.detail}>
                 {icon && <Icon name={icon} size={14} tone={tone} />}
                 {colour && <ColourDot colour={colour} size={10} />}
-                <Text variant="small" tone={tone} numberOfLines={1} style={styles.detailText}>
-                  {label}
-                </Text>
+                {!isLabelHidden && (
+                  <Text variant="small" tone={tone} numberOfLines={1} style={styles.detailText}>
+                    {label}
+                  </Text>
+                )}
               </View>
             ))}
           </View>

@@ -1,5 +1,5 @@
-import { describeRepeat, formatDuration } from '@daysheaf/core';
-import { selectLiveRecord } from '@daysheaf/store';
+import { describeRepeat, formatDuration, getTaskReminderTime } from '@daysheaf/core';
+import { selectClock, selectLiveRecord } from '@daysheaf/store';
 import { CheckRow, useFormatter } from '@daysheaf/ui';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
@@ -9,7 +9,7 @@ import { describeDueAt, getSubtaskProgress } from './taskTexts.js';
 import { useSubtasks } from './useSubtasks.js';
 import { useTaskActions } from './useTaskActions.js';
 
-function listDetails(task, { isOverdue, subtasks, parentTitle, list }, formatter) {
+function listDetails(task, { isOverdue, hasReminder, subtasks, parentTitle, list }, formatter) {
   const { dueAt, repeat, priority, durationMinutes, tags, notes, done } = task;
   return [
     dueAt && {
@@ -17,6 +17,7 @@ function listDetails(task, { isOverdue, subtasks, parentTitle, list }, formatter
       icon: 'calendar-clear-outline',
       ...(isOverdue && { icon: 'alert-circle-outline', tone: 'error' }),
     },
+    hasReminder && { icon: 'notifications-outline', label: 'Reminder set', isLabelHidden: true },
     repeat && !done && { icon: 'repeat', label: describeRepeat(repeat) },
     priority > 0 && { icon: 'flag', ...PRIORITIES[priority], ...(done && { tone: 'textMuted' }) },
     subtasks.length > 0 && { icon: 'list', ...getSubtaskProgress(subtasks, formatter) },
@@ -44,12 +45,18 @@ const TaskRow = ({ task, isOverdue, isNested, isInEditor, hidesList, ...rowProps
   const list = useSelector(
     (state) => !isNested && !hidesList && selectLiveRecord(state, 'taskLists', task.listId),
   );
+  const reminderAt = getTaskReminderTime(task, formatter.timeZone);
+  const hasReminder = useSelector((state) => reminderAt > selectClock(state).nowMs);
 
   return (
     <CheckRow
       title={title}
       isChecked={done}
-      details={listDetails(task, { isOverdue, subtasks, parentTitle, list }, formatter)}
+      details={listDetails(
+        task,
+        { isOverdue, hasReminder, subtasks, parentTitle, list },
+        formatter,
+      )}
       onToggle={() => (done ? reopenTasks : completeTasks)([task])}
       onOpen={() => openRecordEditor({ collection: 'tasks', id, isNested: isInEditor })}
       {...rowProps}

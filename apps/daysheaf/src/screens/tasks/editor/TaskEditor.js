@@ -18,6 +18,7 @@ import { convertToOption, describeDueAt, INBOX } from '../taskTexts.js';
 import { useSubtasks } from '../useSubtasks.js';
 import { useTaskActions } from '../useTaskActions.js';
 import DurationField from './DurationField.js';
+import ReminderField from './ReminderField.js';
 import ScheduleFields from './ScheduleFields.js';
 import SubtasksField from './SubtasksField.js';
 import TagsField from './TagsField.js';
@@ -89,6 +90,7 @@ const TaskEditor = ({ record, onClose }) => {
       </FormField>
       {(isTopLevel || subtasks.length > 0) && <SubtasksField form={form} subtasks={subtasks} />}
       <ScheduleFields form={form} canRepeat={isTopLevel || Boolean(record.repeat)} />
+      <ReminderField form={form} record={record} />
       {record && <SkipButton task={record} form={form} />}
       <FormField label="Priority">
         <SegmentedControl

@@ -13,6 +13,11 @@ import { NEW_RECORD_ID } from '../../../context/useAppNavigation.js';
 import { useDraftForm } from '../../../shared/useDraftForm.js';
 import { useFilterFields } from '../useFilterFields.js';
 import {
+  convertToReminderFields,
+  convertToReminderValues,
+  findReminderError,
+} from './reminderValues.js';
+import {
   convertToScheduleFields,
   convertToScheduleValues,
   findScheduleErrors,
@@ -49,6 +54,7 @@ function convertToValues(task, formatter) {
     subtaskTitles: [],
     subtaskText: '',
     ...convertToScheduleValues(task, formatter),
+    ...convertToReminderValues(task, formatter),
   };
 }
 
@@ -62,6 +68,7 @@ function convertToFields(values, task, formatter) {
     tags: listTags(values),
     durationMinutes: parseDuration(duration),
     ...convertToScheduleFields(values, task, formatter),
+    ...convertToReminderFields(values, task),
   };
 }
 
@@ -70,6 +77,7 @@ function validateEdit({ values, fields, changes }, task, formatter) {
   const isDurationUnreadable = values.duration.trim() !== '' && fields.durationMinutes === null;
   const valueErrors = {
     ...findScheduleErrors(values, task, formatter),
+    reminderTime: findReminderError(values),
     tagText: tags,
     duration: isDurationUnreadable ? 'Enter a duration such as 45 min or 1 h 30.' : durationMinutes,
     subtaskText: listSubtaskTitles(values)
@@ -83,7 +91,8 @@ function validateEdit({ values, fields, changes }, task, formatter) {
 /**
  * @param {object | undefined} record
  * @param {() => void} onClose
- * @returns {object} The `form` prop of `RecordForm`. `baseTask` is the version being edited.
+ * @returns {object} The `form` prop of `RecordForm`. `baseTask` is the version being edited, and
+ *   `editedTask` is that version with the inputs applied.
  */
 export function useTaskForm(record, onClose) {
   const dispatch = useDispatch();
@@ -114,5 +123,7 @@ export function useTaskForm(record, onClose) {
     onSave: saveEdit,
     onClose,
   });
-  return { ...form, baseTask: getTask(form.baseRecord) };
+  const baseTask = getTask(form.baseRecord);
+  const editedTask = { ...baseTask, ...convertToFields(form.values, baseTask, formatter) };
+  return { ...form, baseTask, editedTask };
 }
