@@ -1,4 +1,5 @@
 export { createSampleAccounts } from './createSampleAccounts.js';
+export { createSampleAlarms } from './createSampleAlarms.js';
 export { createSampleLists } from './createSampleLists.js';
 export { createSampleReminders } from './createSampleReminders.js';
 export { createSampleRoutines } from './createSampleRoutines.js';

@@ -6,6 +6,7 @@ import { seedAccount } from '../control/seedAccount.js';
 import { getOrigin } from '../ports.js';
 import {
   createSampleAccounts,
+  createSampleAlarms,
   createSampleLists,
   createSampleReminders,
   createSampleRoutines,
@@ -72,6 +73,7 @@ export async function seedTestLogin(ports) {
     records: [
       ...createSampleWeek(clock),
       ...createSampleLists(clock),
+      ...createSampleAlarms(),
       ...createSampleRoutines(clock),
       ...createSampleReminders(clock),
     ],
