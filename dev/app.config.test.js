@@ -14,7 +14,10 @@ test("the configuration has the app's settings, valid asset paths and the port o
   );
   const { name, scheme } = JSON.parse(readText('../apps/daysheaf/app.json')).expo;
   expect(configuration).toMatchObject({ name, scheme, extra: { portOffset: 40 } });
-  expect(existsSync(path.join(__dirname, configuration.icon))).toBe(true);
+  const [, { sounds }] = configuration.plugins.find(([name]) => name === 'expo-notifications');
+  for (const assetPath of [configuration.icon, ...sounds]) {
+    expect(existsSync(path.join(__dirname, assetPath))).toBe(true);
+  }
 });
 
 // Expo accepts no public directory outside the project, so the template is a copy.

@@ -3,6 +3,7 @@ import { requestControl } from '../control/requestControl.js';
 import { TEST_LOGIN_EMAIL } from '../sampleData/index.js';
 import BillingSection from './BillingSection.js';
 import FakesSection from './FakesSection.js';
+import NotificationsSection from './NotificationsSection.js';
 import ProvidersSection from './ProvidersSection.js';
 import SignInSection from './SignInSection.js';
 import { usePolledValue } from './usePolledValue.js';
@@ -31,6 +32,7 @@ export default function Panel({ ports, fakeStates, services }) {
           />
           <BillingSection ports={ports} auth={services.auth} />
           <FakesSection fakeStates={fakeStates} />
+          <NotificationsSection notifier={services.notifier} />
           <ProvidersSection ports={ports} />
         </div>
       )}

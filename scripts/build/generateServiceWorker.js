@@ -19,6 +19,7 @@ export async function generateServiceWorker(webDirectory) {
     navigateFallback: '/index.html',
     // Firebase Hosting serves the sign-in popup under /__/.
     navigateFallbackDenylist: [/^\/__\//],
+    importScripts: ['/notificationClicks.js'],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

@@ -23,6 +23,7 @@ export function registerBrowser(modulePaths) {
         resolveDir: path.dirname(__dirname),
       },
       bundle: true,
+      loader: { '.wav': 'dataurl' },
       globalName: 'window.adapters',
       write: false,
     });
