@@ -1,6 +1,6 @@
 import { UNDO_TIMEOUT_MS } from '@daysheaf/config';
-import { screen } from '@testing-library/react-native';
-import { connectMemoryMailbox } from '../../../dev/fakes/memoryServices.js';
+import { act, screen } from '@testing-library/react-native';
+import { connectMemoryMailbox, createMemoryNotifier } from '../../../dev/fakes/memoryServices.js';
 import {
   advanceTime,
   EMAIL,
@@ -36,4 +36,24 @@ test('a message is read from Today, moved, and found again', async () => {
   await pressControl('button', 'Search');
   await enterText('Search mail', 'invoice');
   expect(screen.getByRole('checkbox', { name: 'Select Invoice' })).toBeOnTheScreen();
+});
+
+test('the background task notifies of mail in the accounts that Settings leaves on', async () => {
+  const notifier = createMemoryNotifier({ clock: { now: () => Date.now() }, isInPage: false });
+  const { backend, backgroundTask } = await renderSubscriberApp({ notifier });
+  const mailboxes = ['Work', 'Home'].map((label) =>
+    connectMemoryMailbox(backend.getAccount(EMAIL), { label }),
+  );
+  await advanceTime();
+  await pressControl('button', 'Menu');
+  await pressControl('button', 'Settings');
+  expect(screen.getByText(/15 minutes late or much later/)).toBeOnTheScreen();
+  await pressControl('switch', 'Mail notifications for Work');
+
+  mailboxes.forEach((mailbox, index) => mailbox.addMessage({ subject: `Invoice ${index}` }));
+  await act(() => backgroundTask.run());
+  expect(notifier.shownRequests).toMatchObject([{ title: 'Ada Sender', body: 'Invoice 1' }]);
+  await act(() => notifier.respond({ action: 'open', request: notifier.shownRequests[0] }));
+  await advanceTime();
+  expect(screen.getByLabelText(/^Message from/)).toBeOnTheScreen();
 });

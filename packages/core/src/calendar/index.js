@@ -7,6 +7,7 @@ export { readOccurrenceFields } from './editing/seriesParts.js';
 export { createStoredFields, formatLocalTime } from './editing/storedFields.js';
 export { getSeriesChanges, shiftRecurrenceId, splitSeries } from './editing/seriesChanges.js';
 export { formatUntil, formatWallTime, moveTimes, readWallTime } from './editing/wallClock.js';
+export { canOverlapRange, getEventBounds } from './eventBounds.js';
 export * from './eventFields.js';
 export * from './eventFieldSchemas.js';
 export {

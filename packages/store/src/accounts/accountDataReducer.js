@@ -12,6 +12,8 @@ const INITIAL_STATE = {
   eventChunks: [],
   /** The months whose chunks are in `eventChunks`. */
   loadedMonths: [],
+  /** The months that event alerts keep in memory, besides those that screens request. */
+  alertMonths: [],
 };
 
 /** Carries the properties of the state that it replaces. */

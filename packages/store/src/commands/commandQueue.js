@@ -12,6 +12,7 @@ import { UNDO_TIMEOUT_MS } from '@daysheaf/config';
  * @property {object} summary What the user entered.
  * @property {'queued' | 'sent' | 'answered' | 'settled' | 'refused'} status A `sent` command may
  *   have been applied. An `answered` one has, but the device's cache does not reflect it yet.
+ * @property {number} [queuedAt] When the user sent or retried a message.
  * @property {number} [heldUntil] When Undo ends.
  * @property {number} [holdMs] How long Undo lasts, if not `UNDO_TIMEOUT_MS`.
  * @property {{provisionalId: string, resultKey: string}} [creates] Until the command is answered,

@@ -81,6 +81,7 @@ export function retryCommand({ id, overwrite }) {
         const { reason, details, ...content } = command;
         const data = overwrite && content.data.base ? { ...content.data, base: {} } : content.data;
         const retry = { ...content, data, id: services.idGenerator.createId(), status: 'queued' };
+        if (retry.queuedAt) retry.queuedAt = services.clock.now();
         return [...commands.filter((other) => other !== command), retry];
       }),
     );

@@ -5,6 +5,8 @@ export {
   loadMessage,
   preloadMessage,
 } from './messageThunks.js';
+export { selectIsMailMuted, setMailMuted } from './notifications/notificationOptions.js';
+export { refreshMailInBackground } from './notifications/refreshMailInBackground.js';
 export {
   selectIsMailOffline,
   selectMailFolders,

@@ -12,6 +12,7 @@ import { startOutboxWork } from './compose/startOutboxWork.js';
 import { PRIORITY } from './Mailbox.js';
 import { createMailThunk } from './MailSession.js';
 import { loadConversation } from './messageThunks.js';
+import { watchMailNotifications } from './notifications/watchMailNotifications.js';
 import { selectSnoozes } from './selectors/snoozeSelectors.js';
 import { fillCache } from './work/fillCache.js';
 import { maintainSummary } from './work/maintainSummary.js';
@@ -112,7 +113,7 @@ function refreshAfterSends(session) {
 
 /**
  * Loads the mail cache, keeps it and the summary current, and sends the outbox. Every tab runs it;
- * only the leading one makes background requests.
+ * only the leading one makes background requests and notifies.
  * @returns {Function} A thunk that returns the function which stops this.
  */
 export function startMailWork() {
@@ -121,6 +122,7 @@ export function startMailWork() {
       maintainSummary(session),
       startLeaderWork(session),
       refreshAfterSends(session),
+      watchMailNotifications(session),
       session.dispatch(startOutboxWork()),
     ]);
   return createMailThunk(start, () => {});

@@ -12,8 +12,9 @@ import UnreadCard from './UnreadCard.js';
 import { MAIL_MESSAGES } from './useOpenMessage.js';
 
 // One chunk holds every screen, because Metro loads what two chunks share before the first paint.
+const importMail = () => import('./lazyComponents.js');
 const createMailComponent = (exportName, options) =>
-  createLazyComponent(() => import('./lazyComponents.js'), { exportName, ...options });
+  createLazyComponent(importMail, { exportName, ...options });
 
 const MailWork = createMailComponent('MailWork', { hasFallback: false });
 
@@ -39,6 +40,7 @@ export const mailManifest = {
   icon: 'mail',
   Screen: createMailComponent('MailScreen'),
   Background: MailBackground,
+  loadBackgroundThunk: async () => (await importMail()).refreshMailInBackground(),
   useSummary: useUnreadText,
   selectUnreadCount,
   recordTypes: [
@@ -54,6 +56,9 @@ export const mailManifest = {
       Editor: createMailComponent('ComposeScreen'),
       isExternal: true,
     },
+  ],
+  notificationSettingsRows: [
+    { id: 'mail', Row: createMailComponent('NotificationRows', { hasFallback: false }) },
   ],
   todayCards: [
     {

@@ -1,5 +1,7 @@
 const isSameText = (left, right) => left.toLowerCase() === right.toLowerCase();
-const getContentKey = ({ title, start, end }) => `${start} ${end} ${title.trim()}`;
+
+/** @type {(event: {title: string, start: string, end: string}) => string} Equal for copies. */
+export const getContentKey = ({ title, start, end }) => `${start} ${end} ${title.trim()}`;
 
 /**
  * Tests whether a device calendar is also a connected account's. iOS names an account by a

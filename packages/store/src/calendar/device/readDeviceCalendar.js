@@ -13,8 +13,9 @@ const keepIfEqual = (oldValue, value) => (isEqual(oldValue, value) ? oldValue : 
 async function readMonths(deviceCalendar, state, { isRefresh, extraMonths }) {
   const known = state.deviceCalendar;
   const todayMonths = listRangeMonths(selectTodayRange(state));
+  const keptMonths = [...selectRequestedMonths(state), ...state.accountData.alertMonths];
   const eventsByMonth = {};
-  for (const month of new Set([...todayMonths, ...selectRequestedMonths(state), ...extraMonths])) {
+  for (const month of new Set([...todayMonths, ...keptMonths, ...extraMonths])) {
     const events = known.eventsByMonth[month];
     eventsByMonth[month] =
       events && !isRefresh ? events : keepIfEqual(events, await deviceCalendar.listEvents(month));

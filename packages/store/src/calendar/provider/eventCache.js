@@ -73,7 +73,8 @@ function listMonthsInUse(state, commands) {
     .filter((command) => hasCalendarEffect(command) && command.data.target)
     .map(({ data }) => data.target.start.slice(0, 7));
   const months = targetMonths.length > 0 ? addAdjacentMonths(todayMonths) : todayMonths;
-  return [...new Set([...months, ...targetMonths, ...selectRequestedMonths(state)])].sort();
+  const keptMonths = [...selectRequestedMonths(state), ...state.accountData.alertMonths];
+  return [...new Set([...months, ...targetMonths, ...keptMonths])].sort();
 }
 
 /**

@@ -76,7 +76,8 @@ function applyCalendarCommands(chunks, commands, options) {
   return [...remainingChunks, { calendarId, month: null, events }];
 }
 
-const selectChunks = createSelector(
+/** @type {(state: object) => object[]} The loaded chunks, with commands applied. */
+export const selectProviderChunks = createSelector(
   [
     (state) => state.accountData.eventChunks,
     (state) => state.accountData.loadedMonths,
@@ -114,7 +115,7 @@ const getSortedOccurrences = weakMapMemoize(({ events, calendarId }, timeZone) =
 
 /** @type {(state: object) => (range: object) => object} Each chunk is sorted once. */
 export const selectProviderReader = createSelector(
-  [selectChunks, selectProviderCalendars],
+  [selectProviderChunks, selectProviderCalendars],
   (chunks, calendars) => (range) => {
     const visibleIds = new Set(calendars.filter(({ visible }) => visible).map(({ id }) => id));
     const months = [null, ...listRangeMonths(range)];
@@ -139,7 +140,7 @@ export const selectProviderReader = createSelector(
  * @type {(state: object) => (reference: {calendarId: string, eventId: string}) => object[]}
  */
 export const selectInstanceReader = createSelector(
-  [selectChunks, selectCommands],
+  [selectProviderChunks, selectCommands],
   (chunks, commands) => (reference) => {
     const eventId = resolveId(commands, reference.eventId);
     return chunks

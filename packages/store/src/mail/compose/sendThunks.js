@@ -96,6 +96,7 @@ export function sendDraft(id, { holdMs = MAIL.undoSendMs } = {}) {
             summary: { draftId: id },
             timeoutMs: MAIL.sendTimeoutMs,
             status: 'queued',
+            queuedAt: services.clock.now(),
             ...(holdMs > 0 && { holdMs, heldUntil: services.clock.now() + holdMs }),
           },
         };

@@ -1,3 +1,6 @@
+import { eventSource } from './eventSource.js';
+import { mailOutboxSource } from './mailOutboxSource.js';
+import { mailSnoozeSource } from './mailSnoozeSource.js';
 import { reminderSource } from './reminderSource.js';
 import { taskSource } from './taskSource.js';
 
@@ -23,4 +26,10 @@ import { taskSource } from './taskSource.js';
  */
 
 /** @type {NotificationSource[]} */
-export const SOURCES = [reminderSource, taskSource];
+export const SOURCES = [
+  reminderSource,
+  taskSource,
+  eventSource,
+  mailSnoozeSource,
+  mailOutboxSource,
+];

@@ -11,7 +11,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { getMailbox } from '../mailboxes.js';
 import { pickActions } from './createMessageActions.js';
-import SnoozeTimeForm from './SnoozeTimeForm.js';
+import SnoozeSheet from './SnoozeSheet.js';
 
 const DESTINATION_IDS = ['inbox', 'archive', 'junk', 'trash'];
 const SNOOZE_PRESETS = {
@@ -59,11 +59,7 @@ const ActionSheet = ({ name, messages, actions, onChange, onClose }) => {
       description: formatInstant(untilMs),
       onPress: () => snoozeUntil(untilMs),
     }));
-    return (
-      <ChoiceSheet title="Snooze until" choices={choices} onClose={onClose}>
-        <SnoozeTimeForm onSubmit={snoozeUntil} />
-      </ChoiceSheet>
-    );
+    return <SnoozeSheet choices={choices} onSubmit={snoozeUntil} onClose={onClose} />;
   }
   const choices = pickActions(actions, ['read', 'flag', 'snooze', 'unsnooze', 'move', 'junk']);
   return <ChoiceSheet title="More actions" choices={choices} onClose={onClose} />;

@@ -1,6 +1,7 @@
 import { getInstantMs, parseTimeOfDay, shiftDate } from '@daysheaf/core';
 import {
   Button,
+  ChoiceSheet,
   DateRow,
   INVALID_TIME_MESSAGE,
   ListGroup,
@@ -11,8 +12,11 @@ import {
 import { useState } from 'react';
 import { useServices } from '../../../context/ServicesContext.js';
 
-/** Asks for a date and a time, and passes that instant to `onSubmit` if it is in the future. */
-const SnoozeTimeForm = ({ onSubmit }) => {
+/**
+ * Offers `choices`, or passes a typed future instant to `onSubmit`. It holds the typed values above
+ * the sheet, whose content unmounts behind the app lock and a ringing alarm.
+ */
+const SnoozeSheet = ({ choices, onSubmit, onClose }) => {
   const { clock } = useServices();
   const { today, timeZone, formatDate, formatTimeOfDay } = useFormatter();
   const [date, setDate] = useState(shiftDate(today, { days: 1 }));
@@ -27,26 +31,28 @@ const SnoozeTimeForm = ({ onSubmit }) => {
     else onSubmit(untilMs);
   };
   return (
-    <Stack gap="ms">
-      <ListGroup title="Another date">
-        <DateRow
-          icon="calendar-outline"
-          label="Date"
-          value={date}
-          valueText={formatDate(date, 'long')}
-          onChange={setDate}
+    <ChoiceSheet title="Snooze until" choices={choices} onClose={onClose}>
+      <Stack gap="ms">
+        <ListGroup title="Another date">
+          <DateRow
+            icon="calendar-outline"
+            label="Date"
+            value={date}
+            valueText={formatDate(date, 'long')}
+            onChange={setDate}
+          />
+        </ListGroup>
+        <TimeField
+          label="Time"
+          value={timeText}
+          error={error}
+          onChangeText={setTimeText}
+          onSubmitEditing={submitTime}
         />
-      </ListGroup>
-      <TimeField
-        label="Time"
-        value={timeText}
-        error={error}
-        onChangeText={setTimeText}
-        onSubmitEditing={submitTime}
-      />
-      <Button label="Snooze" onPress={submitTime} />
-    </Stack>
+        <Button label="Snooze" onPress={submitTime} />
+      </Stack>
+    </ChoiceSheet>
   );
 };
 
-export default SnoozeTimeForm;
+export default SnoozeSheet;
