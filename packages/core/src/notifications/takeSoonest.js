@@ -8,7 +8,7 @@ const createFiring = (schedule, fireAt) => ({ schedule, occurrenceAt: fireAt, fi
 
 /**
  * Merges schedules into their soonest firings. Past the horizon, only a schedule's first counts.
- * @param {{id: string, findNext: (afterMs: number) => number | null}[]} schedules
+ * @param {{id: string, findNext: (afterMs: number) => number | null, horizonMs?: number}[]} schedules
  * @param {{nowMs: number, count: number}} options
  * @returns {{firings: import('./requests.js').Firing[], firstOmittedAt: number}} `firstOmittedAt`
  *   is `Infinity` when every occurrence is included.
@@ -27,7 +27,7 @@ export function takeSoonest(schedules, { nowMs, count }) {
     const firing = queue.shift();
     firings.push(firing);
     const nextAt = firing.schedule.findNext(firing.fireAt);
-    if (nextAt > nowMs + NOTIFICATIONS.horizonMs) {
+    if (nextAt > nowMs + (firing.schedule.horizonMs ?? NOTIFICATIONS.horizonMs)) {
       firstOmittedAt = Math.min(firstOmittedAt, nextAt);
     } else if (nextAt !== null) {
       const next = createFiring(firing.schedule, nextAt);
