@@ -8,7 +8,12 @@ const reconcilers = new WeakMap();
 export class Reconciler {
   #services;
   #requestsById = null;
+  // After a failed call, the notifier can list a request that will not fire, or a former version.
+  #unconfirmedIds = new Set();
   #isFirstPlan = true;
+
+  /** The permission at the last plan. */
+  permission = null;
 
   /** Held while a plan is made and applied, so that an older plan never finishes last. */
   mutex = new Mutex();
@@ -48,11 +53,11 @@ export class Reconciler {
     const ids = new Set(requests.map(({ id }) => id));
     const mustScheduleAll = this.#isFirstPlan && this.#services.notifier.listsLostRequests;
     this.#isFirstPlan = false;
+    const isPending = (request) =>
+      !this.#unconfirmedIds.has(request.id) && isEqual(request, this.#requestsById.get(request.id));
     return this.change({
       cancelled: pendingRequests.filter((request) => !ids.has(request.id) && !shouldKeep(request)),
-      scheduled: requests.filter(
-        (request) => mustScheduleAll || !isEqual(request, this.#requestsById.get(request.id)),
-      ),
+      scheduled: requests.filter((request) => mustScheduleAll || !isPending(request)),
     });
   }
 
@@ -70,11 +75,11 @@ export class Reconciler {
       await notifier.cancel(id).then(() => this.#requestsById.delete(id), addError);
     }
     for (const request of scheduled) {
-      // Until the call succeeds, the notifier can hold a former version under this id.
-      this.#requestsById.set(request.id, { ...request, isUnconfirmed: true });
+      this.#requestsById.set(request.id, request);
+      this.#unconfirmedIds.add(request.id);
       await notifier
         .schedule(request)
-        .then(() => this.#requestsById.set(request.id, request), addError);
+        .then(() => this.#unconfirmedIds.delete(request.id), addError);
     }
     if (errors.length > 0) {
       logger.warn('notifications.changeFailed', errors[0], { errorCount: errors.length });

@@ -113,6 +113,7 @@ export function answerNotification({ action, request }) {
       ]),
     );
     await dispatch(reconcileNotifications());
-    if (action === 'done' && !services.notifier.isInPage) await dispatch(syncInBackground());
+    if (action !== 'done' || services.notifier.isInPage) return;
+    await dispatch(syncInBackground(() => dispatch(reconcileNotifications())));
   };
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@daysheaf/config';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@daysheaf/config';
 import { createRequest, planNotifications } from '@daysheaf/core/notifications';
 import { selectIsFullyLoaded } from '../../records/recordSelectors.js';
 import { selectSession } from '../../session/sessionSlice.js';
@@ -13,12 +13,22 @@ import { removeExpiredValues } from './removeExpiredValues.js';
 // Android can deliver a request this late, and cancelling it meanwhile would lose it.
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
+function isUnansweredSince({ id }, timeMs, { alarms, alarmAnswers }) {
+  const isAnswered = alarmAnswers[id]?.answeredAt >= timeMs;
+  return !isAnswered && alarms.some((alarm) => alarm.enabled && alarm.id === id);
+}
+
 function mayBeInDelivery({ kind, scheduleId, trigger, data }, input) {
   const ageMs = input.nowMs - trigger?.fireAt;
   if (!(ageMs >= 0 && ageMs < MAX_DELIVERY_DELAY_MS)) return false;
   if (kind !== 'alarm') return input.isOpen(scheduleId, data.occurrenceAt);
-  const isAnswered = input.alarmAnswers[data.alarm.id]?.answeredAt >= trigger.fireAt;
-  return !isAnswered && input.alarms.some(({ id, enabled }) => enabled && id === data.alarm.id);
+  return isUnansweredSince(data.alarm, trigger.fireAt, input);
+}
+
+// If storage refused the answer, the pending request is the only record of a snooze.
+function isUnstoredSnooze({ trigger, data: { alarm, snoozeCount, followedRingAt } }, input) {
+  if (!snoozeCount || followedRingAt || trigger.fireAt <= input.nowMs) return false;
+  return isUnansweredSince(alarm, trigger.fireAt - alarm.snoozeMin * MINUTE_MS - SECOND_MS, input);
 }
 
 // A phone has one instance, which also notifies when no sync runs.
@@ -43,8 +53,9 @@ function applyCurrentPlan(reconciler) {
     const state = getState();
     const input = readPlannerInput(state, services);
     const requests = planNotifications(input);
-    const isApplied = await reconciler.applyPlan(requests, (request) =>
-      mayBeInDelivery(request, input),
+    const isApplied = await reconciler.applyPlan(
+      requests,
+      (request) => mayBeInDelivery(request, input) || isUnstoredSnooze(request, input),
     );
     if (selectSession(getState()).user !== selectSession(state).user) return;
     dispatch(
@@ -78,7 +89,10 @@ export function reconcileNotifications({ rereadsDevice = false } = {}) {
       await reconciler.mutex.runExclusive(async () => {
         // Without the user's records, the pending requests are the best plan that there is.
         if (['restoring', 'failed'].includes(selectSession(getState()).status)) return;
-        if (rereadsDevice) reconciler.forgetRequests();
+        // A system can ignore the requests of an app without permission.
+        const { permission } = selectNotificationStatus(getState());
+        if (rereadsDevice || permission !== reconciler.permission) reconciler.forgetRequests();
+        reconciler.permission = permission;
         if (!isNotifying(getState(), services)) await reconciler.applyPlan([], () => false);
         else if (preparedReplica === runtime.replica) await dispatch(applyCurrentPlan(reconciler));
       });

@@ -50,6 +50,8 @@ export function refreshInBackground(thunkLoaders) {
       await dispatch(reconcileNotifications({ rereadsDevice: true }));
       const sources = listEnabledSources(getState()).filter(({ refresh }) => refresh);
       const refreshes = [
+        // This pushes the plan's acknowledgement.
+        dispatch(syncNow()),
         ...sources.map(async ({ refresh }) => dispatch(refresh())),
         ...thunkLoaders.map(async (loadThunk) => dispatch(await loadThunk())),
       ];

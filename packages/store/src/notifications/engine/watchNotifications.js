@@ -39,6 +39,7 @@ export function watchNotifications() {
     const { appLifecycle, clock, logger, notifier } = services;
     let reconcileTimer = null;
     let tickTimer = null;
+    let areTimersStopped = false;
     let { user } = selectSession(getState());
     const updateClock = () => dispatch(clockTicked(readClock(services)));
 
@@ -49,7 +50,8 @@ export function watchNotifications() {
     }
 
     function handleChange() {
-      reconcileTimer ??= setTimeout(reconcile, RECONCILE_DELAY_MS);
+      if (areTimersStopped) reconcile();
+      else reconcileTimer ??= setTimeout(reconcile, RECONCILE_DELAY_MS);
       const { nowMs } = selectClock(getState());
       const times = listSubMinuteTimes(getState()).filter((timeMs) => timeMs > nowMs);
       const delayMs = Math.min(...times) - clock.now();
@@ -67,8 +69,9 @@ export function watchNotifications() {
     return combineStopFunctions([
       dispatch(subscribeToState(PLAN_SELECTORS, handleChange)),
       dispatch(subscribeToState([selectSession], dismissAfterSignOut)),
-      // Android stops timers in the background, so a waiting run cannot be left to its timer.
+      // A phone stops timers in the background, so a run cannot be left to its timer there.
       appLifecycle.subscribe((state) => {
+        areTimersStopped = state !== 'active' && !notifier.isInPage;
         if (state === 'active' || reconcileTimer) reconcile({ rereadsDevice: state === 'active' });
       }),
       notifier.subscribeToDeliveries(updateClock),
