@@ -6,6 +6,7 @@ export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEF
 
 const TASK_TIMEOUT_MS = 30_000;
 const TASK_STEP_MS = 100;
+const RUNNING_STEP_MS = 1_000;
 
 let currentPhone;
 
@@ -68,14 +69,15 @@ export class SimulatedPhone {
 
   /** Moves the clock to `timeMs`, delivering what falls due. */
   async advanceTo(timeMs) {
-    for (let at = this.getNextDeliveryTime(); at <= timeMs; at = this.getNextDeliveryTime()) {
-      await this.#moveClock(at);
-      if (this.getNextDeliveryTime() > at) continue;
-      const request = this.centre.findNext();
-      this.centre.arm(request);
-      await this.deliver(request);
+    for (;;) {
+      if (this.getNextDeliveryTime() <= Date.now()) {
+        const request = this.centre.findNext();
+        this.centre.arm(request);
+        await this.deliver(request);
+      } else if (Date.now() < timeMs) {
+        await this.#moveClock(Math.min(this.getNextDeliveryTime(), timeMs));
+      } else return;
     }
-    await this.#moveClock(timeMs);
   }
 
   /** Shows a request. In the foreground, that needs the consent of the app's handler. */
@@ -224,10 +226,9 @@ export class SimulatedPhone {
     return Promise.all(runs);
   }
 
+  // A running app can schedule an earlier request, so its clock moves in steps.
   async #moveClock(timeMs) {
-    const durationMs = Math.max(timeMs - Date.now(), 0);
-    if (this.isInForeground || this.process?.isInTask) {
-      await jest.advanceTimersByTimeAsync(durationMs);
-    } else jest.setSystemTime(Date.now() + durationMs);
+    if (!this.isInForeground && !this.process?.isInTask) jest.setSystemTime(timeMs);
+    else await jest.advanceTimersByTimeAsync(Math.min(timeMs - Date.now(), RUNNING_STEP_MS));
   }
 }

@@ -66,7 +66,7 @@ function findAndroidTime({ weekday, hour, minute }, nowMs, zone) {
   const today = getWallTime(nowMs, zone).startOf('day');
   const days = weekday ? weekday - getSundayBasedWeekday(today) : 0;
   const timeMs = listInstants(today.plus({ days }).set({ hour, minute }), zone).at(-1);
-  if (timeMs >= nowMs) return timeMs;
+  if (timeMs > nowMs) return timeMs;
   return listInstants(getWallTime(timeMs, zone).plus({ days: weekday ? 7 : 1 }), zone).at(-1);
 }
 
