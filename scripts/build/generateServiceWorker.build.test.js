@@ -38,15 +38,43 @@ describe('after one visit, with the web server stopped', () => {
     expect(await page.getByRole('textbox', { name: 'Email address' }).isEditable()).toBe(true);
   });
 
-  test('every lazy chunk loads', async () => {
-    const chunkNames = readdirSync(path.join(webDirectory, CHUNK_DIRECTORY));
-    expect(chunkNames.length).toBeGreaterThan(1);
+  test.each([
+    [CHUNK_DIRECTORY, '.js'],
+    ['assets', '.wav'],
+  ])('every file in %s that ends in %s loads', async (directory, extension) => {
+    const fileNames = readdirSync(path.join(webDirectory, directory), { recursive: true }).filter(
+      (name) => name.endsWith(extension),
+    );
+    expect(fileNames.length).toBeGreaterThan(1);
     const page = await context.newPage();
     await page.goto('/');
     const statuses = await page.evaluate(
       (urls) => Promise.all(urls.map(async (url) => (await fetch(url)).status)),
-      chunkNames.map((name) => `/${CHUNK_DIRECTORY}/${name}`),
+      fileNames.map((name) => `/${directory}/${name}`),
     );
-    expect(statuses).toEqual(chunkNames.map(() => 200));
+    expect(statuses).toEqual(fileNames.map(() => 200));
+  });
+
+  test("a notification's button reaches a tab", async () => {
+    await Promise.all(context.pages().map((page) => page.close()));
+    const page = await context.newPage();
+    await page.goto('/');
+    const request = { id: 'a', link: { toolId: 'alarms' } };
+    const message = page.evaluate(
+      () =>
+        new Promise((resolve) => {
+          navigator.serviceWorker.onmessage = ({ data }) => resolve(data);
+        }),
+    );
+    await page.waitForFunction(() => navigator.serviceWorker.onmessage);
+    // A headless browser has no notification to click.
+    await context
+      .serviceWorkers()
+      .at(-1)
+      .evaluate((data) => {
+        const fields = { action: 'stop', notification: { data, close() {} }, waitUntil() {} };
+        globalThis.dispatchEvent(Object.assign(new Event('notificationclick'), fields));
+      }, request);
+    expect(await message).toEqual({ type: 'notificationResponse', action: 'stop', request });
   });
 });

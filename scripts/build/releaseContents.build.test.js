@@ -26,12 +26,23 @@ function expectOnlyProductionModules(modulePaths, entryPath) {
   expect(modulePaths.filter((modulePath) => DEVELOPMENT_PATH_PATTERN.test(modulePath))).toEqual([]);
 }
 
-test.each(['web', 'ios', 'android'])('no %s bundle has a module from dev/', (platform) => {
-  const modulePaths = listFiles(`${platform}/_expo/static/js`)
+const listModulePaths = (platform) =>
+  listFiles(`${platform}/_expo/static/js`)
     .flatMap((bundle) => readSources(`source-maps/${platform}/${path.basename(bundle)}.map`))
     .map((source) => source.replace(/^\//, ''));
-  expectOnlyProductionModules(modulePaths, 'apps/daysheaf/index.js');
+
+test.each(['web', 'ios', 'android'])('no %s bundle has a module from dev/', (platform) => {
+  expectOnlyProductionModules(listModulePaths(platform), 'apps/daysheaf/index.js');
 });
+
+test.each(['expo-audio', 'expo-notifications', 'expo-task-manager'])(
+  'only the phones load %s',
+  (packageName) => {
+    const hasPackage = (platform) =>
+      listModulePaths(platform).some((modulePath) => modulePath.includes(`/${packageName}/`));
+    expect(['web', 'ios', 'android'].filter(hasPackage)).toEqual(['ios', 'android']);
+  },
+);
 
 test('the functions have no module from dev/', () => {
   const modulePaths = readSources('functions/index.js.map').map((source) =>
