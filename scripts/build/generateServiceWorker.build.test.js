@@ -67,7 +67,7 @@ describe('after one visit, with the web server stopped', () => {
         }),
     );
     await page.waitForFunction(() => navigator.serviceWorker.onmessage);
-    // A headless browser has no notification to click.
+    // Playwright cannot click a system notification.
     await context
       .serviceWorkers()
       .at(-1)

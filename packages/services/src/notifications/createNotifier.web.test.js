@@ -16,7 +16,7 @@ const DAILY = { type: 'daily', hour: 7, minute: 30, timeZone: 'Europe/Berlin' };
 
 let page;
 
-// A headless browser displays no notification, so `window.shown` records them.
+// Playwright cannot click a system notification, so `window.shown` holds doubles.
 function startNotifier({ permission, hasServiceWorker }) {
   Object.assign(window, { shown: [], deliveries: [], responses: [] });
   window.Notification = class {
