@@ -20,8 +20,12 @@ const Overlay = ({ label, style, closesOnBackdrop = false, onClose, children }) 
     setParentCovered?.(true);
     return () => setParentCovered?.(false);
   }, [setParentCovered]);
+  // Modals that mount in one commit stack child first, so a nested one returns a commit later.
+  const isHidden = useContext(OverlaysHiddenContext);
+  const [wasHidden, setWasHidden] = useState(isHidden);
+  useEffect(() => setWasHidden(isHidden), [isHidden]);
 
-  if (useContext(OverlaysHiddenContext)) return null;
+  if (isHidden) return null;
   return (
     <Modal
       transparent
@@ -38,7 +42,9 @@ const Overlay = ({ label, style, closesOnBackdrop = false, onClose, children }) 
         onResponderRelease={() => onClose()}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
-        <SetParentCoveredContext value={setIsCovered}>{children}</SetParentCoveredContext>
+        <SetParentCoveredContext value={setIsCovered}>
+          <OverlaysHiddenContext value={wasHidden}>{children}</OverlaysHiddenContext>
+        </SetParentCoveredContext>
       </KeyboardAvoidingView>
     </Modal>
   );
