@@ -44,11 +44,11 @@ const ExceptionLine = ({ exception: { id, time } }) => {
 };
 
 /** One alarm. `time` is the displayed `HH:mm`, and `ring` is undefined while it is off. */
-const AlarmCard = ({ alarm, time, ring }) => {
+const AlarmCard = ({ alarm, time, ring, ringsHere }) => {
   const styles = useStyles();
   const formatter = useFormatter();
   const { openRecordEditor } = useAppNavigation();
-  const { setIsOn, skipNextRing, restoreRing, endSnooze } = useAlarmActions(alarm);
+  const { setIsOn, skipNextRing, restoreRing, stopRing } = useAlarmActions(alarm);
   const clock = useSelector(selectClock);
   const ringText = useSelector((state) => ring && describeRing(state, ring, formatter));
   const isAwaitingPhone = useIsAwaitingPhone('alarms', alarm);
@@ -60,7 +60,10 @@ const AlarmCard = ({ alarm, time, ring }) => {
 
   const getAction = () => {
     if (!ring) return null;
-    if (ring.snoozeCount > 0) return { label: 'End snooze', onPress: () => endSnooze(ring) };
+    // The card is visible during a ring in another tab.
+    if (ring.ringAt <= clock.nowMs && ringsHere)
+      return { label: 'Stop', onPress: () => stopRing(ring) };
+    if (ring.snoozeCount > 0) return { label: 'End snooze', onPress: () => stopRing(ring) };
     if (skip) return { label: 'Don’t skip', onPress: () => restoreRing(skip.id) };
     return alarm.weekdays.length > 0 ? { label: 'Skip next', onPress: skipNextRing } : null;
   };

@@ -54,7 +54,9 @@ const AlarmsScreen = () => {
 
   const renderAlarms = () => {
     if (rows.length > 0) {
-      return rows.map(({ sortKey, ...row }) => <AlarmCard key={row.alarm.id} {...row} />);
+      return rows.map(({ sortKey, ...row }) => (
+        <AlarmCard key={row.alarm.id} {...row} ringsHere={ringsHere} />
+      ));
     }
     if (!isLoaded) return <StatusMessage />;
     return (

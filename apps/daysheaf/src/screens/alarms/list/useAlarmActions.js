@@ -10,7 +10,7 @@ import { saveAlarm } from '../alarmThunks.js';
 /**
  * @param {object} alarm
  * @returns {{setIsOn: (isOn: boolean) => void, skipNextRing: () => void,
- *   restoreRing: (date: string) => void, endSnooze: (ring: object) => void}}
+ *   restoreRing: (date: string) => void, stopRing: (ring: object) => void}}
  */
 export function useAlarmActions(alarm) {
   const dispatch = useReportingDispatch();
@@ -32,6 +32,6 @@ export function useAlarmActions(alarm) {
       );
     },
     restoreRing: (date) => updateAlarm(createSkipChanges(alarm, date, { isSkipped: false, clock })),
-    endSnooze: (ring) => dispatch(answerAlarm(ring, 'stop')),
+    stopRing: (ring) => dispatch(answerAlarm(ring, 'stop')),
   };
 }
