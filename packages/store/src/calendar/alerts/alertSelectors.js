@@ -1,6 +1,7 @@
-import { LIMITS, MINUTE_MS } from '@daysheaf/config';
+import { DAY_MS, LIMITS, MINUTE_MS } from '@daysheaf/config';
 import {
   canOverlapRange,
+  formatEventTime,
   getDateRange,
   getEventBounds,
   getInstantMs,
@@ -34,7 +35,17 @@ const COVERAGE_END_TIME = '12:00';
 
 const copiesByEvent = new WeakMap();
 const entriesByOccurrence = new WeakMap();
-const listingsByChunk = new WeakMap();
+
+// Keeps one result for each object, that of the last range.
+function memoizeForRange(compute) {
+  const cacheEntries = new WeakMap();
+  return (source, range) => {
+    if (cacheEntries.get(source)?.range !== range) {
+      cacheEntries.set(source, { range, result: compute(source, range) });
+    }
+    return cacheEntries.get(source).result;
+  };
+}
 
 // Only the last result is kept, since one is as large as eight weeks of events.
 const createLastSelector = (inputs, compute) =>
@@ -72,53 +83,56 @@ function getOwnEntry(event, occurrence, timeZone) {
   });
 }
 
-function listOwnEntries(events, calendars, range) {
-  const hiddenIds = new Set(calendars.filter(({ visible }) => !visible).map(({ id }) => id));
-  const eventsById = new Map();
-  let hasLaterAlerts = false;
+// An edit replaces one shard, so only that one is scanned again.
+const scanShard = memoizeForRange((shard, range) => {
+  const nearEvents = [];
+  const laterCalendarIds = new Set();
   // Most events of a large calendar have ended, which their text shows without parsing.
-  const pastDate = shiftDate(getLocalDate(range.fromMs, 'UTC'), { days: -2 });
-  for (const event of events) {
-    if (!event.recurrence && event.end < pastDate && event.start < pastDate) continue;
+  const pastDate = formatEventTime(range.fromMs - 2 * DAY_MS, true);
+  for (const event of shard.values()) {
+    if (event.deleted || (!event.recurrence && event.end < pastDate)) continue;
     if (!hasAlerts(event) && !event.overrides.some(hasAlerts)) continue;
-    if (hiddenIds.has(event.calendarId)) continue;
     const bounds = getEventBounds(event);
-    hasLaterAlerts ||= canOverlapRange(bounds, range.coveredUntil, Infinity);
+    if (canOverlapRange(bounds, range.coveredUntil, Infinity))
+      laterCalendarIds.add(event.calendarId);
     if (!canOverlapRange(bounds, range.fromMs, range.toMs)) continue;
     // `listOccurrences` caches one range per record. A copy leaves the screen's range cached.
-    eventsById.set(
-      event.id,
-      getOrCompute(copiesByEvent, event, () => ({ ...event })),
-    );
+    nearEvents.push(getOrCompute(copiesByEvent, event, () => ({ ...event })));
   }
-  const entries = listOccurrences([...eventsById.values()], range)
-    .occurrences.map((item) => getOwnEntry(eventsById.get(item.eventId), item, range.timeZone))
-    .filter(hasAlerts);
-  return { entries, hasLaterAlerts };
-}
+  return { nearEvents, laterCalendarIds: [...laterCalendarIds] };
+});
 
 const selectOwnListing = createLastSelector(
   [
-    (state) => selectRecords(state, 'events'),
+    (state) => state.replica.shardsByCollection.events,
     (state) => selectRecords(state, 'calendars'),
     selectAlertRange,
   ],
-  listOwnEntries,
+  (shards, calendars, range) => {
+    const hiddenIds = new Set(calendars.filter(({ visible }) => !visible).map(({ id }) => id));
+    const isVisible = (calendarId) => !hiddenIds.has(calendarId);
+    const scans = shards.map((shard) => scanShard(shard, range));
+    const events = scans
+      .flatMap(({ nearEvents }) => nearEvents)
+      .filter(({ calendarId }) => isVisible(calendarId));
+    const eventsById = new Map(events.map((event) => [event.id, event]));
+    const entries = listOccurrences(events, range)
+      .occurrences.map((item) => getOwnEntry(eventsById.get(item.eventId), item, range.timeZone))
+      .filter(hasAlerts);
+    const hasLaterAlerts = scans.some(({ laterCalendarIds }) => laterCalendarIds.some(isVisible));
+    return { entries, hasLaterAlerts };
+  },
 );
 
-function listChunkEntries(chunk, range) {
-  if (listingsByChunk.get(chunk)?.range !== range) {
-    const entries = chunk.events
-      .filter((event) => hasAlerts(event) && getOwnResponse(event) !== 'declined')
-      .map((event) => {
-        const occurrence = createExternalOccurrence(event, chunk.calendarId, range.timeZone);
-        return createEntry(occurrence, 'provider', event.alerts);
-      })
-      .filter(({ occurrence }) => overlapsRange(occurrence, range));
-    listingsByChunk.set(chunk, { range, entries });
-  }
-  return listingsByChunk.get(chunk).entries;
-}
+const listChunkEntries = memoizeForRange((chunk, range) =>
+  chunk.events
+    .filter((event) => hasAlerts(event) && getOwnResponse(event) !== 'declined')
+    .map((event) => {
+      const occurrence = createExternalOccurrence(event, chunk.calendarId, range.timeZone);
+      return createEntry(occurrence, 'provider', event.alerts);
+    })
+    .filter(({ occurrence }) => overlapsRange(occurrence, range)),
+);
 
 const selectProviderEntries = createLastSelector(
   [selectProviderChunks, selectProviderCalendars, selectAlertRange],

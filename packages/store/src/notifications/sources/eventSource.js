@@ -8,7 +8,7 @@ const WATCHED_COLLECTIONS = ['events', 'calendars', 'providerCalendars', 'calend
 // An event without length would otherwise end at the instant of its alert.
 const MIN_OPEN_DURATION_MS = 15 * MINUTE_MS;
 
-const getOpenUntil = ({ startMs, endMs }) => Math.max(endMs, startMs + MIN_OPEN_DURATION_MS);
+const cacheEntriesByListing = new WeakMap();
 
 // The date is always given, since a card or a snooze can be read on a later day.
 function describeTimes({ allDay, start, end, startMs, endMs }, context) {
@@ -33,11 +33,17 @@ function createLink({ source, occurrence: { calendarId, eventId, recurrenceId, s
   };
 }
 
-function createSchedule(entry, fireTimes, context) {
-  const { occurrence } = entry;
+function createSchedule(entry, coveredUntil, context) {
+  const { occurrence, alerts } = entry;
+  const fireTimes = alerts
+    .map((minutes) => occurrence.startMs - minutes * MINUTE_MS)
+    .filter((fireAt) => fireAt < coveredUntil)
+    .sort((left, right) => left - right);
+  if (fireTimes.length === 0) return [];
   return {
     id: `${SOURCE_ID}/${occurrence.key}`,
     kind: 'event',
+    openUntil: Math.max(occurrence.endMs, occurrence.startMs + MIN_OPEN_DURATION_MS),
     findNext: (afterMs) => fireTimes.find((fireAt) => fireAt > afterMs) ?? null,
     describe: () => ({
       title: occurrence.title || 'Untitled event',
@@ -49,18 +55,20 @@ function createSchedule(entry, fireTimes, context) {
 
 /** @type {import('./index.js').NotificationSource['list']} */
 function listSchedules(state, context) {
-  const { entries, hasLaterAlerts } = selectAlertListing(state);
+  const listing = selectAlertListing(state);
   const { coveredUntil } = selectAlertRange(state);
-  const schedules = [];
-  for (const entry of entries) {
-    if (getOpenUntil(entry.occurrence) <= context.nowMs) continue;
-    const fireTimes = entry.alerts
-      .map((minutes) => entry.occurrence.startMs - minutes * MINUTE_MS)
-      .filter((fireAt) => fireAt < coveredUntil)
-      .sort((left, right) => left - right);
-    if (fireTimes.length > 0) schedules.push(createSchedule(entry, fireTimes, context));
+  // `formatDate` keeps its identity until the locale or the zone changes.
+  if (cacheEntriesByListing.get(listing)?.formatDate !== context.formatDate) {
+    const schedules = listing.entries.flatMap((entry) =>
+      createSchedule(entry, coveredUntil, context),
+    );
+    cacheEntriesByListing.set(listing, { formatDate: context.formatDate, schedules });
   }
-  return { schedules, ...(hasLaterAlerts && { knownUntil: coveredUntil }) };
+  const { schedules } = cacheEntriesByListing.get(listing);
+  return {
+    schedules: schedules.filter(({ openUntil }) => openUntil > context.nowMs),
+    ...(listing.hasLaterAlerts && { knownUntil: coveredUntil }),
+  };
 }
 
 /** @type {import('./index.js').NotificationSource} One schedule for each occurrence, until it ends. */
