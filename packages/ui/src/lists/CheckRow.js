@@ -59,7 +59,7 @@ const CheckRow = (props) => {
                 {icon && <Icon name={icon} size={14} tone={tone} />}
                 {colour && <ColourDot colour={colour} size={10} />}
                 {!isLabelHidden && (
-                  <Text variant="small" tone={tone} numberOfLines={1} style={styles.detailText}>
+                  <Text variant="small" tone={tone} numberOfLines={2} style={styles.detailText}>
                     {label}
                   </Text>
                 )}

@@ -1,6 +1,8 @@
+import { SPACING } from '@daysheaf/config';
 import { selectSnooze } from '@daysheaf/store';
-import { CheckRow, IconButton, useFormatter } from '@daysheaf/ui';
+import { CheckRow, Icon, IconButton, Text, Touchable, useFormatter } from '@daysheaf/ui';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { AWAITING_PHONE_TEXT, useIsAwaitingPhone } from '../../shared/usePhoneStatus.js';
@@ -30,15 +32,29 @@ function listDetails({ reminder, dueAt, nextAt }, { snoozedUntil, isAwaitingPhon
   ].filter(Boolean);
 }
 
-function getButtonProps({ reminder: { title, active }, dueAt, nextAt }, actions) {
+const RowAction = ({ status: { reminder, dueAt, nextAt }, actions }) => {
+  const { title, active } = reminder;
   if (dueAt !== null) {
-    return { icon: 'alarm-outline', label: `Snooze ${title}`, onPress: actions.snoozeReminder };
+    return (
+      <Touchable
+        aria-label={`Snooze ${title}`}
+        onPress={actions.snoozeReminder}
+        style={styles.snooze}
+      >
+        <Icon name="time-outline" tone="accent" />
+        <Text variant="captionLabel" tone="accent" maxFontSizeMultiplier={1.4}>
+          Snooze
+        </Text>
+      </Touchable>
+    );
   }
   if (nextAt === null) return null;
-  return active
-    ? { icon: 'pause-outline', label: `Pause ${title}`, onPress: actions.pauseReminder }
-    : { icon: 'play-outline', label: `Resume ${title}`, onPress: actions.resumeReminder };
-}
+  return active ? (
+    <IconButton icon="pause-outline" label={`Pause ${title}`} onPress={actions.pauseReminder} />
+  ) : (
+    <IconButton icon="play-outline" label={`Resume ${title}`} onPress={actions.resumeReminder} />
+  );
+};
 
 /** A `ReminderStatus` that can be ticked and opened, and snoozed, paused or resumed. */
 const ReminderRow = ({ status }) => {
@@ -53,7 +69,6 @@ const ReminderRow = ({ status }) => {
     const snooze = selectSnooze(state, 'reminders', reminder);
     return snooze?.occurrenceAt === dueAt && snooze.fireAt;
   });
-  const buttonProps = getButtonProps(status, actions);
 
   return (
     <CheckRow
@@ -63,9 +78,18 @@ const ReminderRow = ({ status }) => {
       onToggle={isDone ? actions.reopenReminder : actions.completeReminder}
       onOpen={() => openRecordEditor({ collection: 'reminders', id })}
     >
-      {buttonProps && <IconButton {...buttonProps} />}
+      <RowAction status={status} actions={actions} />
     </CheckRow>
   );
 };
+
+const styles = StyleSheet.create({
+  snooze: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
+});
 
 export default memo(ReminderRow);

@@ -18,7 +18,6 @@ const TimeFields = ({ form: { values, errors, hasSubmitted, setValues, submit } 
   const presets = listReminderPresets(useSelector(selectClock));
   const time = parseTimeOfDay(values.time);
   const dateLabel = values.freq ? 'Start date' : 'Date';
-  const isTimeComplete = time !== null && values.time === formatTimeOfDay(time);
 
   return (
     <>
@@ -42,7 +41,7 @@ const TimeFields = ({ form: { values, errors, hasSubmitted, setValues, submit } 
       <TimeField
         label="Time"
         value={values.time}
-        error={hasSubmitted || isTimeComplete ? errors.time : undefined}
+        error={hasSubmitted ? errors.time : undefined}
         onChangeText={(text) => setValues({ time: text })}
         onSubmitEditing={submit}
       />

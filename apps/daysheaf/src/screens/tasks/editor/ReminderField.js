@@ -77,7 +77,7 @@ const ReminderField = ({ form, record }) => {
     : reminderAt !== null && 'This reminder’s time has passed.';
   const Choice = hasOnlyDueDate(form.values) ? TimeOfDayChoice : LeadTimeChoice;
   return (
-    <Stack>
+    <Stack gap="ms">
       <Choice form={form} />
       {hint && (
         <Text role="status" variant="small" tone="textMuted">
