@@ -9,7 +9,6 @@ import {
   Touchable,
   useFormatter,
 } from '@daysheaf/ui';
-import { View } from 'react-native';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
 import { describePosition, describeSteps } from './routineTexts.js';
@@ -20,7 +19,7 @@ const BUTTONS = {
   done: { label: 'Done', icon: 'checkmark-circle', tone: 'success', fill: 'successFill' },
 };
 
-const RunButton = ({ status: { routine, openRun, doneRun } }) => {
+const StartButton = ({ status: { routine, openRun, doneRun } }) => {
   const styles = useStyles();
   const dispatch = useReportingDispatch();
   const { openRecordEditor } = useAppNavigation();
@@ -62,14 +61,12 @@ const RoutineRow = ({ status }) => {
         onPress={() => openRecordEditor({ collection: 'routines', id: routine.id })}
         style={styles.texts}
       >
-        <View>
-          <Text variant="label">{routine.name}</Text>
-          <Text variant="small" tone="textMuted" numberOfLines={2}>
-            {description}
-          </Text>
-        </View>
+        <Text variant="label">{routine.name}</Text>
+        <Text variant="small" tone="textMuted" numberOfLines={2}>
+          {description}
+        </Text>
       </Touchable>
-      <RunButton status={status} />
+      <StartButton status={status} />
     </Stack>
   );
 };

@@ -36,7 +36,6 @@ const TimerFields = ({ step, error, autoFocus, onChange, onSubmit }) => {
             autoFocus={autoFocus && index === 0}
             autoComplete="off"
             inputMode="numeric"
-            selectTextOnFocus
             style={styles.flexible}
             onChangeText={(text) => onChange({ [name]: text })}
             onSubmitEditing={onSubmit}

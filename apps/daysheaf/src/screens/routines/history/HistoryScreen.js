@@ -76,7 +76,7 @@ const HistoryScreen = ({ onClose }) => {
   const { id } = useRoute().params;
   const history = id === ALL_ROUTINES_ID ? <AllHistory /> : <RoutineHistory routineId={id} />;
   return (
-    <DetailPane title="History" onClose={onClose}>
+    <DetailPane isExpanded title="History" onClose={onClose}>
       {useIsAccountLoaded() ? history : <StatusMessage />}
     </DetailPane>
   );

@@ -15,8 +15,9 @@ const RunRow = ({ run, showsName }) => {
   const isOpen = useSelector((state) => isRunOpen(run, selectClock(state)));
   const { outcome, doneCount, steps } = summariseRun(run);
   const { title: outcomeText, icon, tone = 'textMuted' } = RUN_OUTCOMES[outcome];
-  const title = `${formatRelativeDate(run.date)}, ${formatTime(run.startedAt)}`;
+  const title = formatRelativeDate(run.date);
   const description = [
+    formatTime(run.startedAt),
     outcome !== 'complete' && (isOpen ? 'In progress' : outcomeText),
     `${doneCount} of ${steps.length} done`,
     run.finishedAt !== null && formatSeconds(Math.floor(run.elapsedMs / SECOND_MS)),

@@ -1,3 +1,4 @@
+import { SPACING } from '@daysheaf/config';
 import { selectRoutineStatuses } from '@daysheaf/store';
 import {
   Button,
@@ -86,6 +87,8 @@ const RoutinesScreen = () => {
   );
 };
 
-const styles = StyleSheet.create({ introduction: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', paddingTop: SPACING.md },
+});
 
 export default RoutinesScreen;

@@ -1,17 +1,27 @@
 import { RADII, SPACING } from '@daysheaf/config';
 import { markRunShown } from '@daysheaf/store/routineThunks';
-import { Button, Card, createStylesHook, ListRow, ProgressMeter, Stack, Text } from '@daysheaf/ui';
+import {
+  Card,
+  createStylesHook,
+  ListRow,
+  ProgressMeter,
+  Stack,
+  Text,
+  useIsWideLayout,
+} from '@daysheaf/ui';
 import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../../context/ServicesContext.js';
 import NotificationBanner from '../../../shared/NotificationBanner.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
 import { describePosition, formatSeconds } from '../routineTexts.js';
+import RunButton from './RunButton.js';
 import StepTimer from './StepTimer.js';
 
 // The bars, the padding and the controls around the scrolling body.
-const SURROUNDING_HEIGHT = 250;
+const SURROUNDING_HEIGHTS = { narrow: 176, wide: 240 };
+const LONG_TITLE_LENGTH = 60;
 
 const NextStep = ({ step }) => (
   <Card>
@@ -28,13 +38,15 @@ const NextStep = ({ step }) => (
 );
 
 /** The body of the Run screen while the run is open. It keeps the screen awake. */
-const CurrentStep = ({ run, onAction }) => {
+const CurrentStep = ({ run, onAction, onStop }) => {
   const styles = useStyles();
   const dispatch = useReportingDispatch();
   const { screenWakeLock } = useServices();
   const { top, bottom } = useSafeAreaInsets();
-  const minHeight = useWindowDimensions().height - top - 2 * bottom - SURROUNDING_HEIGHT;
+  const surroundingHeight = SURROUNDING_HEIGHTS[useIsWideLayout() ? 'wide' : 'narrow'];
+  const minHeight = useWindowDimensions().height - top - 2 * bottom - surroundingHeight;
   const { id, routineId, steps, stepIndex, stepStartedAt } = run;
+  const { title } = steps[stepIndex];
   const isPaused = run.pausedAt !== null;
   useEffect(() => screenWakeLock.acquire(), [screenWakeLock]);
   useEffect(() => {
@@ -45,18 +57,24 @@ const CurrentStep = ({ run, onAction }) => {
     <Stack gap="md" style={{ minHeight }}>
       <ProgressMeter label={describePosition(run)} value={stepIndex} total={steps.length} />
       <Stack gap="lg" style={styles.step}>
-        <Text variant="headline" headingLevel={3} aria-live="polite" isCentred>
-          {steps[stepIndex].title}
+        <Text
+          variant={title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'display'}
+          headingLevel={3}
+          aria-live="polite"
+          isCentred
+        >
+          {title}
         </Text>
         <StepTimer key={stepStartedAt} run={run} />
-        <View style={styles.pause}>
-          <Button
-            variant="secondary"
+        <Stack direction="wrap" style={styles.actions}>
+          <RunButton
+            variant="outlined"
             icon={isPaused ? 'play' : 'pause'}
             label={isPaused ? 'Resume' : 'Pause'}
             onPress={() => onAction(isPaused ? 'resume' : 'pause')}
           />
-        </View>
+          <RunButton variant="outlined" icon="stop" label="Stop early" onPress={onStop} />
+        </Stack>
       </Stack>
       <NextStep step={steps[stepIndex + 1]} />
       {steps.some(({ durationSec }) => durationSec) && <NotificationBanner />}
@@ -68,12 +86,12 @@ const useStyles = createStylesHook((colours) => ({
   step: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.ms,
     paddingVertical: SPACING.lg,
     borderRadius: RADII.modal,
     backgroundColor: colours.accentFaintFill,
   },
-  pause: { alignSelf: 'center', minWidth: 140 },
+  actions: { justifyContent: 'center' },
 }));
 
 export default CurrentStep;

@@ -22,14 +22,11 @@ const RunScreen = ({ record: run, onClose }) => {
       isExpanded
       title={run.name}
       contentKey={`${run.stepIndex} ${isOpen}`}
-      actions={
-        isOpen ? [{ icon: 'stop-circle-outline', label: 'Stop early', onPress: stopRun }] : []
-      }
       footer={<RunControls run={run} isOpen={isOpen} onAction={applyAction} onClose={onClose} />}
       onClose={onClose}
     >
       {isOpen ? (
-        <CurrentStep run={run} onAction={applyAction} />
+        <CurrentStep run={run} onAction={applyAction} onStop={stopRun} />
       ) : (
         <RunSummary run={run} onClose={onClose} />
       )}
