@@ -22,6 +22,8 @@ const CASES = {
     { kind: 'weekly', weekdays: [] },
     { kind: 'weekly' },
   ],
+  numberItems: [v.array(v.picklist([1, 2])), [], [2, 1, 2], [1, 3], ['1'], [null], 1],
+  stringItems: [v.array(v.picklist(['a', "it's"])), ["it's", 'a'], ['a', 'its']],
   strictObject: [v.strictObject({ a: v.number() }), { a: 1 }, { a: 1, b: 1 }, 'a'],
   openRange: [createNumberSchema(v.gtValue(0), v.ltValue(1)), 0.5, 0, 1, NaN],
   closedRange: [createNumberSchema(v.safeInteger(), v.maxValue(30)), 30, 31, 1.5],

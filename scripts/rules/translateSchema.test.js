@@ -14,3 +14,10 @@ test.each([/a/, /^a$/i, /^(?!a)b$/, /^(a)\1$/])('refuses the pattern %s', (patte
     'must be anchored',
   );
 });
+
+test.each([
+  ['a picklist', v.picklist([1, 'a']), ['data.field is list', "data.field.hasOnly([1, 'a'])"]],
+  ['any other schema', v.string(), ['data.field is list']],
+])('translates an array of %s', (title, itemSchema, expectedConditions) => {
+  expect(translateSchema(v.array(itemSchema), 'data.field')).toEqual(expectedConditions);
+});

@@ -1,0 +1,136 @@
+import { readFileSync } from 'node:fs';
+import { COLLECTIONS } from '@daysheaf/core';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import * as v from 'valibot';
+import { createRulesFixture } from './testSupport/createRulesFixture.js';
+import { createSampleFields } from './testSupport/createSampleFields.js';
+
+const createList = (length, createItem) => Array.from({ length }, (_, index) => createItem(index));
+const createSteps = (length) =>
+  createList(length, (index) => ({ id: `step-${index}`, title: 'Stretch', durationSec: 60 }));
+const createIds = (length) => createList(length, (index) => `step-${index}`);
+const createExceptions = (length) => createList(length, () => ({ id: '2027-03-10', time: null }));
+const createTextRange = (maxLength, { isRequired }) => [
+  ['a', '🌾'.repeat(maxLength), ...(isRequired ? [] : [''])],
+  ['a'.repeat(maxLength + 1), ...(isRequired ? [''] : [])],
+];
+
+const LAST_INSTANT_MS = Date.UTC(9999, 11, 30);
+const TIMES = [
+  ['00:00', '23:59'],
+  ['24:00', '23:60', '7:00', '07:00:00', '07:00\n'],
+];
+const WEEKDAYS = [
+  [[], [1], [1, 2, 3, 4, 5, 6, 7]],
+  [[0], [8], [1, 8], ['1'], [1.5], [1, 2, 3, 4, 5, 6, 7, 7]],
+];
+const DATES = [
+  ['2027-01-01', '2027-12-31'],
+  ['2027-00-01', '2027-13-01', '2027-01-00', '2027-01-32'],
+];
+const INSTANTS = [
+  [0, LAST_INSTANT_MS],
+  [-1, LAST_INSTANT_MS + 1, 0.5],
+];
+const ROUTINE_RANGES = {
+  name: createTextRange(100, { isRequired: true }),
+  kind: [['morning', 'evening'], ['afternoon']],
+  steps: [[[], createSteps(50)], [createSteps(51)]],
+};
+
+// By collection and field path: the accepted values, then the refused ones.
+const RANGES = {
+  reminders: {
+    title: createTextRange(200, { isRequired: true }),
+    fireAt: INSTANTS,
+    doneUntil: INSTANTS,
+    repeat: [[null], [{ freq: 'daily' }]],
+    'repeat.freq': [
+      ['daily', 'weekly', 'monthly', 'yearly'],
+      ['hourly', 'none'],
+    ],
+    'repeat.weekdays': WEEKDAYS,
+    'repeat.startDate': DATES,
+    'repeat.time': TIMES,
+  },
+  alarms: {
+    time: TIMES,
+    weekdays: WEEKDAYS,
+    ringAt: INSTANTS,
+    exceptions: [[[], createExceptions(60)], [createExceptions(61)]],
+    label: createTextRange(100, { isRequired: false }),
+    sound: [
+      ['a', 'a'.repeat(40)],
+      ['', 'a'.repeat(41), 'a.wav'],
+    ],
+    snoozeMin: [
+      [1, 30],
+      [0, 31, 1.5],
+    ],
+    maxSnoozes: [
+      [0, 10],
+      [-1, 11, 0.5],
+    ],
+  },
+  routines: ROUTINE_RANGES,
+  routineRuns: {
+    ...ROUTINE_RANGES,
+    routineId: [['a'], ['', 'a/b']],
+    date: DATES,
+    startedAt: INSTANTS,
+    finishedAt: INSTANTS,
+    stepIndex: [
+      [0, 50],
+      [-1, 51, 0.5],
+    ],
+    completedStepIds: [[[], createIds(50)], [createIds(51)]],
+    elapsedMs: [[0], [-1, 0.5]],
+  },
+  phones: {
+    alarms: [[null], [{ revision: 1 }]],
+    'reminders.revision': [[0], [-1, 0.5]],
+    'tasks.updatedAt': [[0], [-1, 0.5]],
+  },
+  tasks: {
+    reminderMinutes: [
+      [null, 0, 40_320],
+      [-1, 40_321, 0.5],
+    ],
+    reminderTime: [[null, ...TIMES[0]], TIMES[1]],
+  },
+};
+
+function replaceValue(object, [name, ...innerNames], value) {
+  const innerValue = innerNames.length > 0 ? replaceValue(object[name], innerNames, value) : value;
+  return { ...object, [name]: innerValue };
+}
+
+let fixture;
+beforeAll(async () => {
+  fixture = await createRulesFixture(readFileSync('firestore.rules', 'utf8'));
+});
+afterAll(() => fixture.cleanUp());
+
+describe.each(Object.entries(RANGES))('%s', (name, ranges) => {
+  const { fields, recordSchema } = COLLECTIONS[name];
+
+  test('accepts from the owner the push that it refuses from others', async () => {
+    const [account, otherAccount] = [await fixture.createAccount(), await fixture.createAccount()];
+    const records = [account.createRecord(createSampleFields(fields))];
+    await assertFails(account.push(name, records, otherAccount.database));
+    await assertFails(account.push(name, records, fixture.connectAs(null)));
+    await assertSucceeds(account.push(name, records));
+  });
+
+  test.each(Object.keys(ranges))('limits %s as its schema does', async (path) => {
+    const account = await fixture.createAccount();
+    const [acceptedValues, refusedValues] = ranges[path];
+    const sample = account.createRecord(createSampleFields(fields));
+    for (const value of [...acceptedValues, ...refusedValues]) {
+      const isValid = acceptedValues.includes(value);
+      const record = replaceValue(sample, path.split('.'), value);
+      expect([value, v.is(recordSchema, record)]).toEqual([value, isValid]);
+      await (isValid ? assertSucceeds : assertFails)(account.push(name, [record]));
+    }
+  });
+});
