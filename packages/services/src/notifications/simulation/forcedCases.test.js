@@ -75,6 +75,17 @@ test.each([
   expect(app.listFiringTimes('night').slice(-2)).toEqual([ringTime, '2027-04-04T00:30Z']);
 });
 
+test('Android loses a late repeating ring to a cold start, but not its follow-ups', async () => {
+  await installWithDailyRecords('android');
+  app.phone.deliveryDelayMs = 20 * 60_000;
+  await app.advanceTo('2027-02-02T06:02Z');
+  await app.phone.runBackgroundTasks();
+  await app.advanceTo('2027-02-02T07:00Z');
+
+  expect(listShortTimes('wake')).toEqual([]);
+  expect(app.phone.deliveries).toHaveLength(9);
+});
+
 test.each([
   ['ios', 61],
   ['android', 91],

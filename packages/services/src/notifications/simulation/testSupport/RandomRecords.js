@@ -11,7 +11,7 @@ export class RandomRecords {
   #state;
   #createdCount = 0;
 
-  /** `profile` can restrict `weekdaySets` of alarms and `frequencies` of reminders. */
+  /** `profile` can restrict `alarmTimes`, `weekdaySets` and the reminders' `frequencies`. */
   constructor(seed, profile) {
     this.#state = seed;
     this.profile = profile;
@@ -82,7 +82,8 @@ export class RandomRecords {
   }
 
   #pickAlarmSchedule(zone) {
-    const time = this.#pickTime();
+    const { alarmTimes } = this.profile;
+    const time = alarmTimes ? this.pickItem(alarmTimes) : this.#pickTime();
     const weekdays = this.pickItem(this.profile.weekdaySets ?? WEEKDAY_SETS);
     const ringAt = getInstant(this.#pickFutureDate(2, zone), time, zone);
     return { time, weekdays, ringAt: weekdays.length > 0 ? null : ringAt, exceptions: [] };

@@ -34,17 +34,17 @@ export class YearSimulation {
   counts = {};
   #history = [];
 
-  /** `profile` has the numbers of `alarms` and `reminders`, and the options of `RandomRecords`. */
+  /** `profile` has the numbers of `alarms` and `reminders`, `zones`, and `RandomRecords`' options. */
   constructor({ platform, profile, seed }) {
     this.platform = platform;
-    this.profile = profile;
+    this.profile = { zones: ZONES, ...profile };
     this.random = new RandomRecords(seed, profile);
   }
 
   /** Rejects at the first period with a fault. */
   async run() {
     const { platform, profile, random } = this;
-    const timeZone = random.pickItem(ZONES);
+    const timeZone = random.pickItem(profile.zones);
     this.app = await PhoneApp.install({ platform, timeZone, now: START_TIME });
     this.phone = this.app.phone;
     this.expected = new ExpectedState(this.phone);
@@ -116,7 +116,9 @@ export class YearSimulation {
 
   async changeZone() {
     const { centre } = this.phone;
-    const zone = this.random.pickItem(ZONES.filter((other) => other !== centre.timeZone));
+    const zone = this.random.pickItem(
+      this.profile.zones.filter((other) => other !== centre.timeZone),
+    );
     // A stale trigger's result across daylight saving rests on unconfirmed platform behaviour.
     if (![zone, centre.timeZone].some(isNearTransition)) {
       const repeatingSeries = [...centre.requests.values()]
