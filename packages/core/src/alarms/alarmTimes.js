@@ -1,4 +1,4 @@
-import { ALARM_SOUNDS, NOTIFICATIONS } from '@daysheaf/config';
+import { ALARM_SOUNDS, MINUTE_MS, NOTIFICATIONS } from '@daysheaf/config';
 import { createWeeklyRule, findRepeatInstant } from '../time/findRepeatInstant.js';
 import { getLocalDate } from '../time/localDates.js';
 
@@ -10,6 +10,8 @@ import { getLocalDate } from '../time/localDates.js';
 /** @typedef {{alarm: object, ringAt: number, snoozeCount: number}} Ring */
 
 const ANCHOR_DATE = '1970-01-01';
+// The store's clock ticks once a minute, and later in a hidden tab.
+const MAX_CLOCK_LAG_MS = 2 * MINUTE_MS;
 
 /** @type {(alarm: {sound: string}) => {id: string, name: string}} */
 export const getAlarmSound = ({ sound }) =>
@@ -41,7 +43,7 @@ export function findAlarmTime({ time, weekdays, ringAt, exceptions }, afterMs, t
  *   precede its last edit. An edit time from a fast clock is ignored.
  */
 export function getEditedUntil({ updatedAt = 0 }, nowMs) {
-  return updatedAt <= nowMs ? updatedAt : 0;
+  return updatedAt <= nowMs + MAX_CLOCK_LAG_MS ? updatedAt : 0;
 }
 
 /**

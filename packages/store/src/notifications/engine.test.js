@@ -119,6 +119,13 @@ describe('in a browser', () => {
     expect(listDue()).toEqual([{ title: 'nap', isMissed: true }]);
   });
 
+  test('an alarm that is saved between two ticks does not ring for a time just passed', async () => {
+    await advanceTime(30 * SECOND_MS);
+    await addAlarm('wake', { time: '10:58', weekdays: [1], ringAt: null });
+
+    expect(device.select(selectCurrentRing)).toBeNull();
+  });
+
   test('switching a snoozed alarm off and on ends its snooze', async () => {
     await addAlarm('nap');
     await advanceTo(DUE_MS);
