@@ -27,19 +27,25 @@ const NotificationCard = ({ request }) => {
   const { formatInstant } = useFormatter();
   const { id, kind, title, body, category, trigger, isMissed } = request;
   const actions = kind === 'alarm' ? [] : (NOTIFICATION_CATEGORIES[category] ?? []);
+  const missedText = `Missed · ${kind === 'event' ? body : formatInstant(trigger.fireAt)}`;
+  const details = isMissed ? missedText : body;
   const dismiss = () => dispatch(dismissDueNotifications([id]));
   const answer = (action) => dispatch(answerNotification({ action, request }));
 
   return (
     <View role="group" aria-label={title} style={styles.card}>
-      <Touchable onPress={() => Promise.all([answer('open'), dismiss()])} style={styles.content}>
+      <Touchable
+        aria-label={`Open ${title}, ${details}`}
+        onPress={() => Promise.all([answer('open'), dismiss()])}
+        style={styles.content}
+      >
         <Icon name={ICONS[kind]} size={20} tone={isMissed ? 'warning' : 'accent'} />
         <View role={isMissed ? undefined : 'alert'} style={styles.texts}>
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="small" tone="textMuted" numberOfLines={2}>
-            {isMissed ? `Missed · ${formatInstant(trigger.fireAt)}` : body}
+            {details}
           </Text>
         </View>
       </Touchable>
