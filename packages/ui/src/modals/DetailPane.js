@@ -54,6 +54,7 @@ const DetailPane = ({ isExpanded, ...contentProps }) => {
       <SheetSurface style={onSave && styles.editorSheet}>
         <PaneContent {...contentProps} />
       </SheetSurface>
+      <ModalToast />
     </Overlay>
   );
 };
