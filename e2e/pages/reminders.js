@@ -46,7 +46,10 @@ export async function openNewReminder(page, title) {
 }
 
 export async function openReminderEditor(page, title) {
-  await page.getByRole('button', { name: `Open ${title}` }).click();
+  await page
+    .getByRole('main')
+    .getByRole('button', { name: `Open ${title}` })
+    .click();
   return getDialog(page, 'Edit reminder');
 }
 

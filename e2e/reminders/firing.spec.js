@@ -41,10 +41,7 @@ test('acceptance 5: a monthly reminder for 31 January is next on the last day of
   await expectReminderRow(page, `Rent, Sun, Jan 31, 9:00 AM, ${MONTH_END_RULE}`);
 
   await advanceClockTo(page, '2027-01-31T09:00-05:00');
-  await expectReminderRow(
-    page,
-    `Rent, Due Today, 9:00 AM, Next: Sun, Feb 28, 9:00 AM, ${MONTH_END_RULE}`,
-  );
+  await expectReminderRow(page, `Rent, Due Today, 9:00 AM, Next: Sun, Feb 28, ${MONTH_END_RULE}`);
   await getButton(getNotification(page, 'Rent'), 'Done').click();
   await expectReminderRow(page, `Rent, Sun, Feb 28, 9:00 AM, ${MONTH_END_RULE}`);
 
@@ -55,7 +52,7 @@ test('acceptance 5: a monthly reminder for 31 January is next on the last day of
   await saveEditor(editor);
   await expectReminderRow(
     page,
-    `Pay rent, Due Today, 9:00 AM, Next: Wed, Mar 31, 9:00 AM, ${MONTH_END_RULE}`,
+    `Pay rent, Due Today, 9:00 AM, Next: Wed, Mar 31, ${MONTH_END_RULE}`,
   );
 });
 

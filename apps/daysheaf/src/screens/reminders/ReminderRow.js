@@ -1,4 +1,5 @@
 import { SPACING } from '@daysheaf/config';
+import { getLocalDate } from '@daysheaf/core';
 import { selectSnooze } from '@daysheaf/store';
 import { CheckRow, Icon, IconButton, Text, Touchable, useFormatter } from '@daysheaf/ui';
 import { memo } from 'react';
@@ -10,7 +11,7 @@ import { describeReminderRule } from './describeReminderRule.js';
 import { useReminderActions } from './useReminderActions.js';
 
 function listDetails({ reminder, dueAt, nextAt }, { snoozedUntil, isAwaitingPhone }, formatter) {
-  const { formatInstant, formatTime } = formatter;
+  const { timeZone, formatInstant, formatRelativeDate, formatTime } = formatter;
   const { fireAt, repeat, active } = reminder;
   const isDue = dueAt !== null;
   const dueDetail = snoozedUntil
@@ -20,9 +21,9 @@ function listDetails({ reminder, dueAt, nextAt }, { snoozedUntil, isAwaitingPhon
         tone: 'error',
         label: `Due ${formatInstant(dueAt)}`,
       };
-  const timeLabel = repeat
-    ? active && nextAt && `${isDue ? 'Next: ' : ''}${formatInstant(nextAt)}`
-    : !isDue && formatInstant(fireAt);
+  const describeNext = () =>
+    isDue ? `Next: ${formatRelativeDate(getLocalDate(nextAt, timeZone))}` : formatInstant(nextAt);
+  const timeLabel = repeat ? active && nextAt && describeNext() : !isDue && formatInstant(fireAt);
   return [
     dueDetail,
     !active && { icon: 'pause-circle-outline', label: 'Paused' },

@@ -1,5 +1,6 @@
-import { Button, FormField, GrowingField, ListGroup, ListRow, Toggle } from '@daysheaf/ui';
+import { Button, ListGroup, ListRow, Toggle } from '@daysheaf/ui';
 import RecordForm from '../../../shared/RecordForm.js';
+import TitleField from '../../../shared/TitleField.js';
 import { useUndoableActions } from '../../../shared/useUndoableActions.js';
 import RuleFields from './RuleFields.js';
 import TimeFields from './TimeFields.js';
@@ -18,7 +19,7 @@ const PauseField = ({ isPaused, onChange }) => (
 
 const ReminderEditor = ({ record, onClose }) => {
   const form = useReminderForm(record, onClose);
-  const { values, errors, setValues } = form;
+  const { values, setValues } = form;
   const { deleteWithUndo } = useUndoableActions();
 
   const deleteReminder = () => {
@@ -28,17 +29,7 @@ const ReminderEditor = ({ record, onClose }) => {
 
   return (
     <RecordForm title={record ? 'Edit reminder' : 'New reminder'} form={form}>
-      <FormField label="Title" error={errors.title}>
-        <GrowingField
-          label="Title"
-          placeholder="Remind me to…"
-          value={values.title}
-          isInvalid={Boolean(errors.title)}
-          autoFocus={!record}
-          onChangeText={(text) => setValues({ title: text.replace(/\n/g, ' ') })}
-          onSubmit={form.submit}
-        />
-      </FormField>
+      <TitleField form={form} placeholder="Remind me to…" autoFocus={!record} />
       <TimeFields form={form} />
       <RuleFields form={form} />
       {record && (

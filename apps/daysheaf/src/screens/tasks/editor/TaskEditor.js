@@ -3,7 +3,6 @@ import { selectClock, selectLiveRecord, selectTaskLists } from '@daysheaf/store'
 import {
   Button,
   FormField,
-  GrowingField,
   ListGroup,
   SegmentedControl,
   SelectRow,
@@ -13,6 +12,7 @@ import {
 } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import RecordForm from '../../../shared/RecordForm.js';
+import TitleField from '../../../shared/TitleField.js';
 import { PRIORITIES } from '../priorities.js';
 import { convertToOption, describeDueAt, INBOX } from '../taskTexts.js';
 import { useSubtasks } from '../useSubtasks.js';
@@ -78,16 +78,7 @@ const TaskEditor = ({ record, onClose }) => {
           Part of “{parent.title}”
         </Text>
       )}
-      <FormField label="Title" error={errors.title}>
-        <GrowingField
-          label="Title"
-          value={values.title}
-          isInvalid={Boolean(errors.title)}
-          autoFocus={!record}
-          onChangeText={(text) => setValues({ title: text.replace(/\n/g, ' ') })}
-          onSubmit={form.submit}
-        />
-      </FormField>
+      <TitleField form={form} autoFocus={!record} />
       {(isTopLevel || subtasks.length > 0) && <SubtasksField form={form} subtasks={subtasks} />}
       <ScheduleFields form={form} canRepeat={isTopLevel || Boolean(record.repeat)} />
       <ReminderField form={form} record={record} />
