@@ -62,3 +62,11 @@ export async function saveEditor(editor) {
 
 export const expectRemainingCount = (page, count) =>
   expect(page.getByRole('main').getByText(`${count} remaining`, { exact: true })).toBeVisible();
+
+/** Waits until a draft is in IndexedDB, since a reload aborts a write that is under way. */
+export const waitForStoredText = (page, text) =>
+  expect
+    .poll(async () =>
+      JSON.stringify(await page.context().storageState({ indexedDB: true })).includes(text),
+    )
+    .toBe(true);

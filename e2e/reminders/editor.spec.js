@@ -4,7 +4,6 @@ import {
   expectSyncStatus,
   getButton,
   getCheckbox,
-  getDialog,
   getRadio,
   getSwitch,
   getTextbox,
@@ -19,7 +18,7 @@ import {
   SAMPLE_REMINDERS,
   test,
 } from '../pages/reminders.js';
-import { expectSections, saveEditor, undoChange } from '../pages/tasks.js';
+import { expectSections, saveEditor, undoChange, waitForStoredText } from '../pages/tasks.js';
 
 const PAST_MESSAGE = 'This time has passed. Choose a later date or time.';
 const TABLE = 'Confirm the table for Saturday';
@@ -80,6 +79,7 @@ test('invalid inputs get messages, and a draft survives a reload', async ({
   await expectPreview(editor, preview);
   await expectAccessible(page);
   await expect(page).toHaveURL('/reminders/reminder/new');
+  await waitForStoredText(page, '[6,7]');
   await page.reload();
   await expectPreview(editor, preview);
   await saveEditor(editor);
@@ -139,8 +139,9 @@ test('a deleted reminder returns through Undo and from Trash', async ({ page, op
   await expectReminderRow(page, `${CAR}, Tomorrow, 7:45 AM`);
 
   await getButton(await openReminderEditor(page, CAR), 'Delete reminder').click();
-  await expect(getDialog(page, 'Edit reminder')).toBeHidden();
+  await expect(page.getByText(`Deleted “${CAR}”`)).toBeVisible();
   await expectSections(page, ['Upcoming, 4', 'Paused, 1', 'Past, 1']);
+  await expectSyncStatus(page, 'Synced');
   await page.goto('/trash');
   await page.getByRole('button', { name: `Restore ${CAR}` }).click();
   await openTool(page, 'Reminders');

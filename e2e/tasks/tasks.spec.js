@@ -13,7 +13,12 @@ import {
   SAMPLE_WEEK,
   test,
 } from '../pages/app.js';
-import { expectRemainingCount, openTaskEditor, saveEditor } from '../pages/tasks.js';
+import {
+  expectRemainingCount,
+  openTaskEditor,
+  saveEditor,
+  waitForStoredText,
+} from '../pages/tasks.js';
 
 const TITLE = 'Return the library books';
 
@@ -74,6 +79,7 @@ test('unsaved text survives a reload, and Escape asks before discarding it', asy
   const editor = await openTaskEditor(page, TITLE);
   await getTextbox(editor, 'Notes').fill('Ask about the fine');
   await expect(page).toHaveURL('/tasks/task/sample-task-1');
+  await waitForStoredText(page, 'Ask about the fine');
   await page.reload();
   await expect(getTextbox(editor, 'Notes')).toHaveValue('Ask about the fine');
 
