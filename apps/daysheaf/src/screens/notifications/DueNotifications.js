@@ -113,7 +113,7 @@ const useStyles = createStylesHook((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.ms,
-    paddingLeft: SPACING.md,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   texts: { flex: 1 },
