@@ -101,7 +101,7 @@ test('Settings chooses what notifies here, and signing out cancels the rest', as
   await expectAccessible(page);
 
   await chooseMenuItem(page, 'Sign out');
-  await getButton(page.getByRole('dialog').last(), 'Sign out').click();
+  await getButton(getDialog(page, 'Sign out?'), 'Sign out').click();
   await expectPendingTitles(page, []);
 });
 
