@@ -13,7 +13,8 @@ import { getPermissionState } from './permissions.js';
 /**
  * @typedef {object} Notifier
  * @property {number} capacity The number of pending requests that the platform keeps.
- * @property {boolean} isInPage Whether requests fire only while the tab runs.
+ * @property {boolean} isInPage Whether requests fire only while the tab runs. Their triggers then
+ *   cannot repeat.
  * @property {boolean} listsLostRequests Whether `listPending` can name requests that will not fire,
  *   as after a force stop on Android.
  * @property {(request: NotificationRequest) => Promise<void>} schedule Replaces the request with
