@@ -1,5 +1,4 @@
 import {
-  advanceClockTo,
   answerRing,
   createAlarm,
   expectSounds,
@@ -10,6 +9,7 @@ import {
   test,
 } from '../pages/alarms.js';
 import {
+  advanceClockTo,
   chooseMenuItem,
   expect,
   expectAccessible,

@@ -1,6 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@daysheaf/config';
 import {
-  advanceClockTo,
   answerRing,
   createAlarm,
   expectSounds,
@@ -8,10 +7,10 @@ import {
   getDeviceTime,
   getRingingView,
   openAlarmEditor,
-  readClock,
   test,
 } from '../pages/alarms.js';
 import {
+  advanceClockTo,
   chooseMenuItem,
   expect,
   expectAccessible,
@@ -23,6 +22,7 @@ import {
   getNotification,
   getSwitch,
   getTextbox,
+  readClock,
   setFakeStates,
 } from '../pages/app.js';
 

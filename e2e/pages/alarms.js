@@ -13,13 +13,6 @@ export const getAlarmCard = (page, name) =>
   page.getByRole('main').getByRole('group', { name, exact: true });
 export const getRingingView = (page) => page.getByRole('alertdialog');
 
-export const readClock = (page) => page.evaluate(() => Date.now());
-
-/** Moves the running clock to `timeMs`, and fires the timers that are due by then. */
-export async function advanceClockTo(page, timeMs) {
-  await page.clock.fastForward(Math.max(timeMs - (await readClock(page)), 0));
-}
-
 export async function openAlarmEditor(page, name) {
   await getButton(getAlarmCard(page, name), /^Edit /).click();
   return getDialog(page, 'Edit alarm');

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@daysheaf/config';
 import { createSampleWeek } from '../../dev/sampleData/index.js';
 import { expect, test as baseTest } from '../support/fixtures.js';
 
@@ -53,6 +54,17 @@ export const getNotification = (page, name) =>
 export async function chooseMenuItem(page, name) {
   await getButton(page, 'Menu').click();
   await getButton(getDialog(page, 'Menu'), name).click();
+}
+
+export const readClock = (page) => page.evaluate(() => Date.now());
+
+/** Moves an installed clock to `time` (epoch milliseconds or ISO), and fires the due timers. */
+export async function advanceClockTo(page, time) {
+  const targetMs = new Date(time).getTime();
+  // `fastForward` takes a 32-bit duration.
+  const earliestMs = targetMs - DAY_MS;
+  if ((await readClock(page)) < earliestMs) await page.clock.setSystemTime(earliestMs);
+  await page.clock.fastForward(Math.max(targetMs - (await readClock(page)), 0));
 }
 
 /** Sets states of the device fakes for this browser only. */

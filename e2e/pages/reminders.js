@@ -26,14 +26,6 @@ export const test = appTest.extend({
     }),
 });
 
-/** Jumps to an ISO time, and runs the timers that fall due. */
-export async function advanceClockTo(page, time) {
-  const targetMs = Date.parse(time);
-  // `fastForward` takes a 32-bit duration, so it covers only the last minute.
-  await page.clock.setSystemTime(targetMs - 60_000);
-  await page.clock.fastForward(61_000);
-}
-
 /** Asserts that a row has exactly this title and these details, separated by commas. */
 export const expectReminderRow = (scope, description) =>
   expect(getButton(scope, `Open ${description}`)).toBeVisible();

@@ -1,4 +1,5 @@
 import {
+  advanceClockTo,
   expect,
   expectAccessible,
   getButton,
@@ -10,7 +11,6 @@ import {
 } from '../pages/app.js';
 import { chooseOption } from '../pages/calendar.js';
 import {
-  advanceClockTo,
   expectPreview,
   expectReminderRow,
   openNewReminder,

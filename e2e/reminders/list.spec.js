@@ -1,4 +1,5 @@
 import {
+  advanceClockTo,
   expect,
   expectAccessible,
   expectLabels,
@@ -12,7 +13,6 @@ import {
   setFakeStates,
 } from '../pages/app.js';
 import {
-  advanceClockTo,
   expectReminderRow,
   openNewReminder,
   openReminderEditor,

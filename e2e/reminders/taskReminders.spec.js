@@ -1,4 +1,5 @@
 import {
+  advanceClockTo,
   expect,
   expectAccessible,
   getButton,
@@ -11,7 +12,7 @@ import {
   setFakeStates,
 } from '../pages/app.js';
 import { chooseOption } from '../pages/calendar.js';
-import { advanceClockTo, test } from '../pages/reminders.js';
+import { test } from '../pages/reminders.js';
 import { expectTaskRow, openTaskEditor, saveEditor } from '../pages/tasks.js';
 
 const createTask = (fields) => ({
