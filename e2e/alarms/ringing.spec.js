@@ -22,6 +22,7 @@ import {
   getNotification,
   getSwitch,
   getTextbox,
+  listPendingRequests,
   readClock,
   setFakeStates,
 } from '../pages/app.js';
@@ -107,7 +108,7 @@ test('a ring and its snooze survive a reload, and the snooze can be ended', asyn
   const card = getAlarmCard(page, TEA_NAME);
   await expect(card).toContainText('Snoozed until');
   await expect
-    .poll(() => page.evaluate(() => window.daysheafFakes.notifier.listPending()))
+    .poll(() => listPendingRequests(page))
     .toContainEqual(expect.objectContaining({ category: 'lastAlarm' }));
 
   await page.reload();
@@ -201,6 +202,11 @@ test('only one of two tabs rings, and the other can stop it', async ({
   await otherTab.goto('/alarms');
   const otherCard = getAlarmCard(otherTab, TEA_NAME);
   await expect(otherCard).toContainText('Rings in');
+  // The new tab takes the lead once it has started, and a key returns it.
+  await expect.poll(() => listPendingRequests(otherTab)).not.toEqual([]);
+  await expect.poll(() => listPendingRequests(page)).toEqual([]);
+  await page.keyboard.press('Shift');
+  await expect.poll(() => listPendingRequests(otherTab)).toEqual([]);
 
   await advanceToRing(page);
   await expect(otherCard).toContainText('Ringing now');

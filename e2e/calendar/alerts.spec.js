@@ -1,11 +1,16 @@
 import { createSeedEvent, getDate, getInstant, test } from '../pages/accounts.js';
-import { expect, expectAccessible, getButton, getDialog, getNotification } from '../pages/app.js';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getDialog,
+  getNotification,
+  listPendingRequests,
+} from '../pages/app.js';
 import { leaveAndReturn } from '../pages/mail.js';
 
-const listPlannedTitles = (page) =>
-  page.evaluate(async () =>
-    (await window.daysheafFakes.notifier.listPending()).map(({ title }) => title),
-  );
+const listPlannedTitles = async (page) =>
+  (await listPendingRequests(page)).map(({ title }) => title);
 
 async function moveClockTo(page, time) {
   await page.clock.setSystemTime(Date.parse(getInstant(0, time)));

@@ -14,6 +14,7 @@ import {
   getRegion,
   getSwitch,
   getTextbox,
+  listPendingRequests,
   openTab,
   setFakeStates,
   test,
@@ -34,10 +35,9 @@ const RECORDS = [
   },
 ];
 
-const listPending = (page) => page.evaluate(() => window.daysheafFakes.notifier.listPending());
 const expectPendingTitles = (page, titles) =>
   expect
-    .poll(async () => (await listPending(page)).map(({ title }) => title).sort())
+    .poll(async () => (await listPendingRequests(page)).map(({ title }) => title).sort())
     .toEqual(titles);
 
 test.beforeEach(async ({ page, seedAccount, signIn }) => {
@@ -78,7 +78,9 @@ test('a task completed on another device no longer notifies', async ({
 test('a pressed notification opens its record, and closing that leads to the tool', async ({
   page,
 }) => {
-  const request = (await listPending(page)).find(({ title }) => title === 'Send the report');
+  const request = (await listPendingRequests(page)).find(
+    ({ title }) => title === 'Send the report',
+  );
   await page.evaluate((response) => window.daysheafFakes.notifier.respond(response), {
     action: 'open',
     request,

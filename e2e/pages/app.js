@@ -56,6 +56,9 @@ export async function chooseMenuItem(page, name) {
   await getButton(getDialog(page, 'Menu'), name).click();
 }
 
+export const listPendingRequests = (page) =>
+  page.evaluate(() => window.daysheafFakes.notifier.listPending());
+
 export const readClock = (page) => page.evaluate(() => Date.now());
 
 /** Moves an installed clock to `time` (epoch milliseconds or ISO), and fires the due timers. */

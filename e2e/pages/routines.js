@@ -5,6 +5,7 @@ import {
   getButton,
   getDialog,
   getHeading,
+  listPendingRequests,
   openTool,
   test as appTest,
 } from './app.js';
@@ -49,7 +50,7 @@ export async function expectStatistics(scope, names) {
 export const expectPendingTimers = (page, titles) =>
   expect
     .poll(async () => {
-      const requests = await page.evaluate(() => window.daysheafFakes.notifier.listPending());
+      const requests = await listPendingRequests(page);
       return requests.filter(({ kind }) => kind === 'timer').map(({ title }) => title);
     })
     .toEqual(titles);
