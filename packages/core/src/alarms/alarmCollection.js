@@ -1,16 +1,8 @@
 import { ALARM_SOUNDS, LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { defineCollection } from '../records/defineCollection.js';
-import { createTextSchema } from '../records/fieldSchemas.js';
+import { createIntegerSchema, createTextSchema } from '../records/fieldSchemas.js';
 import { dateSchema, instantSchema, timeOfDaySchema, weekdaysSchema } from '../time/timeSchemas.js';
-
-const createIntegerSchema = (minimum, maximum, message) =>
-  v.pipe(
-    v.number(message),
-    v.integer(message),
-    v.minValue(minimum, message),
-    v.maxValue(maximum, message),
-  );
 
 /**
  * An alarm rings at `time` on its `weekdays`, or once at the instant `ringAt` if it has none. An

@@ -22,3 +22,18 @@ export function createTextSchema({ label, maxLength, isRequired = false }) {
     v.maxCodePoints(maxLength, `${label} can have up to ${limit} characters.`),
   );
 }
+
+/**
+ * @param {number} minimum
+ * @param {number} maximum
+ * @param {string} [message] For the person typing.
+ * @returns {object} The valibot schema of an integer from `minimum` to `maximum`.
+ */
+export function createIntegerSchema(minimum, maximum, message) {
+  return v.pipe(
+    v.number(message),
+    v.integer(message),
+    v.minValue(minimum, message),
+    v.maxValue(maximum, message),
+  );
+}

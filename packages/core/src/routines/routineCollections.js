@@ -2,8 +2,14 @@ import { DAY_MS, LIMITS } from '@daysheaf/config';
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { defineCollection } from '../records/defineCollection.js';
-import { createTextSchema, recordIdSchema, timestampSchema } from '../records/fieldSchemas.js';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  recordIdSchema,
+  timestampSchema,
+} from '../records/fieldSchemas.js';
 import { pickFields } from '../records/recordContent.js';
+import { getWeekIndex } from '../time/getWeekIndex.js';
 import { dateSchema, instantSchema } from '../time/timeSchemas.js';
 
 // Covers the length of a routine's day plus the largest difference between a local and a UTC date.
@@ -26,14 +32,7 @@ export const ROUTINE_STEP_FIELDS = {
     maxLength: LIMITS.routineStepTitleLength,
     isRequired: true,
   }),
-  durationSec: v.nullable(
-    v.pipe(
-      v.number(DURATION_MESSAGE),
-      v.integer(DURATION_MESSAGE),
-      v.minValue(1, DURATION_MESSAGE),
-      v.maxValue(60 * LIMITS.routineStepMinutes, DURATION_MESSAGE),
-    ),
-  ),
+  durationSec: v.nullable(createIntegerSchema(1, 60 * LIMITS.routineStepMinutes, DURATION_MESSAGE)),
 };
 
 const routineFields = {
@@ -61,7 +60,6 @@ function resolveRunConflict({ base, edited, stored }, changes) {
   return lead === 0 ? {} : pickProgress(lead > 0 ? edited : stored);
 }
 
-const getWeekIndex = (timeMs) => Math.floor(timeMs / (7 * DAY_MS));
 const isPastPartition = (partition, nowMs) =>
   Number(partition) < getWeekIndex(nowMs - TODAY_MARGIN_MS);
 
@@ -77,7 +75,7 @@ export const routineRunCollection = defineCollection({
     ...routineFields,
     date: dateSchema,
     startedAt: instantSchema,
-    stepIndex: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(LIMITS.routineStepCount)),
+    stepIndex: createIntegerSchema(0, LIMITS.routineStepCount),
     completedStepIds: v.pipe(v.array(recordIdSchema), v.maxLength(LIMITS.routineStepCount)),
     stepStartedAt: instantSchema,
     pausedAt: v.nullable(instantSchema),

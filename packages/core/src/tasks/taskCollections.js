@@ -5,6 +5,7 @@ import { MAX_PERIOD_MS } from '../calendar/rules/ruleParts.js';
 import { defineCollection } from '../records/defineCollection.js';
 import {
   colourSchema,
+  createIntegerSchema,
   createTextSchema,
   recordIdSchema,
   timestampSchema,
@@ -102,7 +103,7 @@ export const taskCollection = defineCollection({
         v.maxValue(LIMITS.taskDurationMinutes, DURATION_MESSAGE),
       ),
     ),
-    reminderMinutes: v.nullable(v.pipe(indexSchema, v.maxValue(LIMITS.taskReminderMinutes))),
+    reminderMinutes: v.nullable(createIntegerSchema(0, LIMITS.taskReminderMinutes)),
     reminderTime: v.nullable(timeOfDaySchema),
     position: v.nullable(v.pipe(v.number(), v.finite())),
   },

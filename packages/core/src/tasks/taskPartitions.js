@@ -1,9 +1,8 @@
 import { DAY_MS } from '@daysheaf/config';
+import { getWeekIndex } from '../time/getWeekIndex.js';
 
 // Covers the length of today plus the largest difference between a local date and a UTC date.
 const TODAY_MARGIN_MS = 2 * DAY_MS;
-
-const getWeekIndex = (timeMs) => Math.floor(timeMs / (7 * DAY_MS));
 
 /**
  * Names the storage partition of a task. Weeks are counted from 1970.

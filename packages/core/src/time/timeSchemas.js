@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { parseBasicTime } from '../calendar/eventTimes.js';
+import { createIntegerSchema } from '../records/fieldSchemas.js';
 
 /** Source of a pattern for `YYYY-MM-DD`. */
 export const DATE_PATTERN = '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
@@ -25,9 +26,4 @@ export const timeOfDaySchema = v.pipe(
 export const weekdaysSchema = v.pipe(v.array(v.picklist([1, 2, 3, 4, 5, 6, 7])), v.maxLength(7));
 
 /** Epoch milliseconds up to the year 9999, which dates and triggers can represent. */
-export const instantSchema = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(0, DATE_MESSAGE),
-  v.maxValue(Date.UTC(9999, 11, 30), DATE_MESSAGE),
-);
+export const instantSchema = createIntegerSchema(0, Date.UTC(9999, 11, 30), DATE_MESSAGE);
