@@ -25,6 +25,12 @@ export const { monthsRequested } = requestedMonthsSlice.actions;
 /** @type {(state: object) => string[]} */
 export const selectRequestedMonths = (state) => state.requestedMonths;
 
+/** @type {(state: object) => string[]} The months that screens and event alerts keep in memory. */
+export const listKeptMonths = (state) => [
+  ...selectRequestedMonths(state),
+  ...state.accountData.alertMonths,
+];
+
 const selectToday = createSelector([selectClock], ({ nowMs, timeZone }) =>
   getLocalDate(nowMs, timeZone),
 );

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { setUserPreference } from '../../preferences/preferenceThunks.js';
-import { listRangeMonths, selectRequestedMonths, selectTodayRange } from '../requestedMonths.js';
+import { listKeptMonths, listRangeMonths, selectTodayRange } from '../requestedMonths.js';
 import {
   deviceCalendarRead,
   EMPTY_DEVICE_DATA,
@@ -13,9 +13,8 @@ const keepIfEqual = (oldValue, value) => (isEqual(oldValue, value) ? oldValue : 
 async function readMonths(deviceCalendar, state, { isRefresh, extraMonths }) {
   const known = state.deviceCalendar;
   const todayMonths = listRangeMonths(selectTodayRange(state));
-  const keptMonths = [...selectRequestedMonths(state), ...state.accountData.alertMonths];
   const eventsByMonth = {};
-  for (const month of new Set([...todayMonths, ...keptMonths, ...extraMonths])) {
+  for (const month of new Set([...todayMonths, ...listKeptMonths(state), ...extraMonths])) {
     const events = known.eventsByMonth[month];
     eventsByMonth[month] =
       events && !isRefresh ? events : keepIfEqual(events, await deviceCalendar.listEvents(month));

@@ -3,8 +3,8 @@ import isEqual from 'fast-deep-equal';
 import { getEventChunkKey } from '../../persistence/storageFormat.js';
 import {
   addAdjacentMonths,
+  listKeptMonths,
   listRangeMonths,
-  selectRequestedMonths,
   selectTodayRange,
 } from '../requestedMonths.js';
 import { getInstanceKey, hasCalendarEffect } from './commandEffects.js';
@@ -73,8 +73,7 @@ function listMonthsInUse(state, commands) {
     .filter((command) => hasCalendarEffect(command) && command.data.target)
     .map(({ data }) => data.target.start.slice(0, 7));
   const months = targetMonths.length > 0 ? addAdjacentMonths(todayMonths) : todayMonths;
-  const keptMonths = [...selectRequestedMonths(state), ...state.accountData.alertMonths];
-  return [...new Set([...months, ...targetMonths, ...keptMonths])].sort();
+  return [...new Set([...months, ...targetMonths, ...listKeptMonths(state)])].sort();
 }
 
 /**
