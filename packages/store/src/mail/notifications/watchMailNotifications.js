@@ -1,7 +1,6 @@
 import { selectMailAccounts } from '../../accounts/accountSelectors.js';
 import { combineStopFunctions } from '../../background/subscriptions.js';
 import { selectNotificationStatus } from '../../notifications/notificationSelectors.js';
-import { reconcileNotifications } from '../../notifications/notificationThunks.js';
 import { selectSendCommands } from '../compose/composeSelectors.js';
 import { selectSnoozes } from '../selectors/snoozeSelectors.js';
 import { announceFailedSends } from './announceFailedSends.js';
@@ -42,10 +41,6 @@ export function watchMailNotifications(session) {
       .map(getOutboxScheduleId);
     for (const id of formerIds.filter((formerId) => !unsentIds.includes(formerId))) {
       session.services.notifier.dismiss(id).catch(logFailure);
-    }
-    // In the background, the timer after which a sent message's warning is cancelled may not fire.
-    if (!session.isInForeground && formerIds.length > 0) {
-      session.dispatch(reconcileNotifications()).catch(logFailure);
     }
     session.listMailboxes().forEach(announceFailedSends);
   }
