@@ -10,7 +10,6 @@ import {
   Button,
   ListGroup,
   ListRow,
-  Notice,
   ScrollPage,
   Stack,
   StatusMessage,
@@ -21,9 +20,8 @@ import {
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../context/useAppNavigation.js';
-import BrowserNotice from '../../../shared/BrowserNotice.js';
+import DeliveryNotices from '../../../shared/DeliveryNotices.js';
 import { useIsAccountLoaded } from '../../../shared/loadingState.js';
-import NotificationBanner from '../../../shared/NotificationBanner.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
 import AlarmCard from './AlarmCard.js';
 
@@ -83,18 +81,7 @@ const AlarmsScreen = () => {
       />
       <ScrollPage contentStyle={styles.page}>
         <Stack style={rows.length === 0 && styles.page}>
-          {ringsHere ? (
-            <>
-              <NotificationBanner />
-              <BrowserNotice noun="Alarms" />
-            </>
-          ) : (
-            <Notice
-              severity="warning"
-              message="Alarms don’t ring on this device."
-              action={{ label: 'Turn on', onPress: () => setRingsHere(true) }}
-            />
-          )}
+          <DeliveryNotices kind="alarms" />
           {renderAlarms()}
         </Stack>
         <ListGroup>

@@ -2,7 +2,7 @@ import { SectionHeading } from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
 import { useMemo } from 'react';
 import ReminderRow from '../ReminderRow.js';
-import DeliveryNotices from './DeliveryNotices.js';
+import ReminderNotices from './ReminderNotices.js';
 
 const SECTION_HEADINGS = {
   due: { title: 'Due', tone: 'error' },
@@ -19,7 +19,7 @@ function listSectionRows(sectionId, statuses) {
 }
 
 function renderRow({ type, sectionId, statuses, status }) {
-  if (type === 'notices') return <DeliveryNotices />;
+  if (type === 'notices') return <ReminderNotices />;
   if (type === 'reminder') return <ReminderRow status={status} />;
   return <SectionHeading {...SECTION_HEADINGS[sectionId]} count={statuses.length} />;
 }

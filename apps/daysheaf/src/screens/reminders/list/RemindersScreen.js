@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../../context/useAppNavigation.js';
 import { useIsAccountLoaded } from '../../../shared/loadingState.js';
 import { selectReminderGroups } from '../reminderSelectors.js';
 import { useReminderSummary } from '../useReminderSummary.js';
-import DeliveryNotices from './DeliveryNotices.js';
+import ReminderNotices from './ReminderNotices.js';
 import ReminderList from './ReminderList.js';
 
 const VIEWS = {
@@ -52,7 +52,7 @@ const RemindersScreen = () => {
     return (
       <>
         <ContentColumn style={styles.inset}>
-          <DeliveryNotices />
+          <ReminderNotices />
         </ContentColumn>
         <StatusMessage
           icon="notifications-outline"
