@@ -8,7 +8,7 @@ export { countUnsentMail } from './src/accounts/countUnsentMail.js';
 export { startBackgroundWork, stopBackgroundWork } from './src/background/backgroundWork.js';
 export { selectAccess, selectEntitlement } from './src/billing/billingSlice.js';
 export { purchasePlan, restorePurchase } from './src/billing/billingThunks.js';
-export { selectClock } from './src/clock/clockSlice.js';
+export { readClock, selectClock } from './src/clock/clockSlice.js';
 export {
   selectRefusedCommands,
   selectUnsentChangeCount,

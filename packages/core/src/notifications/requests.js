@@ -54,6 +54,10 @@ const createDateTrigger = (fireAt) => ({ type: 'date', fireAt });
 /** @type {(alarm: {id: string}) => string} */
 export const getAlarmScheduleId = ({ id }) => `alarms/${id}`;
 
+/** @type {(fireTimes: number[]) => Schedule['findNext']} For fixed times in ascending order. */
+export const createTimeFinder = (fireTimes) => (afterMs) =>
+  fireTimes.find((fireAt) => fireAt > afterMs) ?? null;
+
 /** @type {(schedule: Schedule | undefined, occurrenceAt: number) => boolean} */
 export function isOccurrenceOpen(schedule, occurrenceAt) {
   if (!schedule) return false;

@@ -5,6 +5,7 @@ export {
   selectIsOnPhone,
   selectNotificationSettings,
   selectNotificationStatus,
+  selectNotifiesInApp,
   selectRings,
   selectSnooze,
 } from './notificationSelectors.js';

@@ -17,6 +17,14 @@ export const NOTIFICATION_SETTINGS_KEY = 'notificationSettings';
 export const selectNotificationStatus = (state) => state.notifications;
 
 /**
+ * @param {object} state
+ * @param {{isInPage: boolean}} notifier
+ * @returns {boolean} Whether the app itself shows and sounds notifications, instead of the system.
+ */
+export const selectNotifiesInApp = (state, { isInPage }) =>
+  isInPage || state.notifications.permission !== 'granted';
+
+/**
  * What notifies on this device. `reminders` includes those of tasks.
  * @type {(state: object) => {alarms: boolean, reminders: boolean, events: boolean}}
  */

@@ -3,6 +3,7 @@ import { planAlarmSave } from '@daysheaf/core/alarmEdits';
 import {
   answerAlarm,
   createRecord,
+  readClock,
   selectLiveRecord,
   selectRings,
   updateRecord,
@@ -39,7 +40,7 @@ export function previewAlarmSave(state, { id, edits, clock }) {
  */
 export function saveAlarm({ id, edits, formatter }) {
   return async (dispatch, getState, { services }) => {
-    const clock = { nowMs: services.clock.now(), timeZone: services.clock.getTimeZone() };
+    const clock = readClock(services);
     const { changes, nextRing, endedSnooze } = previewAlarmSave(getState(), { id, edits, clock });
     await dispatch(
       id

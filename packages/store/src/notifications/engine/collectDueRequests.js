@@ -1,6 +1,6 @@
 import { CHIME_SOUND, MINUTE_MS } from '@daysheaf/config';
 import { listDueRequests } from '@daysheaf/core/notifications';
-import { selectNotificationStatus } from '../notificationSelectors.js';
+import { selectNotifiesInApp } from '../notificationSelectors.js';
 import { dueRequests } from '../storedValues.js';
 
 const CHECKED_AT_KEY = 'notificationsCheckedAt';
@@ -15,9 +15,9 @@ const MAX_REQUEST_COUNT = 100;
  */
 export function collectDueRequests(input) {
   return async (dispatch, getState, { services, runtime }) => {
-    const { nowMs, isInPage, isOpen } = input;
+    const { nowMs, isOpen } = input;
     const { scope } = runtime.replica;
-    const isShownInApp = isInPage || selectNotificationStatus(getState()).permission !== 'granted';
+    const isShownInApp = selectNotifiesInApp(getState(), services.notifier);
     const [storedTime] = await scope.getMany([CHECKED_AT_KEY]);
     const newRequests = (isShownInApp ? listDueRequests(input, Number(storedTime ?? nowMs)) : [])
       .filter(({ kind }) => kind !== 'mail')

@@ -1,5 +1,5 @@
 import { createFormatter, getLocalDate, getOrCompute } from '@daysheaf/core';
-import { isOccurrenceOpen } from '@daysheaf/core/notifications';
+import { createTimeFinder, isOccurrenceOpen } from '@daysheaf/core/notifications';
 import { readClock } from '../../clock/clockSlice.js';
 import { selectDeviceAlarms, selectNotificationSettings } from '../notificationSelectors.js';
 import { SOURCES } from '../sources/index.js';
@@ -24,7 +24,7 @@ function createTimeFormatter(locale, timeZone) {
 const createTimerSchedule = ({ id, fireAt, ...content }) => ({
   id: `timers/${id}`,
   kind: 'timer',
-  findNext: (afterMs) => (fireAt > afterMs ? fireAt : null),
+  findNext: createTimeFinder([fireAt]),
   describe: () => content,
 });
 

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@daysheaf/config';
 import { getLocalDate, shiftDate } from '@daysheaf/core';
+import { createTimeFinder } from '@daysheaf/core/notifications';
 import { selectAlertListing, selectAlertRange } from '../../calendar/alerts/alertSelectors.js';
 import { loadAlertMonths, refreshAlertCalendars } from '../../calendar/alerts/alertThunks.js';
 
@@ -44,7 +45,7 @@ function createSchedule(entry, coveredUntil, context) {
     id: `${SOURCE_ID}/${occurrence.key}`,
     kind: 'event',
     openUntil: Math.max(occurrence.endMs, occurrence.startMs + MIN_OPEN_DURATION_MS),
-    findNext: (afterMs) => fireTimes.find((fireAt) => fireAt > afterMs) ?? null,
+    findNext: createTimeFinder(fireTimes),
     describe: () => ({
       title: occurrence.title || 'Untitled event',
       body: [describeTimes(occurrence, context), occurrence.location].filter(Boolean).join(' · '),

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@daysheaf/config';
+import { createTimeFinder } from '@daysheaf/core/notifications';
 import { isUnanswered, sendsMail } from '../../commands/commandQueue.js';
 import {
   getOutboxScheduleId,
@@ -18,7 +19,7 @@ function createSchedule(command) {
   return {
     id: getOutboxScheduleId(command),
     kind: 'mail',
-    findNext: (afterMs) => (fireAt > afterMs ? fireAt : null),
+    findNext: createTimeFinder([fireAt]),
     describe: () => ({
       title: 'A message is still in your Outbox',
       body: 'It may not have been sent yet. Open Daysheaf to check.',

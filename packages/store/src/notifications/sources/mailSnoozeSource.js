@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@daysheaf/config';
 import { getOrCompute } from '@daysheaf/core';
+import { createTimeFinder } from '@daysheaf/core/notifications';
 import { selectMailAccounts } from '../../accounts/accountSelectors.js';
 import {
   createInboxLink,
@@ -39,7 +40,7 @@ function listAccountSchedules(state, account) {
   return [...snoozesByTime].map(([fireAt, snoozes]) => ({
     id: `${collection}/${account.id}/${fireAt}`,
     kind: 'mail',
-    findNext: (afterMs) => (fireAt > afterMs ? fireAt : null),
+    findNext: createTimeFinder([fireAt]),
     describe: () => describeSnoozes(state, account, snoozes),
   }));
 }

@@ -1,4 +1,5 @@
 import { getDeadlineMs, getTaskReminderTime, hasDueTime } from '@daysheaf/core';
+import { createTimeFinder } from '@daysheaf/core/notifications';
 import { selectRecords } from '../../records/recordSelectors.js';
 import { completeTasks } from '../../tasks/taskThunks.js';
 
@@ -11,7 +12,7 @@ function createSchedule(task, fireAt, { timeZone, formatTimeFrom }) {
     id: `${collection}/${task.id}`,
     kind: 'reminder',
     updatedAt: task.updatedAt,
-    findNext: (afterMs) => (fireAt > afterMs ? fireAt : null),
+    findNext: createTimeFinder([fireAt]),
     describe: () => ({
       title: task.title,
       body: `Due ${describeDue()}`,

@@ -1,5 +1,5 @@
 import { getAlarmSound } from '@daysheaf/core';
-import { selectNotificationStatus } from '@daysheaf/store';
+import { selectNotifiesInApp } from '@daysheaf/store';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../../context/ServicesContext.js';
@@ -12,9 +12,9 @@ import { useServices } from '../../../context/ServicesContext.js';
  */
 export function useRingSound(alarm) {
   const { notifier, soundPlayer } = useServices();
-  const permission = useSelector((state) => selectNotificationStatus(state).permission);
+  const notifiesInApp = useSelector((state) => selectNotifiesInApp(state, notifier));
   const [isBlocked, setIsBlocked] = useState(false);
-  const shouldPlay = (notifier.isInPage || permission !== 'granted') && !isBlocked;
+  const shouldPlay = notifiesInApp && !isBlocked;
   const soundId = getAlarmSound(alarm).id;
 
   useEffect(() => {
