@@ -122,6 +122,7 @@ export function createMemoryServices({
       getSettings: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
     },
     idGenerator: { createId: () => `id-${++createdIdCount}` },
+    random: { getBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)) },
     deviceCalendar: { getPermission: async () => 'unavailable' },
     browser: {
       accountReturnUrl: 'daysheaf://account-callback',

@@ -22,3 +22,5 @@ export * from './src/time/findRepeatInstant.js';
 export * from './src/alarms/index.js';
 export * from './src/reminders/index.js';
 export * from './src/routines/index.js';
+export * from './src/notes/noteCollections.js';
+export * from './src/notes/noteKeyCollection.js';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { formatLiteral, translateEntries } from './translateSchema.js';
+import { formatLiteral, translateEntries, translateSchema } from './translateSchema.js';
 
 const joinLines = (conditions, indentWidth) => conditions.join(`\n${' '.repeat(indentWidth)}&& `);
 
@@ -20,7 +20,7 @@ function getContentEntries({ fields, defaults }) {
 }
 
 function generateCollectionRules(collection) {
-  const { name, writer, fields } = collection;
+  const { name, writer, fields, constraint } = collection;
   if (writer === 'server') {
     return `
       match /${name}/{id} {
@@ -30,6 +30,7 @@ function generateCollectionRules(collection) {
   const conditions = [
     `hasOnlyFields(data, ${formatLiteral(Object.keys(fields))})`,
     ...translateEntries(getContentEntries(collection), 'data'),
+    ...(constraint ? translateSchema(constraint, 'data') : []),
   ];
   return `
       match /${name}/{id} {

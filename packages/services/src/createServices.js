@@ -11,6 +11,7 @@ import { createTabCoordinator } from './device/createTabCoordinator';
 import { createFileSystem } from './device/createFileSystem';
 import { createIdGenerator } from './device/createIdGenerator.js';
 import { createLocale } from './device/createLocale';
+import { createRandom } from './device/createRandom.js';
 import { createScreenWakeLock } from './device/createScreenWakeLock';
 import { createSoundPlayer } from './device/createSoundPlayer';
 import { createDeviceCalendar } from './deviceCalendar/createDeviceCalendar';
@@ -55,6 +56,7 @@ export function createServices(configuration, { identityProvider } = {}) {
     logger,
     networkMonitor: createNetworkMonitor(logger),
     notifier: createNotifier({ storage, clock, logger }),
+    random: createRandom(),
     screenWakeLock: createScreenWakeLock(logger),
     secureStorage,
     soundPlayer: createSoundPlayer(logger),

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { COLLECTIONS } from './collections.js';
 import { pickFields } from './recordContent.js';
 
 /**
@@ -9,7 +10,10 @@ import { pickFields } from './recordContent.js';
  *   having seen its value from `earlierEdit`. That is a conflict, which the merge resolves.
  */
 export function coalesceEdits(earlierEdit, laterEdit) {
-  const earlierFieldNames = Object.keys(earlierEdit.changes);
+  const detachedField = COLLECTIONS[earlierEdit.collection]?.detachedField;
+  const earlierFieldNames = Object.keys(earlierEdit.changes).filter(
+    (name) => name !== detachedField,
+  );
   const hasConflict = earlierFieldNames.some(
     (name) =>
       name in laterEdit.changes && !isEqual(laterEdit.base[name], earlierEdit.changes[name]),

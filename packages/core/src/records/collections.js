@@ -7,6 +7,8 @@ import {
 } from '../calendar/providerCollections.js';
 import { entitlementCollection } from '../entitlement/entitlementCollection.js';
 import { mailSettingsCollection, mailSnoozeCollection } from '../mail/mailCollections.js';
+import { noteCollection, noteFolderCollection } from '../notes/noteCollections.js';
+import { noteKeyCollection } from '../notes/noteKeyCollection.js';
 import { phoneCollection } from '../notifications/phoneCollection.js';
 import { profileCollection } from '../profile/profileCollection.js';
 import { reminderCollection } from '../reminders/reminderCollection.js';
@@ -18,6 +20,7 @@ export const COLLECTIONS = Object.freeze(
   Object.fromEntries(
     [
       entitlementCollection,
+      noteKeyCollection,
       profileCollection,
       phoneCollection,
       alarmCollection,
@@ -33,6 +36,8 @@ export const COLLECTIONS = Object.freeze(
       routineCollection,
       routineRunCollection,
       eventCollection,
+      noteFolderCollection,
+      noteCollection,
     ].map((collection) => [collection.name, collection]),
   ),
 );

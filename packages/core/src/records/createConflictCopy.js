@@ -13,14 +13,14 @@ function appendTitleSuffix(title, titleSchema) {
 /**
  * Creates the record that keeps a value which lost a conflict.
  * @param {object} collection A collection definition with `conflictCopy`.
- * @param {{record: object, lostValue: unknown, id: string}} options `record` is the merged original.
+ * @param {{record: object, lostValue: object, id: string}} options `record` is the merged original.
  * @returns {object} A whole record, whose title is shortened if the suffix would not fit.
  */
 export function createConflictCopy(collection, { record, lostValue, id }) {
-  const { field, titleField } = collection.conflictCopy;
+  const { titleField } = collection.conflictCopy;
   return {
     ...record,
-    [field]: lostValue,
+    ...lostValue,
     [titleField]: appendTitleSuffix(record[titleField], collection.fields[titleField]),
     id,
     createdAt: record.updatedAt,

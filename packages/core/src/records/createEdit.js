@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { pickFields } from './recordContent.js';
+import { omitDetachedField, pickFields } from './recordContent.js';
 
 /**
  * @typedef {object} Edit A change to one record that the server has not acknowledged.
@@ -7,6 +7,7 @@ import { pickFields } from './recordContent.js';
  * @property {string} id
  * @property {number} createdAt Creation time of the record.
  * @property {object} base The device's copy of the content before the edit; empty for a new record.
+ *   It omits a `detachedField` that `changes` replaces.
  * @property {object} changes New values. A merge group is present as a whole or not at all.
  * @property {Record<string, number>} fieldUpdatedAt Time of each change; absent means `createdAt`.
  */
@@ -53,14 +54,17 @@ export function createUpdateEdit(collection, { record, baseRecord = record, chan
   if (fieldNames.length === 0) return null;
 
   const updatedAt = Math.max(nowMs, record.updatedAt + 1, baseRecord.updatedAt + 1);
+  const base = {
+    ...pickFields({ ...baseRecord, ...record }, editableFieldNames),
+    ...pickFields(baseRecord, fieldNames),
+  };
   return {
     collection: collection.name,
     id: record.id,
     createdAt: record.createdAt,
-    base: {
-      ...pickFields({ ...baseRecord, ...record }, editableFieldNames),
-      ...pickFields(baseRecord, fieldNames),
-    },
+    base: fieldNames.includes(collection.detachedField)
+      ? omitDetachedField(collection, base)
+      : base,
     changes: pickFields(values, fieldNames),
     fieldUpdatedAt: Object.fromEntries(fieldNames.map((fieldName) => [fieldName, updatedAt])),
   };

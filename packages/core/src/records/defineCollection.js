@@ -1,3 +1,4 @@
+import { LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { recordIdSchema, timestampSchema } from './fieldSchemas.js';
 
@@ -31,11 +32,16 @@ export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
  * @property {string} name Firestore collection under `users/{uid}`.
  * @property {Record<string, object>} fields Valibot schemas of the content fields.
  * @property {object} [defaults] Values of the fields that a new record omits.
+ * @property {object} [constraint] A valibot schema that relates the fields of a whole record.
+ * @property {number} [maxRecordBytes]
+ * @property {number} [pageRecordCount] How many records one request pulls.
+ * @property {string} [detachedField] A large field without a default, which devices store apart and
+ *   keep out of memory. Another field of its merge group must change whenever it does.
  * @property {'owner' | 'server'} [writer] The only party that may write the collection.
  * @property {string[][]} [mergeGroups] Fields that merge as one value.
  * @property {string[]} [itemListFields] Arrays of `{id}` objects that merge by item.
  * @property {{field: string, titleField: string}} [conflictCopy] A field whose losing value is
- *   kept in a copy of the record.
+ *   kept, with its merge group, in a copy of the record.
  * @property {import('./mergeEdits.js').ConflictResolver} [resolveConflict] Overrides the merge by
  *   time.
  * @property {TrashOptions} [trash] Lists the collection's deleted records in Trash.
@@ -63,6 +69,8 @@ export function defineCollection(definition) {
   return {
     writer: 'owner',
     defaults: {},
+    maxRecordBytes: LIMITS.recordBytes,
+    pageRecordCount: 1_000,
     mergeGroups,
     itemListFields: [],
     getPartition: () => 'all',

@@ -6,6 +6,12 @@ export * from './createConflictCopy.js';
 export * from './documentPaths.js';
 export { recordIdSchema } from './fieldSchemas.js';
 export * from './mergeEdits.js';
-export { addMissingDefaults, getRecordKey, isPurgedRecord, pickFields } from './recordContent.js';
+export {
+  addMissingDefaults,
+  getRecordKey,
+  isPurgedRecord,
+  omitDetachedField,
+  pickFields,
+} from './recordContent.js';
 export * from './validateFields.js';
 export * from './validateRecord.js';

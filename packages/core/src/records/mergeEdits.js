@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { mergeItemLists } from './mergeItemLists.js';
-import { getFieldsUpdatedAt, isPurgedRecord } from './recordContent.js';
+import { getFieldsUpdatedAt, isPurgedRecord, pickFields } from './recordContent.js';
 
 /**
  * A collection's exception to "the later change wins". `base` and `edited` are the device's content
@@ -67,9 +67,10 @@ function listLostValues(collection, { record, edit, merged }) {
   const fieldName = collection.conflictCopy?.field;
   if (!fieldName || !(fieldName in edit.changes)) return [];
   const keptValues = [merged[fieldName], edit.base[fieldName], collection.defaults[fieldName]];
-  return [record[fieldName], edit.changes[fieldName]].filter(
-    (value) => !keptValues.some((keptValue) => isEqual(keptValue, value)),
-  );
+  const unit = collection.mergeUnits.find((fieldNames) => fieldNames.includes(fieldName));
+  return [record, edit.changes]
+    .filter((version) => !keptValues.some((keptValue) => isEqual(keptValue, version[fieldName])))
+    .map((version) => pickFields(version, unit));
 }
 
 /**
@@ -78,8 +79,8 @@ function listLostValues(collection, { record, edit, merged }) {
  * that meets no record or a purged one recreates it from the edit's base, unless it is a deletion.
  * @param {object} collection A collection definition.
  * @param {{record?: object, edits: import('./createEdit.js').Edit[], userId: string}} options
- * @returns {{record: object | undefined, lostValues: unknown[]}} `lostValues` holds the values of
- *   the collection's `conflictCopy` field that lost a conflict.
+ * @returns {{record: object | undefined, lostValues: object[]}} `lostValues` holds the
+ *   collection's `conflictCopy` field, with its merge group, from each version that lost a conflict.
  */
 export function mergeEdits(collection, { record: serverRecord, edits, userId }) {
   let record = serverRecord;

@@ -62,8 +62,8 @@ describe('tasks', () => {
     const second = update(task, { notes: 'Second' }, 30);
     const sequel = update(merge(task, first).record, { notes: 'Sequel' }, 30);
 
-    expect(merge(task, first, second).lostValues).toEqual(['First']);
-    expect(merge(task, second, first).lostValues).toEqual(['First']);
+    expect(merge(task, first, second).lostValues).toEqual([{ notes: 'First' }]);
+    expect(merge(task, second, first).lostValues).toEqual([{ notes: 'First' }]);
     expect(merge(task, first, sequel).lostValues).toEqual([]);
     expect(merge(task, first, update(task, { notes: 'First' }, 30)).lostValues).toEqual([]);
     expect(merge(task, update(task, { notes: '' }, 20), second).lostValues).toEqual([]);
@@ -71,7 +71,11 @@ describe('tasks', () => {
 
   test('the conflict copy of a task with the longest title is valid', () => {
     const record = { ...task, title: '😀'.repeat(LIMITS.taskTitleLength) };
-    const copy = createConflictCopy(taskCollection, { record, lostValue: 'Lost', id: 'b' });
+    const copy = createConflictCopy(taskCollection, {
+      record,
+      lostValue: { notes: 'Lost' },
+      id: 'b',
+    });
     expect(copy).toMatchObject({ id: 'b', notes: 'Lost' });
     expect(copy.title).toBe(`${'😀'.repeat(184)} (conflict copy)`);
     expect(isValidRecord(taskCollection, copy)).toBe(true);

@@ -53,3 +53,14 @@ export function addMissingDefaults(collection, record) {
   }
   return record;
 }
+
+/**
+ * @param {object} collection A collection definition.
+ * @param {object | undefined} record
+ * @returns {object | undefined} `record` without the collection's `detachedField`.
+ */
+export function omitDetachedField({ detachedField }, record) {
+  if (!detachedField || !record || !(detachedField in record)) return record;
+  const { [detachedField]: _value, ...otherFields } = record;
+  return otherFields;
+}

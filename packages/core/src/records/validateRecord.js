@@ -1,8 +1,12 @@
-import { LIMITS } from '@daysheaf/config';
 import * as v from 'valibot';
 import { exceedsByteCount, getByteCount } from '../byteCounts.js';
 import { tombstoneSchema } from './defineCollection.js';
 import { isPurgedRecord } from './recordContent.js';
+
+function findSchemaIssue({ recordSchema, constraint }, record) {
+  const findIssue = (schema) => v.safeParse(schema, record, { abortEarly: true }).issues?.[0];
+  return findIssue(recordSchema) ?? (constraint && findIssue(constraint));
+}
 
 /**
  * @param {object} record
@@ -18,10 +22,9 @@ export function getRecordByteCount(record) {
  * @returns {boolean} Whether `record` is a well-formed record or purged tombstone.
  */
 export function isValidRecord(collection, record) {
-  return v.is(
-    isPurgedRecord(collection, record) ? tombstoneSchema : collection.recordSchema,
-    record,
-  );
+  return isPurgedRecord(collection, record)
+    ? v.is(tombstoneSchema, record)
+    : !findSchemaIssue(collection, record);
 }
 
 /**
@@ -29,14 +32,15 @@ export function isValidRecord(collection, record) {
  * @param {object} collection A collection definition.
  * @param {object} record
  * @returns {{fieldName: string | null, message: string} | null} The first problem. `fieldName` is
- *   null when the record as a whole exceeds `LIMITS.recordBytes`.
+ *   null when the record as a whole exceeds the collection's `maxRecordBytes`.
  */
 export function findRecordIssue(collection, record) {
-  const { issues } = v.safeParse(collection.recordSchema, record, { abortEarly: true });
-  if (issues) return { fieldName: issues[0].path[0].key, message: issues[0].message };
+  const issue = findSchemaIssue(collection, record);
+  if (issue) return { fieldName: issue.path[0].key, message: issue.message };
 
-  if (exceedsByteCount(JSON.stringify(record), LIMITS.recordBytes)) {
-    return { fieldName: null, message: `One item can hold up to ${LIMITS.recordBytes / 1000} kB.` };
+  const { maxRecordBytes } = collection;
+  if (exceedsByteCount(JSON.stringify(record), maxRecordBytes)) {
+    return { fieldName: null, message: `One item can hold up to ${maxRecordBytes / 1000} kB.` };
   }
   return null;
 }

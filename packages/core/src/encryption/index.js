@@ -1,0 +1,2 @@
+// Import this module only with `import()`. Metro loads code that two lazy chunks share before Today.
+export * from './envelopes.js';
