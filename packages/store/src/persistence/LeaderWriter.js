@@ -1,5 +1,5 @@
 import { ServiceError } from '@daysheaf/core';
-import { removeSettledEdits } from './outboxOperations.js';
+import { removeSettledEdits, rewriteEdits } from './outboxOperations.js';
 import { planChunkWrites } from './planChunkWrites.js';
 import {
   getSegmentKey,
@@ -40,17 +40,16 @@ export class LeaderWriter {
       }),
     );
     await this.#replica.loadAll();
-    await this.#discardDamagedChunks();
+    await this.discardDamagedChunks();
   }
 
   /** Returns the highest sequence that this storage scope can have sent to the server. */
   async readSealedSequence() {
-    const [value] = await this.#replica.scope.getMany([OUTBOX_KEY]);
-    return parseOutbox(value).sealedSequence;
+    return (await this.#readOutbox()).sealedSequence;
   }
 
-  /** Excludes the stored edits from coalescing and returns the oldest, at most `maxCount`. */
-  sealEdits(maxCount) {
+  /** Excludes the stored edits from coalescing and returns the highest of their sequences. */
+  sealEdits() {
     const { scope, mutex, view } = this.#replica;
     return mutex.runExclusive(async () => {
       let sealedOutbox;
@@ -59,14 +58,37 @@ export class LeaderWriter {
         return { [OUTBOX_KEY]: JSON.stringify(sealedOutbox) };
       });
       await view.pendingEdits.loadOutbox(scope, sealedOutbox);
-      return view.pendingEdits.listOldest(maxCount);
+      return sealedOutbox.sealedSequence;
+    });
+  }
+
+  /** Replaces sealed edits with `edits`, which have the same sequences. */
+  rewriteEdits(edits) {
+    const { scope, mutex, view } = this.#replica;
+    return mutex.runExclusive(async () => {
+      let result;
+      // Another tab's append can move the tail into a segment between the read and the write.
+      while (!result) {
+        const { segmentEnds } = await this.#readOutbox();
+        const ends = segmentEnds.filter((end, index) =>
+          edits.some(({ sequence }) => sequence <= end && sequence > (segmentEnds[index - 1] ?? 0)),
+        );
+        await this.#updateIfLeader((outbox, values) => {
+          if (outbox.segmentEnds.at(-1) !== segmentEnds.at(-1)) return {};
+          const segments = new Map(ends.map((end, index) => [end, JSON.parse(values[index])]));
+          result = rewriteEdits(outbox, segments, edits);
+          return { ...result.segmentValues, [OUTBOX_KEY]: JSON.stringify(result.outbox) };
+        }, ends.map(getSegmentKey));
+      }
+      await view.pendingEdits.loadOutbox(scope, result.outbox);
+      this.#replica.publishWrite();
     });
   }
 
   /**
    * Stores a step of a pull or a push in one transaction.
    * @param {object} step Its other properties replace those of the manifest.
-   * @param {{collection: string, record: object}[]} [step.writes] New server versions.
+   * @param {object[]} [step.writes] New server versions, as for `planChunkWrites`.
    * @param {Record<string, object>} [step.cursors] New pull cursors by collection name.
    * @param {object} [step.rejectedEdit] An edit to keep for the user to see.
    * @param {object[]} [step.discardedChunks] Chunks to delete with their records.
@@ -88,7 +110,7 @@ export class LeaderWriter {
         cursors: { ...view.manifest.cursors, ...cursors },
       };
 
-      const values = {};
+      const values = { ...plan.wholeRecordValues };
       const filledChunks = plan.chunks.filter(({ records }) => records.length > 0);
       const emptiedChunks = plan.chunks.filter(({ records }) => records.length === 0);
       for (const { key, records } of filledChunks) {
@@ -117,8 +139,8 @@ export class LeaderWriter {
     });
   }
 
-  // Server copies are a cache, so a collection with an unreadable chunk is pulled again.
-  async #discardDamagedChunks() {
+  /** Has each collection with an unreadable chunk pulled again, since server copies are a cache. */
+  async discardDamagedChunks() {
     const chunks = [...this.#replica.view.serverCopies.chunks.values()];
     const discardedChunks = chunks.filter(({ isDamaged }) => isDamaged);
     if (discardedChunks.length === 0) return;
@@ -128,12 +150,18 @@ export class LeaderWriter {
     await this.commit({ discardedChunks, cursors });
   }
 
-  #updateIfLeader(transformOutbox) {
-    return this.#replica.scope.update([MANIFEST_KEY, OUTBOX_KEY], ([manifest, outbox]) => {
+  async #readOutbox() {
+    const [value] = await this.#replica.scope.getMany([OUTBOX_KEY]);
+    return parseOutbox(value);
+  }
+
+  #updateIfLeader(transformOutbox, otherKeys = []) {
+    const keys = [MANIFEST_KEY, OUTBOX_KEY, ...otherKeys];
+    return this.#replica.scope.update(keys, ([manifest, outbox, ...otherValues]) => {
       if (parseManifest(manifest).leaderId !== this.#leaderId) {
         throw new ServiceError('leadershipLost', 'The manifest has another leaderId.');
       }
-      return transformOutbox(parseOutbox(outbox));
+      return transformOutbox(parseOutbox(outbox), otherValues);
     });
   }
 }

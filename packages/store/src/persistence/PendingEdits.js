@@ -12,6 +12,7 @@ export class PendingEdits {
   #unsavedByRecord = new Map();
   #lastLoadedSegmentEnd = 0;
   #settledSequence = 0;
+  #rewriteCount;
 
   /** @param {(collection: string, id: string) => void} onRecordChange */
   constructor(onRecordChange) {
@@ -37,6 +38,11 @@ export class PendingEdits {
     if (this.#storedByRecord.size + this.#unsavedByRecord.size === 0) return NO_EDITS;
     const key = getRecordKey(reference);
     return [...(this.#storedByRecord.get(key) ?? []), ...(this.#unsavedByRecord.get(key) ?? [])];
+  }
+
+  /** Returns one array for each record that has stored edits, oldest edit first. */
+  listStoredByRecord() {
+    return [...this.#storedByRecord.values()];
   }
 
   /** Returns the oldest stored edits, at most `maxCount`. */
@@ -71,6 +77,7 @@ export class PendingEdits {
 
   /** Catches up with `outbox`, reading from `scope` the new segments that are not in `segments`. */
   async loadOutbox(scope, outbox, segments = new Map()) {
+    if (outbox.rewriteCount !== this.#rewriteCount) this.#lastLoadedSegmentEnd = 0;
     const newEnds = outbox.segmentEnds.filter((end) => end > this.#lastLoadedSegmentEnd);
     const unreadEnds = newEnds.filter((end) => !segments.has(end));
     const values = await scope.getMany(unreadEnds.map(getSegmentKey));
@@ -84,6 +91,7 @@ export class PendingEdits {
       this.#replaceEdit(this.#storedByRecord, previousEdit, edit);
     }
     this.#lastLoadedSegmentEnd = newEnds.at(-1) ?? this.#lastLoadedSegmentEnd;
+    this.#rewriteCount = outbox.rewriteCount;
   }
 
   #replaceEdit(editsByRecord, oldEdit, newEdit) {

@@ -1,6 +1,7 @@
-import { COLLECTIONS } from '@daysheaf/core';
+import { COLLECTIONS, getRecordKey, ServiceError } from '@daysheaf/core';
 import { Mutex } from 'async-mutex';
 import { appendEdits } from './outboxOperations.js';
+import { readWholeCopies } from './readWholeCopies.js';
 import { ReplicaView } from './ReplicaView.js';
 import {
   ARCHIVE_PARTITION,
@@ -89,6 +90,29 @@ export class Replica {
     while (!isComplete && !this.#isClosed) {
       isComplete = await this.mutex.runExclusive(() => this.#loadNextChunks());
     }
+  }
+
+  /**
+   * Reads the server copies of the records `{collection, id}` with their detached fields.
+   * @returns {Promise<Map<string, object | undefined>>} By record key, as from `getCopy`.
+   */
+  async readWholeCopies(references) {
+    while (!this.#isClosed) {
+      const copies = await this.mutex.runExclusive(() => readWholeCopies(this, references));
+      if (copies) return copies;
+      await this.loadAll();
+    }
+    throw new ServiceError('storeClosed', 'The replica is closed.');
+  }
+
+  /** Resolves to each record as the state holds it, but with its detached field. */
+  async readWholeRecords(references) {
+    const isUnloaded = ({ collection, id }) => !this.view.serverCopies.getCopy(collection, id);
+    if (!this.view.isFullyLoaded && references.some(isUnloaded)) await this.loadAll();
+    const copies = await this.readWholeCopies(references);
+    return references.map(({ collection, id }) =>
+      this.view.getRecord(collection, id, copies.get(getRecordKey({ collection, id }))),
+    );
   }
 
   /** Shows `edits` at once and appends them to the outbox. A failure takes them back. */

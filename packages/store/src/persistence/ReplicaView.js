@@ -1,4 +1,4 @@
-import { COLLECTIONS, mergeEdits } from '@daysheaf/core';
+import { COLLECTIONS, mergeEdits, omitDetachedField } from '@daysheaf/core';
 import { PendingEdits } from './PendingEdits.js';
 import { ServerCopies } from './ServerCopies.js';
 import { parseManifest } from './storageFormat.js';
@@ -38,12 +38,16 @@ export class ReplicaView {
   /**
    * Returns, by collection name, `{id, record}` for each record that has changed since the last
    * call. `record` is the server copy with the pending edits applied, or undefined if none is left.
+   * It has no `detachedField`.
    */
   takeChanges() {
     const changes = {};
     for (const [collection, ids] of this.#changedIdsByCollection) {
       if (ids.size === 0) continue;
-      changes[collection] = [...ids].map((id) => ({ id, record: this.#getRecord(collection, id) }));
+      changes[collection] = [...ids].map((id) => ({
+        id,
+        record: omitDetachedField(COLLECTIONS[collection], this.getRecord(collection, id)),
+      }));
       ids.clear();
     }
     return changes;
@@ -62,8 +66,8 @@ export class ReplicaView {
     };
   }
 
-  #getRecord(collection, id) {
-    const copy = this.serverCopies.getCopy(collection, id);
+  /** Returns the server `copy` of a record with the pending edits applied. */
+  getRecord(collection, id, copy = this.serverCopies.getCopy(collection, id)) {
     return mergeEdits(COLLECTIONS[collection], {
       record: copy?.isValid ? copy.record : undefined,
       edits: this.pendingEdits.listForRecord({ collection, id }),

@@ -21,6 +21,10 @@ function parseChunkRecords(value, expectedGeneration) {
   }
 }
 
+// A device encrypts its copy of a note without a new revision.
+const isSameVersion = (first, second) =>
+  first.revision === second.revision && first.locked === second.locked;
+
 /** A tab's copy of the loaded chunks, with the newest server version of each record. */
 export class ServerCopies {
   #onRecordChange;
@@ -89,7 +93,7 @@ export class ServerCopies {
       const isValid =
         partition !== INVALID_PARTITION || isValidRecord(COLLECTIONS[collection], record);
       copies.set(id, { record, chunkKey, isValid });
-      if (previousCopy && previousCopy.record.revision === record.revision) continue;
+      if (previousCopy && isSameVersion(previousCopy.record, record)) continue;
 
       if (!isValid) {
         this.#invalidRecords.set(getRecordKey({ collection, id }), { collection, record });

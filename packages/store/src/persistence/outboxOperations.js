@@ -1,10 +1,10 @@
 import { coalesceEdits, getRecordKey } from '@daysheaf/core';
-import { getStoredLength, MAX_VALUE_LENGTH } from './storageFormat.js';
+import { getSegmentKey, getStoredLength, MAX_VALUE_LENGTH } from './storageFormat.js';
 
 /**
  * Gives edits their sequence numbers and appends them to the outbox. An edit is coalesced with the
  * record's previous one in the tail unless that is sealed, since a sealed edit may have reached
- * the server. A full tail becomes an immutable segment.
+ * the server. A full tail becomes a segment, which only `rewriteEdits` changes.
  * @param {object} outbox
  * @param {object[]} edits
  * @returns {{outbox: object, segments: Map<number, object[]>}} New segments by last sequence.
@@ -61,5 +61,24 @@ export function removeSettledEdits(outbox, settledSequence) {
       tail: outbox.tail.filter(({ sequence }) => sequence > settledSequence),
     },
     removedSegmentEnds: outbox.segmentEnds.filter((sequence) => sequence <= settledSequence),
+  };
+}
+
+/**
+ * Replaces sealed edits with versions of the same `sequence`. The changed `rewriteCount` makes
+ * every tab read the segments again.
+ * @param {object} outbox
+ * @param {Map<number, object[]>} segments The stored segments that hold any of `edits`, by end.
+ * @param {object[]} edits
+ * @returns {{outbox: object, segmentValues: Record<string, string>}}
+ */
+export function rewriteEdits(outbox, segments, edits) {
+  const editsBySequence = new Map(edits.map((edit) => [edit.sequence, edit]));
+  const rewrite = (entries) => entries.map((edit) => editsBySequence.get(edit.sequence) ?? edit);
+  return {
+    outbox: { ...outbox, tail: rewrite(outbox.tail), rewriteCount: (outbox.rewriteCount ?? 0) + 1 },
+    segmentValues: Object.fromEntries(
+      [...segments].map(([end, segment]) => [getSegmentKey(end), JSON.stringify(rewrite(segment))]),
+    ),
   };
 }

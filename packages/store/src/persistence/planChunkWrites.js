@@ -1,8 +1,15 @@
-import { addMissingDefaults, COLLECTIONS, getOrCompute, isValidRecord } from '@daysheaf/core';
+import {
+  addMissingDefaults,
+  COLLECTIONS,
+  getOrCompute,
+  isValidRecord,
+  omitDetachedField,
+} from '@daysheaf/core';
 import {
   ARCHIVE_PARTITION,
   getChunkKey,
   getStoredLength,
+  getWholeRecordKey,
   INVALID_PARTITION,
   MAX_VALUE_LENGTH,
 } from './storageFormat.js';
@@ -20,14 +27,17 @@ function getPartition(collection, record, nowMs) {
  * Places new server versions in chunks, each in the first chunk of its partition that has room.
  * A record changes at most two chunks, and `serverCopies` is not modified.
  * @param {import('./ServerCopies.js').ServerCopies} serverCopies With every chunk loaded.
- * @param {{collection: string, record: object}[]} writes At most one per record.
+ * @param {{collection: string, record: object, isRewrite?: boolean}[]} writes At most one per
+ *   record. Only a rewrite replaces a copy of the same revision.
  * @param {{firstChunkNumber: number, nowMs: number}} options `firstChunkNumber` is the lowest
  *   unused chunk number.
- * @returns {{chunks: object[], nextChunkNumber: number}} The changed chunks, including emptied ones.
+ * @returns {{chunks: object[], nextChunkNumber: number, wholeRecordValues: object}} The changed
+ *   chunks, including emptied ones, and the values to store for records with a `detachedField`.
  */
 export function planChunkWrites(serverCopies, writes, { firstChunkNumber, nowMs }) {
   let nextChunkNumber = firstChunkNumber;
   const drafts = new Map();
+  const wholeRecordValues = {};
   const keysByPartition = new Map();
 
   const getChunk = (key) => drafts.get(key) ?? serverCopies.chunks.get(key);
@@ -49,21 +59,28 @@ export function planChunkWrites(serverCopies, writes, { firstChunkNumber, nowMs 
 
   for (const chunk of serverCopies.chunks.values()) getPartitionKeys(chunk).push(chunk.key);
 
-  for (const { collection, record: writtenRecord } of writes) {
-    const record = addMissingDefaults(COLLECTIONS[collection], writtenRecord);
-    const previousCopy = serverCopies.getCopy(collection, record.id);
+  for (const { collection, record: writtenRecord, isRewrite } of writes) {
+    const definition = COLLECTIONS[collection];
+    const wholeRecord = addMissingDefaults(definition, writtenRecord);
+    const { id, revision } = wholeRecord;
+    const previousCopy = serverCopies.getCopy(collection, id);
     const previousChunk = previousCopy && getChunk(previousCopy.chunkKey);
     if (previousChunk) {
-      if (previousCopy.record.revision >= record.revision) continue;
+      const previousRevision = previousCopy.record.revision;
+      if (previousRevision > revision || (previousRevision === revision && !isRewrite)) continue;
       const source = getDraft(previousChunk);
-      source.records = source.records.filter(({ id }) => id !== record.id);
+      source.records = source.records.filter((record) => record.id !== id);
       source.length -= getStoredLength(previousCopy.record);
     }
 
-    const location = {
-      collection,
-      partition: getPartition(COLLECTIONS[collection], record, nowMs),
-    };
+    const location = { collection, partition: getPartition(definition, wholeRecord, nowMs) };
+    // An invalid record stays whole, because it is validated again at every load.
+    const isInvalid = location.partition === INVALID_PARTITION;
+    const record = isInvalid ? wholeRecord : omitDetachedField(definition, wholeRecord);
+    if (definition.detachedField) {
+      wholeRecordValues[getWholeRecordKey({ collection, id })] =
+        record === wholeRecord ? null : JSON.stringify(wholeRecord);
+    }
     const recordLength = getStoredLength(record);
     const keyWithRoom = getPartitionKeys(location).find(
       (key) => ENVELOPE_LENGTH + getChunk(key).length + recordLength <= MAX_VALUE_LENGTH,
@@ -72,5 +89,5 @@ export function planChunkWrites(serverCopies, writes, { firstChunkNumber, nowMs 
     target.records.push(record);
     target.length += recordLength;
   }
-  return { chunks: [...drafts.values()], nextChunkNumber };
+  return { chunks: [...drafts.values()], nextChunkNumber, wholeRecordValues };
 }

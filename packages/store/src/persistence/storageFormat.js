@@ -92,3 +92,11 @@ export function parseOutbox(value) {
 export function getStoredLength(entry) {
   return JSON.stringify(entry).length + ','.length;
 }
+
+/**
+ * @param {{collection: string, id: string}} reference
+ * @returns {string} The key of a server copy whose chunk omits its `detachedField`.
+ */
+export function getWholeRecordKey({ collection, id }) {
+  return `wholeRecords/${collection}/${id}`;
+}

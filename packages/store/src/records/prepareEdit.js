@@ -28,13 +28,14 @@ function getWritableCollection(name) {
  * Turns a request into a validated edit. Throws `notFound`, or `invalidArgument` with
  * `details: {collection, id, fieldName, explanation}`.
  * @param {WriteRequest} request
- * @param {{state: object, uid: string, nowMs: number}} context
+ * @param {{state: object, wholeRecord?: object, uid: string, nowMs: number}} context
+ *   `wholeRecord` is the state's version with its detached field.
  * @returns {object | null} Null when the request changes nothing.
  */
-export function prepareEdit(request, { state, uid, nowMs }) {
+export function prepareEdit(request, { state, wholeRecord, uid, nowMs }) {
   const { id, fields, baseRecord, mustExist } = request;
   const collection = getWritableCollection(request.collection);
-  const storedRecord = selectRecord(state, collection.name, id);
+  const storedRecord = wholeRecord ?? selectRecord(state, collection.name, id);
   const hasContent = storedRecord && !isPurgedRecord(collection, storedRecord);
   const record = hasContent ? storedRecord : baseRecord;
   if (!record && fields.deleted) return null;

@@ -9,6 +9,14 @@ const REQUESTS_PER_TASK = 2_000;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
+const needsDetachedField = ({ collection, hasNewId }) =>
+  !hasNewId && COLLECTIONS[collection]?.detachedField;
+
+async function readWholeRecords(replica, requests) {
+  const records = await replica.readWholeRecords(requests);
+  return new Map(requests.map((request, index) => [request, records[index]]));
+}
+
 function mayBeUnloaded(state, requests) {
   const isMissing = ({ collection, id, hasNewId }) =>
     !hasNewId && collection in COLLECTIONS && !selectRecord(state, collection, id);
@@ -32,12 +40,21 @@ export function writeRecords(requests) {
   return async (dispatch, getState, { services, runtime }) => {
     const replica = getReplica(runtime);
     if (mayBeUnloaded(getState(), requests)) await replica.loadAll();
+    const wholeRecordsByRequest = requests.some(needsDetachedField)
+      ? await readWholeRecords(replica, requests.filter(needsDetachedField))
+      : null;
 
     const edits = [];
     const nowMs = getEditTime(getState(), requests, services.clock.now());
     for (const [index, request] of requests.entries()) {
       if (index > 0 && index % REQUESTS_PER_TASK === 0) await yieldToEventLoop();
-      const edit = prepareEdit(request, { state: getState(), uid: replica.uid, nowMs });
+      const wholeRecord = wholeRecordsByRequest?.get(request);
+      const edit = prepareEdit(request, {
+        state: getState(),
+        wholeRecord,
+        uid: replica.uid,
+        nowMs,
+      });
       if (edit) edits.push(edit);
     }
     if (edits.length === 0) return;

@@ -44,10 +44,15 @@ export class SyncScheduler {
     return this.#requestRun();
   }
 
-  /** Pushes the stored edits, unless a failure has already scheduled a retry. */
+  /**
+   * Pushes the stored edits, unless a failure has already scheduled a retry. The earlier versions of
+   * a note that they lock are encrypted at once.
+   */
   requestPush() {
-    if (this.#failureCount > 0 || !this.#replica.view.pendingEdits.hasStoredEdits()) return;
-    this.#requestRun();
+    if (this.#isStopped || !this.#replica.view.pendingEdits.hasStoredEdits()) return;
+    // The next run repeats this, and reports a failure.
+    this.#session.lockClearVersions().catch(() => {});
+    if (this.#failureCount === 0) this.#requestRun();
   }
 
   /** Cancels the timer and the head listener. */

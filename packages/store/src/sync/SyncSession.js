@@ -1,4 +1,6 @@
 import { ServiceError } from '@daysheaf/core';
+import { Mutex } from 'async-mutex';
+import { lockClearVersions } from '../notes/lockClearVersions.js';
 import { LeaderWriter } from '../persistence/LeaderWriter.js';
 import { pullChanges } from './pullChanges.js';
 import { pushNextBatch } from './pushNextBatch.js';
@@ -11,6 +13,7 @@ const WRITER_FAILURE_REASONS = ['leadershipLost', 'storageFailed', 'storageFull'
  * @property {object} services
  * @property {import('../persistence/Replica.js').Replica} replica
  * @property {LeaderWriter} writer
+ * @property {Mutex} outboxMutex Held while edits are rewritten or read for a push.
  * @property {() => void} onTransfer Called before records are sent or received.
  */
 
@@ -29,7 +32,7 @@ export class SyncSession {
    * @param {() => Promise<void>} options.initializeAccount Asks the server to create the head.
    */
   constructor({ initializeAccount, ...context }) {
-    this.#context = context;
+    this.#context = { ...context, outboxMutex: new Mutex() };
     this.#initializeAccount = initializeAccount;
   }
 
@@ -41,8 +44,9 @@ export class SyncSession {
   /** Pulls if `shouldPull` or if a push is stale, and pushes until no stored edit is pending. */
   async synchronize({ shouldPull }) {
     try {
-      await this.#ensureWriter();
+      await this.lockClearVersions();
       const context = { ...this.#context, writer: this.#writer };
+      await context.writer.discardDamagedChunks();
       if (shouldPull || this.revision === null) await this.#pull(context);
       await this.#pushAll(context);
     } catch (error) {
@@ -50,6 +54,14 @@ export class SyncSession {
       if (WRITER_FAILURE_REASONS.includes(error.reason)) this.#writer = null;
       throw error;
     }
+  }
+
+  /** Runs `lockClearVersions`, also while `synchronize` waits for the server. */
+  lockClearVersions() {
+    return this.#context.outboxMutex.runExclusive(async () => {
+      await this.#ensureWriter();
+      await lockClearVersions({ ...this.#context, writer: this.#writer });
+    });
   }
 
   async #ensureWriter() {

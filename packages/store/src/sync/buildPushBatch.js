@@ -17,10 +17,10 @@ function appendEdit(edits, edit) {
 }
 
 // Returns the records that the edits of one record write, or null if one of them is invalid.
-function mergeIntoServerCopy(edits, { serverCopies, uid, revision, createId }) {
+function mergeIntoServerCopy(edits, { getCopy, uid, revision, createId }) {
   const collection = COLLECTIONS[edits[0].collection];
   if (!collection) return null;
-  const copy = serverCopies.getCopy(collection.name, edits[0].id);
+  const copy = getCopy(edits[0]);
   if (copy && !copy.isValid) return null;
 
   const merge = mergeEdits(collection, { record: copy?.record, edits, userId: uid });
@@ -29,6 +29,8 @@ function mergeIntoServerCopy(edits, { serverCopies, uid, revision, createId }) {
   const conflictCopies = merge.lostValues.map((lostValue) =>
     createConflictCopy(collection, { record, lostValue, id: createId() }),
   );
+  // A device without the note's public key could not encrypt the losing text.
+  if (record.locked && conflictCopies.some(({ locked }) => !locked)) return null;
   const records = [record, ...conflictCopies];
   return records.some((candidate) => findRecordIssue(collection, candidate)) ? null : records;
 }
@@ -36,7 +38,7 @@ function mergeIntoServerCopy(edits, { serverCopies, uid, revision, createId }) {
 /**
  * Merges the longest prefix of `edits` that is valid and fits in one push into the server copies.
  * @param {object[]} edits Sealed edits in sequence order.
- * @param {{serverCopies: object, uid: string, revision: number, createId: () => string}} options
+ * @param {{getCopy: (edit: object) => object, uid: string, revision: number, createId: () => string}} options
  * @returns {{writes: {collection: string, record: object}[], editCount: number}} `editCount` is the
  *   length of the prefix, and 0 when the first edit gives an invalid record.
  */

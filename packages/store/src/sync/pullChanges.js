@@ -1,11 +1,10 @@
 import { COLLECTIONS, ServiceError } from '@daysheaf/core';
 
-const PAGE_RECORD_COUNT = 1_000;
-
 async function pullCollection({ services, replica, writer }, collection, head) {
   const cursor = replica.view.manifest.cursors[collection];
   const afterRevision = cursor?.revision ?? 0;
-  const request = { uid: replica.uid, collection, afterRevision, limit: PAGE_RECORD_COUNT };
+  const limit = COLLECTIONS[collection].pageRecordCount;
+  const request = { uid: replica.uid, collection, afterRevision, limit };
   const fetchPage = (pageCursor) => services.recordBackend.pullPage({ ...request, pageCursor });
   const storePage = ({ records }, nextCursor) =>
     writer.commit({

@@ -1,3 +1,6 @@
+import { LIMITS } from '@daysheaf/config';
+import { COLLECTIONS, getRecordKey } from '@daysheaf/core';
+import { lockClearVersions } from '../notes/lockClearVersions.js';
 import { buildPushBatch } from './buildPushBatch.js';
 
 const MAX_BATCH_EDIT_COUNT = 1_000;
@@ -13,6 +16,25 @@ async function sendBatch({ services, replica }, request) {
   }
 }
 
+// Returns the oldest edits, and the reader of the whole server copies that they change.
+async function readNextEdits(context) {
+  const { replica, writer } = context;
+  const sealedSequence = await writer.sealEdits();
+  await lockClearVersions(context);
+  const edits = replica.view.pendingEdits
+    .listOldest(MAX_BATCH_EDIT_COUNT)
+    .filter(({ sequence }) => sequence <= sealedSequence);
+
+  const detachedEdits = edits.filter(({ collection }) => COLLECTIONS[collection]?.detachedField);
+  const firstUnreadEdit = detachedEdits[LIMITS.pushRecordCount];
+  const copies = await replica.readWholeCopies(detachedEdits.slice(0, LIMITS.pushRecordCount));
+  return {
+    edits: firstUnreadEdit ? edits.slice(0, edits.indexOf(firstUnreadEdit)) : edits,
+    getCopy: (edit) =>
+      copies.get(getRecordKey(edit)) ?? replica.view.serverCopies.getCopy(edit.collection, edit.id),
+  };
+}
+
 /**
  * Settles the oldest pending edits: pushes one batch, or sets one edit aside as rejected. A refused
  * batch is halved until its first part commits or one edit remains.
@@ -23,10 +45,10 @@ async function sendBatch({ services, replica }, request) {
 export async function pushNextBatch(context, baseRevision) {
   const { replica, writer, services } = context;
   const revision = baseRevision + 1;
-  const edits = await writer.sealEdits(MAX_BATCH_EDIT_COUNT);
+  const { edits, getCopy } = await context.outboxMutex.runExclusive(() => readNextEdits(context));
   const buildBatch = (maxEditCount) =>
     buildPushBatch(edits.slice(0, maxEditCount), {
-      serverCopies: replica.view.serverCopies,
+      getCopy,
       uid: replica.uid,
       revision,
       createId: () => services.idGenerator.createId(),
