@@ -1,1 +1,6 @@
 export * from './noteThunks.js';
+export { getNoteTextIndex } from './search/NoteTextIndex.js';
+export * from './search/searchNotes.js';
+export * from './listNoteSections.js';
+export * from './noteListSelectors.js';
+export * from './noteListThunks.js';
