@@ -1,42 +1,12 @@
-import { selectRecords } from '@daysheaf/store';
-import { Button, ColourField, Dialog, TextField, useFormatter } from '@daysheaf/ui';
+import { Button, ColourField, TextField } from '@daysheaf/ui';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import DeleteContainerDialog from './DeleteContainerDialog.js';
 import RecordForm from './RecordForm.js';
 import { useRecordForm } from './useRecordForm.js';
-import { useUndoableActions } from './useUndoableActions.js';
-
-const DeleteDialog = ({ collection, noun, content, record, onDelete, onClose }) => {
-  const { formatCount } = useFormatter();
-  const { deleteWithUndo } = useUndoableActions();
-  const contentReferences = useSelector((state) => selectRecords(state, content.collection))
-    .filter((item) => item[content.fieldName] === record.id)
-    .map(({ id }) => ({ collection: content.collection, id }));
-
-  const deleteContainer = () => {
-    onDelete();
-    deleteWithUndo(
-      [...contentReferences, { collection: collection.name, id: record.id }],
-      `Deleted “${record.name}”`,
-    );
-  };
-
-  return (
-    <Dialog
-      title={`Delete “${record.name}”?`}
-      message={`This deletes the ${noun} and its ${formatCount(contentReferences.length, content.noun)} on all your devices.`}
-      actions={[
-        { label: 'Keep', onPress: onClose },
-        { label: 'Delete', variant: 'destructive', onPress: deleteContainer },
-      ]}
-      onClose={onClose}
-    />
-  );
-};
 
 /**
  * Edits a record with a name and a colour that holds other records, which are deleted with it.
- * `content` has their `collection` name, their `noun` and the `fieldName` that refers to it.
+ * `content` is that of `DeleteContainerDialog`.
  */
 const ContainerEditor = ({ collection, noun, content, record, onClose }) => {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -73,7 +43,7 @@ const ContainerEditor = ({ collection, noun, content, record, onClose }) => {
         />
       )}
       {isConfirmingDeletion && (
-        <DeleteDialog
+        <DeleteContainerDialog
           {...{ collection, noun, content, record }}
           onDelete={form.discardAndClose}
           onClose={() => setIsConfirmingDeletion(false)}

@@ -12,6 +12,7 @@ import { useDraftForm } from './useDraftForm.js';
  * @param {(fields: object) => object} options.convertToValues Record fields to input values.
  * @param {(values: object) => object} options.convertToFields The inverse.
  * @param {(values: object) => object} [options.validateValues] Errors that no schema reports.
+ * @param {(id: string) => void} [options.onCreate] Called once a new record is stored.
  * @param {() => void} options.onClose
  * @returns {object} The `form` prop of `RecordForm`.
  */
@@ -21,6 +22,7 @@ export function useRecordForm({
   convertToValues,
   convertToFields,
   validateValues,
+  onCreate,
   onClose,
 }) {
   const dispatch = useDispatch();
@@ -34,11 +36,11 @@ export function useRecordForm({
       ...validateValues?.(values),
     }),
     onSave: ({ fields, changes, baseRecord }) =>
-      dispatch(
-        record
-          ? updateRecord({ collection: collection.name, id: record.id, changes, baseRecord })
-          : createRecord({ collection: collection.name, fields }),
-      ),
+      record
+        ? dispatch(
+            updateRecord({ collection: collection.name, id: record.id, changes, baseRecord }),
+          )
+        : dispatch(createRecord({ collection: collection.name, fields })).then(onCreate),
     onClose,
   });
 }

@@ -1,5 +1,6 @@
 import { deleteRecords, restoreRecords } from '@daysheaf/store';
 import { showToast } from '@daysheaf/ui';
+import { useMemo } from 'react';
 import { useReportingDispatch } from './useReportingDispatch.js';
 
 /**
@@ -11,18 +12,19 @@ import { useReportingDispatch } from './useReportingDispatch.js';
  */
 export function useUndoableActions() {
   const dispatch = useReportingDispatch();
+  return useMemo(() => {
+    const dispatchWithUndo = (thunk, message) =>
+      dispatch(async (storeDispatch) => {
+        const undoThunk = await storeDispatch(thunk);
+        showToast({ message, action: { label: 'Undo', onPress: () => dispatch(undoThunk) } });
+      });
 
-  const dispatchWithUndo = (thunk, message) =>
-    dispatch(async (storeDispatch) => {
-      const undoThunk = await storeDispatch(thunk);
-      showToast({ message, action: { label: 'Undo', onPress: () => dispatch(undoThunk) } });
-    });
+    const deleteWithUndo = (references, message) =>
+      dispatchWithUndo(async (storeDispatch) => {
+        await storeDispatch(deleteRecords(references));
+        return restoreRecords(references);
+      }, message);
 
-  const deleteWithUndo = (references, message) =>
-    dispatchWithUndo(async (storeDispatch) => {
-      await storeDispatch(deleteRecords(references));
-      return restoreRecords(references);
-    }, message);
-
-  return { dispatchWithUndo, deleteWithUndo };
+    return { dispatchWithUndo, deleteWithUndo };
+  }, [dispatch]);
 }

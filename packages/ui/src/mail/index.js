@@ -1,6 +1,5 @@
 export { default as AccountBadge } from './AccountBadge.js';
 export { default as Avatar } from './Avatar.js';
 export { default as MailRow } from './MailRow.js';
-export { default as SwipeRow } from './SwipeRow.js';
 export { default as MessageFrame } from './frame/MessageFrame';
 export { default as PlainInput } from './PlainInput.js';

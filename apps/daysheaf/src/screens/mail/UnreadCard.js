@@ -2,7 +2,8 @@ import { selectMailSummary } from '@daysheaf/store';
 import { Button, ListGroup, ListRow, Section, useFormatter } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
-import { formatListTime, getDisplayName, getSubjectText } from './mailTexts.js';
+import { formatListTime } from '../../shared/formatListTime.js';
+import { getDisplayName, getSubjectText } from './mailTexts.js';
 import { useOpenMessage } from './useOpenMessage.js';
 
 /** Today's card with the newest unread messages. */

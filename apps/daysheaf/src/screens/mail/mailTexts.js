@@ -1,5 +1,3 @@
-import { getLocalDate } from '@daysheaf/core';
-
 export const getSubjectText = ({ subject }) => subject.trim() || '(No subject)';
 
 export const getDisplayName = ({ name, address }) => name || address || 'Unknown sender';
@@ -12,10 +10,4 @@ export const describeRecipients = (recipients) =>
 export function describeUnreadCount(unreadCount, { formatNumber }) {
   if (unreadCount === undefined) return null;
   return unreadCount > 0 ? `${formatNumber(unreadCount)} unread` : 'No unread mail';
-}
-
-/** @type {(instantMs: number, formatter: object) => string} Today's time, else the date. */
-export function formatListTime(instantMs, { timeZone, today, formatTime, formatRelativeDate }) {
-  const date = getLocalDate(instantMs, timeZone);
-  return date === today ? formatTime(instantMs) : formatRelativeDate(date);
 }

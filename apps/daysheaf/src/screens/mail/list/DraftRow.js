@@ -1,7 +1,8 @@
 import { Card, useFormatter } from '@daysheaf/ui';
 import { MailRow } from '@daysheaf/ui/mail';
+import { formatListTime } from '../../../shared/formatListTime.js';
 import { useCompose } from '../compose/useCompose.js';
-import { describeRecipients, formatListTime, getSubjectText } from '../mailTexts.js';
+import { describeRecipients, getSubjectText } from '../mailTexts.js';
 
 /** A draft that is stored on this device. */
 const DraftRow = ({ draft, badge }) => {

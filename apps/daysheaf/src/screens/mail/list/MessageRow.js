@@ -1,16 +1,13 @@
 import { preloadMessage } from '@daysheaf/store/mail';
 import { Card, useFormatter } from '@daysheaf/ui';
-import { MailRow, SwipeRow } from '@daysheaf/ui/mail';
+import { MailRow } from '@daysheaf/ui/mail';
+import SwipeRow from '@daysheaf/ui/SwipeRow';
 import { memo, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
+import { formatListTime } from '../../../shared/formatListTime.js';
 import { pickActions } from '../actions/createMessageActions.js';
 import { getMailbox } from '../mailboxes.js';
-import {
-  describeRecipients,
-  formatListTime,
-  getDisplayName,
-  getSubjectText,
-} from '../mailTexts.js';
+import { describeRecipients, getDisplayName, getSubjectText } from '../mailTexts.js';
 import { useOpenMessage } from '../useOpenMessage.js';
 
 function listMarkers(message, listFolderId, { formatInstant }) {

@@ -1,22 +1,23 @@
+import { SPACING } from '@daysheaf/config';
 import { FormField, GrowingField, IconButton, Stack } from '@daysheaf/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../../context/ServicesContext.js';
+import { useListReordering } from '../../../shared/useListReordering.js';
 import StepRow from './StepRow.js';
 import { findStepTextError, listStepValues } from './stepValues.js';
-import { useStepReordering } from './useStepReordering.js';
-
-const getDragStyle = (drag, id) => ({
-  zIndex: drag.key === id ? 1 : 0,
-  transform: [{ translateY: drag.offsets.get(id) ?? 0 }],
-});
 
 /** The steps of a routine and the input that adds more. `inputRef` receives that input. */
 const StepsField = ({ form: { values, errors, setValues }, inputRef }) => {
   const { idGenerator } = useServices();
   const { steps, stepText } = values;
   const setSteps = (changedSteps) => setValues({ steps: changedSteps });
-  const { reorderer, drag } = useStepReordering(steps, setSteps);
+  const { reorderer, getRowProps } = useListReordering({
+    items: steps,
+    itemLabel: 'Step',
+    gap: SPACING.sm,
+    onChange: setSteps,
+  });
   const [expandedId, setExpandedId] = useState(null);
 
   const addTypedSteps = () => {
@@ -33,11 +34,7 @@ const StepsField = ({ form: { values, errors, setValues }, inputRef }) => {
   return (
     <FormField label="Steps" error={errors.stepText}>
       {steps.map((step, index) => (
-        <View
-          key={step.id}
-          style={drag && getDragStyle(drag, step.id)}
-          onLayout={({ nativeEvent }) => reorderer.setRowHeight(step.id, nativeEvent.layout.height)}
-        >
+        <View key={step.id} {...getRowProps(step.id)}>
           <StepRow
             step={step}
             number={index + 1}

@@ -1,30 +1,12 @@
-import { RADII, SPACING } from '@daysheaf/config';
-import { createStylesHook, Icon, Text, Touchable, useEscapeKey } from '@daysheaf/ui';
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { SelectionToolbar } from '../../../shared/selectionBars.js';
 import { useTaskActions } from '../useTaskActions.js';
 import { MoveSheet, RescheduleSheet } from './bulkSheets.js';
 
-const ActionButton = ({ icon, label, isDisabled, onPress }) => {
-  const styles = useStyles();
-  const tone = isDisabled ? 'textMuted' : 'accent';
-  return (
-    <Touchable disabled={isDisabled} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={20} tone={tone} />
-      <Text variant="captionLabel" tone={tone}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-};
-
 /** The changes to the selected `tasks`. Each of them, and Escape, calls `onEnd`. */
 const BulkActions = ({ tasks, onEnd }) => {
-  const styles = useStyles();
   const actions = useTaskActions();
   const [sheetName, setSheetName] = useState(null);
-  const toolbarRef = useRef(null);
-  useEscapeKey(toolbarRef, onEnd);
 
   const openTasks = tasks.filter(({ done }) => !done);
   const isEmpty = tasks.length === 0;
@@ -33,41 +15,31 @@ const BulkActions = ({ tasks, onEnd }) => {
     onEnd();
     changeTasks(changedTasks, choice);
   };
+  const buttons = [
+    isEmpty || openTasks.length > 0
+      ? {
+          icon: 'checkmark-circle-outline',
+          label: 'Complete',
+          onPress: createHandler(actions.completeTasks, openTasks),
+        }
+      : {
+          icon: 'arrow-undo-outline',
+          label: 'Reopen',
+          onPress: createHandler(actions.reopenTasks, tasks),
+        },
+    {
+      icon: 'calendar-outline',
+      label: 'Reschedule',
+      isDisabled: openTasks.length === 0,
+      onPress: () => setSheetName('reschedule'),
+    },
+    { icon: 'folder-outline', label: 'Move', onPress: () => setSheetName('move') },
+    { icon: 'trash-outline', label: 'Delete', onPress: createHandler(actions.deleteTasks, tasks) },
+  ].map((button) => ({ isDisabled: isEmpty, ...button }));
 
   return (
-    <View ref={toolbarRef} role="toolbar" aria-label="Selected tasks" style={styles.toolbar}>
-      {isEmpty || openTasks.length > 0 ? (
-        <ActionButton
-          icon="checkmark-circle-outline"
-          label="Complete"
-          isDisabled={isEmpty}
-          onPress={createHandler(actions.completeTasks, openTasks)}
-        />
-      ) : (
-        <ActionButton
-          icon="arrow-undo-outline"
-          label="Reopen"
-          onPress={createHandler(actions.reopenTasks, tasks)}
-        />
-      )}
-      <ActionButton
-        icon="calendar-outline"
-        label="Reschedule"
-        isDisabled={openTasks.length === 0}
-        onPress={() => setSheetName('reschedule')}
-      />
-      <ActionButton
-        icon="folder-outline"
-        label="Move"
-        isDisabled={isEmpty}
-        onPress={() => setSheetName('move')}
-      />
-      <ActionButton
-        icon="trash-outline"
-        label="Delete"
-        isDisabled={isEmpty}
-        onPress={createHandler(actions.deleteTasks, tasks)}
-      />
+    <>
+      <SelectionToolbar label="Selected tasks" actions={buttons} onEnd={onEnd} />
       {sheetName === 'reschedule' && (
         <RescheduleSheet
           tasks={openTasks}
@@ -78,25 +50,8 @@ const BulkActions = ({ tasks, onEnd }) => {
       {sheetName === 'move' && (
         <MoveSheet onChoose={createHandler(actions.moveTasks, tasks)} onClose={closeSheet} />
       )}
-    </View>
+    </>
   );
 };
-
-const useStyles = createStylesHook((colours) => ({
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: RADII.card,
-    backgroundColor: colours.accentFaintFill,
-  },
-  button: {
-    flexGrow: 1,
-    minHeight: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.card,
-  },
-}));
 
 export default BulkActions;

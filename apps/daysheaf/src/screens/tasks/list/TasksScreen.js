@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../context/useAppNavigation.js';
 import { useIsAccountLoaded } from '../../../shared/loadingState.js';
+import { SelectionTitleBar } from '../../../shared/selectionBars.js';
 import QuickAddField from '../quickAdd/QuickAddField.js';
 import { useFilterFields } from '../useFilterFields.js';
 import BulkActions from './BulkActions.js';
@@ -35,12 +36,10 @@ const TasksTitleBar = ({ remainingCount, selection, onSearch }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (selection.isActive) {
     return (
-      <TitleBar
-        title={`${formatNumber(selection.selectedTasks.length)} selected`}
-        actions={[
-          { icon: 'checkmark-done', label: 'Select all', onPress: selection.selectAll },
-          { icon: 'close', label: 'Stop selecting', onPress: selection.endSelection },
-        ]}
+      <SelectionTitleBar
+        selectedCount={selection.selectedTasks.length}
+        onSelectAll={selection.selectAll}
+        onEnd={selection.endSelection}
       />
     );
   }
