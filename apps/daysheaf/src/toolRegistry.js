@@ -1,6 +1,7 @@
 import { alarmsManifest } from './screens/alarms/manifest.js';
 import { calendarManifest } from './screens/calendar/manifest.js';
 import { mailManifest } from './screens/mail/manifest.js';
+import { notesManifest } from './screens/notes/manifest.js';
 import { remindersManifest } from './screens/reminders/manifest.js';
 import { routinesManifest } from './screens/routines/manifest.js';
 import { tasksManifest } from './screens/tasks/manifest.js';
@@ -10,6 +11,7 @@ export const TOOLS = [
   calendarManifest,
   mailManifest,
   tasksManifest,
+  notesManifest,
   remindersManifest,
   alarmsManifest,
   routinesManifest,

@@ -1,0 +1,47 @@
+import { selectRecord } from '@daysheaf/store';
+import { selectNoteFolders } from '@daysheaf/store/notes';
+import { Button, ChoiceSheet } from '@daysheaf/ui';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import FolderDialog from './folders/FolderDialog.js';
+import { getCurrentChoiceProps } from './getCurrentChoiceProps.js';
+import { useNoteActions } from './useNoteActions.js';
+
+const NO_FOLDER = { id: null, name: 'No folder' };
+
+/** Moves `notes` to the chosen or a new folder, and then calls the optional `onMove`. */
+const MoveNotesSheet = ({ notes, onMove, onClose }) => {
+  const { moveNotes } = useNoteActions();
+  const [isCreating, setIsCreating] = useState(false);
+  const currentFolderId = useSelector((state) =>
+    notes.length === 1 ? selectRecord(state, 'notes', notes[0].id)?.folderId : undefined,
+  );
+  const moveToFolder = (folderId) => {
+    moveNotes(notes, folderId);
+    onMove?.();
+  };
+  const handleCreate = (folderId) => {
+    onClose();
+    moveToFolder(folderId);
+  };
+  const choices = [NO_FOLDER, ...useSelector(selectNoteFolders)].map(({ id, name }) => ({
+    ...getCurrentChoiceProps(id === currentFolderId),
+    icon: id ? 'folder-outline' : 'document-text-outline',
+    label: name,
+    onPress: () => moveToFolder(id),
+  }));
+
+  return (
+    <ChoiceSheet title="Move to" choices={choices} onClose={onClose}>
+      <Button
+        variant="secondary"
+        icon="add"
+        label="New folder"
+        onPress={() => setIsCreating(true)}
+      />
+      {isCreating && <FolderDialog onCreate={handleCreate} onClose={() => setIsCreating(false)} />}
+    </ChoiceSheet>
+  );
+};
+
+export default MoveNotesSheet;

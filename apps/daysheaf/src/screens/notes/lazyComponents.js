@@ -1,0 +1,1 @@
+export { default as NotesScreen } from './list/NotesScreen.js';

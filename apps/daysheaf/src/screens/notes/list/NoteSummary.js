@@ -1,0 +1,37 @@
+import { SPACING } from '@daysheaf/config';
+import { Icon, Text } from '@daysheaf/ui';
+import { StyleSheet, View } from 'react-native';
+import HighlightedText from '../search/HighlightedText.js';
+
+/** The lines of a note's row. `title` and `text` are segments of `HighlightedText`. */
+const NoteSummary = ({ title, text, timeText, folderName, marks }) => (
+  <View style={styles.summary}>
+    <HighlightedText segments={title} variant="label" numberOfLines={1} style={styles.text} />
+    {text.length > 0 && (
+      <HighlightedText
+        segments={text}
+        variant="small"
+        tone="textMuted"
+        numberOfLines={2}
+        style={styles.text}
+      />
+    )}
+    <View style={styles.details}>
+      {marks.map(({ icon, tone = 'textMuted' }) => (
+        <Icon key={icon} name={icon} size={14} tone={tone} />
+      ))}
+      <Text variant="caption" tone="textMuted" numberOfLines={1} style={styles.detailText}>
+        {folderName ? `${timeText} · ${folderName}` : timeText}
+      </Text>
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: 2 },
+  text: { textAlign: 'left' },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  detailText: { flex: 1, textAlign: 'left' },
+});
+
+export default NoteSummary;
