@@ -36,7 +36,12 @@ export default [
     },
   },
   {
-    files: ['**/*.web.js', '**/*.web.test.js', '{dev,e2e,bench}/**/*.js'],
+    files: [
+      '**/*.web.js',
+      '**/*.web.test.js',
+      'packages/ui/src/notes/page/*.js',
+      '{dev,e2e,bench}/**/*.js',
+    ],
     languageOptions: { globals: globals.browser },
   },
   {
