@@ -2,8 +2,10 @@ import { DAY_MS, HOUR_MS } from '@daysheaf/config';
 import { noteCollection } from '@daysheaf/core';
 import { createNoteContent } from '@daysheaf/core/notes';
 
-const createNode = (type, content, attrs) => ({ type, ...(attrs && { attrs }), content });
-const createText = (text, mark) => ({
+/** Builds a node of a note's document. */
+export const createNode = (type, content, attrs) => ({ type, ...(attrs && { attrs }), content });
+/** Builds a text node, with a mark of the type `mark` if given. */
+export const createText = (text, mark) => ({
   type: 'text',
   text,
   ...(mark && { marks: [{ type: mark }] }),

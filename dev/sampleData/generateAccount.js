@@ -1,13 +1,13 @@
 import { DAY_MS } from '@daysheaf/config';
 import { formatRecurrenceId } from '@daysheaf/core';
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { mersenne } from 'pure-rand/generator/mersenne';
+import { createRandom } from './createRandom.js';
 import { createRecordBuilder } from './createRecordBuilder.js';
+import { generateNotes } from './generateNotes.js';
 
 /** Record counts of the benchmark accounts. Every tenth event is a series. */
 export const ACCOUNT_SIZES = Object.freeze({
-  baseline: { taskCount: 1_000, eventCount: 5_000 },
-  large: { taskCount: 10_000, eventCount: 50_000 },
+  baseline: { taskCount: 1_000, eventCount: 5_000, noteCount: 2_000 },
+  large: { taskCount: 10_000, eventCount: 50_000, noteCount: 20_000 },
 });
 
 const FIRST_DAY = -7 * 365;
@@ -19,14 +19,6 @@ const TASK_VERBS = ['Check', 'Draft', 'File', 'Print', 'Read', 'Send', 'Update']
 const TASK_OBJECTS = ['agenda', 'contract', 'figures', 'invoice', 'notes', 'plan', 'slides'];
 const LOCATIONS = [null, null, 'Room 1', 'Room 2', 'Video call', 'Head office, third floor'];
 const NOTES = ['', '', 'Bring the latest figures.', 'Agree the next steps and who owns each one.'];
-
-function createRandom(seed) {
-  const generator = mersenne(seed);
-  const pickInteger = (min, max) => uniformInt(generator, min, max);
-  const pickItem = (items) => items[pickInteger(0, items.length - 1)];
-  const pickTime = () => `${String(pickInteger(7, 19)).padStart(2, '0')}:${pickItem(['00', '30'])}`;
-  return { pickInteger, pickItem, pickTime };
-}
 
 // A fifth of the series never end. The others end by COUNT or UNTIL, and some have exceptions.
 function generateSeriesFields({ day, time }, { pickInteger, pickItem }, builder) {
@@ -85,7 +77,7 @@ function generateTaskSchedule(index, { pickInteger, pickTime }, nowMs) {
  * @returns {{collection: string, id: string, fields: object}[]}
  */
 export function generateAccount({ size, seed, nowMs, timeZone }) {
-  const { taskCount, eventCount } = ACCOUNT_SIZES[size];
+  const { taskCount, eventCount, noteCount } = ACCOUNT_SIZES[size];
   const random = createRandom(seed);
   const builder = createRecordBuilder({ nowMs, timeZone });
   const { pickItem } = random;
@@ -102,5 +94,6 @@ export function generateAccount({ size, seed, nowMs, timeZone }) {
     ),
     ...Array.from({ length: taskCount }, (_, index) => generateTask(index)),
     ...Array.from({ length: eventCount }, (_, index) => generateEvent(index, random, builder)),
+    ...generateNotes({ noteCount, seed, nowMs }),
   ];
 }

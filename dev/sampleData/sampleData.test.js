@@ -51,6 +51,7 @@ test('a generated account has the stated size and depends only on its arguments'
   const events = selectFields(records, 'events');
   expect(selectFields(records, 'tasks')).toHaveLength(1_000);
   expect(events).toHaveLength(5_000);
+  expect(selectFields(records, 'notes')).toHaveLength(2_000);
   expect(events.filter((event) => event.recurrence)).toHaveLength(500);
   expect(generateAccount({ size: 'baseline', seed: 1, ...CLOCK })).toEqual(records);
   expect(generateAccount({ size: 'baseline', seed: 2, ...CLOCK }).at(-1)).not.toEqual(
