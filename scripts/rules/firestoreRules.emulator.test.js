@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { LIMITS } from '@daysheaf/config';
 import { addMissingDefaults, advanceHead, COLLECTIONS, isValidRecord } from '@daysheaf/core';
+import { createNoteContent, EMPTY_DOCUMENT } from '@daysheaf/core/notes';
 import { SERVER_COLLECTIONS } from '@daysheaf/functions/administration';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import * as v from 'valibot';
 import { createRulesFixture, FIRST_HEAD } from './testSupport/createRulesFixture.js';
-import { createSampleFields } from './testSupport/createSampleFields.js';
+import { createSampleContent } from './testSupport/createSampleContent.js';
 
+const UNLOCKED_CONTENT = createNoteContent(EMPTY_DOCUMENT);
 const COLLECTION_NAMES = Object.keys(COLLECTIONS);
 const listWrittenBy = (writer) =>
   COLLECTION_NAMES.filter((name) => COLLECTIONS[name].writer === writer);
@@ -21,8 +23,7 @@ beforeEach(async () => {
 });
 afterAll(() => fixture.cleanUp());
 
-const createRecord = (name, id) =>
-  account.createRecord(createSampleFields(COLLECTIONS[name].fields), id);
+const createRecord = (name, id) => account.createRecord(createSampleContent(COLLECTIONS[name]), id);
 const createTagList = (length) => Array.from({ length }, (item, index) => ({ id: `tag-${index}` }));
 const storeRecord = (name) =>
   fixture.writeAsServer({
@@ -105,6 +106,7 @@ test.each([
   ['a task list', 'taskLists', {}],
   ['a snooze', 'mailSnoozes', {}],
   ['mail settings', 'mailSettings', {}],
+  ['an unlocked note', 'notes', UNLOCKED_CONTENT],
 ])('only the owner reads and writes %s', async (title, name, changes) => {
   const record = { ...createRecord(name), ...changes };
   const path = account.getPath(name, record.id);
@@ -160,7 +162,10 @@ describe.each(listWrittenBy('owner'))('a push to %s', (name) => {
     for (const fieldName of Object.keys(record).filter((key) => key !== 'id')) {
       const { [fieldName]: value, ...partialRecord } = record;
       const collection = COLLECTIONS[name];
-      const isOptional = isValidRecord(collection, addMissingDefaults(collection, partialRecord));
+      // The rules apply no defaults to the fields that a constraint relates.
+      const isOptional =
+        isValidRecord(collection, addMissingDefaults(collection, partialRecord)) &&
+        v.is(collection.constraint ?? v.any(), partialRecord);
       await (isOptional ? assertSucceeds : assertFails)(account.push(name, [partialRecord]));
       await assertFails(account.push(name, [{ ...record, [fieldName]: new Date(0) }]));
     }
@@ -193,8 +198,13 @@ test('a full push of tasks with every field at its limit stays within the expres
 });
 
 describe('the rules agree with the schema on', () => {
-  const { repeat, completionOf } = createSampleFields(COLLECTIONS.tasks.fields);
+  const { repeat, completionOf } = createSampleContent(COLLECTIONS.tasks);
   const changeRepeat = (changes) => ({ repeat: { ...repeat, ...changes } });
+  const createUnlockedNote = (byteCount) => {
+    const createBody = (text) => JSON.stringify({ type: 'doc', text });
+    const body = createBody(`é${'a'.repeat(byteCount - createBody('é').length - 1)}`);
+    return { ...UNLOCKED_CONTENT, body };
+  };
   const changeCompletion = (changes) => ({ completionOf: { ...completionOf, ...changes } });
 
   test.each([
@@ -245,9 +255,22 @@ describe('the rules agree with the schema on', () => {
     ['a named list colour', 'taskLists', { colour: 'red' }, false],
     ['31 pinned tools', 'profiles', { pinnedTools: Array(31).fill('tasks') }, false],
     ['an incomplete nested object', 'events', { recurrence: { rules: [] } }, false],
+    ['a locked note with a preview', 'notes', { preview: 'a' }, false],
+    ['a locked note with a clear body', 'notes', { body: UNLOCKED_CONTENT.body }, false],
+    ['a locked note without a key', 'notes', { keyId: null }, false],
+    ['an unlocked note with a key', 'notes', { ...UNLOCKED_CONTENT, keyId: 'a' }, false],
+    ['the longest preview', 'notes', { ...UNLOCKED_CONTENT, preview: '🌾'.repeat(160) }, true],
+    ['a longer preview', 'notes', { ...UNLOCKED_CONTENT, preview: 'a'.repeat(161) }, false],
+    ['the largest body', 'notes', createUnlockedNote(LIMITS.noteBodyBytes), true],
+    [
+      'a body that is one byte larger',
+      'notes',
+      createUnlockedNote(LIMITS.noteBodyBytes + 1),
+      false,
+    ],
   ])('%s', async (title, name, changes, isValid) => {
     const record = { ...createRecord(name), ...changes };
-    expect(v.is(COLLECTIONS[name].recordSchema, record)).toBe(isValid);
+    expect(isValidRecord(COLLECTIONS[name], record)).toBe(isValid);
     await (isValid ? assertSucceeds : assertFails)(account.push(name, [record]));
   });
 });

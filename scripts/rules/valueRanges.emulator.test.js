@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { COLLECTIONS } from '@daysheaf/core';
+import { COLLECTIONS, isValidRecord } from '@daysheaf/core';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import * as v from 'valibot';
 import { createRulesFixture } from './testSupport/createRulesFixture.js';
-import { createSampleFields } from './testSupport/createSampleFields.js';
+import { createSampleContent } from './testSupport/createSampleContent.js';
 
 const createList = (length, createItem) => Array.from({ length }, (_, index) => createItem(index));
 const createSteps = (length) =>
@@ -31,6 +30,10 @@ const DATES = [
 const INSTANTS = [
   [0, LAST_INSTANT_MS],
   [-1, LAST_INSTANT_MS + 1, 0.5],
+];
+const OPTIONAL_IDS = [
+  [null, 'a'],
+  ['', 'a/b'],
 ];
 const ROUTINE_RANGES = {
   name: createTextRange(100, { isRequired: true }),
@@ -98,6 +101,25 @@ const RANGES = {
     ],
     reminderTime: [[null, ...TIMES[0]], TIMES[1]],
   },
+  notes: {
+    title: createTextRange(200, { isRequired: false }),
+    folderId: OPTIONAL_IDS,
+    editedAt: [[0], [-1, 0.5]],
+    keyId: [['a'], [null, '', 'a/b']],
+    body: [
+      ['1AAAA', '2AA+/A=='],
+      ['', '0AAAA', '1AA AA', '1AAAA\n'],
+    ],
+    bodyVersion: OPTIONAL_IDS,
+    imageIds: [[[], createIds(200)], [createIds(201)]],
+  },
+  noteFolders: {
+    name: createTextRange(100, { isRequired: true }),
+    position: [[-0.5, 1], [Infinity]],
+  },
+  noteKeys: {
+    publicKey: [[`${'A'.repeat(43)}=`], ['', 'A'.repeat(44), `${'A'.repeat(44)}=`]],
+  },
 };
 
 function replaceValue(object, [name, ...innerNames], value) {
@@ -112,11 +134,11 @@ beforeAll(async () => {
 afterAll(() => fixture.cleanUp());
 
 describe.each(Object.entries(RANGES))('%s', (name, ranges) => {
-  const { fields, recordSchema } = COLLECTIONS[name];
+  const collection = COLLECTIONS[name];
 
   test('accepts from the owner the push that it refuses from others', async () => {
     const [account, otherAccount] = [await fixture.createAccount(), await fixture.createAccount()];
-    const records = [account.createRecord(createSampleFields(fields))];
+    const records = [account.createRecord(createSampleContent(collection))];
     await assertFails(account.push(name, records, otherAccount.database));
     await assertFails(account.push(name, records, fixture.connectAs(null)));
     await assertSucceeds(account.push(name, records));
@@ -125,11 +147,11 @@ describe.each(Object.entries(RANGES))('%s', (name, ranges) => {
   test.each(Object.keys(ranges))('limits %s as its schema does', async (path) => {
     const account = await fixture.createAccount();
     const [acceptedValues, refusedValues] = ranges[path];
-    const sample = account.createRecord(createSampleFields(fields));
+    const sample = account.createRecord(createSampleContent(collection));
     for (const value of [...acceptedValues, ...refusedValues]) {
       const isValid = acceptedValues.includes(value);
       const record = replaceValue(sample, path.split('.'), value);
-      expect([value, v.is(recordSchema, record)]).toEqual([value, isValid]);
+      expect([value, isValidRecord(collection, record)]).toEqual([value, isValid]);
       await (isValid ? assertSucceeds : assertFails)(account.push(name, [record]));
     }
   });

@@ -6,10 +6,15 @@ const findRequirement = (schema, type) =>
   listPipeItems(schema).find((item) => item.type === type)?.requirement;
 
 /** Returns valid values for a map of schemas. */
-export function createSampleFields(entries) {
+function createSampleFields(entries) {
   return Object.fromEntries(
     Object.entries(entries).map(([name, schema]) => [name, createSampleValue(schema)]),
   );
+}
+
+/** Returns valid content of a record, which also meets the collection's `constraint`. */
+export function createSampleContent({ fields, constraint }) {
+  return { ...createSampleFields(fields), ...(constraint && createSampleValue(constraint)) };
 }
 
 /** Returns a valid value that is never null, so that the rules evaluate all of its conditions. */
