@@ -14,7 +14,9 @@ export const nodeProject = {
       { presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
     ],
   },
-  transformIgnorePatterns: [`/node_modules/(?!@noble|p-limit|yocto-queue|lowdb|steno|${MARKDOWN_ESM_PACKAGES})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!@noble|p-limit|yocto-queue|lowdb|steno|${MARKDOWN_ESM_PACKAGES})`,
+  ],
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/', '<rootDir>/.data/'],
   // Jest matches this path with chrono-node's "./*/*" export, which Node and Metro skip.
   moduleNameMapper: {

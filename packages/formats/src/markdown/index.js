@@ -1,0 +1,2 @@
+export { createMarkdownFile } from './createMarkdownFile.js';
+export { formatMarkdown } from './formatMarkdown.js';
