@@ -1,6 +1,13 @@
-import { findRecordIssue, noteCollection, pickFields, ServiceError } from '@daysheaf/core';
+import {
+  findRecordIssue,
+  noteCollection,
+  noteKeyCollection,
+  pickFields,
+  ServiceError,
+} from '@daysheaf/core';
 import { createNoteContent, EMPTY_DOCUMENT } from '@daysheaf/core/notes';
 import { createRecord, updateRecord } from '../records/recordThunks.js';
+import { selectRecord } from '../records/recordSelectors.js';
 import { getReplica } from '../runtime.js';
 import { decryptBody, lockVersion } from './bodyEncryption.js';
 
@@ -72,6 +79,22 @@ function assertValidContent(note, content) {
   });
 }
 
+// A lock that was added since `baseNote` applies to the edit. One that was removed no longer does,
+// unless the text has changed too.
+function applyCurrentLock(baseNote, record) {
+  const isCurrent = record?.locked || (record && record.bodyVersion === baseNote.bodyVersion);
+  if (!isCurrent) return baseNote;
+  return { ...baseNote, ...pickFields(record, ['locked', 'keyId', 'preview']) };
+}
+
+function getEncryptionKey(state, { keyId }, key) {
+  if (key?.id === keyId) return key;
+  const keyRecord = selectRecord(state, noteKeyCollection.name, keyId);
+  if (keyRecord?.publicKey) return keyRecord;
+  const details = { keyId };
+  throw new ServiceError('keyRequired', 'The device has no key for keyId.', { details });
+}
+
 /**
  * Saves an editor's title, document or both. If another device has changed the document since
  * `baseNote`, the earlier of the two becomes a conflict copy.
@@ -79,7 +102,7 @@ function assertValidContent(note, content) {
  * @param {object} request.baseNote The `note` of `readNote`, or the result of the last write.
  * @param {string} [request.title]
  * @param {object} [request.document] Only if it has changed.
- * @param {NoteKey} [request.key] Needed for the document of a locked `baseNote`.
+ * @param {NoteKey} [request.key] Without it, a locked note is encrypted with its public key.
  * @returns {Function} A thunk that resolves to the next `baseNote`. Past a limit, it rejects with
  *   `invalidArgument` and `details.explanation`.
  */
@@ -89,8 +112,11 @@ export function saveNote({ baseNote, title, document, key }) {
     if (!document) return dispatch(writeNote(baseNote, changes));
     let content = { ...createNoteContent(document), bodyVersion: services.idGenerator.createId() };
     assertValidContent(baseNote, content);
-    if (baseNote.locked) content = await lockVersion(content, key, services);
-    return dispatch(writeNote(baseNote, { ...changes, ...content }));
+    const note = applyCurrentLock(baseNote, selectRecord(getState(), COLLECTION, baseNote.id));
+    if (note.locked) {
+      content = await lockVersion(content, getEncryptionKey(getState(), note, key), services);
+    }
+    return dispatch(writeNote(note, { ...changes, ...content }));
   };
 }
 
