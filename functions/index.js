@@ -71,6 +71,7 @@ export const {
   runMailCommand,
   sendMail,
   emptyTrash,
+  lockNoteImages,
   scheduleAccountSyncs,
   syncAccountTask,
   scheduleTrashPurges,

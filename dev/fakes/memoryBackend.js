@@ -3,6 +3,7 @@ import { ENTITLEMENT_ID, parseEmailAddress, PROFILE_ID, ServiceError } from '@da
 import { MemoryAccount } from './memoryAccount.js';
 import { createCalendarCallables } from './memoryCalendarCallables.js';
 import { createMailCallables } from './memoryMailCallables.js';
+import { lockNoteImages } from './memoryNoteImages.js';
 
 function createSignInCallables({ getAccount, codesByEmail, getNowMs }) {
   let sentCodeCount = 0;
@@ -99,6 +100,7 @@ export function createMemoryBackend({ getNowMs = () => Date.now() } = {}) {
       ...createAccountCallables({ getNowMs }),
       ...createCalendarCallables({ getNowMs }),
       ...createMailCallables({ getNowMs }),
+      lockNoteImages,
     },
   };
 }

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { PLANS } from './billingTerms.js';
+import { createImageDocument } from './memoryNoteImages.js';
 
 const MONTH_DAY_COUNT = 30;
 
@@ -90,6 +91,8 @@ export function createMemoryClients(
       push: async (request) => getOwnAccount(request.uid, 'unauthenticated').push(request),
       readCacheDocument: async ({ uid, path }) =>
         getOwnAccount(uid).cacheDocuments.get(path) ?? null,
+      hasDocument: async ({ uid, path }) => getOwnAccount(uid).cacheDocuments.has(path),
+      createDocument: async (request) => createImageDocument(getOwnAccount(request.uid), request),
       subscribeToHead(uid, onHead) {
         const unsubscribe = credentials.session?.account.subscribeToHead((head) => {
           if (networkMonitor.isOnline()) onHead(head);

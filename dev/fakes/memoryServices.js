@@ -1,3 +1,4 @@
+import { createKeychainVault } from '../../packages/services/src/device/createKeychainVault.js';
 import { createMemoryBackend } from './memoryBackend.js';
 import { createMemoryClients } from './memoryClients.js';
 import { createMemoryNotifier } from './memoryNotifier.js';
@@ -117,7 +118,11 @@ export function createMemoryServices({
     tabCoordinator: createMemoryTabGroup().createCoordinator(),
     networkMonitor: createNetworkMonitor(),
     appLifecycle: createAppLifecycle(),
-    clock: { now: () => Date.now(), getTimeZone: () => 'Europe/Berlin' },
+    clock: {
+      now: () => Date.now(),
+      getMonotonicTime: () => performance.now(),
+      getTimeZone: () => 'Europe/Berlin',
+    },
     locale: {
       getSettings: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
     },
@@ -130,6 +135,10 @@ export function createMemoryServices({
       openUrl: async () => {},
     },
     clipboard: { copyText: async () => true },
+    images: {
+      pickImage: async () => null,
+      scaleImage: async (dataUrl) => dataUrl.split(',')[1],
+    },
     fileSystem: {
       pickFile: async () => null,
       pickAttachments: async () => {},
@@ -140,6 +149,7 @@ export function createMemoryServices({
     localAuthentication: { isAvailable: async () => true, authenticate: async () => true },
     backgroundTask: createBackgroundTask(),
     soundPlayer: createSoundPlayer(),
+    screenProtection: { enable: () => () => {} },
     screenWakeLock: { acquire: () => () => {} },
     logger: createLogger(),
     ...overrides,
@@ -151,6 +161,7 @@ export function createMemoryServices({
     credentials,
     ...createMemoryClients(backend, { credentials, identityEmail, networkMonitor, clock }),
     notifier: createMemoryNotifier({ clock }),
+    keyVault: createKeychainVault(deviceServices),
     ...deviceServices,
   };
 }

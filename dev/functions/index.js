@@ -28,6 +28,7 @@ export const {
   runMailCommand,
   sendMail,
   emptyTrash,
+  lockNoteImages,
   scheduleAccountSyncs,
   syncAccountTask,
   scheduleTrashPurges,

@@ -133,6 +133,11 @@ const INVALID_ARGUMENTS = {
     [{ collection: 'tasks', id: 'task' }],
     Array(251).fill({ collection: 'tasks', id: 'task', revision: 1 }),
   ].map((versions) => ({ versions })),
+  lockNoteImages: [
+    [{ id: '../note', imageIds: [] }],
+    [{ id: 'note', imageIds: ['../image'] }],
+    Array(31).fill({ id: 'note', imageIds: [] }),
+  ].map((notes) => ({ notes })),
 };
 
 describe.each(ACCOUNT_CALLABLES)('%s', (name) => {

@@ -31,6 +31,7 @@ import { createCallable } from './callables/createCallable.js';
 import { FUNCTION_OPTIONS, getFunctionOptions } from './callables/functionOptions.js';
 import { getHolidays, listHolidayCountries } from './holidays/holidayCallables.js';
 import { readMail, runMailCommand, sendMail } from './mail/mailCallables.js';
+import { lockNoteImages } from './notes/lockNoteImages.js';
 import { createScheduledPurge, emptyTrash } from './trash/trashFunctions.js';
 import { initializeAccount } from './user/initializeAccount.js';
 
@@ -59,6 +60,7 @@ export const CALLABLES = {
   runMailCommand,
   sendMail,
   emptyTrash,
+  lockNoteImages,
 };
 
 /**

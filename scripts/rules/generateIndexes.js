@@ -5,6 +5,21 @@ const UNINDEXED_FIELDS = [
   { collectionGroup: 'commandResults', fieldPath: 'checkpoint' },
   { collectionGroup: 'eventChunks', fieldPath: '*' },
   { collectionGroup: 'eventIndexes', fieldPath: '*' },
+  { collectionGroup: 'noteImages', fieldPath: '*' },
+];
+
+/** The fields by which the functions find a note's images and an image's notes. */
+const IMAGE_FIELDS = [
+  ...['imageId', 'noteId'].map((fieldPath) => ({
+    collectionGroup: 'noteImages',
+    fieldPath,
+    indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION' }],
+  })),
+  {
+    collectionGroup: 'notes',
+    fieldPath: 'imageIds',
+    indexes: [{ arrayConfig: 'CONTAINS', queryScope: 'COLLECTION' }],
+  },
 ];
 
 /**
@@ -35,6 +50,7 @@ export function generateIndexes(
         { collectionGroup, fieldPath: 'revision', indexes: revisionIndexes },
       ]),
       ...UNINDEXED_FIELDS.map((field) => ({ ...field, indexes: [] })),
+      ...IMAGE_FIELDS,
       ...expiringCollectionNames.map((collectionGroup) => ({
         collectionGroup,
         fieldPath: 'deleteAt',

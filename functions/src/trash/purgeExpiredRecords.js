@@ -3,6 +3,7 @@ import { COLLECTIONS, getCollectionPath, getRecordByteCount, isPurgedRecord } fr
 import { splitPurgeBatches } from '@daysheaf/core/trash';
 import { FieldPath } from 'firebase-admin/firestore';
 import { getPurgeStateReference } from '../database/references.js';
+import { sweepImages } from '../notes/sweepImages.js';
 import { PURGED_COLLECTION_NAMES } from './purgedCollections.js';
 import { purgeRecords } from './purgeRecords.js';
 
@@ -58,17 +59,20 @@ async function purgeCollection(dependencies, { uid, collection, cursor: startCur
 /**
  * Purges a user's deleted records whose last write reached Firestore `TRASH_RETENTION_MS` ago. A
  * cursor is stored after each page, so an interrupted run resumes and a tombstone is read once.
+ * Unused note images are swept afterwards.
  * @param {{firestore: object, clock: object}} dependencies
  * @param {string} uid
  */
 export async function purgeExpiredRecords(dependencies, uid) {
   const nowMs = dependencies.clock.now();
   const stateReference = getPurgeStateReference(dependencies.firestore, uid);
-  const cursors = (await stateReference.get()).get('cursors') ?? {};
+  const { cursors = {}, imageSweep: lastSweep } = (await stateReference.get()).data() ?? {};
   let nextPurgeAt = nowMs + TRASH_RETENTION_MS;
   for (const collection of PURGED_COLLECTION_NAMES) {
     const scan = { uid, collection, cursor: cursors[collection], nowMs };
     nextPurgeAt = Math.min(nextPurgeAt, await purgeCollection(dependencies, scan));
   }
-  await stateReference.set({ nextPurgeAt }, { merge: true });
+  const imageSweep = await sweepImages(dependencies, uid, lastSweep);
+  if (imageSweep.unusedIds.length > 0) nextPurgeAt = Math.min(nextPurgeAt, imageSweep.nextSweepAt);
+  await stateReference.set({ nextPurgeAt, imageSweep }, { merge: true });
 }

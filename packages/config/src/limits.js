@@ -37,6 +37,8 @@ export const LIMITS = Object.freeze({
   noteImageCount: 200,
   noteImageBytes: 500_000,
   noteImageSourceBytes: 50_000_000,
+  cachedNoteImageCount: 500,
+  cachedNoteImageBytes: 100_000_000,
   noteQueryLength: 200,
   calendarNameLength: 100,
   eventTitleLength: 1_000,
@@ -85,6 +87,14 @@ export const SIGN_IN_CODE = Object.freeze({
 export const OFFLINE_TOLERANCE_MS = 3 * DAY_MS;
 /** How long the app can be in the background before the app lock engages. */
 export const LOCK_TIMEOUT_MS = MINUTE_MS;
+/** A passcode's length in code points, and the delay that doubles from the fifth wrong one on. */
+export const PASSCODE = Object.freeze({
+  minLength: 8,
+  maxLength: 128,
+  undelayedAttemptCount: 5,
+  firstDelayMs: 30 * SECOND_MS,
+  maxDelayMs: 15 * MINUTE_MS,
+});
 /** How long Undo is offered. */
 export const UNDO_TIMEOUT_MS = 6_000;
 /** How long a deleted record keeps its content after the server has received the deletion. */

@@ -63,7 +63,14 @@ export function createLazyBackend(importBackend, options) {
     ]),
     functionsClient: createProxy('functionsClient', ['call']),
     recordBackend: {
-      ...createProxy('recordBackend', ['readHead', 'pullPage', 'push', 'readCacheDocument']),
+      ...createProxy('recordBackend', [
+        'readHead',
+        'pullPage',
+        'push',
+        'readCacheDocument',
+        'hasDocument',
+        'createDocument',
+      ]),
       subscribeToHead,
     },
   };

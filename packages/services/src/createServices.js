@@ -5,6 +5,7 @@ import { createAppLifecycle } from './device/createAppLifecycle.js';
 import { createBrowser } from './device/createBrowser';
 import { createClipboard } from './device/createClipboard.js';
 import { createClock } from './device/createClock.js';
+import { createKeyVault } from './device/createKeyVault';
 import { createLocalAuthentication } from './device/createLocalAuthentication';
 import { createNetworkMonitor } from './device/createNetworkMonitor';
 import { createTabCoordinator } from './device/createTabCoordinator';
@@ -12,9 +13,11 @@ import { createFileSystem } from './device/createFileSystem';
 import { createIdGenerator } from './device/createIdGenerator.js';
 import { createLocale } from './device/createLocale';
 import { createRandom } from './device/createRandom.js';
+import { createScreenProtection } from './device/createScreenProtection';
 import { createScreenWakeLock } from './device/createScreenWakeLock';
 import { createSoundPlayer } from './device/createSoundPlayer';
 import { createDeviceCalendar } from './deviceCalendar/createDeviceCalendar';
+import { createImages } from './images/createImages';
 import { createBackgroundTask } from './notifications/createBackgroundTask';
 import { createNotifier } from './notifications/createNotifier';
 import { createSecureStorage } from './storage/createSecureStorage';
@@ -34,6 +37,8 @@ export function createServices(configuration, { identityProvider } = {}) {
   const logger = createLogger(console);
   const storage = createStorage();
   const secureStorage = createSecureStorage(storage);
+  const localAuthentication = createLocalAuthentication(secureStorage);
+  const random = createRandom();
   const backend = createLazyBackend(() => import('./firebase/index.js'), {
     configuration,
     identityProvider,
@@ -51,12 +56,15 @@ export function createServices(configuration, { identityProvider } = {}) {
     deviceCalendar: createDeviceCalendar(clock),
     fileSystem: createFileSystem(),
     idGenerator: createIdGenerator(),
-    localAuthentication: createLocalAuthentication(secureStorage),
+    images: createImages(),
+    keyVault: createKeyVault({ localAuthentication, secureStorage, random }),
+    localAuthentication,
     locale: createLocale(),
     logger,
     networkMonitor: createNetworkMonitor(logger),
     notifier: createNotifier({ storage, clock, logger }),
-    random: createRandom(),
+    random,
+    screenProtection: createScreenProtection(logger),
     screenWakeLock: createScreenWakeLock(logger),
     secureStorage,
     soundPlayer: createSoundPlayer(logger),

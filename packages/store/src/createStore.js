@@ -5,6 +5,7 @@ import { requestedMonthsSlice } from './calendar/requestedMonths.js';
 import { reduceDeviceCalendar } from './calendar/device/deviceCalendarState.js';
 import { clockSlice, readClock } from './clock/clockSlice.js';
 import { reduceMail } from './mail/mailState.js';
+import { reduceNoteImages } from './notes/images/noteImageState.js';
 import { notificationsSlice } from './notifications/notificationsSlice.js';
 import { preferencesSlice } from './preferences/preferencesSlice.js';
 import { reduceReplica } from './records/replicaReducer.js';
@@ -19,6 +20,7 @@ const reduceSlices = combineReducers({
   clock: clockSlice.reducer,
   deviceCalendar: reduceDeviceCalendar,
   mail: reduceMail,
+  noteImages: reduceNoteImages,
   notifications: notificationsSlice.reducer,
   preferences: preferencesSlice.reducer,
   replica: reduceReplica,

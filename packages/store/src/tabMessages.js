@@ -9,6 +9,7 @@ export const TAB_MESSAGE = Object.freeze({
   mailDraftChanged: 'mailDraftChanged',
   /** Asks the leader to refresh the folders that another tab shows. */
   mailRefreshRequested: 'mailRefreshRequested',
+  noteImagesChanged: 'noteImagesChanged',
   syncRequested: 'syncRequested',
   syncActivity: 'syncActivity',
 });

@@ -31,7 +31,8 @@ async function openFile(file) {
 
 const readBytes = async (file) => new Uint8Array(await file.arrayBuffer().catch(throwFileError));
 
-async function pickFiles(options) {
+/** Opens the file input with the options of `getDocumentAsync`, and resolves to the chosen files. */
+export async function pickFiles(options) {
   const { canceled, assets } = await getDocumentAsync({ ...options, base64: false });
   if (canceled) return [];
   assets.forEach(({ uri }) => URL.revokeObjectURL(uri));

@@ -3,12 +3,14 @@ import {
   collection as getCollection,
   doc,
   documentId,
+  getCount,
   getDoc,
   getDocs,
   limit as limitTo,
   orderBy,
   query,
   runTransaction,
+  setDoc,
   startAfter,
   where,
 } from 'firebase/firestore/lite';
@@ -44,6 +46,10 @@ import { createAdaptiveRunner } from './runRequest.js';
  *   Writes the records and the head atomically, unless the head is not at `baseRevision`.
  * @property {(request: {uid: string, path: string}) => Promise<object | null>} readCacheDocument
  *   Reads a document that is outside the head's revisions, such as an event index or chunk.
+ * @property {(request: {uid: string, path: string}) => Promise<boolean>} hasDocument Tells whether
+ *   a note image exists, without downloading it.
+ * @property {(request: {uid: string, path: string, data: object}) => Promise<void>} createDocument
+ *   Stores a note image. The rules refuse one that exists with `permissionDenied`.
  * @property {(uid: string, onHead: (head: Head) => void) => () => void} subscribeToHead A hint
  *   that can miss changes.
  */
@@ -70,6 +76,11 @@ export function createRecordBackend({ auth, liteFirestore }) {
 
   const readDocument = async (path) => (await getDoc(doc(liteFirestore, path))).data() ?? null;
   const readHead = (uid) => readDocument(getHeadPath(uid));
+
+  async function hasDocument(path) {
+    const { parent, id } = doc(liteFirestore, path);
+    return (await getCount(query(parent, where(documentId(), '==', id)))).data().count > 0;
+  }
 
   async function pullPage({ uid, collection, afterRevision, pageCursor, limit }) {
     const { docs } = await getDocs(
@@ -127,11 +138,16 @@ export function createRecordBackend({ auth, liteFirestore }) {
   const runPull = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
   const runPush = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
   const runCacheRead = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
+  const runUpload = createAdaptiveRunner(MIN_TRANSFER_TIMEOUT_MS);
   return {
     readHead: (uid) => runHeadRequest(() => runAsUser(auth, uid, () => readHead(uid))),
     pullPage: (request) => runPull(() => runAsUser(auth, request.uid, () => pullPage(request))),
     push: (request) => runPush(() => runAsUser(auth, request.uid, () => push(request))),
     readCacheDocument: ({ uid, path }) =>
       runCacheRead(() => runAsUser(auth, uid, () => readDocument(path))),
+    hasDocument: ({ uid, path }) =>
+      runHeadRequest(() => runAsUser(auth, uid, () => hasDocument(path))),
+    createDocument: ({ uid, path, data }) =>
+      runUpload(() => runAsUser(auth, uid, () => setDoc(doc(liteFirestore, path), data))),
   };
 }

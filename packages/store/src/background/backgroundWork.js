@@ -3,6 +3,7 @@ import { startAccountWork } from '../accounts/startAccountWork.js';
 import { watchEntitlementExpiry } from '../billing/watchEntitlementExpiry.js';
 import { startCalendarSources } from '../calendar/calendarThunks.js';
 import { startClock } from '../clock/startClock.js';
+import { followNoteImages, leadNoteImages } from '../notes/images/noteImageState.js';
 import { leadNotifications, startNotifications } from '../notifications/startNotifications.js';
 import { restoreSession } from '../session/restoreSession.js';
 import { finishSignOut } from '../session/signOut.js';
@@ -11,7 +12,11 @@ import { subscribeToTabMessage, TAB_MESSAGE } from '../tabMessages.js';
 import { combineStopFunctions, subscribeToForeground } from './subscriptions.js';
 
 const startLeaderWork = () => (dispatch) =>
-  combineStopFunctions([dispatch(startAccountWork()), dispatch(leadNotifications())]);
+  combineStopFunctions([
+    dispatch(startAccountWork()),
+    dispatch(leadNotifications()),
+    dispatch(leadNoteImages()),
+  ]);
 
 /**
  * Starts what the first paint does not need: loading the remaining records, sync, clock ticks, the
@@ -37,6 +42,7 @@ export function startBackgroundWork(holder = 'app') {
           dispatch(startSync(startLeaderWork)),
           dispatch(watchEntitlementExpiry()),
           dispatch(followAccountData()),
+          dispatch(followNoteImages()),
           dispatch(startCalendarSources()),
         ]);
     }

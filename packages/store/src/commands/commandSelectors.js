@@ -34,12 +34,13 @@ export function selectUnsentCommandCount(state, accountId) {
 
 /**
  * @param {object} state
- * @returns {number} The pending edits of records, and the pending or refused commands other than
- *   those that send mail.
+ * @returns {number} The pending edits of records, the images to upload, and the pending or refused
+ *   commands other than those that send mail.
  */
 export function selectUnsentChangeCount(state) {
   return (
     state.replica.pendingCount +
+    state.noteImages.pendingCount +
     selectCommands(state).filter((command) => isUnapplied(command) && !sendsMail(command)).length
   );
 }

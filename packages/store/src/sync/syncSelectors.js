@@ -56,8 +56,8 @@ export function selectIsOffline(state) {
 }
 
 /**
- * Selects the status to display. `pendingCount` counts records and commands. `errorReason` is the
- * reason of a failed save or sync, or the kind of the first sync problem.
+ * Selects the status to display. `pendingCount` counts records, images and commands. `errorReason`
+ * is the reason of a failed save or sync, or the kind of the first sync problem.
  * @type {(state: object) => {state: 'synced' | 'syncing' | 'offline' | 'error',
  *   pendingCount: number, errorReason: string | null, lastSyncedAt: number | null}}
  */
@@ -65,7 +65,8 @@ export const selectSyncStatus = createSelector(
   [
     (state) => state.sync,
     selectIsOffline,
-    (state) => state.replica.pendingCount + selectPendingCommandCount(state),
+    (state) =>
+      state.replica.pendingCount + state.noteImages.pendingCount + selectPendingCommandCount(state),
     (state) => state.replica.lastSyncedAt,
     selectSyncProblems,
   ],
