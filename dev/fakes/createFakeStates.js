@@ -4,7 +4,7 @@ const PERMISSION_STATES = ['granted', 'denied', 'undetermined'];
 
 /** The values of each state that is a choice. The first value is the default. */
 export const FAKE_STATE_CHOICES = {
-  biometrics: ['success', 'failure', 'unavailable'],
+  biometrics: ['success', 'failure', 'unavailable', 'browser'],
   identityResult: ['success', 'cancelled', 'popupBlocked', 'providerUnavailable', 'useEmailCode'],
   purchaseSheet: ['confirmed', 'cancelled'],
   notificationPermission: [...PERMISSION_STATES, 'unavailable', 'browser'],

@@ -16,6 +16,7 @@ export {
 } from './src/commands/commandSelectors.js';
 export { discardCommand, retryCommand } from './src/commands/commandThunks.js';
 export { createStore } from './src/createStore.js';
+export { selectActiveNoteKeys } from './src/lock/noteKeySelectors.js';
 export { selectMailSummary } from './src/mail/mailState.js';
 export {
   selectDevicePreference,
@@ -29,7 +30,7 @@ export { selectSession } from './src/session/sessionSlice.js';
 export * from './src/session/signIn.js';
 export { signOut } from './src/session/signOut.js';
 export { selectSyncProblems, selectSyncStatus } from './src/sync/syncSelectors.js';
-export { dismissSyncProblem, syncNow } from './src/sync/syncThunks.js';
+export { dismissSyncProblem, saveRejectedEditAsRecord, syncNow } from './src/sync/syncThunks.js';
 export * from './src/calendar/index.js';
 export * from './src/tasks/index.js';
 export * from './src/notifications/index.js';

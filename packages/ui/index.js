@@ -8,7 +8,12 @@ export { default as Notice } from './src/feedback/Notice.js';
 export { default as ProgressMeter } from './src/feedback/ProgressMeter.js';
 export { default as Spinner } from './src/feedback/Spinner.js';
 export { default as StatusMessage } from './src/feedback/StatusMessage.js';
-export { default as ToastHost, hideToast, showToast } from './src/feedback/ToastHost.js';
+export {
+  default as ToastHost,
+  hideToast,
+  showToast,
+  useToastSuppression,
+} from './src/feedback/ToastHost.js';
 export { default as ChipGroup } from './src/forms/ChipGroup.js';
 export { default as ChoiceCard } from './src/forms/ChoiceCard.js';
 export { default as ChoiceStrip } from './src/forms/ChoiceStrip.js';
@@ -43,6 +48,7 @@ export { default as BottomSheet } from './src/modals/BottomSheet.js';
 export { default as ChoiceSheet } from './src/modals/ChoiceSheet.js';
 export { default as DetailPane } from './src/modals/DetailPane.js';
 export { default as Dialog } from './src/modals/Dialog.js';
+export { default as PrivacyCover, CoveredContext } from './src/modals/PrivacyCover.js';
 export { default as SidePanel } from './src/modals/SidePanel.js';
 export { ignoreDoublePress } from './src/buttons/ignoreDoublePress.js';
 export { useIsWideLayout } from './src/layout/useIsWideLayout.js';

@@ -3,7 +3,9 @@ import { createContext, useContext } from 'react';
 export const AppLockContext = createContext(null);
 
 /**
- * @returns {{isSupported: boolean | undefined, isEnabled: boolean, lockApp: () => void}}
- *   `isSupported` is undefined until the device has answered.
+ * @returns {{isLocked: boolean, isEnabled: boolean, isSupported: boolean | undefined,
+ *   lockApp: () => void, protectScreen: () => () => void, loadFlows: () => Promise<object>}}
+ *   `isSupported` tells whether the device has a screen lock, once it has answered. The last two are
+ *   for `useScreenProtection` and `useLockFlow`.
  */
 export const useAppLock = () => useContext(AppLockContext);

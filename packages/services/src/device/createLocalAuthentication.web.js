@@ -1,43 +1,14 @@
-import { ServiceError } from '@daysheaf/core';
-
-const CREDENTIAL_KEY = 'appLockCredentialId';
-const CREDENTIAL_NAME = 'Daysheaf app lock';
-const COSE_ALGORITHMS = { ES256: -7, RS256: -257 };
-
-const createRandomBytes = () => crypto.getRandomValues(new Uint8Array(32));
-
-async function registerCredential() {
-  const { rawId } = await navigator.credentials.create({
-    publicKey: {
-      challenge: createRandomBytes(),
-      rp: { name: 'Daysheaf' },
-      user: { id: createRandomBytes(), name: CREDENTIAL_NAME, displayName: CREDENTIAL_NAME },
-      pubKeyCredParams: Object.values(COSE_ALGORITHMS).map((alg) => ({ type: 'public-key', alg })),
-      authenticatorSelection: {
-        authenticatorAttachment: 'platform',
-        residentKey: 'discouraged',
-        userVerification: 'required',
-      },
-    },
-  });
-  return [...new Uint8Array(rawId)];
-}
-
-function requestAssertion(credentialId) {
-  return navigator.credentials.get({
-    publicKey: {
-      challenge: createRandomBytes(),
-      allowCredentials: [
-        { type: 'public-key', id: Uint8Array.from(credentialId), transports: ['internal'] },
-      ],
-      userVerification: 'required',
-    },
-  });
-}
+import {
+  CREDENTIAL_ITEM,
+  formatCredentialId,
+  registerCredential,
+  requestAssertion,
+} from './webAuthn.web.js';
 
 /**
- * Creates the adapter for the platform's WebAuthn authenticator. The first `authenticate`
- * registers a credential, which also verifies the user. The browser words the prompt itself.
+ * Creates the adapter for the platform's WebAuthn authenticator. Without a credential,
+ * `authenticate` registers one, so see the key vault's `needsRegistration` first. The browser words
+ * the prompt itself.
  * @param {import('../storage/createSecureStorage.js').SecureStorage} secureStorage
  * @returns {import('./createLocalAuthentication.js').LocalAuthentication}
  */
@@ -46,17 +17,11 @@ export function createLocalAuthentication(secureStorage) {
     isAvailable: async () =>
       (await window.PublicKeyCredential?.isUserVerifyingPlatformAuthenticatorAvailable()) ?? false,
     async authenticate() {
-      const storedId = await secureStorage.getItem(CREDENTIAL_KEY);
-      try {
-        if (storedId) await requestAssertion(JSON.parse(storedId));
-        else
-          await secureStorage.setItem(CREDENTIAL_KEY, JSON.stringify(await registerCredential()));
-        return true;
-      } catch (cause) {
-        // WebAuthn reports a cancellation, a timeout and a failed verification alike.
-        if (cause.name === 'NotAllowedError') return false;
-        throw new ServiceError('unavailable', `WebAuthn failed with ${cause.name}.`, { cause });
-      }
+      const credentialId = await secureStorage.getItem(CREDENTIAL_ITEM);
+      if (credentialId) return (await requestAssertion(credentialId)) !== null;
+      const credential = await registerCredential();
+      if (credential) await secureStorage.setItem(CREDENTIAL_ITEM, formatCredentialId(credential));
+      return credential !== null;
     },
   };
 }

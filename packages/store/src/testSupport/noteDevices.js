@@ -1,5 +1,5 @@
-import { getPublicKey } from '@daysheaf/core/encryption';
-import { getDocumentText } from '@daysheaf/core/notes';
+import { createNoteContent, getDocumentText } from '@daysheaf/core/notes';
+import { createNoteKeyEntry } from '../../../../dev/sampleData/createNoteKeyEntry.js';
 import { selectRecords } from '../../index.js';
 import { readNote, saveNote } from '../notes/index.js';
 import { advanceTime, createServer, signInDevice } from './testDevices.js';
@@ -13,11 +13,20 @@ export const createDocument = (text) => ({
 });
 
 /** Returns the entry of `key` for `account.writeRecords`. */
-export const createKeyEntry = ({ id, secret }) => ({
-  collection: 'noteKeys',
-  id,
-  fields: { publicKey: getPublicKey(secret) },
-});
+export const createKeyEntry = createNoteKeyEntry;
+
+/** Returns `count` entries for `account.writeRecords`, with ids from `note-0`. */
+export const createNoteEntries = (count, getText = (index) => `Text ${index}`) =>
+  Array.from({ length: count }, (unused, index) => ({
+    collection: 'notes',
+    id: `note-${index}`,
+    fields: {
+      ...createNoteContent(createDocument(getText(index))),
+      title: `Note ${index}`,
+      bodyVersion: `version-${index}`,
+      editedAt: 0,
+    },
+  }));
 
 /** Returns `{account, backend, phone, laptop}`. The account has the record of `KEY`. */
 export async function signInNoteDevices() {
@@ -45,6 +54,13 @@ export async function readNotes(device) {
   return notes.sort((first, second) => first.title.localeCompare(second.title));
 }
 
+/** Returns JSON that includes the entries of maps and the messages of errors. */
+export const serialise = (values) =>
+  JSON.stringify(values, (key, value) => {
+    if (value instanceof Error) return { ...value, message: value.message, cause: value.cause };
+    return value instanceof Map ? [...value] : value;
+  });
+
 /** Resolves to everything that a device holds in storage, its state and its log, as one text. */
 export async function dumpDevice({ services, select }) {
   const scope = services.storage.openScope(`user-${select(({ session }) => session.user.uid)}`);
@@ -53,5 +69,5 @@ export async function dumpDevice({ services, select }) {
     select((state) => state),
     services.logger.entries,
   ];
-  return JSON.stringify(values, (key, value) => (value instanceof Map ? [...value] : value));
+  return serialise(values);
 }

@@ -12,7 +12,7 @@ const BOTTOM_BAR_CLEARANCE = 80;
 // A press can miss an Undo button that is still moving.
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 
-let toastState = { toast: null, modalCount: 0 };
+let toastState = { toast: null, suppressorCount: 0 };
 const listeners = new Set();
 
 function updateToastState(changes) {
@@ -49,6 +49,15 @@ export function hideToast() {
   Toast.hide();
 }
 
+/** While `isActive`, `ToastHost` shows no message. */
+export function useToastSuppression(isActive) {
+  useLayoutEffect(() => {
+    if (!isActive) return undefined;
+    updateToastState({ suppressorCount: toastState.suppressorCount + 1 });
+    return () => updateToastState({ suppressorCount: toastState.suppressorCount - 1 });
+  }, [isActive]);
+}
+
 const ToastCard = ({ message, isError, action }) => {
   const styles = useStyles();
   const handleAction = () => {
@@ -68,8 +77,8 @@ const ToastCard = ({ message, isError, action }) => {
 };
 
 const RootToast = () => {
-  const { toast, modalCount } = useToastState();
-  return toast && modalCount === 0 && <ToastCard {...toast} />;
+  const { toast, suppressorCount } = useToastState();
+  return toast && suppressorCount === 0 && <ToastCard {...toast} />;
 };
 const TOAST_RENDERERS = { message: ({ isVisible }) => isVisible && <RootToast /> };
 
@@ -91,10 +100,7 @@ export const ModalToast = () => {
   const styles = useStyles();
   const bottom = useBottomOffset();
   const { toast } = useToastState();
-  useLayoutEffect(() => {
-    updateToastState({ modalCount: toastState.modalCount + 1 });
-    return () => updateToastState({ modalCount: toastState.modalCount - 1 });
-  }, []);
+  useToastSuppression(true);
   return (
     toast && (
       <View style={[styles.modalSlot, { bottom }]}>

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../theme/ThemeProvider.js';
+import PrivacyCover from './PrivacyCover.js';
 import { useEscapeKey } from './useEscapeKey';
 
 /** While its value is true, overlays render nothing. Modals draw above any covering view. */
@@ -46,6 +47,7 @@ const Overlay = ({ label, style, closesOnBackdrop = false, onClose, children }) 
           <OverlaysHiddenContext value={wasHidden}>{children}</OverlaysHiddenContext>
         </SetParentCoveredContext>
       </KeyboardAvoidingView>
+      <PrivacyCover />
     </Modal>
   );
 };

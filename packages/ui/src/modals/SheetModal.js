@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useColours } from '../theme/ThemeProvider.js';
 import { OverlaysHiddenContext } from './Overlay.js';
+import PrivacyCover from './PrivacyCover.js';
 
 /** A modal layer whose content slides up. The backdrop and the back button call `onClose`. */
 const SheetModal = ({ label, style, onClose, children }) => {
@@ -21,6 +22,7 @@ const SheetModal = ({ label, style, onClose, children }) => {
       style={[styles.modal, style]}
     >
       {children}
+      <PrivacyCover />
     </Modal>
   );
 };

@@ -1,14 +1,35 @@
 import { Button, FlowPage, Notice, Stack } from '@daysheaf/ui';
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { PromptDeferredContext } from '../../context/PromptDeferredContext.js';
-import { useServices } from '../../context/ServicesContext.js';
 import { useAsyncAction } from '../../shared/useAsyncAction.js';
+import { useLockFlow } from '../../shared/useLockFlow.js';
 import { useSignOut } from '../../shared/useSignOut.js';
 
-const LockScreen = ({ onUnlock }) => {
-  const { localAuthentication } = useServices();
-  const { runAction, pendingName, failure } = useAsyncAction();
+const TITLE = 'Daysheaf is locked';
+
+/** A page with the props of a `Dialog`, whose main action is the last. */
+const LockPage = ({ title, message, actions, children }) => {
   const { requestSignOut, signOutDialog } = useSignOut();
+  return (
+    <FlowPage
+      title={title}
+      description={message}
+      headerAction={<Button variant="plain" label="Sign out" onPress={requestSignOut} />}
+    >
+      {children}
+      <Stack>
+        {[...actions].reverse().map((action) => (
+          <Button key={action.label} variant="plain" {...action} />
+        ))}
+      </Stack>
+      {signOutDialog}
+    </FlowPage>
+  );
+};
+
+const LockScreen = ({ onUnlock }) => {
+  const { runFlow, stepView } = useLockFlow({ Frame: LockPage });
+  const { runAction, pendingName } = useAsyncAction();
   const [wasRefused, setWasRefused] = useState(false);
   const isPromptDeferred = useContext(PromptDeferredContext);
   const hasPromptedRef = useRef(false);
@@ -16,7 +37,7 @@ const LockScreen = ({ onUnlock }) => {
   const requestUnlock = () =>
     runAction('unlock', async () => {
       setWasRefused(false);
-      if (await localAuthentication.authenticate({ promptMessage: 'Unlock Daysheaf' })) onUnlock();
+      if (await runFlow('unlockApp', { title: TITLE })) onUnlock();
       else setWasRefused(true);
     });
 
@@ -27,25 +48,21 @@ const LockScreen = ({ onUnlock }) => {
     requestFirstUnlock();
   }, [isPromptDeferred]);
 
+  const unlockAction = {
+    variant: 'primary',
+    icon: 'lock-open-outline',
+    label: 'Unlock',
+    isBusy: pendingName !== null,
+    onPress: requestUnlock,
+  };
   return (
-    <FlowPage
-      title="Daysheaf is locked"
-      description="Unlock it with your face, your fingerprint or this device’s passcode."
-    >
-      {(wasRefused || failure) && (
-        <Notice severity="warning" message="We couldn’t confirm that it’s you. Try again." />
-      )}
-      <Stack>
-        <Button
-          icon="lock-open-outline"
-          label="Unlock"
-          isBusy={pendingName !== null}
-          onPress={requestUnlock}
-        />
-        <Button variant="plain" label="Sign out" onPress={requestSignOut} />
-      </Stack>
-      {signOutDialog}
-    </FlowPage>
+    stepView ?? (
+      <LockPage title={TITLE} message="Confirm that it’s you to continue." actions={[unlockAction]}>
+        {wasRefused && (
+          <Notice severity="warning" message="We couldn’t confirm that it’s you. Try again." />
+        )}
+      </LockPage>
+    )
   );
 };
 

@@ -36,7 +36,8 @@ export const QUESTIONS = [
     id: 'lock',
     field: 'lockEnabled',
     title: 'Lock Daysheaf when you leave?',
-    description: 'Works on devices with a face, fingerprint or passcode lock.',
+    description:
+      'Unlock with your face, your fingerprint or a passcode that you set after signing up.',
     listOptions: () => [
       {
         value: true,

@@ -14,7 +14,7 @@ import { FOCUS_OPTIONS, togglePinnedTool } from '../../shared/profileOptions.js'
 import { useProfile } from '../../shared/useProfile.js';
 import { useThemeMode } from '../../shared/useThemeMode.js';
 import AccountGroup from './AccountGroup.js';
-import AppLockRow from './AppLockRow.js';
+import LockGroup from './LockGroup.js';
 import NotificationsGroup from './NotificationsGroup.js';
 import WakeTimeRow from './WakeTimeRow.js';
 
@@ -70,11 +70,11 @@ const SettingsScreen = () => {
         </ListGroup>
         <ListGroup title="General">
           <WakeTimeRow />
-          <AppLockRow />
           {useToolEntries('settingsRows').map(({ id, Row }) => (
             <Row key={id} />
           ))}
         </ListGroup>
+        <LockGroup />
         <NotificationsGroup />
         <Text variant="small" tone="textMuted" isCentred>
           Daysheaf {Constants.expoConfig?.version}

@@ -1,0 +1,1 @@
+export { createKeychainVault as createKeyVault } from './createKeychainVault.js';
