@@ -51,6 +51,7 @@ test('a newcomer plans a day and finds it in a second browser', async ({
       'Tasks, pinned, 1 remaining',
       'Calendar, 1 event today',
       'Mail, All your mail in one inbox',
+      'Notes, Write it down',
       'Reminders, Once or on repeat',
       'Alarms, Wake up on time',
       'Routines, Step by step',

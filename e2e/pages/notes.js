@@ -1,5 +1,9 @@
 import { MINUTE_MS } from '@daysheaf/config';
-import { buildNote, buildNoteFolder } from '../../dev/sampleData/createSampleNotes.js';
+import {
+  buildNote,
+  buildNoteFolder,
+  createSampleNotes,
+} from '../../dev/sampleData/createSampleNotes.js';
 import { DEVICE_START_MS, expect, getButton, getDialog, openTool, test as appTest } from './app.js';
 
 export { buildNoteFolder };
@@ -43,4 +47,32 @@ export const expectNoteTitles = (page, titles) =>
 export async function chooseRowAction(page, title, action) {
   await getButton(page, `Actions for ${title}`).click();
   await getButton(getDialog(page, title).last(), action).click();
+}
+
+/** The folders Work, Recipes and Travel with six notes. */
+export const SAMPLE_NOTES = createSampleNotes({ nowMs: DEVICE_START_MS });
+
+/** The titles of `SAMPLE_NOTES` in the default order. The first is pinned. */
+export const SAMPLE_NOTE_TITLES = [
+  'Packing for Lisbon',
+  'Workshop agenda',
+  'Hallway shelf',
+  'Red lentil soup',
+  'Design review',
+  'Places to eat',
+];
+
+/** Builds the entry of a locked note whose body no key opens, for tests that only list it. */
+export const createLockedNoteEntry = (id, fields) =>
+  createNoteEntry(id, { locked: true, keyId: 'missing-key', body: '1AAAA', ...fields });
+
+export async function openFolderSheet(page) {
+  await getButton(page, 'Folders').click();
+  return getDialog(page, 'Folders');
+}
+
+/** Opens a folder's editor from the Folders sheet. */
+export async function openFolderEditor(page, name) {
+  await getButton(await openFolderSheet(page), `Edit ${name}`).click();
+  return getDialog(page, 'Edit folder');
 }

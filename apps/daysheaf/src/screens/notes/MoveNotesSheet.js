@@ -1,4 +1,4 @@
-import { selectRecord } from '@daysheaf/store';
+import { selectLiveRecord } from '@daysheaf/store';
 import { selectNoteFolders } from '@daysheaf/store/notes';
 import { Button, ChoiceSheet } from '@daysheaf/ui';
 import { useState } from 'react';
@@ -9,12 +9,17 @@ import { useNoteActions } from './useNoteActions.js';
 
 const NO_FOLDER = { id: null, name: 'No folder' };
 
+function selectFolderId(state, noteId) {
+  const folderId = selectLiveRecord(state, 'notes', noteId)?.folderId;
+  return selectLiveRecord(state, 'noteFolders', folderId)?.id ?? null;
+}
+
 /** Moves `notes` to the chosen or a new folder, and then calls the optional `onMove`. */
 const MoveNotesSheet = ({ notes, onMove, onClose }) => {
   const { moveNotes } = useNoteActions();
   const [isCreating, setIsCreating] = useState(false);
   const currentFolderId = useSelector((state) =>
-    notes.length === 1 ? selectRecord(state, 'notes', notes[0].id)?.folderId : undefined,
+    notes.length === 1 ? selectFolderId(state, notes[0].id) : undefined,
   );
   const moveToFolder = (folderId) => {
     moveNotes(notes, folderId);

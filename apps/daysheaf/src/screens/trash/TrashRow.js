@@ -34,7 +34,8 @@ const TrashRow = ({ entry }) => {
   const formatter = useFormatter();
   const { nowMs } = useSelector(selectClock);
   const { noun, icon, formatUntitled } = COLLECTIONS[entry.collection].trash;
-  const title = entry.title || (formatUntitled?.(entry.record, formatter) ?? `Untitled ${noun}`);
+  const title =
+    entry.title?.trim() || (formatUntitled?.(entry.record, formatter) ?? `Untitled ${noun}`);
   const timeText = formatter.formatInstant(Math.min(entry.deletedAt, nowMs));
   const dayCount = countRemainingDays(entry.deletedAt, nowMs);
 

@@ -1,9 +1,19 @@
 import { getLocalDate } from '@daysheaf/core';
 import { listNoteSections, selectListedNotes, selectNoteSortOrder } from '@daysheaf/store/notes';
 import { useFormatter } from '@daysheaf/ui';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useDelayedFlag } from '../../../shared/useDelayedFlag.js';
 import { useNoteSearch } from '../search/useNoteSearch.js';
+
+const REINDEXING_DELAY_MS = 300;
+
+// Each save of the open note is indexed again within milliseconds, which would flicker.
+function useIsIndexingShown({ isSearching, isIndexing }) {
+  const [hasIndexed, setHasIndexed] = useState(false);
+  if (isSearching && !isIndexing && !hasIndexed) setHasIndexed(true);
+  return useDelayedFlag(isIndexing, REINDEXING_DELAY_MS) || (isIndexing && !hasIndexed);
+}
 
 function haveSameLayout(notes, nextNotes, timeZone) {
   const isEquivalent = (note, nextNote) =>
@@ -52,5 +62,5 @@ export function useListedNotes(folderId, query) {
         : createSectionRows(listNoteSections(search.notes, { sortOrder, today, timeZone })),
     [search.isSearching, search.notes, sortOrder, today, timeZone],
   );
-  return { notes, rows, sortOrder, search };
+  return { notes, rows, sortOrder, search: { ...search, isIndexing: useIsIndexingShown(search) } };
 }
