@@ -5,6 +5,7 @@ import { createContext, useContext } from 'react';
  * @property {string} collection
  * @property {string} noun The record's name in messages and URL paths.
  * @property {Function} Editor Receives `record` (undefined for a new one), `params` and `onClose`.
+ *   One that saves while it is open creates the record with `recordId`, then calls `onCreate`.
  * @property {boolean} [isCreatable] Whether `Editor` can create a record.
  * @property {boolean} [isExternal] Whether the item is no synced record, so that `Editor` finds it
  *   from `params`.

@@ -21,6 +21,9 @@ const MESSAGES_BY_REASON = {
   ownerNotConfirmed: 'We couldn’t confirm that it’s you.',
   passcodeExists: 'A passcode has just been set on another device. Close this and use that one.',
   firstPullPending: 'You may have a passcode already. Try again once Daysheaf has synced.',
+  decryptionFailed:
+    'This note couldn’t be unlocked: its data is damaged or needs another key. Nothing has been changed.',
+  keyRequired: 'This note’s key isn’t on this device yet. Try again once Daysheaf has synced.',
   keyMissing: 'This note can’t be unlocked until Daysheaf has synced. Try again then.',
   popupBlocked: 'Your browser blocked the sign-in window. Allow pop-ups and try again.',
   providerUnavailable: 'That way of signing in isn’t available. Use an email code instead.',

@@ -6,8 +6,11 @@ import { createStylesHook, useColours } from '../theme/ThemeProvider.js';
 // Browsers report this key code while an input method handles the key.
 const COMPOSITION_KEY_CODE = 229;
 
-/** An input that Enter submits. It grows with its text and keeps the line breaks of a paste. */
-const GrowingField = ({ label, isInvalid, onSubmit, ...inputProps }) => {
+/**
+ * An input that Enter submits. It grows with its text and keeps the line breaks of a paste. With
+ * `isHeading` it is large and has no frame; its caret shows the focus.
+ */
+const GrowingField = ({ label, isHeading, isInvalid, onSubmit, ...inputProps }) => {
   const styles = useStyles();
   // react-native-web has no `submitBehavior`.
   const handleKeyPress = (event) => {
@@ -30,7 +33,12 @@ const GrowingField = ({ label, isInvalid, onSubmit, ...inputProps }) => {
       autoComplete="off"
       maxFontSizeMultiplier={2}
       placeholderTextColor={useColours().textMuted}
-      style={[TEXT_STYLES.body, styles.input, isInvalid && styles.invalid]}
+      style={[
+        TEXT_STYLES.body,
+        styles.input,
+        isHeading && [TEXT_STYLES.title, styles.heading],
+        isInvalid && styles.invalid,
+      ]}
       {...submitProps}
       {...inputProps}
     />
@@ -51,6 +59,13 @@ const useStyles = createStylesHook((colours) => ({
     backgroundColor: colours.background,
     color: colours.text,
     ...Platform.select({ web: { fieldSizing: 'content', minWidth: 0 } }),
+  },
+  heading: {
+    paddingHorizontal: 0,
+    borderWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: colours.surface,
   },
   invalid: { borderColor: colours.error, outlineColor: colours.error },
 }));

@@ -11,7 +11,8 @@ import { createStylesHook } from '../theme/ThemeProvider.js';
 /**
  * The header and scrolling body of a pane or sheet. The header has `actions` (the props of
  * `IconButton`s), with Cancel and Save if `onSave` is given, else with a close button. `banner` and
- * `footer` do not scroll. The body returns to its top when `contentKey` changes.
+ * `footer` do not scroll. The body returns to its top when `contentKey` changes. With
+ * `isScrollable={false}`, `children` fill the body and scroll themselves.
  */
 const PaneContent = ({
   title,
@@ -20,6 +21,7 @@ const PaneContent = ({
   footer,
   contentKey,
   headerStyle,
+  isScrollable = true,
   saveLabel = 'Save',
   closeLabel,
   isSaving,
@@ -56,7 +58,7 @@ const PaneContent = ({
         )}
       </View>
       {banner}
-      <ScrollPage ref={scrollRef}>{children}</ScrollPage>
+      {isScrollable ? <ScrollPage ref={scrollRef}>{children}</ScrollPage> : children}
       {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
     </>
   );
