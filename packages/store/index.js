@@ -9,6 +9,7 @@ export { startBackgroundWork, stopBackgroundWork } from './src/background/backgr
 export { selectAccess, selectEntitlement } from './src/billing/billingSlice.js';
 export { purchasePlan, restorePurchase } from './src/billing/billingThunks.js';
 export { readClock, selectClock } from './src/clock/clockSlice.js';
+export { createLockTimer } from './src/clock/createLockTimer.js';
 export {
   selectRefusedCommands,
   selectUnsentChangeCount,

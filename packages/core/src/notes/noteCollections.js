@@ -90,6 +90,7 @@ export const noteCollection = defineCollection({
     icon: 'document-text-outline',
     titleField: 'title',
     formatUntitled: getNoteTitle,
+    isHidden: isEmptyNote,
     parentFields: { folderId: 'noteFolders' },
   },
   isStartupPartition: () => false,
@@ -101,4 +102,12 @@ export const noteCollection = defineCollection({
  */
 export function getNoteTitle({ title, preview, locked }) {
   return title.trim() || preview.split('\n')[0] || (locked ? 'Locked note' : 'New note');
+}
+
+/**
+ * @param {{title: string, preview: string, imageIds: string[], locked: boolean}} note
+ * @returns {boolean} Whether it is known to have no title, text or image.
+ */
+export function isEmptyNote({ title, preview, imageIds, locked }) {
+  return !locked && !title.trim() && !preview && imageIds.length === 0;
 }

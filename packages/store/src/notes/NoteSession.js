@@ -1,7 +1,8 @@
-import { LOCK_TIMEOUT_MS } from '@daysheaf/config';
-import { isPurgedRecord, noteCollection } from '@daysheaf/core';
+import { LOCK_TIMEOUT_MS, SECOND_MS } from '@daysheaf/config';
+import { isEmptyNote, isPurgedRecord, noteCollection } from '@daysheaf/core';
 import { createNoteContent, EMPTY_DOCUMENT } from '@daysheaf/core/notes';
 import { Mutex } from 'async-mutex';
+import { createLockTimer } from '../clock/createLockTimer.js';
 import { selectRecord } from '../records/recordSelectors.js';
 import { deleteRecords } from '../records/recordThunks.js';
 import { createNote, readNote, saveNote } from './noteThunks.js';
@@ -22,9 +23,6 @@ const TYPING_TIMEOUT_MS = 2_000;
  * @property {Error | null} readFailure
  * @property {Error | null} saveFailure
  */
-
-const isEmpty = ({ title, preview, imageIds, locked }) =>
-  !locked && !title.trim() && !preview && imageIds.length === 0;
 
 /**
  * Keeps one note's editor and its record in step: it saves changes in order, adopts remote ones,
@@ -48,7 +46,7 @@ export class NoteSession {
   #unsavedValues = new Map();
   #firstUnsavedMs = null;
   #lastKeystrokeMs = -Infinity;
-  #backgroundStartMs = null;
+  #lockTimer;
   #timers = {};
   #allowExit = null;
   #unsubscribe = null;
@@ -67,6 +65,7 @@ export class NoteSession {
     this.#folderId = folderId;
     this.#store = store;
     this.#services = services;
+    this.#lockTimer = createLockTimer(services.clock);
     this.#onStateChange = onStateChange;
     this.#baseNote = this.getRecord() ?? null;
     this.#isNew = !this.#baseNote;
@@ -160,7 +159,7 @@ export class NoteSession {
   unlock(key) {
     if (!this.#state.isOpen) return Promise.resolve();
     // The prompt that gave the key can itself have put the app in the background.
-    this.#backgroundStartMs &&= this.#services.clock.now();
+    this.#lockTimer.restart();
     this.#setState({ key, readFailure: null });
     return this.refresh();
   }
@@ -229,21 +228,20 @@ export class NoteSession {
   }
 
   #handleBackground() {
-    this.#backgroundStartMs = this.#services.clock.now();
-    this.#setTimer('background', LOCK_TIMEOUT_MS, () => this.#lockAfterTimeout());
+    this.#lockTimer.start();
+    // A timer can fire slightly before the clocks have advanced by its delay.
+    this.#setTimer('background', LOCK_TIMEOUT_MS + SECOND_MS, () => this.#lockAfterTimeout());
     this.save();
   }
 
   // A phone runs no timer in the background.
   #handleForeground() {
     this.#lockAfterTimeout();
-    this.#backgroundStartMs = null;
+    this.#lockTimer.stop();
   }
 
   #lockAfterTimeout() {
-    if (this.#backgroundStartMs === null) return;
-    const durationMs = this.#services.clock.now() - this.#backgroundStartMs;
-    if (durationMs >= LOCK_TIMEOUT_MS || durationMs < 0) this.#setState(this.#concealDocument());
+    if (this.#lockTimer.hasExpired()) this.#setState(this.#concealDocument());
   }
 
   #lacksKey(record) {
@@ -340,7 +338,7 @@ export class NoteSession {
     const { dispatch } = this.#store;
     if (!this.#baseNote) {
       const content = createNoteContent(document ?? EMPTY_DOCUMENT);
-      if (isEmpty({ title: title ?? '', ...content })) return;
+      if (isEmptyNote({ title: title ?? '', ...content })) return;
       await dispatch(createNote({ id: this.id, folderId: this.#folderId, title, document }));
       this.#baseNote = this.getRecord();
       return;
@@ -359,7 +357,7 @@ export class NoteSession {
     this.#unsubscribe = null;
     this.#onStateChange(false);
     const record = this.getRecord();
-    if (!this.#isNew || !record || !isEmpty(record)) return;
+    if (!this.#isNew || !record || !isEmptyNote(record)) return;
     await this.#store
       .dispatch(deleteRecords([{ collection: noteCollection.name, id: this.id }]))
       .catch((error) => this.#services.logger.warn('noteSaveFailed', error));

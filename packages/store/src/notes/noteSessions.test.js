@@ -224,7 +224,7 @@ describe('a locked note', () => {
   test('closes while a hidden tab stays hidden', async () => {
     const { session } = await openLockedSession();
     phone.services.appLifecycle.emit('background');
-    await advanceTime(LOCK_TIMEOUT_MS);
+    await advanceTime(LOCK_TIMEOUT_MS + SETTLE_MS);
     expect(session.getState()).toMatchObject(LOCKED_STATE);
   });
 
