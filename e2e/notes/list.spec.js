@@ -74,7 +74,7 @@ test('rows show their marks, time, folder and preview in sections', async ({ pag
   ]);
   await expect(page.getByText('7 notes', { exact: true }).last()).toBeVisible();
   await expect(getNoteRow(page, LISBON)).toHaveAccessibleName(
-    `Open ${LISBON}, pinned, Sat, Oct 17, in Travel, Passport Plug adapter Walking shoes`,
+    `Open ${LISBON}, pinned, Sat, Oct 17, in Travel, Passport · Plug adapter · Walking shoes`,
   );
   await expect(getNoteRow(page, SHELF)).toHaveAccessibleName(/^Open Hallway shelf, Yesterday, 82/);
   await expect(getNoteRow(page, 'Bank')).toHaveAccessibleName(

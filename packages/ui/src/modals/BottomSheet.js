@@ -6,12 +6,12 @@ import SheetModal from './SheetModal';
 import SheetSurface from './SheetSurface.js';
 
 /** A sheet of choices that apply at once, open while mounted. Wide windows centre it. */
-const BottomSheet = ({ title, onClose, children }) => {
+const BottomSheet = ({ title, footer, onClose, children }) => {
   const isWide = useIsWideLayout();
   return (
     <SheetModal label={title} style={isWide ? styles.centre : styles.bottom} onClose={onClose}>
       <SheetSurface isFloating={isWide} style={isWide && styles.floatingSheet}>
-        <PaneContent title={title} onClose={onClose}>
+        <PaneContent title={title} footer={footer} onClose={onClose}>
           {children}
         </PaneContent>
       </SheetSurface>

@@ -82,8 +82,12 @@ const FolderSheet = ({ folderId, onOpen, onClose }) => {
     </Stack>
   );
 
+  const footer = (
+    <Button variant="plain" icon="add" label="New folder" onPress={() => setIsCreating(true)} />
+  );
+
   return (
-    <BottomSheet title="Folders" onClose={onClose}>
+    <BottomSheet title="Folders" footer={footer} onClose={onClose}>
       <Stack gap="sm">
         {renderRow(ALL_NOTES)}
         {folders.map((folder) => (
@@ -92,12 +96,6 @@ const FolderSheet = ({ folderId, onOpen, onClose }) => {
           </View>
         ))}
       </Stack>
-      <Button
-        variant="secondary"
-        icon="add"
-        label="New folder"
-        onPress={() => setIsCreating(true)}
-      />
       {isCreating && <FolderDialog onCreate={openFolder} onClose={() => setIsCreating(false)} />}
       {editedFolder && (
         <FolderEditor

@@ -16,12 +16,14 @@ const listMarks = ({ pinned, locked, imageIds }) =>
     imageIds.length > 0 && { icon: 'image-outline', label: 'has images' },
   ].filter(Boolean);
 
-// The first line of an untitled note is its title.
+// The first line of an untitled note is its title. A dot separates lines without punctuation.
 function getPlainExcerpt(note) {
   const text = note.preview
     .split('\n')
     .slice(note.title.trim() ? 0 : 1)
-    .join(' ');
+    .join('\n')
+    .replace(/([.,:;!?])\n/g, '$1 ')
+    .replaceAll('\n', ' · ');
   return { title: [{ text: getNoteTitle(note) }], text: text ? [{ text }] : [] };
 }
 
