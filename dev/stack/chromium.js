@@ -22,7 +22,8 @@ export function getChromiumLaunchOptions() {
   return {
     executablePath,
     args: [
-      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+      // WebAuthn refuses an IP address as the page's host.
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}, EXCLUDE localhost`,
       '--no-proxy-server',
       '--disable-quic',
       '--disable-gpu',

@@ -26,6 +26,7 @@ import {
   readClock,
   setFakeStates,
 } from '../pages/app.js';
+import { KEY_ENTRY } from '../pages/lock.js';
 
 const RING_MS = getDeviceTime('11:00');
 const TEA = createAlarm('tea', { time: '11:00', label: 'Tea', snoozeMin: 5, maxSnoozes: 1 });
@@ -119,7 +120,7 @@ test('a ring and its snooze survive a reload, and the snooze can be ended', asyn
 });
 
 test('Snooze and Stop work in front of the lock', async ({ page, openAlarms }) => {
-  await openAlarms([TEA], { profile: { lockEnabled: true } });
+  await openAlarms([TEA, KEY_ENTRY], { profile: { lockEnabled: true } });
   await setFakeStates(page, { biometrics: 'failure' });
   await chooseMenuItem(page, 'Lock');
   await expectScreen(page, 'Daysheaf is locked');

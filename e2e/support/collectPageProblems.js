@@ -15,7 +15,7 @@ function isBackendFailureLog(message) {
 
 function isExternalUrl(url) {
   const { protocol, hostname } = new URL(url);
-  return protocol.startsWith('http') && hostname !== LOOPBACK_HOST;
+  return protocol.startsWith('http') && ![LOOPBACK_HOST, 'localhost'].includes(hostname);
 }
 
 /**

@@ -20,16 +20,16 @@ function updateAttempts(transform) {
     let attempts;
     await replica.scope.update([STORAGE_KEY], ([storedValue]) => {
       const time = services.clock.getMonotonicTime();
+      const observeDelay = (attemptId, delayMs) =>
+        observedDelays.set(replica, { attemptId, endTime: time + delayMs });
       const stored = JSON.parse(storedValue) ?? NO_ATTEMPTS;
       const observed = observedDelays.get(replica);
       const observedMs =
         observed?.attemptId === stored.attemptId ? observed.endTime - time : Infinity;
       const delayMs = Math.max(0, Math.min(stored.delayMs, observedMs));
+      observeDelay(stored.attemptId, delayMs);
       attempts = transform({ ...stored, delayMs }, services);
-      observedDelays.set(replica, {
-        attemptId: attempts.attemptId,
-        endTime: time + attempts.delayMs,
-      });
+      observeDelay(attempts.attemptId, attempts.delayMs);
       const value = attempts.failureCount > 0 ? JSON.stringify(attempts) : null;
       return value === storedValue ? {} : { [STORAGE_KEY]: value };
     });

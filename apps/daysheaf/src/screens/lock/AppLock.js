@@ -77,7 +77,9 @@ const AppLock = ({ children }) => {
           {children}
           {isRequested && <PasscodeOffer hasPasscode={hasPasscode} />}
         </HideableLayer>
-        {isLocked && (hasPasscode || isSupported) && <LockScreen onUnlock={unlockApp} />}
+        {isLocked && (hasPasscode || isSupported) && (
+          <LockScreen isInBackground={isInBackground} onUnlock={unlockApp} />
+        )}
         <PrivacyCover />
       </CoveredContext>
     </AppLockContext>

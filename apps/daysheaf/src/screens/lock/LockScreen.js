@@ -27,11 +27,11 @@ const LockPage = ({ title, message, actions, children }) => {
   );
 };
 
-const LockScreen = ({ onUnlock }) => {
+const LockScreen = ({ isInBackground, onUnlock }) => {
   const { runFlow, stepView } = useLockFlow({ Frame: LockPage });
   const { runAction, pendingName } = useAsyncAction();
   const [wasRefused, setWasRefused] = useState(false);
-  const isPromptDeferred = useContext(PromptDeferredContext);
+  const isPromptDeferred = useContext(PromptDeferredContext) || isInBackground;
   const hasPromptedRef = useRef(false);
 
   const requestUnlock = () =>

@@ -2,8 +2,10 @@ import { Button, Notice, ProgressMeter, Stack, Text, TextField } from '@daysheaf
 import { useRef, useState } from 'react';
 import { describeFailure } from '../../../shared/describeFailure.js';
 import { useAsyncAction } from '../../../shared/useAsyncAction.js';
+import { useDelayedFlag } from '../../../shared/useDelayedFlag.js';
 import { usePasscodeDelay } from './usePasscodeDelay.js';
 
+const DOUBLE_PRESS_GUARD_MS = 600;
 const INITIAL_STATE = { values: {}, issue: null, percentage: null, isFinished: false };
 
 /**
@@ -24,6 +26,8 @@ const StepForm = ({ Frame, step, onDone, onCancel }) => {
   const isBusy = pendingName !== null || state.isFinished;
   const delayMs = usePasscodeDelay(Boolean(step.isDelayed) && !isBusy);
   const values = Object.fromEntries(fields.map(({ name }) => [name, state.values[name] ?? '']));
+  // A double press on the previous step's button must not confirm `content` unseen.
+  const isContentSeen = useDelayedFlag(Boolean(content), DOUBLE_PRESS_GUARD_MS) || !content;
   const inputsRef = useRef([]);
 
   const finishStep = (result) => {
@@ -37,7 +41,15 @@ const StepForm = ({ Frame, step, onDone, onCancel }) => {
     updateState({ issue, percentage: null });
     if (issue) return;
     const onProgress = (fraction) => updateState({ percentage: Math.round(fraction * 100) });
-    runAction('submit', async () => finishStep(await onSubmit?.({ ...values, onProgress })));
+    runAction('submit', async () => {
+      try {
+        finishStep(await onSubmit?.({ ...values, onProgress }));
+      } catch (error) {
+        // Masked text cannot be corrected.
+        if (error.reason === 'wrongPasscode') updateState({ values: {} });
+        throw error;
+      }
+    });
   };
 
   const changeValue = (name, text) => {
@@ -62,7 +74,7 @@ const StepForm = ({ Frame, step, onDone, onCancel }) => {
       label: submitLabel,
       variant: 'primary',
       isBusy,
-      isDisabled: delayMs > 0,
+      isDisabled: delayMs > 0 || !isContentSeen,
       onPress: submitStep,
     },
   ].filter(Boolean);

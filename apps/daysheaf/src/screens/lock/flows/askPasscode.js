@@ -8,6 +8,10 @@ const LOSS_TITLE = 'No passcode and no code';
 
 const requireValue = (name, message) => (values) => (values[name] ? null : { name, message });
 
+// The lock screen can stay open while another device replaces the keys.
+const listKeyIds = (flow, { records, isLockScreen }) =>
+  listIds(isLockScreen ? selectActiveNoteKeys(flow.getState()) : records);
+
 async function startAgain(flow, { records }) {
   const replacedKeyIds = listIds(records);
   const hasOtherKey = selectActiveNoteKeys(flow.getState()).some(
@@ -66,7 +70,7 @@ function askRecoveryCode(flow, request) {
       cancelLabel: request.cancelLabel,
       onSubmit: async ({ recoveryCode }) => ({
         recoveredKeys: await flow.dispatch(
-          openKeysWithRecoveryCode({ recoveryCode, keyIds: listIds(records) }),
+          openKeysWithRecoveryCode({ recoveryCode, keyIds: listKeyIds(flow, request) }),
         ),
       }),
     })
@@ -82,7 +86,7 @@ function askRecoveryCode(flow, request) {
  * @returns {Promise<import('./steps.js').Entry>} After starting again, it has none of `records`.
  */
 export function askPasscode(flow, request) {
-  const { records, links = [] } = request;
+  const { links = [] } = request;
   return flow.showStep({
     submitLabel: 'Continue',
     ...request,
@@ -91,7 +95,7 @@ export function askPasscode(flow, request) {
     links: [...links, { label: 'Forgot passcode?', run: () => askRecoveryCode(flow, request) }],
     isDelayed: true,
     async onSubmit({ passcode, onProgress }) {
-      const keyIds = listIds(records);
+      const keyIds = listKeyIds(flow, request);
       const keys = await flow.dispatch(openKeysWithPasscode({ passcode, keyIds, onProgress }));
       return { keys, passcode };
     },

@@ -77,13 +77,14 @@ const askNewPasscode = (flow, step) =>
   });
 
 /** Shows a new recovery code. The thunk of `createSave` runs only once the user has kept it. */
-export async function showRecoveryCode(flow, { message, createSave }) {
+export async function showRecoveryCode(flow, { message, cancelLabel, createSave }) {
   const recoveryCode = await flow.dispatch(generateRecoveryCode());
   return flow.showStep({
     title: 'Save your recovery code',
     message: `${message} Keep it outside Daysheaf: it isn’t shown again.`,
     content: <RecoveryCode code={recoveryCode} />,
     submitLabel: 'I’ve saved it',
+    cancelLabel,
     onSubmit: ({ onProgress }) =>
       flow.dispatch(createSave({ recoveryCode, platform: Platform.OS, onProgress })),
   });
@@ -118,7 +119,8 @@ export const areSeparate = (flow, keys) =>
 export const combineKeys = (flow, { keys, passcode }) =>
   showRecoveryCode(flow, {
     message:
-      'The passcode that you just entered will open all your locked notes. This code replaces your earlier recovery codes.',
+      'You have set a passcode more than once. The one that you just entered will open all your locked notes, and this code replaces your earlier codes.',
+    cancelLabel: 'Not now',
     createSave: (credentials) => rewrapKeys(keys, { ...credentials, passcode }),
   });
 
