@@ -6,14 +6,10 @@ import {
   listRequiredKeyIds,
   NOTE_IMAGE_COLLECTION,
 } from '@daysheaf/core/noteImages';
-import pLimit from 'p-limit';
 import { getRecordReference } from '../database/references.js';
 
-/** Most images that are reconciled at once. */
-export const IMAGE_CONCURRENCY = 10;
-
 const MAX_IN_FILTER_VALUE_COUNT = 30;
-const NOTE_FIELDS = ['locked', 'keyId', 'deleted'];
+const NOTE_FIELDS = ['locked', 'keyId', 'deleted', 'imageIds'];
 const random = { getBytes: randomBytes };
 
 /** Returns the query of a user's image variants, without their content. */
@@ -22,12 +18,13 @@ export const getVariantQuery = (firestore, uid) =>
     .collection(getCollectionPath(uid, NOTE_IMAGE_COLLECTION))
     .select('imageId', 'keyId', 'noteId');
 
+/** Returns the query of a user's notes, with the fields that concern images. */
+export const getNoteQuery = (firestore, uid) =>
+  firestore.collection(getCollectionPath(uid, noteCollection.name)).select(...NOTE_FIELDS);
+
 async function readUsage(firestore, transaction, { uid, imageId, formerNoteIds = [] }) {
   const variantQuery = getVariantQuery(firestore, uid).where('imageId', '==', imageId);
-  const noteQuery = firestore
-    .collection(getCollectionPath(uid, noteCollection.name))
-    .where('imageIds', 'array-contains', imageId)
-    .select(...NOTE_FIELDS);
+  const noteQuery = getNoteQuery(firestore, uid).where('imageIds', 'array-contains', imageId);
   const { docs: variants } = await transaction.get(variantQuery);
   const notes = (await transaction.get(noteQuery)).docs.map((note) => note.data());
   const formerIds = new Set([
@@ -113,7 +110,8 @@ export async function reconcileImagesOfNotes(firestore, { uid, notes, isClearOnl
     ...(await listVariants(query, 'noteId', noteIds)),
     ...(await listVariants(query, 'imageId', [...noteIdsByImageId.keys()])),
   ].filter(({ keyId }) => !isClearOnly || keyId === null);
-  await pLimit(IMAGE_CONCURRENCY).map(new Set(variants.map(({ imageId }) => imageId)), (imageId) =>
-    reconcileImage(firestore, { uid, imageId, formerNoteIds: noteIdsByImageId.get(imageId) }),
-  );
+  // Concurrent transactions with queries can contend for the same locks.
+  for (const imageId of new Set(variants.map((variant) => variant.imageId))) {
+    await reconcileImage(firestore, { uid, imageId, formerNoteIds: noteIdsByImageId.get(imageId) });
+  }
 }
