@@ -11,7 +11,6 @@ import {
   openTool,
 } from '../pages/app.js';
 import {
-  chooseRowAction,
   createLockedNoteEntry,
   createNoteEntry,
   expectNoteTitles,
@@ -27,23 +26,24 @@ test('a folder is one entry, and returns with the notes that were deleted with i
   page,
   openNotes,
 }) => {
-  await openNotes(SAMPLE_NOTES);
-  await getRadio(page, 'Work').click();
-  await chooseRowAction(page, 'Design review', 'Delete');
-  await expectNoteTitles(page, ['Workshop agenda']);
+  const earlierEntry = createNoteEntry('old', {
+    title: 'Old plan',
+    folderId: 'sample-folder-work',
+  });
+  await openNotes([...SAMPLE_NOTES, { ...earlierEntry, deletedAt: DEVICE_START_MS - DAY_MS }]);
   await getButton(await openFolderEditor(page, 'Work'), 'Delete folder').click();
   await getButton(page, 'Delete').click();
 
   await chooseMenuItem(page, 'Trash');
-  await expectLabels(getEntries(page), ['Work', 'Design review']);
-  await expect(getEntries(page).first()).toContainText('Folder with 1 note');
+  await expectLabels(getEntries(page), ['Work', 'Old plan']);
+  await expect(getEntries(page).first()).toContainText('Folder with 2 notes');
   await expectAccessible(page);
   await getButton(page, 'Restore Work').click();
-  await expectLabels(getEntries(page), ['Design review']);
+  await expectLabels(getEntries(page), ['Old plan']);
 
   await openTool(page, 'Notes');
   await getRadio(page, 'Work').click();
-  await expectNoteTitles(page, ['Workshop agenda']);
+  await expectNoteTitles(page, ['Workshop agenda', 'Design review']);
   await getNoteRow(page, 'Workshop agenda').click();
   await expect(getTextbox(page, 'Note')).toContainText('Ideas in pairs');
 });

@@ -4,6 +4,7 @@ import VirtualList from '@daysheaf/ui/VirtualList';
 import { useNavigationState } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useAppNavigation } from '../../../context/useAppNavigation.js';
+import { runAfterDismissal } from '../runAfterDismissal.js';
 import NoteRow from './NoteRow.js';
 import { getOpenNoteId } from './useListActions.js';
 
@@ -17,16 +18,15 @@ const SECTION_TITLES = {
   last30Days: 'Previous 30 days',
 };
 
-const ActionSheet = ({ note, getActions, onSelect, onClose }) => (
-  <ChoiceSheet
-    title={getNoteTitle(note)}
-    choices={[
-      { icon: 'checkbox-outline', label: 'Select', onPress: () => onSelect(note.id) },
-      ...Object.values(getActions([note])),
-    ]}
-    onClose={onClose}
-  />
-);
+const ActionSheet = ({ note, getActions, onSelect, onClose }) => {
+  const actions = getActions([note]);
+  const move = { ...actions.move, onPress: runAfterDismissal(actions.move.onPress) };
+  const choices = [
+    { icon: 'checkbox-outline', label: 'Select', onPress: () => onSelect(note.id) },
+    ...Object.values({ ...actions, move }),
+  ];
+  return <ChoiceSheet title={getNoteTitle(note)} choices={choices} onClose={onClose} />;
+};
 
 /** The `rows` of `useListedNotes`. Other props go to each `NoteRow`. */
 const NoteList = ({ rows, viewKey, selection, ...rowProps }) => {
