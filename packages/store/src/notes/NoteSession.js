@@ -138,7 +138,7 @@ export class NoteSession {
 
   /** @returns {Promise<boolean>} Whether everything typed so far is stored on the device. */
   async save() {
-    await this.#editor?.flush();
+    await this.#flushEditor();
     await this.#writeInOrder();
     return !this.#state.saveFailure;
   }
@@ -166,7 +166,7 @@ export class NoteSession {
 
   /** Drops a locked note's key and document, and saves. */
   async lock() {
-    await this.#editor?.flush();
+    await this.#flushEditor();
     this.#setState(this.#concealDocument());
     await this.save();
   }
@@ -208,6 +208,15 @@ export class NoteSession {
   #setTimer(name, delayMs, callback) {
     clearTimeout(this.#timers[name]);
     this.#timers[name] = setTimeout(callback, delayMs);
+  }
+
+  // An editor that has failed must not keep what it reported earlier from being saved.
+  async #flushEditor() {
+    try {
+      await this.#editor?.flush();
+    } catch (error) {
+      this.#services.logger.warn('noteFlushFailed', error);
+    }
   }
 
   #observe() {
@@ -262,7 +271,7 @@ export class NoteSession {
 
   async #refreshDocument(record) {
     if (this.#lacksKey(record)) {
-      await this.#editor?.flush();
+      await this.#flushEditor();
       return this.#lacksKey(record) ? this.#concealDocument() : {};
     }
     const isSameText = record.bodyVersion === this.#baseNote.bodyVersion;

@@ -80,6 +80,14 @@ describe('saving', () => {
     expect(getNote().preview).toBe('late');
   });
 
+  test('saves the reported text even if the editor fails', async () => {
+    const { session, editor, typeText } = await openSession();
+    editor.flush.mockRejectedValue(new Error('The page failed.'));
+    typeText('typed');
+    expect(await session.save()).toBe(true);
+    expect(getNote().preview).toBe('typed');
+  });
+
   test('never overwrites a document that the editor cannot show', async () => {
     const { session, typeText } = await openSession();
     session.markUnsupported();
