@@ -1,23 +1,16 @@
-import { foldText, noteCollection } from '@daysheaf/core';
+import { foldText, listWords, noteCollection } from '@daysheaf/core';
 import { getDocumentText } from '@daysheaf/core/notes';
 import { selectLiveRecord } from '../../records/recordSelectors.js';
 import { diffShards, EMPTY_SHARDS } from '../../records/recordShards.js';
 import { readNoteRecords } from '../noteThunks.js';
-
-/**
- * @typedef {object} NoteText
- * @property {string} text
- * @property {string} foldedText
- * @property {string | null} missingWord The last word that a search did not find in `foldedText`.
- */
+import { Vocabulary } from './Vocabulary.js';
 
 // These bound the length of one task.
 const NOTES_PER_READ = 50;
-const BODY_CHARACTERS_PER_TASK = 250_000;
+const BODY_CHARACTERS_PER_TASK = 200_000;
 const PROGRESS_INTERVAL_MS = 300;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
-const createNoteText = (text) => ({ text, foldedText: foldText(text), missingWord: null });
 
 /**
  * The texts of the unlocked notes of a store, in memory only. It reads bodies after `load` and while
@@ -27,7 +20,9 @@ export class NoteTextIndex {
   #store;
   #shards = EMPTY_SHARDS;
   #lastSyncedAt = null;
+  /** `{bodyVersion, text, tokenIds}` by note id. */
   #entries = new Map();
+  #vocabulary = new Vocabulary();
   #pendingIds = new Set();
   #unreadableIds = new Set();
   #listeners = new Set();
@@ -68,11 +63,23 @@ export class NoteTextIndex {
 
   /**
    * @param {object} note
-   * @returns {NoteText} Until its body is read: the previous version's text, or else the preview.
+   * @returns {string} Until its body is read: the previous version's text, or else the preview.
    */
   getText(note) {
-    if (note.locked) return createNoteText('');
-    return this.#entries.get(note.id) ?? createNoteText(note.preview);
+    return this.#entries.get(note.id)?.text ?? note.preview;
+  }
+
+  /**
+   * @param {string} word From `listWords`.
+   * @returns {(note: object) => boolean} Whether `getText(note)` contains it. Use it synchronously.
+   */
+  createMatcher(word) {
+    const hasWord = this.#vocabulary.createMatcher(word);
+    const entries = this.#entries;
+    return (note) => {
+      const entry = entries.get(note.id);
+      return entry ? hasWord(entry.tokenIds) : foldText(note.preview).includes(word);
+    };
   }
 
   #getNote(id) {
@@ -112,7 +119,7 @@ export class NoteTextIndex {
   #updateEntry(id) {
     const note = this.#getNote(id);
     const isSearchable = Boolean(note) && !note.locked;
-    if (!isSearchable) this.#entries.delete(id);
+    if (!isSearchable) this.#deleteEntry(id);
     this.#unreadableIds.delete(id);
     if (isSearchable && this.#entries.get(id)?.bodyVersion !== note.bodyVersion) {
       this.#pendingIds.add(id);
@@ -170,18 +177,23 @@ export class NoteTextIndex {
 
   // The state can lag behind `record`, which may therefore be locked or gone already.
   #setEntry(id, record) {
+    this.#deleteEntry(id);
     if (record?.locked === false) {
       const text = getDocumentText(JSON.parse(record.body));
-      this.#entries.set(id, { ...createNoteText(text), bodyVersion: record.bodyVersion });
-    } else {
-      this.#entries.delete(id);
+      const tokenIds = this.#vocabulary.addText(listWords(text));
+      this.#entries.set(id, { bodyVersion: record.bodyVersion, text, tokenIds });
     }
     this.#pendingIds.delete(id);
     this.#unreadableIds.delete(id);
   }
 
-  #markUnreadable(id, error) {
+  #deleteEntry(id) {
+    this.#vocabulary.removeText(this.#entries.get(id)?.tokenIds ?? []);
     this.#entries.delete(id);
+  }
+
+  #markUnreadable(id, error) {
+    this.#deleteEntry(id);
     this.#pendingIds.delete(id);
     this.#unreadableIds.add(id);
     this.#store.dispatch((dispatch, getState, { services }) =>

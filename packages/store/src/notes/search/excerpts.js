@@ -75,17 +75,18 @@ export function splitAtMatches(text, words) {
 
 /**
  * Cuts one line out of a text, from shortly before the first match or else from its start.
- * @param {{text: string, foldedText: string}} source
+ * @param {string} text
  * @param {string[]} words From `listWords`. The first one that occurs positions the excerpt.
  * @returns {Segment[]} With an ellipsis where a line was cut.
  */
-export function createExcerpt({ text, foldedText }, words) {
+export function createExcerpt(text, words) {
+  const foldedText = foldText(text);
   const word = words.find((candidate) => foldedText.includes(candidate)) ?? '';
   const foldedOffset = foldedText.indexOf(word);
   const matchOffset = findSourceOffset(text, foldedOffset);
   const start = findExcerptStart(text, matchOffset);
   const end = alignToCodePoint(text, matchOffset + word.length + EXCERPT_LENGTH);
-  const segments = splitAtMatches(text.slice(start, end).replaceAll('\n', ' '), words);
+  const segments = splitAtMatches(text.slice(start, end).replaceAll('\n', ' · '), words);
   const ellipsis = { text: '…', isMatch: false };
   if (start > 0 && text[start - 1] !== '\n') segments.unshift(ellipsis);
   if (end < text.length) segments.push(ellipsis);

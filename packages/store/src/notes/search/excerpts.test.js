@@ -1,11 +1,10 @@
-import { foldText, listWords } from '@daysheaf/core';
+import { listWords } from '@daysheaf/core';
 import fc from 'fast-check';
 import { createExcerpt, splitAtMatches } from './excerpts.js';
 
 const formatSegments = (segments) =>
   segments.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
-const formatExcerpt = (text, query) =>
-  formatSegments(createExcerpt({ text, foldedText: foldText(text) }, listWords(query)));
+const formatExcerpt = (text, query) => formatSegments(createExcerpt(text, listWords(query)));
 
 test.each([
   ['Café in Zürich', 'zurich CAFE', '[Café] in [Zürich]'],
@@ -30,7 +29,7 @@ describe('createExcerpt', () => {
   });
 
   test('starts at the line of the match, and joins the next ones', () => {
-    expect(formatExcerpt('Flour\nTwo eggs\nMilk', 'eggs')).toBe('Two [eggs] Milk');
+    expect(formatExcerpt('Flour\nTwo eggs\nMilk', 'eggs')).toBe('Two [eggs] · Milk');
   });
 
   test('has a short lead in a script without spaces', () => {
@@ -38,7 +37,7 @@ describe('createExcerpt', () => {
   });
 
   test('is the start of a text without a match', () => {
-    expect(formatExcerpt('Flour\nMilk', 'eggs')).toBe('Flour Milk');
+    expect(formatExcerpt('Flour\nMilk', 'eggs')).toBe('Flour · Milk');
     expect(formatExcerpt('', 'eggs')).toBe('');
   });
 

@@ -4,15 +4,16 @@ import { createExcerpt, splitAtMatches } from './excerpts.js';
 // A longer first line is cut off where it serves as a title, so the excerpt can repeat it.
 const MAX_VISIBLE_TITLE_LENGTH = 32;
 
-// The name of a note without a title and a preview is not the user's text.
-const getSearchedTitle = (note) => (note.title.trim() || note.preview ? getNoteTitle(note) : '');
+const foldedTitlesByNote = new WeakMap();
 
-// A text without "inv" has no "invoice" either, so a growing query scans only the previous matches.
-function hasWord(noteText, word) {
-  if (noteText.missingWord !== null && word.includes(noteText.missingWord)) return false;
-  if (noteText.foldedText.includes(word)) return true;
-  noteText.missingWord = word;
-  return false;
+function getFoldedTitle(note) {
+  let title = foldedTitlesByNote.get(note);
+  if (title === undefined) {
+    // The name of a note without a title and a preview is not the user's text.
+    title = note.title.trim() || note.preview ? foldText(getNoteTitle(note)) : '';
+    foldedTitlesByNote.set(note, title);
+  }
+  return title;
 }
 
 /**
@@ -23,30 +24,27 @@ function hasWord(noteText, word) {
  * @returns {object[]} In the given order, but those whose title has every word come first.
  */
 export function searchNotes(index, notes, words) {
+  const matchers = words.map((word) => index.createMatcher(word));
   const titleMatches = [];
   const textMatches = [];
   for (const note of notes) {
-    const title = foldText(getSearchedTitle(note));
-    if (words.every((word) => title.includes(word))) {
-      titleMatches.push(note);
-      continue;
+    const title = getFoldedTitle(note);
+    let matches = titleMatches;
+    for (let wordIndex = 0; matches && wordIndex < words.length; wordIndex += 1) {
+      if (!title.includes(words[wordIndex]))
+        matches = matchers[wordIndex](note) ? textMatches : null;
     }
-    const noteText = index.getText(note);
-    const isMatch = words.every((word) => title.includes(word) || hasWord(noteText, word));
-    if (isMatch) textMatches.push(note);
+    matches?.push(note);
   }
   return titleMatches.concat(textMatches);
 }
 
-function omitTitleLine(noteText, note) {
+function omitTitleLine(text, note) {
   const title = getNoteTitle(note);
-  const { text, foldedText } = noteText;
   const isRepeated = !note.title.trim() && `${text}\n`.startsWith(`${title}\n`);
-  if (!isRepeated || title.length > MAX_VISIBLE_TITLE_LENGTH) return noteText;
-  return {
-    text: text.slice(title.length + 1),
-    foldedText: foldedText.slice(foldText(title).length + 1),
-  };
+  return isRepeated && title.length <= MAX_VISIBLE_TITLE_LENGTH
+    ? text.slice(title.length + 1)
+    : text;
 }
 
 /**
@@ -57,7 +55,7 @@ function omitTitleLine(noteText, note) {
  *   `text` prefers a word that the title lacks, and is empty for a locked note.
  */
 export function getNoteExcerpt(index, note, words) {
-  const title = foldText(getSearchedTitle(note));
+  const title = getFoldedTitle(note);
   const sortedWords = [...words].sort(
     (first, second) => title.includes(first) - title.includes(second),
   );
