@@ -1,21 +1,25 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import Button from '../buttons/Button.js';
 import StatusMessage from '../feedback/StatusMessage.js';
 import { EXTENSION_OPTIONS, IMAGE_OVERRIDES } from './extensionOptions.js';
 import { connectEditor } from './page/connectEditor.js';
 
-const SCROLLER_STYLE = { flex: '1 1 0', display: 'grid', overflowY: 'auto' };
+const SCROLLER_STYLE = { flex: '1 1 0', overflowY: 'auto' };
+
+const importTiptap = () => import('./createTiptapEditor.web.js');
+// The first note then opens without a wait, also offline. Mounting repeats and reports a failed load.
+importTiptap().catch(() => {});
 
 /** Tiptap in the app's own page, attached to `session`. */
 const EditorSurface = ({ session, css }) => {
   const elementRef = useRef(null);
   const [hasFailed, setHasFailed] = useState(false);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (hasFailed) return;
     let editor;
     let isCancelled = false;
-    import('./createTiptapEditor.web.js').then(
+    importTiptap().then(
       ({ createTiptapEditor }) => {
         if (isCancelled) return;
         editor = createTiptapEditor(elementRef.current, EXTENSION_OPTIONS, IMAGE_OVERRIDES);

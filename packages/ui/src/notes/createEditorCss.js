@@ -17,16 +17,16 @@ function getHeadingStyle(variant) {
  */
 export const createEditorCss = (colours, fontScale) => `
 .tiptap.ProseMirror {
-  box-sizing: border-box; min-width: 0; outline: none; overflow-wrap: anywhere;
+  box-sizing: border-box; min-height: 100%; outline: none; overflow-wrap: anywhere;
   padding: ${SPACING.xs}px ${SPACING.md}px ${SPACING.xxl}px;
   ${getFont('regular')} font-size: ${TEXT_VARIANTS.body.fontSize * fontScale}px; line-height: 1.5;
   font-synthesis: style; color: ${colours.text}; caret-color: ${colours.accent};
   -webkit-tap-highlight-color: transparent; -webkit-text-size-adjust: none;
 }
-.tiptap :is(p, h1, h2, h3, h4, h5, h6) { margin: 0 0 0.375em; unicode-bidi: plaintext; }
+.tiptap :is(p, h1, h2, h3, h4, h5, h6) { margin: 0 0 0.375em; }
 .tiptap :is(h1, h2, h3, h4, h5, h6):not(:first-child) { margin-top: 0.8em; }
-.tiptap h1 { ${getHeadingStyle('headline')} }
-.tiptap h2 { ${getHeadingStyle('title')} }
+.tiptap h1 { ${getHeadingStyle('brand')} }
+.tiptap h2 { ${getHeadingStyle('subtitle')} }
 .tiptap :is(h3, h4, h5, h6) { ${getHeadingStyle('label')} }
 .tiptap strong { ${getFont('bold')} }
 .tiptap a { color: ${colours.accent}; text-underline-offset: 0.15em; }
@@ -36,25 +36,25 @@ export const createEditorCss = (colours, fontScale) => `
   font: 0.875em ui-monospace, Menlo, Consolas, monospace;
 }
 .tiptap blockquote {
-  margin: 0.6em 0; padding-left: ${SPACING.ms}px; color: ${colours.textMuted};
-  border-left: 3px solid ${colours.controlBorder};
+  margin: 0.6em 0; padding-inline-start: ${SPACING.ms}px; color: ${colours.textMuted};
+  border-inline-start: 3px solid ${colours.controlBorder};
 }
-.tiptap :is(ul, ol) { margin: 0 0 0.375em; padding-left: 2em; }
+.tiptap :is(ul, ol) { margin: 0 0 0.375em; padding-inline-start: 2em; }
 .tiptap li > p { margin-bottom: 0.2em; }
 .tiptap ol ol { list-style: lower-alpha; }
 .tiptap ul[data-type=taskList] { padding: 0; list-style: none; }
 .tiptap li[data-checked] { display: flex; align-items: flex-start; }
-.tiptap li[data-checked] > div { flex: 1; min-width: 0; padding-top: 0.375em; }
+.tiptap li[data-checked] > div { flex: 1; min-width: 0; padding-top: 0.5em; }
 .tiptap li[data-checked] > div > :is(ul, ol):last-child { margin-bottom: 0; }
 .tiptap li[data-checked=true] > div > p { color: ${colours.textMuted}; }
 .tiptap li[data-checked] > label {
-  display: grid; place-items: center; flex: none; width: ${LAYOUT.touchTarget / 16}em; height: 2.25em;
-  margin-left: -0.75em; cursor: pointer; user-select: none; -webkit-user-select: none;
+  display: grid; place-items: center; flex: none; width: ${LAYOUT.touchTarget / 16}em; height: 2.5em;
+  margin-inline-start: -0.625em; cursor: pointer; user-select: none; -webkit-user-select: none;
 }
 .tiptap li[data-checked] > label > span { display: none; }
 .tiptap input {
   appearance: none; -webkit-appearance: none; display: grid; place-items: center; margin: 0;
-  font: inherit; width: 1.375em; height: 1.375em; cursor: pointer;
+  font: inherit; width: 1.5em; height: 1.5em; cursor: pointer;
   border: 1.5px solid ${colours.controlBorder}; border-radius: 50%; background: none;
 }
 .tiptap input:checked { border-color: ${colours.accent}; background: ${colours.accent}; }

@@ -86,7 +86,12 @@ function convertCodeBlocks(body) {
 
 function convertImages(body, isOwnImage) {
   for (const image of findAll(body, 'img')) {
-    if (isOwnImage(parseImageSource(image.src))) continue;
+    if (isOwnImage(parseImageSource(image.src))) {
+      // An image is a block, which would leave its paragraph empty.
+      const paragraph = image.closest('p');
+      if (paragraph && !paragraph.textContent.trim()) replaceTag(paragraph, 'div');
+      continue;
+    }
     const source = image.getAttribute('src');
     const isTrackingPixel = image.getAttribute('width') === '1';
     if (!isSafeUrl(source) || isTrackingPixel) {
@@ -113,11 +118,12 @@ function cleanLinks(body) {
 // The schema reads weight, slant and decoration from any element's style, and has no colour or
 // font. A styled `span` would also leave an empty `textStyle` mark.
 function convertSpans(body) {
-  const isGoogleDocument = Boolean(body.querySelector('[id^="docs-internal-guid"]'));
+  const googleDocsWrapper = body.querySelector('[id^="docs-internal-guid"]');
+  if (googleDocsWrapper?.tagName === 'B') unwrapElement(googleDocsWrapper);
   for (const span of findAll(body, 'span[style]')) {
     const style = span.getAttribute('style');
     const hasFill = /background-color:(?!\s*(transparent|#fff(fff)?\b|rgb\W255, 255, 255))/;
-    const isHighlighted = /mso-highlight/.test(style) || (isGoogleDocument && hasFill.test(style));
+    const isHighlighted = /mso-highlight/.test(style) || (googleDocsWrapper && hasFill.test(style));
     replaceTag(span, isHighlighted ? 'mark' : 'font').setAttribute('style', style);
   }
 }

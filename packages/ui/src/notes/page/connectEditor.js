@@ -3,7 +3,9 @@ import { createImageViews } from './createImageViews.js';
 import { createPasteHandlers } from './createPasteHandlers.js';
 import { parseDocument, replaceDocument } from './documents.js';
 
-const ATTRIBUTES = { role: 'textbox', 'aria-label': 'Note', 'aria-multiline': 'true' };
+// A direction for each paragraph (`unicode-bidi: plaintext`) makes Chromium's layout of a long one
+// more than ten times as slow.
+const ATTRIBUTES = { dir: 'auto', role: 'textbox', 'aria-label': 'Note', 'aria-multiline': 'true' };
 
 /**
  * Gives an empty Tiptap editor the behaviour of a note. It runs in the app's page on the web and in

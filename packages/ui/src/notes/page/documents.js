@@ -39,7 +39,10 @@ export function replaceDocument(view, doc, selectsStart) {
   tr.replace(start, end.a + overlap, doc.slice(start, end.b + overlap));
   // Fitting an open slice can change the nodes around it.
   if (!tr.doc.eq(doc)) tr.replaceWith(0, tr.doc.content.size, doc.content);
-  const caret = selectsStart && selection.constructor.findFrom(tr.doc.resolve(0), 1, true);
+  // ProseMirror would move a caret inside the range to its end.
+  const isInRange = selection.head > start && selection.head < end.a + overlap;
+  const $head = tr.doc.resolve(selectsStart ? 0 : Math.min(selection.head, tr.doc.content.size));
+  const caret = (selectsStart || isInRange) && selection.constructor.findFrom($head, 1, true);
   if (caret) tr.setSelection(caret);
   view.dispatch(tr.setMeta('addToHistory', false).setMeta('preventAutolink', true));
 }
