@@ -1,15 +1,19 @@
 import { Text } from '@daysheaf/ui';
-import { tokenize } from 'linkifyjs';
+import { LinkifyIt } from 'linkify-it';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
 
-const isWebLink = (token) => token.isLink && /^https?:\/\//i.test(token.toString());
+// The note editor's chunk has linkifyjs. Importing it here too would load it at start-up.
+const linkify = new LinkifyIt();
+
+const findWebLinks = (text) =>
+  (linkify.match(text) ?? []).filter(({ schema }) => schema.startsWith('http'));
 
 /** Selectable text whose web addresses open in the browser. */
 const LinkedText = ({ text }) => {
   const { browser } = useServices();
-  const tokens = useMemo(() => tokenize(text), [text]);
+  const links = useMemo(() => findWebLinks(text), [text]);
   const renderLink = (url, index) => (
     <Text
       key={index}
@@ -24,9 +28,11 @@ const LinkedText = ({ text }) => {
   );
   return (
     <Text selectable>
-      {tokens.map((token, index) =>
-        isWebLink(token) ? renderLink(token.toString(), index) : token.toString(),
-      )}
+      {links.flatMap((link, index) => [
+        text.slice(links[index - 1]?.lastIndex, link.index),
+        renderLink(link.raw, index),
+      ])}
+      {text.slice(links.at(-1)?.lastIndex)}
     </Text>
   );
 };
