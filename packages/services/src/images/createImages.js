@@ -66,7 +66,10 @@ async function launchCamera() {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) throw new ServiceError('cameraDenied', 'The camera permission is not granted.');
   return launchCameraAsync(PICKER_OPTIONS).catch((cause) => {
-    throw new ServiceError('cameraUnavailable', 'The camera could not be opened.', { cause });
+    // Before Android 10, the camera also asks for the storage permission.
+    const isDenied = cause.code === 'ERR_USER_REJECTED_PERMISSIONS';
+    const reason = isDenied ? 'cameraDenied' : 'cameraUnavailable';
+    throw new ServiceError(reason, 'The camera could not be opened.', { cause });
   });
 }
 

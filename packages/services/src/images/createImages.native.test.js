@@ -121,6 +121,8 @@ test('tells a cancelled, a missing and a refused camera apart', async () => {
   expect(await pickImage('camera')).toBeNull();
   launchCameraAsync.mockRejectedValueOnce(new Error('Camera not available'));
   await expect(pickImage('camera')).rejects.toMatchObject({ reason: 'cameraUnavailable' });
+  launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await expect(pickImage('camera')).rejects.toMatchObject({ reason: 'cameraDenied' });
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   await expect(pickImage('camera')).rejects.toMatchObject({ reason: 'cameraDenied' });
 });

@@ -93,15 +93,26 @@ async function findOtherKeyId({ storage: { uid }, getState, services }, imageId)
 }
 
 // The clear variant comes first, because it is deleted only once the encrypted one exists.
-async function readImage(context, imageId, key) {
-  for (const readVariant of [readStoredVariant, fetchVariant]) {
-    for (const keyId of key ? [null, key.id] : [null]) {
-      const content = await readVariant(context, { imageId, keyId });
-      if (content !== null) return keyId ? decryptImage(content, key) : content;
-    }
+async function readFirstVariant(context, readVariant, imageId, key) {
+  for (const keyId of key ? [null, key.id] : [null]) {
+    const content = await readVariant(context, { imageId, keyId });
+    if (content !== null) return keyId ? decryptImage(content, key) : content;
   }
-  const entry = selectImageEntries(context.getState()).find((other) => other.imageId === imageId);
-  const keyId = entry?.keyId ?? (await findOtherKeyId(context, imageId));
+  return null;
+}
+
+async function readImage(context, imageId, key) {
+  const storedContent = await readFirstVariant(context, readStoredVariant, imageId, key);
+  if (storedContent !== null) return storedContent;
+  const otherEntry = selectImageEntries(context.getState()).find(
+    (entry) => entry.imageId === imageId && entry.keyId && entry.keyId !== key?.id,
+  );
+  const content = await readFirstVariant(context, fetchVariant, imageId, key).catch((error) => {
+    if (otherEntry && error.reason === 'offline') return null;
+    throw error;
+  });
+  if (content !== null) return content;
+  const keyId = otherEntry?.keyId ?? (await findOtherKeyId(context, imageId));
   if (!keyId || keyId === key?.id) throw new ServiceError('notFound', 'imageId has no variant.');
   throw new ServiceError('keyRequired', 'The image has another key.', { details: { keyId } });
 }

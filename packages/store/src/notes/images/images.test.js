@@ -150,6 +150,7 @@ describe('locking', () => {
     await phone.setOnline(false);
     const imageId = await insertImage(phone, { key });
     expect(await dumpDevice(phone)).not.toContain('MARKER');
+    await expect(phone.run(readNoteImage(imageId))).rejects.toHaveProperty('reason', 'keyRequired');
     await phone.setOnline(true);
     await expectOnlyEncrypted(imageId);
     await expect(laptop.run(readNoteImage(imageId))).rejects.toMatchObject({
