@@ -26,7 +26,7 @@ import {
   readClock,
   setFakeStates,
 } from '../pages/app.js';
-import { KEY_ENTRY } from '../pages/lock.js';
+import { KEY_ENTRY } from '../pages/noteEditor.js';
 
 const RING_MS = getDeviceTime('11:00');
 const TEA = createAlarm('tea', { time: '11:00', label: 'Tea', snoozeMin: 5, maxSnoozes: 1 });

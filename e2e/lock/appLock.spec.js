@@ -21,10 +21,9 @@ import {
   expectLockScreen,
   expectNoteText,
   getField,
-  KEY_ENTRY,
   PASSCODE,
-  setVisibility,
 } from '../pages/lock.js';
+import { KEY_ENTRY, setVisibility } from '../pages/noteEditor.js';
 import { createNoteEntry, getNoteRow } from '../pages/notes.js';
 import { answerQuestions } from '../pages/onboarding.js';
 

@@ -15,10 +15,9 @@ import {
   expectLockScreen,
   expectNoteText,
   getField,
-  KEY,
-  KEY_ENTRY,
   PASSCODE,
 } from '../pages/lock.js';
+import { KEY, KEY_ENTRY } from '../pages/noteEditor.js';
 
 // WebAuthn refuses an IP address as the page's host.
 test.use({ baseURL: `http://localhost:${getStackPorts().web}` });

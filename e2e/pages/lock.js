@@ -1,18 +1,9 @@
-import { randomBytes } from 'node:crypto';
-import { encrypt } from '@daysheaf/core/encryption';
-import { createNoteKeyEntry, SAMPLE_PASSCODE } from '../../dev/sampleData/createNoteKeyEntry.js';
-import { expect, expectScreen, getButton, getDialog, getHeading, getTextbox } from './app.js';
-import { createNoteEntry } from './notes.js';
+import { SAMPLE_PASSCODE } from '../../dev/sampleData/createNoteKeyEntry.js';
+import { expect, expectScreen, getButton, getDialog, getHeading } from './app.js';
+import { createEncryptedNoteEntry, getNoteBody } from './noteEditor.js';
 
 /** It also opens a key that was seeded with `createNoteKeyEntry`. */
 export const PASSCODE = SAMPLE_PASSCODE;
-
-export const KEY = {
-  id: 'key-1',
-  secret: Uint8Array.from({ length: 32 }, (_, index) => 101 + index),
-};
-/** The entry of `KEY` for `seedAccount`. */
-export const KEY_ENTRY = createNoteKeyEntry(KEY);
 
 export const getField = (page, label) => page.getByLabel(label, { exact: true });
 
@@ -44,26 +35,8 @@ export async function completePasscodeSetup(page, passcode = PASSCODE) {
   return saveRecoveryCode(page);
 }
 
-/** Builds the entry of a note that is locked with `key`. `fields` are those of `createNoteEntry`. */
-export function createEncryptedNoteEntry(id, key, noteFields) {
-  const { fields, ...entry } = createNoteEntry(id, noteFields);
-  const random = { getBytes: randomBytes };
-  const body = encrypt(fields.body, { secret: key.secret, purpose: 'noteBody', random });
-  return { ...entry, fields: { ...fields, body, locked: true, keyId: key.id, preview: '' } };
-}
-
-export const BANK_NOTE = createEncryptedNoteEntry('bank', KEY, {
-  title: 'Bank',
-  text: 'code 4711',
-});
+export const BANK_NOTE = createEncryptedNoteEntry('bank', { title: 'Bank', text: 'code 4711' });
 export const BANK_NOTE_PATH = '/notes/note/bank';
 
 export const expectLockScreen = (page) => expectScreen(page, 'Daysheaf is locked');
-export const expectNoteText = (page, text) => expect(getTextbox(page, 'Note')).toHaveText(text);
-
-/** Changes the visibility that the page reports, as switching tabs does. */
-export const setVisibility = (page, visibilityState) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
+export const expectNoteText = (page, text) => expect(getNoteBody(page)).toHaveText(text);

@@ -4,7 +4,7 @@ import { createNoteKeyEntry } from '../../dev/sampleData/createNoteKeyEntry.js';
 import { expect, getButton, getDialog, getTextbox } from './app.js';
 import { createNoteEntry, getNoteRow } from './notes.js';
 
-const KEY = { id: 'key-1', secret: new Uint8Array(32).fill(7) };
+export const KEY = { id: 'key-1', secret: new Uint8Array(32).fill(7) };
 
 /** The key of `createEncryptedNoteEntry`, which `PASSCODE` opens. */
 export const KEY_ENTRY = createNoteKeyEntry(KEY);

@@ -18,8 +18,8 @@ const LockPage = ({ title, message, actions, children }) => {
     >
       {children}
       <Stack>
-        {[...actions].reverse().map((action) => (
-          <Button key={action.label} variant="plain" {...action} />
+        {[...actions].reverse().map((action, index) => (
+          <Button key={action.label} variant={index === 0 ? 'primary' : 'plain'} {...action} />
         ))}
       </Stack>
       {signOutDialog}
@@ -49,7 +49,6 @@ const LockScreen = ({ isInBackground, onUnlock }) => {
   }, [isPromptDeferred]);
 
   const unlockAction = {
-    variant: 'primary',
     icon: 'lock-open-outline',
     label: 'Unlock',
     isBusy: pendingName !== null,

@@ -1,5 +1,7 @@
+import { SPACING } from '@daysheaf/config';
 import { Button, Notice, ProgressMeter, Stack, Text, TextField } from '@daysheaf/ui';
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeFailure } from '../../../shared/describeFailure.js';
 import { useAsyncAction } from '../../../shared/useAsyncAction.js';
 import { useDelayedFlag } from '../../../shared/useDelayedFlag.js';
@@ -72,7 +74,6 @@ const StepForm = ({ Frame, step, onDone, onCancel }) => {
     cancelLabel && { label: cancelLabel, isDisabled: isBusy, onPress: cancelStep },
     submitLabel && {
       label: submitLabel,
-      variant: 'primary',
       isBusy,
       isDisabled: delayMs > 0 || !isContentSeen,
       onPress: submitStep,
@@ -114,7 +115,7 @@ const StepForm = ({ Frame, step, onDone, onCancel }) => {
           <ProgressMeter label="One moment…" value={state.percentage} total={100} />
         )}
         {links.length > 0 && (
-          <Stack direction="wrap" gap="xs">
+          <Stack direction="wrap" gap="xs" style={styles.links}>
             {links.map(({ label, run }) => (
               <Button
                 key={label}
@@ -130,5 +131,8 @@ const StepForm = ({ Frame, step, onDone, onCancel }) => {
     </Frame>
   );
 };
+
+// Aligns the labels of plain buttons with the fields.
+const styles = StyleSheet.create({ links: { marginHorizontal: -SPACING.ms } });
 
 export default StepForm;
