@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { COLLECTIONS } from './collections.js';
-import { pickFields } from './recordContent.js';
+import { omitDetachedField, pickFields } from './recordContent.js';
 
 /**
  * Combines two consecutive edits of one record into one.
@@ -10,7 +10,7 @@ import { pickFields } from './recordContent.js';
  *   having seen its value from `earlierEdit`. That is a conflict, which the merge resolves.
  */
 export function coalesceEdits(earlierEdit, laterEdit) {
-  const detachedField = COLLECTIONS[earlierEdit.collection]?.detachedField;
+  const { detachedField } = COLLECTIONS[earlierEdit.collection] ?? {};
   const earlierFieldNames = Object.keys(earlierEdit.changes).filter(
     (name) => name !== detachedField,
   );
@@ -23,13 +23,12 @@ export function coalesceEdits(earlierEdit, laterEdit) {
   const otherFieldNames = Object.keys(laterEdit.base).filter(
     (name) => !(name in earlierEdit.changes),
   );
+  const base = { ...earlierEdit.base, ...pickFields(laterEdit.base, otherFieldNames) };
+  const changes = { ...earlierEdit.changes, ...laterEdit.changes };
   return {
     ...earlierEdit,
-    base: {
-      ...earlierEdit.base,
-      ...pickFields(laterEdit.base, otherFieldNames),
-    },
-    changes: { ...earlierEdit.changes, ...laterEdit.changes },
+    base: detachedField in changes ? omitDetachedField({ detachedField }, base) : base,
+    changes,
     fieldUpdatedAt: { ...earlierEdit.fieldUpdatedAt, ...laterEdit.fieldUpdatedAt },
   };
 }

@@ -38,6 +38,8 @@ export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
  * @property {string} [detachedField] A large field without a default, which devices store apart and
  *   keep out of memory. Another field of its merge group must change whenever it does.
  * @property {'owner' | 'server'} [writer] The only party that may write the collection.
+ * @property {boolean} [isPermanent] The rules refuse to delete a record, and no purge removes one.
+ * @property {string[]} [immutableFields] Fields that the rules let no update change.
  * @property {string[][]} [mergeGroups] Fields that merge as one value.
  * @property {string[]} [itemListFields] Arrays of `{id}` objects that merge by item.
  * @property {{field: string, titleField: string}} [conflictCopy] A field whose losing value is

@@ -16,7 +16,9 @@ function findExposure({ view, uid }, edits) {
   let record = copy?.isValid ? copy.record : undefined;
   if (!record?.locked && !edits.some(({ changes }) => changes.locked)) return null;
 
-  const hasClearCopy = isClear(record);
+  // A damaged copy cannot be read, and the next pull replaces it.
+  const hasClearCopy =
+    isClear(record) && !view.serverCopies.damagedCopies.has(getRecordKey(edits[0]));
   let exposure = null;
   edits.forEach((edit, index) => {
     ({ record } = mergeEdits(noteCollection, { record, edits: [edit], userId: uid }));
@@ -38,15 +40,21 @@ async function lockEdit(edit, key, services) {
   return { ...edit, base: await lock(edit.base), changes: await lock(edit.changes) };
 }
 
-async function lockExposure({ replica, writer, services }, exposure, sealedSequence) {
-  const { reference, key, hasClearCopy } = exposure;
-  const copies = await replica.readWholeCopies(hasClearCopy ? [reference] : []);
-  const copy = copies.get(getRecordKey(reference))?.record;
-  const edits = exposure.edits.filter(({ sequence }) => sequence <= sealedSequence);
-  await writer.rewriteEdits(await Promise.all(edits.map((edit) => lockEdit(edit, key, services))));
-  if (!isClear(copy)) return;
-  const record = await lockVersion(copy, key, services);
-  await writer.commit({ writes: [{ collection: noteCollection.name, record, isRewrite: true }] });
+async function lockExposures({ replica, writer, services }, exposures, sealedSequence) {
+  const lockedEdits = [];
+  for (const { key, edits } of exposures) {
+    for (const edit of edits.filter(({ sequence }) => sequence <= sealedSequence)) {
+      lockedEdits.push(await lockEdit(edit, key, services));
+    }
+  }
+  if (lockedEdits.length > 0) await writer.rewriteEdits(lockedEdits);
+
+  for (const { reference, key } of exposures.filter(({ hasClearCopy }) => hasClearCopy)) {
+    const copy = (await replica.readWholeCopies([reference])).get(getRecordKey(reference))?.record;
+    if (!isClear(copy)) continue;
+    const record = await lockVersion(copy, key, services);
+    await writer.commit({ writes: [{ collection: noteCollection.name, record, isRewrite: true }] });
+  }
 }
 
 /**
@@ -67,8 +75,6 @@ export async function lockClearVersions(context) {
   while (listExposures(replica).length > 0) {
     // Another tab can still coalesce into an edit that is not sealed.
     const sealedSequence = await writer.sealEdits();
-    for (const exposure of listExposures(replica)) {
-      await lockExposure(context, exposure, sealedSequence);
-    }
+    await lockExposures(context, listExposures(replica), sealedSequence);
   }
 }

@@ -1,4 +1,4 @@
-import { ServiceError } from '@daysheaf/core';
+import { getRecordKey, ServiceError } from '@daysheaf/core';
 import { removeSettledEdits, rewriteEdits } from './outboxOperations.js';
 import { planChunkWrites } from './planChunkWrites.js';
 import {
@@ -40,7 +40,7 @@ export class LeaderWriter {
       }),
     );
     await this.#replica.loadAll();
-    await this.discardDamagedChunks();
+    await this.rewindDamagedCollections();
   }
 
   /** Returns the highest sequence that this storage scope can have sent to the server. */
@@ -133,21 +133,33 @@ export class LeaderWriter {
       });
 
       for (const chunk of filledChunks) view.serverCopies.setChunk({ ...chunk, generation });
+      for (const { collection, record } of writes) {
+        view.serverCopies.damagedCopies.delete(getRecordKey({ collection, id: record.id }));
+      }
       if (rejectedEdit) view.rejectedEdits.set(rejectedEditKey, rejectedEdit);
       view.setManifest(manifest);
       this.#replica.publishWrite();
     });
   }
 
-  /** Has each collection with an unreadable chunk pulled again, since server copies are a cache. */
-  async discardDamagedChunks() {
-    const chunks = [...this.#replica.view.serverCopies.chunks.values()];
-    const discardedChunks = chunks.filter(({ isDamaged }) => isDamaged);
-    if (discardedChunks.length === 0) return;
-    const cursors = Object.fromEntries(
-      discardedChunks.map(({ collection }) => [collection, { revision: 0 }]),
-    );
+  /**
+   * Moves the cursors back before each unreadable chunk or whole record, since server copies are a
+   * cache.
+   * @returns {Promise<boolean>} Whether a pull has to come next. A push would advance the cursors.
+   */
+  async rewindDamagedCollections() {
+    const { chunks, damagedCopies } = this.#replica.view.serverCopies;
+    const discardedChunks = [...chunks.values()].filter(({ isDamaged }) => isDamaged);
+    if (discardedChunks.length + damagedCopies.size === 0) return false;
+    const storedCursors = this.#replica.view.manifest.cursors;
+    const cursors = {};
+    for (const { collection, revision } of damagedCopies.values()) {
+      const cursor = cursors[collection] ?? storedCursors[collection];
+      cursors[collection] = { revision: Math.min(cursor?.revision ?? 0, revision - 1) };
+    }
+    for (const { collection } of discardedChunks) cursors[collection] = { revision: 0 };
     await this.commit({ discardedChunks, cursors });
+    return true;
   }
 
   async #readOutbox() {

@@ -1,4 +1,4 @@
-import { COLLECTIONS, getRecordKey, ServiceError } from '@daysheaf/core';
+import { COLLECTIONS, getOrCompute, getRecordKey, ServiceError } from '@daysheaf/core';
 import { Mutex } from 'async-mutex';
 import { appendEdits } from './outboxOperations.js';
 import { readWholeCopies } from './readWholeCopies.js';
@@ -122,7 +122,7 @@ export class Replica {
     this.publishChanges();
     await this.mutex.runExclusive(async () => {
       try {
-        const { outbox, segments } = await this.#appendToOutbox(edits);
+        const { outbox, segments } = await this.#appendToOutbox(this.#groupByChunk(edits));
         await pendingEdits.loadOutbox(this.scope, outbox, segments);
       } finally {
         pendingEdits.removeUnsaved(edits);
@@ -138,6 +138,18 @@ export class Replica {
       this.view.rejectedEdits.delete(key);
       this.publishWrite();
     });
+  }
+
+  // Otherwise each push of a bulk edit of notes would rewrite most of their chunks.
+  #groupByChunk(edits) {
+    const groups = new Map();
+    for (const edit of edits) {
+      const { collection, id } = edit;
+      const copy =
+        COLLECTIONS[collection].detachedField && this.view.serverCopies.getCopy(collection, id);
+      getOrCompute(groups, copy?.chunkKey, () => []).push(edit);
+    }
+    return [...groups.values()].flat();
   }
 
   async #appendToOutbox(edits) {

@@ -33,6 +33,8 @@ export class ServerCopies {
 
   /** @type {Map<string, Chunk>} */
   chunks = new Map();
+  /** `{collection, revision}` of each copy whose whole record is unreadable, by record key. */
+  damagedCopies = new Map();
 
   /** @param {(collection: string, id: string) => void} onRecordChange */
   constructor(onRecordChange) {

@@ -2,6 +2,7 @@ import {
   addMissingDefaults,
   COLLECTIONS,
   getOrCompute,
+  getRecordKey,
   isValidRecord,
   omitDetachedField,
 } from '@daysheaf/core';
@@ -28,7 +29,7 @@ function getPartition(collection, record, nowMs) {
  * A record changes at most two chunks, and `serverCopies` is not modified.
  * @param {import('./ServerCopies.js').ServerCopies} serverCopies With every chunk loaded.
  * @param {{collection: string, record: object, isRewrite?: boolean}[]} writes At most one per
- *   record. Only a rewrite replaces a copy of the same revision.
+ *   record. Only a rewrite replaces an undamaged copy of the same revision.
  * @param {{firstChunkNumber: number, nowMs: number}} options `firstChunkNumber` is the lowest
  *   unused chunk number.
  * @returns {{chunks: object[], nextChunkNumber: number, wholeRecordValues: object}} The changed
@@ -67,7 +68,9 @@ export function planChunkWrites(serverCopies, writes, { firstChunkNumber, nowMs 
     const previousChunk = previousCopy && getChunk(previousCopy.chunkKey);
     if (previousChunk) {
       const previousRevision = previousCopy.record.revision;
-      if (previousRevision > revision || (previousRevision === revision && !isRewrite)) continue;
+      const isForced =
+        isRewrite || serverCopies.damagedCopies.has(getRecordKey({ collection, id }));
+      if (previousRevision > revision || (previousRevision === revision && !isForced)) continue;
       const source = getDraft(previousChunk);
       source.records = source.records.filter((record) => record.id !== id);
       source.length -= getStoredLength(previousCopy.record);

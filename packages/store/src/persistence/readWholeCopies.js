@@ -25,11 +25,11 @@ function isDetached(collection, copy) {
 
 /**
  * Completes server copies with their detached fields. The caller holds the replica's mutex. If a
- * value is damaged, it rejects with `storageFailed` and marks the record's chunk for a new pull.
+ * value is damaged, it rejects with `storageFailed` and lists the copy in `damagedCopies`.
  * @param {import('./Replica.js').Replica} replica
  * @param {{collection: string, id: string}[]} references Of collections with a `detachedField`.
  * @returns {Promise<Map<string, object | undefined> | null>} Copies by record key, or null if another
- *   tab has changed one of them since this tab loaded it.
+ *   tab may have changed one of them since this tab loaded it.
  */
 export async function readWholeCopies({ scope, view }, references) {
   const getCopy = ({ collection, id }) => view.serverCopies.getCopy(collection, id);
@@ -41,6 +41,7 @@ export async function readWholeCopies({ scope, view }, references) {
   );
   const values = await scope.getMany(detachedReferences.map(getWholeRecordKey));
 
+  let damagedCollection;
   for (const [index, reference] of detachedReferences.entries()) {
     const copy = getCopy(reference);
     const record = parseRecord(values[index]);
@@ -49,14 +50,17 @@ export async function readWholeCopies({ scope, view }, references) {
       copies.set(getRecordKey(reference), { ...copy, record: wholeRecord });
       continue;
     }
-    const { chunkGenerations } = parseManifest((await scope.getMany([MANIFEST_KEY]))[0]);
-    const chunk = view.serverCopies.chunks.get(copy.chunkKey);
-    if (chunk && chunk.generation !== chunkGenerations[chunk.key]) return null;
-    if (chunk) chunk.isDamaged = true;
-    throw new ServiceError(
-      'storageFailed',
-      `A whole record of "${reference.collection}" is damaged.`,
-    );
+    const { generation } = parseManifest((await scope.getMany([MANIFEST_KEY]))[0]);
+    if (generation !== view.manifest.generation) return null;
+    const { collection } = reference;
+    view.serverCopies.damagedCopies.set(getRecordKey(reference), {
+      collection,
+      revision: copy.record.revision,
+    });
+    damagedCollection = collection;
+  }
+  if (damagedCollection) {
+    throw new ServiceError('storageFailed', `A whole record of "${damagedCollection}" is damaged.`);
   }
   return copies;
 }

@@ -46,8 +46,8 @@ export class SyncSession {
     try {
       await this.lockClearVersions();
       const context = { ...this.#context, writer: this.#writer };
-      await context.writer.discardDamagedChunks();
-      if (shouldPull || this.revision === null) await this.#pull(context);
+      const hasDamage = await context.writer.rewindDamagedCollections();
+      if (shouldPull || hasDamage || this.revision === null) await this.#pull(context);
       await this.#pushAll(context);
     } catch (error) {
       this.revision = null;
@@ -88,6 +88,7 @@ export class SyncSession {
   async #pull(context) {
     const head = await this.#readOrCreateHead(context);
     await pullChanges(context, head);
+    await this.lockClearVersions();
     this.revision = head.revision;
   }
 

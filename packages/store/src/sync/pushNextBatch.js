@@ -78,6 +78,9 @@ export async function pushNextBatch(context, baseRevision) {
     batch = buildBatch(Math.floor(editCount / 2));
   }
 
+  // A pull can hold records that are newer than its head, such as a locked note without its key.
+  const head = await services.recordBackend.readHead(replica.uid);
+  if (head?.revision !== baseRevision) return null;
   const [rejectedEdit] = edits;
   services.logger.warn('sync.editRejected', undefined, { collection: rejectedEdit.collection });
   await writer.commit({ rejectedEdit, settledSequence: rejectedEdit.sequence });

@@ -1,5 +1,6 @@
 import { combineStopFunctions, subscribeToForeground } from '../background/subscriptions.js';
 import { setUserPreference } from '../preferences/preferenceThunks.js';
+import { createRecord } from '../records/recordThunks.js';
 import { getReplica } from '../runtime.js';
 import { initializeAccount } from '../session/initializeAccount.js';
 import { subscribeToTabMessage, TAB_MESSAGE } from '../tabMessages.js';
@@ -31,6 +32,22 @@ export function dismissSyncProblem(key) {
     if (replica.view.rejectedEdits.has(key)) return replica.removeRejectedEdit(key);
     const dismissedKeys = [...selectDismissedProblemKeys(getState()), key];
     return dispatch(setUserPreference(DISMISSED_PROBLEMS_PREFERENCE, dismissedKeys));
+  };
+}
+
+/**
+ * Replaces a rejected edit with a new record that has its content. A locked note stays locked.
+ * @param {string} key Of an entry of `selectSyncProblems`.
+ * @returns {Function} A thunk that rejects as `createRecord` does, and then keeps the edit.
+ */
+export function saveRejectedEditAsRecord(key) {
+  return async (dispatch, getState, { runtime }) => {
+    const replica = getReplica(runtime);
+    const edit = replica.view.rejectedEdits.get(key);
+    if (!edit) return;
+    const { collection, base, changes } = edit;
+    await dispatch(createRecord({ collection, fields: { ...base, ...changes } }));
+    await replica.removeRejectedEdit(key);
   };
 }
 

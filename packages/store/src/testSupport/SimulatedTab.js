@@ -34,6 +34,7 @@ export class SimulatedTab {
    * @param {object} options.persistentOptions What the tabs and runs of one device share.
    * @param {number} options.networkLatencyMs In each direction.
    * @param {() => void} options.onCrash
+   * @param {(tab: SimulatedTab, request: object) => void} [options.onPush] Called as a push starts.
    */
   constructor(options) {
     const { tabGroup, ...serviceOptions } = options.persistentOptions;
@@ -105,19 +106,23 @@ export class SimulatedTab {
   }
 
   #wrapRecordBackend({ readHead, pullPage, push, readCacheDocument, subscribeToHead }) {
-    const { networkLatencyMs } = this.#options;
+    const { networkLatencyMs, onPush } = this.#options;
+    const sendPush = this.#wrapCall(networkLatencyMs, async (request) => {
+      const fault = this.nextPushFault;
+      this.nextPushFault = null;
+      if (!fault) return push(request);
+      if (fault === 'droppedResponse') await push(request);
+      else setTimeout(() => push(request).catch(() => {}), LATE_COMMIT_DELAY_MS);
+      throw new ServiceError('unavailable', 'The push timed out.');
+    });
     return {
       readHead: this.#wrapCall(networkLatencyMs, readHead),
       readCacheDocument: this.#wrapCall(networkLatencyMs, readCacheDocument),
       pullPage: this.#wrapCall(networkLatencyMs, (request) => pullPage({ ...request, limit: 3 })),
-      push: this.#wrapCall(networkLatencyMs, async (request) => {
-        const fault = this.nextPushFault;
-        this.nextPushFault = null;
-        if (!fault) return push(request);
-        if (fault === 'droppedResponse') await push(request);
-        else setTimeout(() => push(request).catch(() => {}), LATE_COMMIT_DELAY_MS);
-        throw new ServiceError('unavailable', 'The push timed out.');
-      }),
+      push: (request) => {
+        onPush?.(this, request);
+        return sendPush(request);
+      },
       subscribeToHead: (uid, onHead) => subscribeToHead(uid, this.#wrapCallback(onHead)),
     };
   }
