@@ -35,6 +35,8 @@ const OPTIONAL_IDS = [
   [null, 'a'],
   ['', 'a/b'],
 ];
+// A secret in the clear would have 44 characters.
+const WRAPPED_SECRETS = [[`1${'A'.repeat(80)}`], ['', `${'A'.repeat(43)}=`, `1${'A'.repeat(84)}`]];
 const ROUTINE_RANGES = {
   name: createTextRange(100, { isRequired: true }),
   kind: [['morning', 'evening'], ['afternoon']],
@@ -119,6 +121,13 @@ const RANGES = {
   },
   noteKeys: {
     publicKey: [[`${'A'.repeat(43)}=`], ['', 'A'.repeat(44), `${'A'.repeat(44)}=`]],
+    'passcodeWrap.envelope': WRAPPED_SECRETS,
+    'passcodeWrap.salt': [['0f'.repeat(16)], ['', '0f'.repeat(17)]],
+    'passcodeWrap.logCost': [
+      [10, 17],
+      [9, 18, 10.5],
+    ],
+    recoveryWrap: WRAPPED_SECRETS,
   },
 };
 

@@ -1,3 +1,4 @@
+import { LIMITS } from '@daysheaf/config';
 import {
   createRecord,
   createStore,
@@ -18,11 +19,13 @@ import {
   syncNow,
   updateRecord,
 } from '@daysheaf/store';
+import { createNote, lockNote, readNote, saveNote } from '@daysheaf/store/notes';
 import { requestControl } from '../../../dev/control/requestControl.js';
 import { createFakeBilling } from '../../../dev/fakes/createFakeBilling.js';
 import { createFakeIdentityProvider } from '../../../dev/fakes/createFakeIdentityProvider.js';
 import { DEFAULT_FAKE_STATES } from '../../../dev/fakes/createFakeStates.js';
 import { createMemoryServices } from '../../../dev/fakes/memoryServices.js';
+import { createNoteKeyEntry } from '../../../dev/sampleData/createNoteKeyEntry.js';
 import {
   admin,
   createEmail,
@@ -148,4 +151,38 @@ test('offline edits survive a revoked session and sync after the next sign-in', 
   laptop.setReachable(true);
   laptop.dispatch(syncNow());
   await expectTitles(laptop, titles);
+});
+
+test('a note of the largest size is locked, edited on two devices and keeps both texts', async () => {
+  const key = { id: 'key', secret: new Uint8Array(32).fill(7) };
+  const createDocument = (letter) => {
+    const padding = letter.repeat(
+      LIMITS.noteBodyBytes - JSON.stringify({ type: 'doc', text: '' }).length,
+    );
+    return { type: 'doc', text: padding };
+  };
+  await phone.dispatch(createRecord(createNoteKeyEntry(key)));
+  const id = await phone.dispatch(createNote({ document: createDocument('a') }));
+  await waitUntil(() => expect(laptop.select(selectRecord, 'notes', id)).toBeDefined());
+
+  laptop.setReachable(false);
+  const { note: clearNote } = await laptop.dispatch(readNote(id));
+  const lockedNote = await phone.dispatch(lockNote(id, key));
+  await phone.dispatch(saveNote({ baseNote: lockedNote, document: createDocument('b'), key }));
+  await expectStatus(phone, { state: 'synced', pendingCount: 0 });
+  await laptop.dispatch(saveNote({ baseNote: clearNote, document: createDocument('c') }));
+  laptop.setReachable(true);
+  laptop.dispatch(syncNow());
+
+  await waitUntil(() =>
+    expect(phone.select(selectRecords, 'notes')).toMatchObject([
+      { locked: true },
+      { locked: true },
+    ]),
+  );
+  const texts = [];
+  for (const note of phone.select(selectRecords, 'notes')) {
+    texts.push((await phone.dispatch(readNote(note.id, key))).document.text);
+  }
+  expect(texts.sort()).toEqual([createDocument('b').text, createDocument('c').text]);
 });
