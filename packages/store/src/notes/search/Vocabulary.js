@@ -46,6 +46,8 @@ export class Vocabulary {
       this.#idsByToken.delete(this.#tokens[id]);
       this.#tokens[id] = '';
       this.#freeIds.push(id);
+      // A recent word can be a part of the removed text.
+      this.#recentMatches.length = 0;
     }
   }
 
