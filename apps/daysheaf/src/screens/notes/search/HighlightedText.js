@@ -22,7 +22,7 @@ const HighlightedText = ({ segments, ...textProps }) => {
 
 const useStyles = createStylesHook((colours) => ({
   match: {
-    backgroundColor: colours.accentFill,
+    backgroundColor: colours.highlight,
     color: colours.text,
     fontFamily: FONT_FAMILIES.bold,
   },
