@@ -1,4 +1,4 @@
-import { RADII, SPACING } from '@daysheaf/config';
+import { RADII, SPACING, TEXT_VARIANTS } from '@daysheaf/config';
 import { Platform, TextInput } from 'react-native';
 import { TEXT_STYLES } from '../general/Text.js';
 import { createStylesHook, useColours } from '../theme/ThemeProvider.js';
@@ -36,7 +36,7 @@ const GrowingField = ({ label, isHeading, isInvalid, onSubmit, ...inputProps }) 
       style={[
         TEXT_STYLES.body,
         styles.input,
-        isHeading && [TEXT_STYLES.title, styles.heading],
+        isHeading && [TEXT_STYLES.headline, styles.heading],
         isInvalid && styles.invalid,
       ]}
       {...submitProps}
@@ -61,7 +61,9 @@ const useStyles = createStylesHook((colours) => ({
     ...Platform.select({ web: { fieldSizing: 'content', minWidth: 0 } }),
   },
   heading: {
+    maxHeight: 3 * TEXT_VARIANTS.headline.lineHeight + 2 * SPACING.sm,
     paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
     borderWidth: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,

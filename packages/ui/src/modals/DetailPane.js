@@ -1,6 +1,6 @@
 import { LAYOUT } from '@daysheaf/config';
-import { useRef } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalToast } from '../feedback/ToastHost.js';
 import { useIsWideLayout } from '../layout/useIsWideLayout.js';
@@ -23,6 +23,9 @@ const DetailPane = ({ isExpanded, ...contentProps }) => {
   const paneRef = useRef(null);
   useEscapeKey(paneRef, onClose);
   usePaneFocus(paneRef, Boolean(onSave));
+  // `KeyboardAvoidingView` knows its position only relative to its parent.
+  const [paneTop, setPaneTop] = useState(0);
+  const measurePane = () => paneRef.current?.measureInWindow((x, y) => setPaneTop(y));
 
   if (isWide) {
     return (
@@ -32,8 +35,13 @@ const DetailPane = ({ isExpanded, ...contentProps }) => {
         aria-label={title}
         tabIndex={-1}
         style={[styles.pane, isExpanded && styles.expandedPane]}
+        onLayout={Platform.OS === 'web' ? undefined : measurePane}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.paneContent}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={paneTop}
+          style={styles.paneContent}
+        >
           <PaneContent {...contentProps} headerStyle={styles.paneHeader} />
         </KeyboardAvoidingView>
       </View>

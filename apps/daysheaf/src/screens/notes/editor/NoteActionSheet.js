@@ -1,25 +1,15 @@
-import { ChoiceSheet } from '@daysheaf/ui';
-import { Platform } from 'react-native';
+import { ChoiceSheet, showToast } from '@daysheaf/ui';
+import { runAfterDismissal } from '../runAfterDismissal.js';
 import { useNoteActions } from '../useNoteActions.js';
 
-// iOS cannot present a dialog or the share sheet while it dismisses this sheet.
-const IOS_DISMISSAL_MS = 350;
-
-const runAfterDismissal = (action) => () =>
-  Platform.OS === 'ios' ? setTimeout(action, IOS_DISMISSAL_MS) : action();
-
 /** The actions for the open note. `exportAction` is absent while its text is hidden. */
-const NoteActionSheet = ({
-  record,
-  lock,
-  exportAction,
-  onMove,
-  onDuplicate,
-  onDelete,
-  onClose,
-}) => {
-  const { setPinned } = useNoteActions();
+const NoteActionSheet = ({ session, record, lock, exportAction, onMove, onDelete, onClose }) => {
+  const { setPinned, duplicateNotes } = useNoteActions();
   const { pinned, locked } = record;
+  const runWhenSaved = (action) => async () => {
+    if (await session.save()) action();
+    else showToast({ message: 'That has to wait until this note is saved.', isError: true });
+  };
   const choices = [
     {
       icon: 'pin-outline',
@@ -27,10 +17,14 @@ const NoteActionSheet = ({
       onPress: () => setPinned([record], !pinned),
     },
     { icon: 'folder-outline', label: 'Move', onPress: onMove },
-    { icon: 'copy-outline', label: 'Duplicate', onPress: onDuplicate },
+    {
+      icon: 'copy-outline',
+      label: 'Duplicate',
+      onPress: runWhenSaved(() => duplicateNotes([record])),
+    },
     locked
-      ? { icon: 'lock-open-outline', label: 'Remove lock', onPress: lock.removeLock }
-      : { icon: 'lock-closed-outline', label: 'Lock note', onPress: lock.addLock },
+      ? { icon: 'lock-open-outline', label: 'Remove lock', onPress: runWhenSaved(lock.removeLock) }
+      : { icon: 'lock-closed-outline', label: 'Lock note', onPress: runWhenSaved(lock.addLock) },
     exportAction && { icon: 'share-outline', ...exportAction },
     { icon: 'trash-outline', label: 'Delete', tone: 'error', onPress: onDelete },
   ]

@@ -1,13 +1,13 @@
 import { getDocumentText } from '@daysheaf/core/notes';
 import { Button, Notice, ScrollPage, StatusMessage, Text } from '@daysheaf/ui';
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../../shared/describeFailure.js';
 import { useDelayedFlag } from '../../../shared/useDelayedFlag.js';
 import NoteBody from './NoteBody.js';
 import NoteHeading from './NoteHeading.js';
 import { getLockedTitle } from './noteTexts.js';
+import { useBottomInset } from './useBottomInset.js';
 
 const SPINNER_DELAY_MS = 300;
 
@@ -25,6 +25,7 @@ const ReadOnlyBody = ({ session }) => (
 const NoteContent = ({ note, record, images, isPrompting, onView }) => {
   const { session, status, readFailure } = note;
   const bodyRef = useRef(null);
+  const paddingBottom = useBottomInset();
   const isSlow = useDelayedFlag(status === 'loading', SPINNER_DELAY_MS);
 
   if (status === 'locked') {
@@ -51,12 +52,12 @@ const NoteContent = ({ note, record, images, isPrompting, onView }) => {
     );
   }
   return (
-    <SafeAreaView edges={['bottom']} style={styles.content}>
+    <View style={[styles.content, { paddingBottom }]}>
       <NoteHeading session={session} record={record} onSubmit={() => bodyRef.current?.focus()} />
       {status === 'open' && <NoteBody ref={bodyRef} session={session} images={images} />}
       {status === 'unsupported' && <ReadOnlyBody session={session} />}
       {isSlow && <StatusMessage />}
-    </SafeAreaView>
+    </View>
   );
 };
 

@@ -1,4 +1,4 @@
-import { DetailPane, Notice } from '@daysheaf/ui';
+import { DetailPane, Notice, useIsWideLayout } from '@daysheaf/ui';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAsyncAction } from '../../../shared/useAsyncAction.js';
 import MoveNotesSheet from '../MoveNotesSheet.js';
@@ -16,11 +16,12 @@ import { useNoteSession } from './useNoteSession.js';
 const NoteEditor = ({ record, recordId, params, onCreate, onClose }) => {
   const note = useNoteSession({ id: recordId, folderId: params.folderId });
   const { session, isCreated, key, saveFailure } = note;
-  const { duplicateNotes, deleteNotes } = useNoteActions();
+  const { deleteNotes } = useNoteActions();
   const { runAction, pendingName, failure, clearFailure } = useAsyncAction();
   const lock = useNoteLock(note, record, runAction);
   const images = useEditorImages({ noteId: recordId, key, requestNoteKey: lock.requestNoteKey });
   const exportAction = useNoteExport(session);
+  const isWide = useIsWideLayout();
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
 
@@ -44,9 +45,6 @@ const NoteEditor = ({ record, recordId, params, onCreate, onClose }) => {
     onClose();
     deleteNotes([record]);
   };
-  const duplicateNote = async () => {
-    if (await session.save()) duplicateNotes([record]);
-  };
 
   const actions = [
     key && { icon: 'lock-open-outline', label: 'Lock now', onPress: () => session.lock() },
@@ -57,7 +55,7 @@ const NoteEditor = ({ record, recordId, params, onCreate, onClose }) => {
     },
   ].filter(Boolean);
   const problem = saveFailure
-    ? { message: describeSaveFailure(saveFailure), action: exportAction }
+    ? { message: describeSaveFailure(saveFailure), action: isWide && exportAction }
     : failure && {
         message: describeNoteFailure(failure),
         action: { label: 'Dismiss', onPress: clearFailure },
@@ -81,11 +79,11 @@ const NoteEditor = ({ record, recordId, params, onCreate, onClose }) => {
       />
       {sheetName === 'actions' && (
         <NoteActionSheet
+          session={session}
           record={record}
           lock={lock}
           exportAction={exportAction}
           onMove={() => setSheetName('move')}
-          onDuplicate={duplicateNote}
           onDelete={() => exitWhenSaved(closeAndDelete)}
           onClose={closeSheet}
         />
