@@ -29,7 +29,7 @@ export const createEditorCss = (colours, fontScale) => `
 .tiptap h2 { ${getHeadingStyle('subtitle')} }
 .tiptap :is(h3, h4, h5, h6) { ${getHeadingStyle('label')} }
 .tiptap strong { ${getFont('bold')} }
-.tiptap a { color: ${colours.accent}; text-underline-offset: 0.15em; }
+.tiptap a { padding: 0.15em 0; color: ${colours.accent}; text-underline-offset: 0.15em; }
 .tiptap mark { padding: 0.1em 0; border-radius: 2px; color: inherit; background: ${colours.highlight}; }
 .tiptap code {
   padding: 0.1em 0.25em; border-radius: ${RADII.tag}px; background: ${colours.hoverFill};
