@@ -3,6 +3,7 @@ import { getDocumentText } from '@daysheaf/core/notes';
 import { selectLiveRecord } from '../../records/recordSelectors.js';
 import { diffShards, EMPTY_SHARDS } from '../../records/recordShards.js';
 import { readNoteRecords } from '../noteThunks.js';
+import { foldLines } from './excerpts.js';
 import { Vocabulary } from './Vocabulary.js';
 
 // These bound the length of one task.
@@ -20,9 +21,11 @@ export class NoteTextIndex {
   #store;
   #shards = EMPTY_SHARDS;
   #lastSyncedAt = null;
-  /** `{bodyVersion, text, tokenIds}` by note id. */
+  /** `{bodyVersion, text, tokenIds, foldedLines?}` by note id. */
   #entries = new Map();
   #vocabulary = new Vocabulary();
+  /** The last searched `notes` with the `tokenIds` of each, until an entry changes. */
+  #searchedList = null;
   #pendingIds = new Set();
   #unreadableIds = new Set();
   #listeners = new Set();
@@ -69,17 +72,27 @@ export class NoteTextIndex {
     return this.#entries.get(note.id)?.text ?? note.preview;
   }
 
+  /** @returns {string[]} `foldLines` of `getText(note)`, which is kept for the next query. */
+  getFoldedLines(note) {
+    const entry = this.#entries.get(note.id);
+    return entry ? (entry.foldedLines ??= foldLines(entry.text)) : foldLines(note.preview);
+  }
+
   /**
+   * @param {object[]} notes
    * @param {string} word From `listWords`.
-   * @returns {(note: object) => boolean} Whether `getText(note)` contains it. Use it synchronously.
+   * @returns {(noteIndex: number) => boolean} Whether `getText` of that note contains `word`. Use it
+   *   synchronously.
    */
-  createMatcher(word) {
+  createMatcher(notes, word) {
     const hasWord = this.#vocabulary.createMatcher(word);
-    const entries = this.#entries;
-    return (note) => {
-      const entry = entries.get(note.id);
-      return entry ? hasWord(entry.tokenIds) : foldText(note.preview).includes(word);
-    };
+    if (this.#searchedList?.notes !== notes) {
+      const tokenIds = notes.map(({ id }) => this.#entries.get(id)?.tokenIds);
+      this.#searchedList = { notes, tokenIds };
+    }
+    const { tokenIds } = this.#searchedList;
+    return (index) =>
+      tokenIds[index] ? hasWord(tokenIds[index]) : foldText(notes[index].preview).includes(word);
   }
 
   #getNote(id) {
@@ -190,6 +203,7 @@ export class NoteTextIndex {
   #deleteEntry(id) {
     this.#vocabulary.removeText(this.#entries.get(id)?.tokenIds ?? []);
     this.#entries.delete(id);
+    this.#searchedList = null;
   }
 
   #markUnreadable(id, error) {

@@ -1,7 +1,11 @@
-const RECENT_MATCH_COUNT = 8;
-
 // Engines keep a substring as a view of its source, which would outlive the source's removal.
 const copyString = (text) => [...text].join('');
+
+function joinTokens(tokens) {
+  let offset = 0;
+  const ends = new Uint32Array(tokens.map(({ length }) => (offset += length + 1)));
+  return { text: tokens.join(' '), ends };
+}
 
 /**
  * The distinct tokens of many texts, each kept only while a text has it. A query word has no
@@ -15,8 +19,8 @@ export class Vocabulary {
   #lastTextNumbers = [];
   #textNumber = 0;
   #freeIds = [];
-  /** `{word, flags}` of the latest searches, newest first. `flags` has a 1 for each matching id. */
-  #recentMatches = [];
+  /** The tokens as one text, which is faster to scan. Null after they have changed. */
+  #joinedTokens = null;
 
   /**
    * @param {string[]} tokens Of one text, with any repetitions.
@@ -46,8 +50,7 @@ export class Vocabulary {
       this.#idsByToken.delete(this.#tokens[id]);
       this.#tokens[id] = '';
       this.#freeIds.push(id);
-      // A recent word can be a part of the removed text.
-      this.#recentMatches.length = 0;
+      this.#joinedTokens = null;
     }
   }
 
@@ -57,13 +60,13 @@ export class Vocabulary {
    *   next `addText`.
    */
   createMatcher(word) {
-    // Only a token with "inv" can have "invoice", so a growing word scans its previous matches.
-    const candidates = this.#recentMatches.find((match) => word.includes(match.word))?.flags;
-    const flags = new Uint8Array(this.#tokens.length);
-    this.#tokens.forEach((token, id) => {
-      if (candidates?.[id] !== 0 && token.includes(word)) flags[id] = 1;
-    });
-    this.#recentMatches = [{ word, flags }, ...this.#recentMatches].slice(0, RECENT_MATCH_COUNT);
+    const { text, ends } = (this.#joinedTokens ??= joinTokens(this.#tokens));
+    const flags = new Uint8Array(ends.length);
+    let id = 0;
+    for (let offset = text.indexOf(word); offset >= 0; offset = text.indexOf(word, ends[id])) {
+      while (ends[id] <= offset) id += 1;
+      flags[id] = 1;
+    }
     return (ids) => {
       for (let index = 0; index < ids.length; index += 1) if (flags[ids[index]] === 1) return true;
       return false;
@@ -74,7 +77,7 @@ export class Vocabulary {
     const id = this.#freeIds.pop() ?? this.#tokens.length;
     this.#tokens[id] = copyString(token);
     this.#textCounts[id] = 0;
-    this.#recentMatches.length = 0;
+    this.#joinedTokens = null;
     this.#idsByToken.set(this.#tokens[id], id);
     return id;
   }

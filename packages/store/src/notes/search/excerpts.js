@@ -6,7 +6,7 @@ const EXCERPT_LENGTH = 120;
 const LEAD_LENGTH = 24;
 // Scripts without spaces mostly have characters of double width.
 const UNSPACED_LEAD_LENGTH = 8;
-const OFFSET_STEPS = [1_024, 32, 1];
+const OFFSET_STEPS = [1_024, 64, 8, 1];
 // Accents, voicing marks of kana, variation selectors and the joiner of emoji.
 const COMBINING_PATTERN = /[\u0300-\u036f]|[\u3099\u309a]|[\ufe00-\ufe0f]|\u200d/;
 
@@ -73,17 +73,35 @@ export function splitAtMatches(text, words) {
   return segments;
 }
 
+/** @type {(text: string) => string[]} */
+export const foldLines = (text) => foldText(text).split('\n');
+
+function findFirstMatch(text, words, foldedLines) {
+  for (const word of words) {
+    let lineStart = 0;
+    for (const foldedLine of foldedLines) {
+      const foldedOffset = foldedLine.indexOf(word);
+      if (foldedOffset >= 0) {
+        return {
+          word,
+          matchOffset: lineStart + findSourceOffset(text.slice(lineStart), foldedOffset),
+        };
+      }
+      lineStart = text.indexOf('\n', lineStart) + 1;
+    }
+  }
+  return { word: '', matchOffset: 0 };
+}
+
 /**
  * Cuts one line out of a text, from shortly before the first match or else from its start.
  * @param {string} text
  * @param {string[]} words From `listWords`. The first one that occurs positions the excerpt.
+ * @param {string[]} [foldedLines] Of `text`.
  * @returns {Segment[]} With an ellipsis where a line was cut.
  */
-export function createExcerpt(text, words) {
-  const foldedText = foldText(text);
-  const word = words.find((candidate) => foldedText.includes(candidate)) ?? '';
-  const foldedOffset = foldedText.indexOf(word);
-  const matchOffset = findSourceOffset(text, foldedOffset);
+export function createExcerpt(text, words, foldedLines = foldLines(text)) {
+  const { word, matchOffset } = findFirstMatch(text, words, foldedLines);
   const start = findExcerptStart(text, matchOffset);
   const end = alignToCodePoint(text, matchOffset + word.length + EXCERPT_LENGTH);
   const segments = splitAtMatches(text.slice(start, end).replaceAll('\n', ' · '), words);

@@ -1,4 +1,5 @@
 import { foldText, getNoteTitle } from '@daysheaf/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createExcerpt, splitAtMatches } from './excerpts.js';
 
 // A longer first line is cut off where it serves as a title, so the excerpt can repeat it.
@@ -16,6 +17,8 @@ function getFoldedTitle(note) {
   return title;
 }
 
+const listFoldedTitles = weakMapMemoize((notes) => notes.map(getFoldedTitle));
+
 /**
  * Finds the notes that have each word in their title or text, also inside a longer word.
  * @param {import('./NoteTextIndex.js').NoteTextIndex} index
@@ -24,27 +27,28 @@ function getFoldedTitle(note) {
  * @returns {object[]} In the given order, but those whose title has every word come first.
  */
 export function searchNotes(index, notes, words) {
-  const matchers = words.map((word) => index.createMatcher(word));
+  const matchers = words.map((word) => index.createMatcher(notes, word));
+  const titles = listFoldedTitles(notes);
   const titleMatches = [];
   const textMatches = [];
-  for (const note of notes) {
-    const title = getFoldedTitle(note);
+  for (let noteIndex = 0; noteIndex < notes.length; noteIndex += 1) {
     let matches = titleMatches;
     for (let wordIndex = 0; matches && wordIndex < words.length; wordIndex += 1) {
-      if (!title.includes(words[wordIndex]))
-        matches = matchers[wordIndex](note) ? textMatches : null;
+      if (titles[noteIndex].includes(words[wordIndex])) continue;
+      matches = matchers[wordIndex](noteIndex) ? textMatches : null;
     }
-    matches?.push(note);
+    matches?.push(notes[noteIndex]);
   }
   return titleMatches.concat(textMatches);
 }
 
-function omitTitleLine(text, note) {
+function createTextExcerpt(index, note, words) {
+  const [text, foldedLines] = [index.getText(note), index.getFoldedLines(note)];
   const title = getNoteTitle(note);
   const isRepeated = !note.title.trim() && `${text}\n`.startsWith(`${title}\n`);
   return isRepeated && title.length <= MAX_VISIBLE_TITLE_LENGTH
-    ? text.slice(title.length + 1)
-    : text;
+    ? createExcerpt(text.slice(title.length + 1), words, foldedLines.slice(1))
+    : createExcerpt(text, words, foldedLines);
 }
 
 /**
@@ -61,6 +65,6 @@ export function getNoteExcerpt(index, note, words) {
   );
   return {
     title: splitAtMatches(getNoteTitle(note), title ? words : []),
-    text: createExcerpt(omitTitleLine(index.getText(note), note), sortedWords),
+    text: createTextExcerpt(index, note, sortedWords),
   };
 }

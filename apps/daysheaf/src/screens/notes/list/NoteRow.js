@@ -104,7 +104,7 @@ const ACCESSORY_WIDTH = 52;
 const useStyles = createStylesHook((colours) => ({
   row: { backgroundColor: colours.card },
   content: {
-    flexDirection: 'row',
+    gap: 2,
     paddingVertical: SPACING.ms,
     paddingLeft: SPACING.md,
     paddingRight: ACCESSORY_WIDTH,

@@ -5,7 +5,7 @@ import HighlightedText from '../search/HighlightedText.js';
 
 /** The lines of a note's row. `title` and `text` are segments of `HighlightedText`. */
 const NoteSummary = ({ title, text, timeText, folderName, marks }) => (
-  <View style={styles.summary}>
+  <>
     <HighlightedText segments={title} variant="label" numberOfLines={1} style={styles.text} />
     {text.length > 0 && (
       <HighlightedText
@@ -24,11 +24,10 @@ const NoteSummary = ({ title, text, timeText, folderName, marks }) => (
         {folderName ? `${timeText} · ${folderName}` : timeText}
       </Text>
     </View>
-  </View>
+  </>
 );
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, gap: 2 },
   text: { textAlign: 'left' },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   detailText: { flex: 1, textAlign: 'left' },
