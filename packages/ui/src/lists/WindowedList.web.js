@@ -77,6 +77,7 @@ const WindowedList = ({
     paddingEnd: paddingBottom + (rows.length - count) * estimatedRowHeight,
     onChange: ({ range }) => range && setEndIndex(range.endIndex),
     useFlushSync: false,
+    directDomUpdates: true,
   });
 
   useLayoutEffect(() => {
@@ -108,15 +109,14 @@ const WindowedList = ({
   // A ScrollView would replace the element's `scrollTo`, which the virtualizer calls.
   return (
     <View ref={viewportRef} style={styles.viewport} {...pullHandlers}>
-      <View style={{ height: virtualizer.getTotalSize() }}>
-        {items.map(({ key, index, start }) => (
+      <View ref={virtualizer.containerRef}>
+        {items.map(({ key, index }) => (
           <div
             key={getElementKey(key)}
             ref={virtualizer.measureElement}
             data-index={index}
             style={{
               ...ROW_STYLE,
-              transform: `translateY(${start}px)`,
               zIndex: Number(key === draggedKey),
             }}
           >
