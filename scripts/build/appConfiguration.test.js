@@ -41,7 +41,9 @@ test('iOS may send time-sensitive notifications and run the background task, but
 test('Android may set exact alarms and has a notification icon, but may not record', () => {
   const { manifest } = nativeFiles.android.manifest;
   const listNames = (elements) => elements.map(({ $ }) => $['android:name']);
-  const permissions = listNames(manifest['uses-permission']);
+  const permissions = listNames(
+    manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove'),
+  );
   expect(permissions).toContain('android.permission.SCHEDULE_EXACT_ALARM');
   expect(permissions).toContain('android.permission.USE_EXACT_ALARM');
   expect(permissions.filter((name) => /RECORD_AUDIO|FOREGROUND_SERVICE/.test(name))).toEqual([]);
