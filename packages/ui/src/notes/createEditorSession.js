@@ -1,4 +1,4 @@
-import { isSafeUrl } from './links.js';
+import { isSafeUrl } from '../isSafeUrl.js';
 
 /**
  * Keeps a note's latest document outside the editor's page, which loads late and, on phones, can be

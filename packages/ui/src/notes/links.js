@@ -1,7 +1,6 @@
-const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
+import { isSafeUrl } from '../isSafeUrl.js';
 
-/** @type {(url: unknown) => boolean} Whether a note may link to `url` and open it. */
-export const isSafeUrl = (url) => /^(https?:\/\/|mailto:|tel:)\S/i.test(url);
+const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
 
 /**
  * @param {string} address A URL, host name, e-mail address or phone number, as typed.

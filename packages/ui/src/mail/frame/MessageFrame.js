@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { useColours } from '../../theme/ThemeProvider.js';
-import { createFrameDocument, isOpenableUrl } from './createFrameDocument.js';
+import { isSafeUrl } from '../../isSafeUrl.js';
+import { createFrameDocument } from './createFrameDocument.js';
 import { INITIAL_HEIGHT, MAX_HEIGHT, SIZING_CSS } from './webViewSizing.js';
 
 const SizedWebView = ({ html, title, onOpenLink }) => {
@@ -11,7 +12,7 @@ const SizedWebView = ({ html, title, onOpenLink }) => {
   const contentHeight = measurement?.html === html ? measurement.height : null;
 
   function openLink(url) {
-    if (isOpenableUrl(url)) onOpenLink(url);
+    if (isSafeUrl(url)) onOpenLink(url);
   }
 
   function handleNavigation({ url }) {

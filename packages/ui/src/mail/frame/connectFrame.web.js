@@ -1,5 +1,6 @@
 import { FONT_FAMILIES } from '@daysheaf/config';
-import { FRAME_FONT_FAMILY, isOpenableUrl } from './createFrameDocument.js';
+import { isSafeUrl } from '../../isSafeUrl.js';
+import { FRAME_FONT_FAMILY } from './createFrameDocument.js';
 
 // Content that would be smaller than this scrolls sideways instead.
 const MIN_SCALE = 0.45;
@@ -85,7 +86,7 @@ export function connectFrame(frame, onOpenLink) {
     const link = event.target.closest('a[href]');
     if (!link) return;
     event.preventDefault();
-    if (isOpenableUrl(link.href)) onOpenLink(link.href);
+    if (isSafeUrl(link.href)) onOpenLink(link.href);
   });
   for (const type of ['keydown', 'keyup']) {
     addListener(type, ({ key }) => {

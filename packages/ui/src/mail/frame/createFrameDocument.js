@@ -11,9 +11,6 @@ const PLACEHOLDER_PATTERN = /(["(])data:image\/svg\+xml;base64,[\w+/=]*#(?=https
 const COLOUR_TOKENS = ['text', 'textMuted', 'accent', 'success', 'warning', 'error', 'transparent'];
 const FONT_STACK = `${FRAME_FONT_FAMILY}, system-ui, sans-serif`;
 
-/** Whether a link in a message may be opened. */
-export const isOpenableUrl = (url) => /^(?:https?|mailto|tel):/i.test(url);
-
 function createStyleSheet(themeColours, hasOwnColours) {
   const isDarkTheme = themeColours === PALETTES.dark;
   const colours = hasOwnColours ? PALETTES.light : themeColours;
