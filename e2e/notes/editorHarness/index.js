@@ -13,7 +13,10 @@ import {
 } from '../../../packages/ui/src/notes/extensionOptions.js';
 import { connectEditor } from '../../../packages/ui/src/notes/page/connectEditor.js';
 
+let phoneRoot;
+
 window.mountEditor = (platform, initialDocument, imageUrl) => {
+  phoneRoot?.unmount();
   const calls = { changes: [], loadedIds: [], storedSources: [], unsupportedCount: 0 };
   const session = createEditorSession(initialDocument, () => ({
     onChange: (getDocument) => calls.changes.push(getDocument()),
@@ -39,5 +42,6 @@ window.mountEditor = (platform, initialDocument, imageUrl) => {
   // tentap reads it to load the page twice on iOS.
   Platform.OS = platform;
   const css = createEditorCss(PALETTES.light, 1);
-  createRoot(element).render(createElement(PhoneSurface, { session, css }));
+  phoneRoot = createRoot(element);
+  phoneRoot.render(createElement(PhoneSurface, { session, css }));
 };
