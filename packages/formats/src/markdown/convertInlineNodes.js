@@ -50,7 +50,9 @@ function nestMarks(nodes, [type, ...innerTypes]) {
  * @returns {object[]}
  */
 export function convertInlineNodes(nodes = []) {
-  // Markdown shows a break at the end of a block as a backslash.
-  const end = nodes.map(({ type }) => type !== 'hardBreak').lastIndexOf(true) + 1;
-  return nestMarks(nodes.slice(0, end), MARK_TYPES);
+  // At the end of a block, Markdown shows a break as a backslash and a space as an entity.
+  const lastIndex = nodes.map(({ text }) => Boolean(text?.trim())).lastIndexOf(true);
+  if (lastIndex < 0) return [];
+  const lastNode = { ...nodes[lastIndex], text: nodes[lastIndex].text.trimEnd() };
+  return nestMarks([...nodes.slice(0, lastIndex), lastNode], MARK_TYPES);
 }

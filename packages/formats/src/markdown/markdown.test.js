@@ -20,6 +20,10 @@ const parseBlocks = (markdown) =>
   fromMarkdown(markdown, { extensions: [gfm()], mdastExtensions: [gfmFromMarkdown()] }).children;
 
 describe('formatMarkdown', () => {
+  test('omits the spaces at the end of a block', () => {
+    expect(formatInline(createText('a ', 'bold'), createText(' '), BREAK)).toBe('**a**');
+  });
+
   test('writes every kind of block', () => {
     const document = createNode('doc', [
       createNode('heading', [createText('Plan')], { level: 2 }),
