@@ -63,6 +63,8 @@ export const readClock = (page) => page.evaluate(() => Date.now());
 
 /** Moves an installed clock to `time` (epoch milliseconds or ISO), and fires the due timers. */
 export async function advanceClockTo(page, time) {
+  // The jump would fire expo-font's timeout for a font that is still loading.
+  await page.evaluate(() => document.fonts.ready.then(() => {}));
   const targetMs = new Date(time).getTime();
   // `fastForward` takes a 32-bit duration.
   const earliestMs = targetMs - DAY_MS;
