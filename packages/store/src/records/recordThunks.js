@@ -2,12 +2,11 @@ import { LIMITS } from '@daysheaf/config';
 import { COLLECTIONS, isPurgedRecord, pickFields, ServiceError } from '@daysheaf/core';
 import { getReplica } from '../runtime.js';
 import { saveEnded } from '../sync/syncSlice.js';
+import { yieldToEventLoop } from '../yieldToEventLoop.js';
 import { prepareEdit } from './prepareEdit.js';
 import { selectIsFullyLoaded, selectRecord } from './recordSelectors.js';
 
 const REQUESTS_PER_TASK = 2_000;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 const needsDetachedField = ({ collection, hasNewId }) =>
   !hasNewId && COLLECTIONS[collection]?.detachedField;

@@ -2,6 +2,7 @@ import { foldText, listWords, noteCollection } from '@daysheaf/core';
 import { getDocumentText } from '@daysheaf/core/notes';
 import { selectLiveRecord } from '../../records/recordSelectors.js';
 import { diffShards, EMPTY_SHARDS } from '../../records/recordShards.js';
+import { yieldToEventLoop } from '../../yieldToEventLoop.js';
 import { readNoteRecords } from '../noteThunks.js';
 import { foldLines } from './excerpts.js';
 import { Vocabulary } from './Vocabulary.js';
@@ -10,8 +11,6 @@ import { Vocabulary } from './Vocabulary.js';
 const NOTES_PER_READ = 50;
 const BODY_CHARACTERS_PER_TASK = 200_000;
 const PROGRESS_INTERVAL_MS = 300;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /**
  * The texts of the unlocked notes of a store, in memory only. It reads bodies after `load` and while
