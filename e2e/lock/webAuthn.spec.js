@@ -1,3 +1,4 @@
+import { addAuthenticator } from '../../dev/stack/addAuthenticator.js';
 import { getStackPorts } from '../../dev/stack/environment.js';
 import {
   chooseMenuItem,
@@ -27,27 +28,6 @@ test.beforeEach(async ({ page, seedAccount, signIn }) => {
   await signIn(page);
   await setFakeStates(page, { biometrics: 'browser' });
 });
-
-async function addAuthenticator(page, { hasPrf }) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('WebAuthn.enable');
-  const { authenticatorId } = await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasUserVerification: true,
-      isUserVerified: true,
-      hasPrf,
-    },
-  });
-  const send = (method, parameters) =>
-    session.send(`WebAuthn.${method}`, { authenticatorId, ...parameters });
-  return {
-    setUserVerified: (isUserVerified) => send('setUserVerified', { isUserVerified }),
-    listCredentials: async () => (await send('getCredentials')).credentials,
-    clearCredentials: () => send('clearCredentials'),
-  };
-}
 
 async function registerAtLaunch(page) {
   await page.reload();

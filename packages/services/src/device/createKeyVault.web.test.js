@@ -1,3 +1,4 @@
+import { addAuthenticator } from '../../../../dev/stack/addAuthenticator.js';
 import { registerBrowser } from '../testSupport/browserPages.js';
 
 const openProfile = registerBrowser([
@@ -10,25 +11,14 @@ const SECRET = Array.from({ length: 32 }, (_, index) => index);
 
 async function openVault({ hasPrf }) {
   const page = await (await openProfile())();
-  const session = await page.context().newCDPSession(page);
-  await session.send('WebAuthn.enable');
-  const { authenticatorId } = await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasUserVerification: true,
-      isUserVerified: true,
-      hasPrf,
-    },
-  });
+  const { setUserVerified } = await addAuthenticator(page, { hasPrf });
   await page.evaluate(() => {
     const { createKeyVault, createSecureStorage, createStorage } = window.adapters;
     const random = { getBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)) };
     window.vault = createKeyVault({ secureStorage: createSecureStorage(createStorage()), random });
   });
   return {
-    setUserVerified: (isUserVerified) =>
-      session.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified }),
+    setUserVerified,
     getState: () => page.evaluate(() => window.vault.getState()),
     storeKey: () =>
       page.evaluate(
