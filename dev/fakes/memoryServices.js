@@ -26,8 +26,15 @@ function createEventSource() {
 
 function createAppLifecycle() {
   const exitGuards = new Set();
+  const { emit, subscribe } = createEventSource();
+  let currentState = 'active';
   return {
-    ...createEventSource(),
+    subscribe,
+    getState: () => currentState,
+    emit(state) {
+      currentState = state;
+      emit(state);
+    },
     isExitPrevented: () => exitGuards.size > 0,
     preventExit() {
       const releaseGuard = () => void exitGuards.delete(releaseGuard);

@@ -19,6 +19,7 @@ export { discardCommand, retryCommand } from './src/commands/commandThunks.js';
 export { createStore } from './src/createStore.js';
 export { selectActiveNoteKeys } from './src/lock/noteKeySelectors.js';
 export { selectMailSummary } from './src/mail/mailState.js';
+export { defineStoredValue } from './src/preferences/defineStoredValue.js';
 export {
   selectDevicePreference,
   selectUserPreference,

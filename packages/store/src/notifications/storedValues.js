@@ -1,15 +1,4 @@
-import isEqual from 'fast-deep-equal';
-import { setUserPreference } from '../preferences/preferenceThunks.js';
-import { selectUserPreference } from '../preferences/preferencesSlice.js';
-
-function defineStoredValue(key, emptyValue) {
-  const select = (state) => selectUserPreference(state, key) ?? emptyValue;
-  const update = (reduce) => async (dispatch, getState) => {
-    const value = reduce(select(getState()));
-    if (!isEqual(value, select(getState()))) await dispatch(setUserPreference(key, value));
-  };
-  return { select, update };
-}
+import { defineStoredValue } from '../preferences/defineStoredValue.js';
 
 /** An `AlarmAnswer` by alarm id. */
 export const alarmAnswers = defineStoredValue('alarmAnswers', {});

@@ -1,4 +1,5 @@
 import { LAYOUT, RADII, SPACING } from '@daysheaf/config';
+import { formatCountdown } from '@daysheaf/core/clockDigits';
 import {
   createStylesHook,
   FormField,
@@ -12,7 +13,6 @@ import {
 } from '@daysheaf/ui';
 import { View } from 'react-native';
 import ReorderHandle from '../../../shared/ReorderHandle.js';
-import { formatCountdown } from '../formatCountdown.js';
 import { formatSeconds } from '../routineTexts.js';
 import { convertToStep, findStepErrors } from './stepValues.js';
 

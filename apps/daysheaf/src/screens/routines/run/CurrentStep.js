@@ -45,7 +45,7 @@ const CurrentStep = ({ run, onAction, onStop }) => {
   const { top, bottom } = useSafeAreaInsets();
   const surroundingHeight = SURROUNDING_HEIGHTS[useIsWideLayout() ? 'wide' : 'narrow'];
   const minHeight = useWindowDimensions().height - top - 2 * bottom - surroundingHeight;
-  const { id, routineId, steps, stepIndex, stepStartedAt } = run;
+  const { id, routineId, steps, stepIndex } = run;
   const { title } = steps[stepIndex];
   const isPaused = run.pausedAt !== null;
   useEffect(() => screenWakeLock.acquire(), [screenWakeLock]);
@@ -65,7 +65,7 @@ const CurrentStep = ({ run, onAction, onStop }) => {
         >
           {title}
         </Text>
-        <StepTimer key={stepStartedAt} run={run} />
+        <StepTimer run={run} />
         <Stack direction="wrap" style={styles.actions}>
           <RunButton
             variant="outlined"
