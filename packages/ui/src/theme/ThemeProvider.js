@@ -1,11 +1,7 @@
 import { FONT_FAMILIES, PALETTES } from '@daysheaf/config';
 import { createContext, useContext } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider as PaperThemeProvider,
-} from 'react-native-paper';
+import { DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 const ColoursContext = createContext(PALETTES.light);
 
@@ -17,11 +13,15 @@ export function getFontFamily(weight) {
   return FONT_FAMILIES[weight] + (Platform.OS === 'web' ? ', system-ui, sans-serif' : '');
 }
 
-function createPaperTheme(baseTheme, colours) {
+// Sets every colour that Button and TextField read. Paper's Babel plugin does not map
+// `MD3DarkTheme`, so importing that would bundle all of Paper.
+function createPaperTheme(scheme) {
+  const colours = PALETTES[scheme];
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colours.accent,
       onPrimary: colours.textOnAccent,
       background: colours.surface,
@@ -35,10 +35,7 @@ function createPaperTheme(baseTheme, colours) {
   };
 }
 
-const PAPER_THEMES = {
-  light: createPaperTheme(MD3LightTheme, PALETTES.light),
-  dark: createPaperTheme(MD3DarkTheme, PALETTES.dark),
-};
+const PAPER_THEMES = { light: createPaperTheme('light'), dark: createPaperTheme('dark') };
 
 /** Supplies the colour tokens of `scheme` (`light` or `dark`) to the components and to Paper. */
 export const ThemeProvider = ({ scheme, children }) => (
