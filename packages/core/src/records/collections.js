@@ -6,6 +6,7 @@ import {
   providerCalendarCollection,
 } from '../calendar/providerCollections.js';
 import { entitlementCollection } from '../entitlement/entitlementCollection.js';
+import { goalCollection, goalEntryCollection } from '../goals/goalCollections.js';
 import { mailSettingsCollection, mailSnoozeCollection } from '../mail/mailCollections.js';
 import { noteCollection, noteFolderCollection } from '../notes/noteCollections.js';
 import { noteKeyCollection } from '../notes/noteKeyCollection.js';
@@ -13,6 +14,7 @@ import { phoneCollection } from '../notifications/phoneCollection.js';
 import { profileCollection } from '../profile/profileCollection.js';
 import { reminderCollection } from '../reminders/reminderCollection.js';
 import { routineCollection, routineRunCollection } from '../routines/routineCollections.js';
+import { shoppingItemCollection, shoppingListCollection } from '../shopping/shoppingCollections.js';
 import { taskCollection, taskListCollection } from '../tasks/taskCollections.js';
 
 /** Every synced collection by name, in pull order. */
@@ -35,6 +37,10 @@ export const COLLECTIONS = Object.freeze(
       taskCollection,
       routineCollection,
       routineRunCollection,
+      goalCollection,
+      goalEntryCollection,
+      shoppingListCollection,
+      shoppingItemCollection,
       eventCollection,
       noteFolderCollection,
       noteCollection,
