@@ -1,3 +1,5 @@
+import { COLLECTIONS } from '@daysheaf/core';
+
 /** Large fields outside the synced collections, which no query uses. */
 const UNINDEXED_FIELDS = [
   { collectionGroup: 'accountCredentials', fieldPath: 'ciphertext' },
@@ -21,6 +23,15 @@ const IMAGE_FIELDS = [
     indexes: [{ arrayConfig: 'CONTAINS', queryScope: 'COLLECTION' }],
   },
 ];
+
+/** The fields by which the purge finds the records of a purged parent. */
+const PARENT_FIELDS = Object.values(COLLECTIONS)
+  .filter(({ purgedWith }) => purgedWith)
+  .map(({ name, purgedWith }) => ({
+    collectionGroup: name,
+    fieldPath: purgedWith.fieldName,
+    indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION' }],
+  }));
 
 /**
  * Generates the content of firestore.indexes.json. Synced records are pulled by `revision`, so
@@ -51,6 +62,7 @@ export function generateIndexes(
       ]),
       ...UNINDEXED_FIELDS.map((field) => ({ ...field, indexes: [] })),
       ...IMAGE_FIELDS,
+      ...PARENT_FIELDS,
       ...expiringCollectionNames.map((collectionGroup) => ({
         collectionGroup,
         fieldPath: 'deleteAt',

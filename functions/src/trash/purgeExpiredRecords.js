@@ -5,6 +5,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { getPurgeStateReference } from '../database/references.js';
 import { sweepImages } from '../notes/sweepImages.js';
 import { PURGED_COLLECTION_NAMES } from './purgedCollections.js';
+import { purgeOrphans } from './purgeOrphans.js';
 import { purgeRecords } from './purgeRecords.js';
 
 // Streaming keeps a page of large records out of memory.
@@ -59,7 +60,7 @@ async function purgeCollection(dependencies, { uid, collection, cursor: startCur
 /**
  * Purges a user's deleted records whose last write reached Firestore `TRASH_RETENTION_MS` ago. A
  * cursor is stored after each page, so an interrupted run resumes and a tombstone is read once.
- * Unused note images are swept afterwards.
+ * Orphans and unused note images are swept afterwards.
  * @param {{firestore: object, clock: object}} dependencies
  * @param {string} uid
  */
@@ -72,6 +73,7 @@ export async function purgeExpiredRecords(dependencies, uid) {
     const scan = { uid, collection, cursor: cursors[collection], nowMs };
     nextPurgeAt = Math.min(nextPurgeAt, await purgeCollection(dependencies, scan));
   }
+  await purgeOrphans(dependencies, uid);
   const imageSweep = await sweepImages(dependencies, uid, lastSweep);
   if (imageSweep.unusedIds.length > 0) nextPurgeAt = Math.min(nextPurgeAt, imageSweep.nextSweepAt);
   await stateReference.set({ nextPurgeAt, imageSweep }, { merge: true });

@@ -5,9 +5,10 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 import * as v from 'valibot';
 import { getFunctionOptions } from '../callables/functionOptions.js';
 import { logError } from '../callables/logError.js';
-import { enqueuePurges } from './enqueuePurges.js';
+import { enqueuePurge, enqueuePurges } from './enqueuePurges.js';
 import { PURGED_COLLECTION_NAMES } from './purgedCollections.js';
 import { purgeExpiredRecords } from './purgeExpiredRecords.js';
+import { hasDependentRecords } from './purgeOrphans.js';
 import { purgeRecords } from './purgeRecords.js';
 
 const SCHEDULE_OPTIONS = {
@@ -35,6 +36,10 @@ export const emptyTrash = {
   }),
   async handle(dependencies, { uid, data }) {
     await purgeRecords(dependencies, uid, data.versions);
+    // Thousands of dependent records would exceed the timeout of the call.
+    if (data.versions.some(({ collection }) => hasDependentRecords(collection))) {
+      await enqueuePurge(dependencies, uid);
+    }
     return {};
   },
 };

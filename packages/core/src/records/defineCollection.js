@@ -19,7 +19,7 @@ export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
  * @typedef {object} TrashOptions
  * @property {string} noun What users call a record. Its plural adds an "s".
  * @property {string} icon An Ionicons name.
- * @property {string} titleField
+ * @property {string} [titleField]
  * @property {(record: object, formatter: object) => string} [formatUntitled] Names a record whose
  *   `titleField` is empty.
  * @property {Record<string, string>} [parentFields] For each field that holds a parent's id, the
@@ -47,6 +47,8 @@ export const tombstoneSchema = v.looseObject(METADATA_FIELDS);
  * @property {import('./mergeEdits.js').ConflictResolver} [resolveConflict] Overrides the merge by
  *   time.
  * @property {TrashOptions} [trash] Lists the collection's deleted records in Trash.
+ * @property {{collection: string, fieldName: string}} [purgedWith] The server purges a record, also
+ *   a live one, once it has purged the parent in `collection` whose id is in `fieldName`.
  * @property {(record: object) => object} [deriveFields] Recomputes dependent fields after a merge.
  * @property {(record: object) => string} [getPartition] Names the group of records, without a
  *   slash, with which a record is stored on the device.
