@@ -121,10 +121,11 @@ service cloud.firestore {
 
       match /profiles/{id} {
         function hasValidContent(data) {
-          return hasOnlyFields(data, ['focus', 'wakeTime', 'pinnedTools', 'lockEnabled', 'holidayCountry'])
+          return hasOnlyFields(data, ['focus', 'wakeTime', 'pinnedTools', 'toolOrder', 'lockEnabled', 'holidayCountry'])
             && (!('focus' in data) || (data.focus in ['work', 'personal', 'both']))
             && (!('wakeTime' in data) || (data.wakeTime is string && data.wakeTime.matches('^([01][0-9]|2[0-3]):[0-5][0-9]$')))
             && (!('pinnedTools' in data) || (data.pinnedTools is list && data.pinnedTools.size() <= 30))
+            && (!('toolOrder' in data) || (data.toolOrder is list && data.toolOrder.size() <= 100))
             && (!('lockEnabled' in data) || (data.lockEnabled is bool))
             && (!('holidayCountry' in data) || ((data.holidayCountry == null || (data.holidayCountry is string && data.holidayCountry.matches('^[A-Z]{2}$')))));
         }

@@ -9,6 +9,7 @@ import NotificationHost from '../screens/notifications/NotificationHost.js';
 import PaywallScreen from '../screens/paywall/PaywallScreen.js';
 import PlanCheckScreen from '../screens/paywall/PlanCheckScreen.js';
 import SyncStatusButton from '../screens/sync/SyncStatusButton.js';
+import ToolEditorHost from '../screens/toolEditor/ToolEditorHost.js';
 import ReauthenticationNotice from '../shared/ReauthenticationNotice.js';
 import AppMenu from './AppMenu.js';
 import { DESTINATIONS } from './destinations.js';
@@ -37,7 +38,7 @@ const AppShell = ({ state, navigation, children }) => {
       </BrandBar>
       <ReauthenticationNotice isBanner />
       <NotificationHost navigation={navigation} />
-      {children}
+      <ToolEditorHost>{children}</ToolEditorHost>
       {access === 'granted' && (
         <NavigationContext value={navigation}>
           {DESTINATIONS.map(({ id, Background }) => Background && <Background key={id} />)}

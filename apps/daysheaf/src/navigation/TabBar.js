@@ -1,48 +1,56 @@
-import { selectProfile } from '@daysheaf/store';
-import { ChoiceSheet, NavigationBar, useIsWideLayout } from '@daysheaf/ui';
+import { NavigationBar, NavigationSheet, Sidebar, useIsWideLayout } from '@daysheaf/ui';
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { sortPinnedFirst } from '../shared/profileOptions.js';
-import { TOOLS } from '../toolRegistry.js';
+import { useSortedTools } from '../shared/useSortedTools.js';
 import { DESTINATIONS } from './destinations.js';
 
 const TOOL_TAB_COUNT = 3;
 const MORE_ITEM = { id: 'more', title: 'More', icon: 'grid' };
+const [TODAY_ITEM] = DESTINATIONS;
+const MENU_ITEMS = DESTINATIONS.filter(({ isInMenu }) => isInMenu);
 
 const selectUnreadCounts = (state) =>
-  DESTINATIONS.map(({ selectUnreadCount }) => selectUnreadCount?.(state));
+  Object.fromEntries(
+    DESTINATIONS.map(({ id, selectUnreadCount }) => [id, selectUnreadCount?.(state) ?? 0]),
+  );
 
-/** A sidebar of every destination, or tabs for Today, three tools (pinned first) and the rest. */
+/** A sidebar of every destination, or tabs for Today, the user's first three tools and the rest. */
 const TabBar = ({ state, navigation }) => {
   const isWide = useIsWideLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const pinnedTools = useSelector((storeState) => selectProfile(storeState).pinnedTools);
-  const items = useSelector(selectUnreadCounts, shallowEqual).map((unreadCount, index) => ({
-    ...DESTINATIONS[index],
-    unreadCount,
-  }));
+  const unreadCounts = useSelector(selectUnreadCounts, shallowEqual);
+  const tools = useSortedTools().map((tool) => ({ ...tool, unreadCount: unreadCounts[tool.id] }));
   const selectedId = state.routes[state.index].name;
-  const otherTools = isWide ? [] : sortPinnedFirst(TOOLS, pinnedTools).slice(TOOL_TAB_COUNT);
-  const isOtherTool = (id) => otherTools.some((tool) => tool.id === id);
-  const tabs = [...items.filter(({ id, isInMenu }) => !isInMenu && !isOtherTool(id)), MORE_ITEM];
+  const selectItem = (id) => {
+    setIsSheetOpen(id === MORE_ITEM.id);
+    if (id !== MORE_ITEM.id) navigation.navigate(id);
+  };
 
+  if (isWide) {
+    return (
+      <Sidebar
+        items={[TODAY_ITEM, ...tools]}
+        footerItems={MENU_ITEMS}
+        selectedId={selectedId}
+        onSelect={selectItem}
+      />
+    );
+  }
+  const otherTools = tools.slice(TOOL_TAB_COUNT);
+  const unreadCount = otherTools.reduce((total, tool) => total + tool.unreadCount, 0);
   return (
     <>
       <NavigationBar
-        items={isWide ? items : tabs}
-        selectedId={isOtherTool(selectedId) ? MORE_ITEM.id : selectedId}
-        onSelect={(id) => (id === MORE_ITEM.id ? setIsSheetOpen(true) : navigation.navigate(id))}
+        items={[TODAY_ITEM, ...tools.slice(0, TOOL_TAB_COUNT), { ...MORE_ITEM, unreadCount }]}
+        selectedId={otherTools.some(({ id }) => id === selectedId) ? MORE_ITEM.id : selectedId}
+        onSelect={selectItem}
       />
-      {isSheetOpen && !isWide && (
-        <ChoiceSheet
+      {isSheetOpen && (
+        <NavigationSheet
           title="More tools"
-          choices={otherTools.map(({ id, title, description, icon }) => ({
-            label: title,
-            'aria-label': title,
-            description,
-            icon: `${icon}-outline`,
-            onPress: () => navigation.navigate(id),
-          }))}
+          items={otherTools}
+          selectedId={selectedId}
+          onSelect={selectItem}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -3,9 +3,9 @@ import { createLazyComponent } from '../shared/createLazyComponent.js';
 import { TOOLS } from '../toolRegistry.js';
 
 /**
- * The top-level screens, in the order of the tab bar and the sidebar. Those with `isInMenu` open
- * without a plan, and narrow windows reach them only through the menu. With `pausesWhenHidden`, a
- * screen behind another keeps its state but does not follow the store.
+ * The top-level screens. Those with `isInMenu` open without a plan, and narrow windows reach them
+ * only through the menu. With `pausesWhenHidden`, a screen behind another keeps its state but does
+ * not follow the store.
  */
 export const DESTINATIONS = [
   { id: 'today', title: 'Today', icon: 'sunny', Screen: TodayScreen, pausesWhenHidden: true },

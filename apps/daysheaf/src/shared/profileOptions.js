@@ -19,24 +19,3 @@ export const FOCUS_OPTIONS = [
     description: 'Anything overdue first, then your schedule.',
   },
 ];
-
-/**
- * @param {string[]} pinnedTools
- * @param {string} toolId
- * @returns {string[]} `pinnedTools` without `toolId` if it was present, else with it appended.
- */
-export function togglePinnedTool(pinnedTools, toolId) {
-  return pinnedTools.includes(toolId)
-    ? pinnedTools.filter((pinnedId) => pinnedId !== toolId)
-    : [...pinnedTools, toolId];
-}
-
-/**
- * @param {{id: string}[]} tools
- * @param {string[]} pinnedTools
- * @returns {object[]} The pinned tools, then the others, each in their given order.
- */
-export function sortPinnedFirst(tools, pinnedTools) {
-  const isPinned = ({ id }) => pinnedTools.includes(id);
-  return [...tools].sort((left, right) => isPinned(right) - isPinned(left));
-}

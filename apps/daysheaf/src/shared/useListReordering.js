@@ -11,7 +11,7 @@ function createReorderer(latestRef, setDrag) {
     const items = [...latestRef.current.items];
     const toIndex = Math.max(0, Math.min(findIndex(id) + offset, items.length - 1));
     items.splice(toIndex, 0, ...items.splice(findIndex(id), 1));
-    onChange(items);
+    onChange(items, id);
     AccessibilityInfo.announceForAccessibility(`${itemLabel} ${toIndex + 1} of ${items.length}`);
   }
 
@@ -41,7 +41,7 @@ function createReorderer(latestRef, setDrag) {
  * @param {{id: string}[]} options.items
  * @param {string} options.itemLabel Starts the announcement of a new position, as in "Step 2 of 5".
  * @param {number} options.gap The distance between rows.
- * @param {(items: object[]) => void} options.onChange
+ * @param {(items: object[], movedId: string) => void} options.onChange
  * @returns {{reorderer: object, getRowProps: (id: string) => object}} The prop of `ReorderHandle`,
  *   and the props of the view around each row.
  */

@@ -11,8 +11,20 @@ const STATE_ICONS = {
   checkbox: { selected: 'checkbox', unselected: 'square-outline' },
 };
 
-/** A large radio button or checkbox with a title, a description and an optional badge. */
-const ChoiceCard = ({ role = 'radio', icon, title, description, badge, isSelected, onPress }) => {
+/**
+ * A large radio button or checkbox with a title, a description and an optional badge. With
+ * `isCompact`, two fit in a phone's width.
+ */
+const ChoiceCard = ({
+  role = 'radio',
+  icon,
+  title,
+  description,
+  badge,
+  isCompact,
+  isSelected,
+  onPress,
+}) => {
   const styles = useStyles();
   const tone = isSelected ? 'accent' : 'textMuted';
   return (
@@ -21,13 +33,13 @@ const ChoiceCard = ({ role = 'radio', icon, title, description, badge, isSelecte
       aria-label={[title, badge, description].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, isCompact && styles.compactCard]}
       activeStyle={isSelected && styles.selected}
     >
-      {icon && <Icon name={icon} size={24} tone={tone} />}
+      {icon && <Icon name={icon} size={isCompact ? 20 : 24} tone={tone} />}
       <View style={styles.texts}>
         <Stack direction="wrap">
-          <Text variant="label">{title}</Text>
+          <Text variant={isCompact ? 'smallLabel' : 'label'}>{title}</Text>
           {badge && (
             <View style={styles.badge}>
               <Text variant="captionLabel" tone="textOnAccent">
@@ -58,6 +70,7 @@ const useStyles = createStylesHook((colours) => ({
     borderRadius: RADII.card,
     backgroundColor: colours.card,
   },
+  compactCard: { gap: SPACING.sm, padding: SPACING.sm },
   selected: { borderColor: colours.accent, backgroundColor: colours.accentFaintFill },
   texts: { flex: 1, gap: 2 },
   badge: {

@@ -7,7 +7,7 @@ import { createStylesHook } from '../theme/ThemeProvider.js';
 
 /**
  * The heading of a list section, with an optional count. It ends with `children`, or with a button
- * whose `label` and `onPress` are in `action`.
+ * whose `label`, `onPress` and optional `accessibleName` are in `action`.
  */
 const SectionHeading = ({ title, count, tone = 'text', action, children }) => {
   const styles = useStyles();
@@ -35,7 +35,11 @@ const SectionHeading = ({ title, count, tone = 'text', action, children }) => {
       </View>
       {children}
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          aria-label={action.accessibleName}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
           <Text variant="smallLabel" tone="accent">
             {action.label}
           </Text>

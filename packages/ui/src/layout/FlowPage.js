@@ -9,11 +9,14 @@ import ScrollPage from './ScrollPage.js';
 import Stack from './Stack.js';
 import { useIsWideLayout } from './useIsWideLayout.js';
 
-/** A full-window step in front of the tools, such as sign-in. Wide windows add a brand panel. */
-const FlowPage = ({ title, description, headerAction, progress, children }) => {
+/**
+ * A full-window step in front of the tools, such as sign-in. Wide windows add a brand panel.
+ * `footer` stays in view while `children` scroll.
+ */
+const FlowPage = ({ title, description, headerAction, progress, footer, children }) => {
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const paddingTop = useSafeAreaInsets().top;
+  const { top: paddingTop, bottom: bottomInset } = useSafeAreaInsets();
   return (
     <View role="main" style={[styles.page, { paddingTop }]}>
       {isWide && (
@@ -32,7 +35,10 @@ const FlowPage = ({ title, description, headerAction, progress, children }) => {
           <Wordmark />
           {headerAction}
         </View>
-        <ScrollPage maxWidth={LAYOUT.formMaxWidth} contentStyle={isWide && styles.centredContent}>
+        <ScrollPage
+          maxWidth={LAYOUT.formMaxWidth}
+          contentStyle={[isWide && styles.centredContent, footer && styles.contentAboveFooter]}
+        >
           {progress}
           <Stack>
             <Text variant="headline" headingLevel={1}>
@@ -42,6 +48,11 @@ const FlowPage = ({ title, description, headerAction, progress, children }) => {
           </Stack>
           {children}
         </ScrollPage>
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>
+            <View style={styles.footerContent}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -69,6 +80,14 @@ const useStyles = createStylesHook((colours) => ({
     paddingRight: SPACING.sm,
   },
   centredContent: { flexGrow: 1, justifyContent: 'center', paddingBottom: 80 },
+  contentAboveFooter: { paddingBottom: SPACING.md },
+  footer: {
+    alignItems: 'center',
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
+  footerContent: { width: '100%', maxWidth: LAYOUT.formMaxWidth, paddingHorizontal: SPACING.md },
 }));
 
 export default FlowPage;

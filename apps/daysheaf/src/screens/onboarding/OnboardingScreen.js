@@ -1,11 +1,21 @@
-import { profileCollection } from '@daysheaf/core';
+import { profileCollection, togglePinnedTool } from '@daysheaf/core';
 import { selectDevicePreference, setDevicePreference } from '@daysheaf/store';
-import { Button, ChoiceCard, FlowPage, ProgressMeter, Stack, useFormatter } from '@daysheaf/ui';
+import {
+  Button,
+  ChoiceCard,
+  FlowPage,
+  ProgressMeter,
+  Stack,
+  TileGrid,
+  useFormatter,
+} from '@daysheaf/ui';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTools } from '../../context/ToolsContext.js';
-import { togglePinnedTool } from '../../shared/profileOptions.js';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
 import { QUESTIONS } from './questions.js';
+
+const MIN_CHOICE_WIDTH = 150;
 
 const selectAnswers = (state) =>
   selectDevicePreference(state, 'onboardingAnswers') ?? profileCollection.defaults;
@@ -40,6 +50,19 @@ const OnboardingScreen = ({ route, navigation }) => {
       ? navigation.goBack()
       : navigation.setParams({ question: QUESTIONS[questionIndex - 1].id });
 
+  const choices = options.map(({ value, label, icon, description: optionDescription }) => (
+    <ChoiceCard
+      key={label}
+      role={isMultipleChoice ? 'checkbox' : 'radio'}
+      icon={icon}
+      title={label}
+      description={optionDescription}
+      isCompact={isMultipleChoice}
+      isSelected={isMultipleChoice ? answer.includes(value) : answer === value}
+      onPress={() => saveAnswer(isMultipleChoice ? togglePinnedTool(answer, value) : value)}
+    />
+  ));
+
   return (
     <FlowPage
       title={title}
@@ -54,26 +77,30 @@ const OnboardingScreen = ({ route, navigation }) => {
           total={QUESTIONS.length}
         />
       }
+      footer={
+        <Stack direction="row">
+          {questionIndex > 0 && (
+            <Button variant="secondary" label="Back" onPress={showPreviousStep} />
+          )}
+          <View style={styles.mainButton}>
+            <Button label="Continue" onPress={showNextStep} />
+          </View>
+        </Stack>
+      }
     >
-      <Stack role={isMultipleChoice ? 'group' : 'radiogroup'} aria-label={title}>
-        {options.map(({ value, label, icon, description: optionDescription }) => (
-          <ChoiceCard
-            key={label}
-            role={isMultipleChoice ? 'checkbox' : 'radio'}
-            icon={icon}
-            title={label}
-            description={optionDescription}
-            isSelected={isMultipleChoice ? answer.includes(value) : answer === value}
-            onPress={() => saveAnswer(isMultipleChoice ? togglePinnedTool(answer, value) : value)}
-          />
-        ))}
-      </Stack>
-      <Stack>
-        <Button label="Continue" onPress={showNextStep} />
-        {questionIndex > 0 && <Button variant="plain" label="Back" onPress={showPreviousStep} />}
-      </Stack>
+      {isMultipleChoice ? (
+        <TileGrid role="group" aria-label={title} minTileWidth={MIN_CHOICE_WIDTH}>
+          {choices}
+        </TileGrid>
+      ) : (
+        <Stack role="radiogroup" aria-label={title}>
+          {choices}
+        </Stack>
+      )}
     </FlowPage>
   );
 };
+
+const styles = StyleSheet.create({ mainButton: { flex: 1 } });
 
 export default OnboardingScreen;

@@ -25,12 +25,7 @@ export const QUESTIONS = [
     title: 'Which tools do you want to pin?',
     description: 'Pinned tools come first on Today and in your phone’s tabs.',
     listOptions: ({ tools }) =>
-      tools.map(({ id, title, icon, description }) => ({
-        value: id,
-        label: title,
-        icon: `${icon}-outline`,
-        description,
-      })),
+      tools.map(({ id, title, icon }) => ({ value: id, label: title, icon: `${icon}-outline` })),
   },
   {
     id: 'lock',

@@ -1,17 +1,11 @@
-import {
-  ListGroup,
-  ListRow,
-  ScrollPage,
-  Section,
-  SegmentedControl,
-  Text,
-  Toggle,
-} from '@daysheaf/ui';
+import { ListGroup, ListRow, ScrollPage, Section, SegmentedControl, Text } from '@daysheaf/ui';
 import Constants from 'expo-constants';
-import { useToolEntries, useTools } from '../../context/ToolsContext.js';
+import { useToolEditor } from '../../context/ToolEditorContext.js';
+import { useToolEntries } from '../../context/ToolsContext.js';
 import MenuScreenTitleBar from '../../shared/MenuScreenTitleBar.js';
-import { FOCUS_OPTIONS, togglePinnedTool } from '../../shared/profileOptions.js';
+import { FOCUS_OPTIONS } from '../../shared/profileOptions.js';
 import { useProfile } from '../../shared/useProfile.js';
+import { useSortedTools } from '../../shared/useSortedTools.js';
 import { useThemeMode } from '../../shared/useThemeMode.js';
 import AccountGroup from './AccountGroup.js';
 import LockGroup from './LockGroup.js';
@@ -26,7 +20,11 @@ const THEME_OPTIONS = [
 
 const SettingsScreen = () => {
   const { themeMode, setThemeMode } = useThemeMode();
-  const [{ focus, pinnedTools }, updateProfile] = useProfile();
+  const [{ focus }, updateProfile] = useProfile();
+  const openToolEditor = useToolEditor();
+  const pinnedTitles = useSortedTools()
+    .filter(({ isPinned }) => isPinned)
+    .map(({ title }) => title);
 
   return (
     <>
@@ -52,23 +50,16 @@ const SettingsScreen = () => {
             {FOCUS_OPTIONS.find(({ value }) => value === focus).description}
           </Text>
         </Section>
-        <ListGroup title="Pinned tools">
-          {useTools().map(({ id, title, icon }) => (
-            <ListRow
-              key={id}
-              icon={`${icon}-outline`}
-              title={title}
-              accessory={
-                <Toggle
-                  label={`Pin ${title}`}
-                  isOn={pinnedTools.includes(id)}
-                  onChange={() => updateProfile({ pinnedTools: togglePinnedTool(pinnedTools, id) })}
-                />
-              }
-            />
-          ))}
-        </ListGroup>
         <ListGroup title="General">
+          <ListRow
+            icon="grid-outline"
+            title="Pin and reorder tools"
+            description={
+              pinnedTitles.length > 0 ? `Pinned: ${pinnedTitles.join(', ')}` : 'None pinned'
+            }
+            trailingIcon="chevron-forward"
+            onPress={openToolEditor}
+          />
           <WakeTimeRow />
           {useToolEntries('settingsRows').map(({ id, Row }) => (
             <Row key={id} />

@@ -1,13 +1,23 @@
 import { SPACING } from '@daysheaf/config';
-import { selectProfile } from '@daysheaf/store';
-import { Card, Icon, Section, Stack, Text, Touchable } from '@daysheaf/ui';
+import {
+  Card,
+  Icon,
+  Section,
+  Stack,
+  Text,
+  TileGrid,
+  Touchable,
+  useIsWideLayout,
+} from '@daysheaf/ui';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { useTools } from '../../context/ToolsContext.js';
+import { useToolEditor } from '../../context/ToolEditorContext.js';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
-import { sortPinnedFirst } from '../../shared/profileOptions.js';
+import { useSortedTools } from '../../shared/useSortedTools.js';
 
-const ToolTile = ({ tool: { id, title, description, icon, useSummary }, isPinned }) => {
+const MIN_TILE_WIDTHS = { narrow: 140, wide: 176 };
+
+const ToolTile = memo(function ToolTile({ id, title, description, icon, useSummary, isPinned }) {
   const { openTool } = useAppNavigation();
   const summary = useSummary() ?? description;
   return (
@@ -17,41 +27,41 @@ const ToolTile = ({ tool: { id, title, description, icon, useSummary }, isPinned
         onPress={() => openTool(id)}
         style={styles.content}
       >
-        <Stack direction="row" style={styles.icons}>
-          <Icon name={`${icon}-outline`} size={28} tone="accent" />
-          {isPinned && <Icon name="bookmark" size={16} tone="textMuted" />}
-        </Stack>
-        <View>
+        <Stack direction="row">
+          <Icon name={`${icon}-outline`} tone="accent" />
           <Text variant="label">{title}</Text>
-          <Text variant="small" tone="textMuted" numberOfLines={1}>
-            {summary}
-          </Text>
-        </View>
+        </Stack>
+        <Text variant="small" tone="textMuted" numberOfLines={2}>
+          {summary}
+        </Text>
+        {isPinned && (
+          <View style={styles.pinMark}>
+            <Icon name="bookmark" size={16} tone="textMuted" />
+          </View>
+        )}
       </Touchable>
     </Card>
   );
-};
+});
 
-/** A tile for each tool, pinned ones first. */
+/** A tile for each tool, in the user's order. */
 const ToolGrid = () => {
-  const { pinnedTools } = useSelector(selectProfile);
-  const tools = sortPinnedFirst(useTools(), pinnedTools);
+  const action = { label: 'Edit', accessibleName: 'Edit tools', onPress: useToolEditor() };
   return (
-    <Section title="Tools">
-      <Stack direction="wrap" style={styles.grid}>
-        {tools.map((tool) => (
-          <ToolTile key={tool.id} tool={tool} isPinned={pinnedTools.includes(tool.id)} />
+    <Section title="Tools" action={action}>
+      <TileGrid minTileWidth={MIN_TILE_WIDTHS[useIsWideLayout() ? 'wide' : 'narrow']}>
+        {useSortedTools().map((tool) => (
+          <ToolTile key={tool.id} {...tool} />
         ))}
-      </Stack>
+      </TileGrid>
     </Section>
   );
 };
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: 150 },
-  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
-  icons: { justifyContent: 'space-between' },
+  tile: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.ms },
+  pinMark: { position: 'absolute', top: -2, right: SPACING.xs },
 });
 
 export default ToolGrid;
