@@ -142,6 +142,7 @@ export function createMemoryServices({
       openUrl: async () => {},
     },
     clipboard: { copyText: async () => true },
+    textSharing: { shareText: async () => true },
     images: {
       pickImage: async () => null,
       scaleImage: async (dataUrl) => dataUrl.split(',')[1],

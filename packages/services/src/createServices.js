@@ -16,6 +16,7 @@ import { createRandom } from './device/createRandom.js';
 import { createScreenProtection } from './device/createScreenProtection';
 import { createScreenWakeLock } from './device/createScreenWakeLock';
 import { createSoundPlayer } from './device/createSoundPlayer';
+import { createTextSharing } from './device/createTextSharing';
 import { createDeviceCalendar } from './deviceCalendar/createDeviceCalendar';
 import { createImages } from './images/createImages';
 import { createBackgroundTask } from './notifications/createBackgroundTask';
@@ -70,5 +71,6 @@ export function createServices(configuration, { identityProvider } = {}) {
     soundPlayer: createSoundPlayer(logger),
     storage,
     tabCoordinator: createTabCoordinator(),
+    textSharing: createTextSharing(),
   };
 }

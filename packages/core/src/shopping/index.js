@@ -1,0 +1,4 @@
+export * from './groupItems.js';
+export * from './listText.js';
+export * from './planItemWrites.js';
+export * from './suggestions.js';

@@ -1,0 +1,2 @@
+export * from './shoppingSelectors.js';
+export * from './shoppingThunks.js';
