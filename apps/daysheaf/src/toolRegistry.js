@@ -4,6 +4,7 @@ import { mailManifest } from './screens/mail/manifest.js';
 import { notesManifest } from './screens/notes/manifest.js';
 import { remindersManifest } from './screens/reminders/manifest.js';
 import { routinesManifest } from './screens/routines/manifest.js';
+import { stopwatchManifest } from './screens/stopwatch/manifest.js';
 import { tasksManifest } from './screens/tasks/manifest.js';
 
 /** @type {import('./context/ToolsContext.js').ToolManifest[]} Every tool, in default order. */
@@ -15,4 +16,5 @@ export const TOOLS = [
   remindersManifest,
   alarmsManifest,
   routinesManifest,
+  stopwatchManifest,
 ];

@@ -1,0 +1,3 @@
+export * from './laps.js';
+export * from './stopwatchSchema.js';
+export * from './transitions.js';
