@@ -4,6 +4,7 @@ export { createSampleLists } from './createSampleLists.js';
 export { createSampleNotes } from './createSampleNotes.js';
 export { createSampleReminders } from './createSampleReminders.js';
 export { createSampleRoutines } from './createSampleRoutines.js';
+export { createSampleShopping } from './createSampleShopping.js';
 export { createSampleWeek } from './createSampleWeek.js';
 export { ACCOUNT_SIZES, generateAccount } from './generateAccount.js';
 export { generateNotes, NOTE_WORDS } from './generateNotes.js';

@@ -11,6 +11,7 @@ import {
   createSampleNotes,
   createSampleReminders,
   createSampleRoutines,
+  createSampleShopping,
   createSampleWeek,
   SAMPLE_EMAILS,
   SAMPLE_FEED_EMAIL,
@@ -78,6 +79,7 @@ export async function seedTestLogin(ports) {
       ...createSampleNotes(clock),
       ...createSampleRoutines(clock),
       ...createSampleReminders(clock),
+      ...createSampleShopping(),
     ],
     plan: createActivePlan(),
   });

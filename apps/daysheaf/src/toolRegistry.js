@@ -5,6 +5,7 @@ import { notesManifest } from './screens/notes/manifest.js';
 import { remindersManifest } from './screens/reminders/manifest.js';
 import { routinesManifest } from './screens/routines/manifest.js';
 import { stopwatchManifest } from './screens/stopwatch/manifest.js';
+import { shoppingManifest } from './screens/shopping/manifest.js';
 import { tasksManifest } from './screens/tasks/manifest.js';
 
 /** @type {import('./context/ToolsContext.js').ToolManifest[]} Every tool, in default order. */
@@ -16,5 +17,6 @@ export const TOOLS = [
   remindersManifest,
   alarmsManifest,
   routinesManifest,
+  shoppingManifest,
   stopwatchManifest,
 ];

@@ -125,20 +125,13 @@ export function planForgetting(suggestion, items) {
 
 /**
  * @param {ShoppingEntry[]} entries In their current order.
- * @param {ShoppingEntry[]} movedEntries The same entries, one of which may be at another index.
+ * @param {number} fromIndex
+ * @param {number} toIndex
  * @returns {ItemWrite[]}
  */
-export function planMove(entries, movedEntries) {
-  const isDisplaced = (entry, index) => entry !== movedEntries[index];
-  const startIndex = entries.findIndex(isDisplaced);
-  if (startIndex < 0) return [];
-  const endIndex = entries.findLastIndex(isDisplaced);
-  const indexes =
-    movedEntries[endIndex] === entries[startIndex]
-      ? [startIndex, endIndex]
-      : [endIndex, startIndex];
+export function planMove(entries, fromIndex, toIndex) {
   const positions = entries.map(({ order }, id) => ({ id, position: order / ORDER_SCALE }));
-  return planReordering(positions, ...indexes).flatMap(({ id, fields }) =>
+  return planReordering(positions, fromIndex, toIndex).flatMap(({ id, fields }) =>
     planEntryChange(entries[id], { order: Math.round(fields.position * ORDER_SCALE) }),
   );
 }

@@ -74,9 +74,9 @@ export const toggleShoppingEntry = (entry) =>
 export const clearShoppingEntries = (checkedEntries) =>
   writeItems(checkedEntries.flatMap((entry) => planEntryChange(entry, { cleared: true })));
 
-/** @type {(entries: ShoppingEntry[], movedEntries: ShoppingEntry[]) => UndoableThunk} */
-export const reorderShoppingEntries = (entries, movedEntries) =>
-  writeItems(planMove(entries, movedEntries));
+/** @type {(entries: ShoppingEntry[], fromIndex: number, toIndex: number) => UndoableThunk} */
+export const moveShoppingEntry = (entries, fromIndex, toIndex) =>
+  writeItems(planMove(entries, fromIndex, toIndex));
 
 /** @type {(suggestion: {text: string}) => UndoableThunk} */
 export const forgetSuggestion = (suggestion) => (dispatch, getState) =>

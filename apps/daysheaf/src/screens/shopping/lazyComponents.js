@@ -1,0 +1,2 @@
+export { default as ItemEditor } from './ItemEditor.js';
+export { default as ShoppingScreen } from './list/ShoppingScreen.js';
