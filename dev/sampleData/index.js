@@ -1,5 +1,6 @@
 export { createSampleAccounts } from './createSampleAccounts.js';
 export { createSampleAlarms } from './createSampleAlarms.js';
+export { createSampleGoals } from './createSampleGoals.js';
 export { createSampleLists } from './createSampleLists.js';
 export { createSampleNotes } from './createSampleNotes.js';
 export { createSampleReminders } from './createSampleReminders.js';

@@ -7,6 +7,7 @@ import { getOrigin } from '../ports.js';
 import {
   createSampleAccounts,
   createSampleAlarms,
+  createSampleGoals,
   createSampleLists,
   createSampleNotes,
   createSampleReminders,
@@ -78,6 +79,7 @@ export async function seedTestLogin(ports) {
       ...createSampleAlarms(),
       ...createSampleNotes(clock),
       ...createSampleRoutines(clock),
+      ...createSampleGoals(clock),
       ...createSampleReminders(clock),
       ...createSampleShopping(),
     ],

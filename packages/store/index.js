@@ -34,6 +34,7 @@ export { signOut } from './src/session/signOut.js';
 export { selectSyncProblems, selectSyncStatus } from './src/sync/syncSelectors.js';
 export { dismissSyncProblem, saveRejectedEditAsRecord, syncNow } from './src/sync/syncThunks.js';
 export * from './src/calendar/index.js';
+export * from './src/goals/goalSelectors.js';
 export * from './src/tasks/index.js';
 export * from './src/notifications/index.js';
 export * from './src/routines/index.js';

@@ -1,5 +1,6 @@
 import { alarmsManifest } from './screens/alarms/manifest.js';
 import { calendarManifest } from './screens/calendar/manifest.js';
+import { goalsManifest } from './screens/goals/manifest.js';
 import { mailManifest } from './screens/mail/manifest.js';
 import { notesManifest } from './screens/notes/manifest.js';
 import { remindersManifest } from './screens/reminders/manifest.js';
@@ -17,6 +18,7 @@ export const TOOLS = [
   remindersManifest,
   alarmsManifest,
   routinesManifest,
+  goalsManifest,
   shoppingManifest,
   stopwatchManifest,
 ];

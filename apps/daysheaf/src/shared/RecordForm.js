@@ -1,11 +1,9 @@
-import { DetailPane, Dialog, Notice } from '@daysheaf/ui';
-import { useState } from 'react';
+import { DetailPane, Notice } from '@daysheaf/ui';
+import { useDiscardDialog } from './useDiscardDialog.js';
 
 /** The frame of an editor. `form` is the result of `useRecordForm`. */
 const RecordForm = ({ title, form, children }) => {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const resumeEditing = () => setIsConfirmingDiscard(false);
-  const handleClose = () => (form.isDirty ? setIsConfirmingDiscard(true) : form.discardAndClose());
+  const { requestClose, discardDialog } = useDiscardDialog(form);
   // The field that has an error can be scrolled out of view.
   const isInvalid = form.hasSubmitted && Object.keys(form.errors).length > 0;
   const problem = isInvalid ? 'Not saved yet. Check the marked fields.' : form.failure?.message;
@@ -16,21 +14,11 @@ const RecordForm = ({ title, form, children }) => {
       banner={problem && <Notice severity="error" message={problem} isBanner />}
       isSaving={form.isSaving}
       onSave={form.submit}
-      onClose={handleClose}
+      onClose={requestClose}
     >
       {form.isDraftRestored && <Notice message="Your unsaved changes are still here." />}
       {children}
-      {isConfirmingDiscard && (
-        <Dialog
-          title="Discard your changes?"
-          message="What you changed here hasn’t been saved."
-          actions={[
-            { label: 'Keep editing', onPress: resumeEditing },
-            { label: 'Discard', variant: 'destructive', onPress: form.discardAndClose },
-          ]}
-          onClose={resumeEditing}
-        />
-      )}
+      {discardDialog}
     </DetailPane>
   );
 };

@@ -5,6 +5,7 @@ import { useReportingDispatch } from './useReportingDispatch.js';
 
 /**
  * @returns {{
+ *   offerUndo: (undoThunk: Function, message: string) => void,
  *   dispatchWithUndo: (thunk: Function, message: string) => Promise<boolean>,
  *   deleteWithUndo: (references: {collection: string, id: string}[], message: string) => Promise<boolean>,
  * }} Each shows `message` with an Undo button once the change is stored. `thunk` resolves to the
@@ -13,11 +14,11 @@ import { useReportingDispatch } from './useReportingDispatch.js';
 export function useUndoableActions() {
   const dispatch = useReportingDispatch();
   return useMemo(() => {
+    const offerUndo = (undoThunk, message) =>
+      showToast({ message, action: { label: 'Undo', onPress: () => dispatch(undoThunk) } });
+
     const dispatchWithUndo = (thunk, message) =>
-      dispatch(async (storeDispatch) => {
-        const undoThunk = await storeDispatch(thunk);
-        showToast({ message, action: { label: 'Undo', onPress: () => dispatch(undoThunk) } });
-      });
+      dispatch(async (storeDispatch) => offerUndo(await storeDispatch(thunk), message));
 
     const deleteWithUndo = (references, message) =>
       dispatchWithUndo(async (storeDispatch) => {
@@ -25,6 +26,6 @@ export function useUndoableActions() {
         return restoreRecords(references);
       }, message);
 
-    return { dispatchWithUndo, deleteWithUndo };
+    return { offerUndo, dispatchWithUndo, deleteWithUndo };
   }, [dispatch]);
 }

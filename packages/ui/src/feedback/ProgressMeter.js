@@ -4,14 +4,14 @@ import Text from '../general/Text.js';
 import Stack from '../layout/Stack.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 
-/** A labelled bar filled to `value` out of `total`. */
-const ProgressMeter = ({ label, value, total }) => {
+/** A labelled bar filled to `value` out of `total`. `tone` is `accent` or `success`. */
+const ProgressMeter = ({ label, accessibleName = label, value, total, tone = 'accent' }) => {
   const styles = useStyles();
   return (
     <Stack
       accessible
       role="progressbar"
-      aria-label={label}
+      aria-label={accessibleName}
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={value}
@@ -19,7 +19,7 @@ const ProgressMeter = ({ label, value, total }) => {
       gap="ms"
     >
       <View style={styles.track}>
-        <View style={[styles.fill, { width: `${(100 * value) / total}%` }]} />
+        <View style={[styles.fill, styles[tone], { width: `${(100 * value) / total}%` }]} />
       </View>
       <Text variant="small" tone="textMuted">
         {label}
@@ -30,7 +30,9 @@ const ProgressMeter = ({ label, value, total }) => {
 
 const useStyles = createStylesHook((colours) => ({
   track: { flex: 1, borderRadius: RADII.round, backgroundColor: colours.border },
-  fill: { height: 6, borderRadius: RADII.round, backgroundColor: colours.accent },
+  fill: { height: 6, borderRadius: RADII.round },
+  accent: { backgroundColor: colours.accent },
+  success: { backgroundColor: colours.success },
 }));
 
 export default ProgressMeter;

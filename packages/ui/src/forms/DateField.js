@@ -12,11 +12,14 @@ const PRESETS = [
   { label: 'In a week', days: 7 },
 ];
 
-/** An optional `YYYY-MM-DD` date, chosen from presets or from a month grid that expands inline. */
-const DateField = ({ label, value, onChange }) => {
+/**
+ * An optional `YYYY-MM-DD` date, chosen from presets or from a month grid that expands inline.
+ * `presets`, each `{label, value}`, replace the default ones.
+ */
+const DateField = ({ label, value, error, presets, onChange }) => {
   const { today, formatDate } = useFormatter();
   return (
-    <FormField label={label}>
+    <FormField label={label} error={error}>
       <ListGroup>
         <DateRow
           icon="calendar-outline"
@@ -37,10 +40,13 @@ const DateField = ({ label, value, onChange }) => {
       </ListGroup>
       <ChipGroup
         label={`${label} shortcuts`}
-        options={PRESETS.map((preset) => ({
-          label: preset.label,
-          value: shiftDate(today, { days: preset.days }),
-        }))}
+        options={
+          presets ??
+          PRESETS.map((preset) => ({
+            label: preset.label,
+            value: shiftDate(today, { days: preset.days }),
+          }))
+        }
         value={value}
         onChange={onChange}
       />

@@ -1,0 +1,82 @@
+import { selectGoalSummary, writeRecordsWithUndo } from '@daysheaf/store';
+import { Button, DetailPane, ignoreDoublePress, StatusMessage } from '@daysheaf/ui';
+import VirtualList from '@daysheaf/ui/VirtualList';
+import { memo, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useAppNavigation } from '../../../context/useAppNavigation.js';
+import { useUndoableActions } from '../../../shared/useUndoableActions.js';
+import EntryDialog from '../editor/EntryDialog.js';
+import { useAreEntriesLoaded } from '../useAreEntriesLoaded.js';
+import EntryRow from './EntryRow.js';
+import GoalOverview from './GoalOverview.js';
+
+const NEW_ENTRY = {};
+
+const GoalContent = memo(function GoalContent({ goal, onOpenEntry }) {
+  const summary = useSelector((state) => selectGoalSummary(state, goal));
+  const rows = useMemo(
+    () =>
+      [{ key: 'section:overview', type: 'overview' }].concat(
+        summary.entries.map((entry) => ({ key: entry.id, type: 'entry', entry })),
+      ),
+    [summary.entries],
+  );
+  if (!useAreEntriesLoaded()) return <StatusMessage />;
+  const renderRow = ({ entry }) =>
+    entry ? (
+      <EntryRow entry={entry} unit={goal.unit} onOpen={onOpenEntry} />
+    ) : (
+      <GoalOverview summary={summary} />
+    );
+  return <VirtualList rows={rows} renderRow={renderRow} estimatedRowHeight={58} />;
+});
+
+/** A goal's page. Its entries are edited in a dialog, so that the list keeps its scroll position. */
+const GoalScreen = ({ goal, onClose }) => {
+  const { openRecordEditor } = useAppNavigation();
+  const { dispatchWithUndo, deleteWithUndo } = useUndoableActions();
+  const [openEntry, setOpenEntry] = useState(null);
+  const reference = { collection: 'goals', id: goal.id };
+
+  const editGoal = () =>
+    openRecordEditor({ ...reference, params: { action: 'edit' }, isNested: true });
+  const setArchived = (archived) =>
+    dispatchWithUndo(
+      writeRecordsWithUndo([{ ...reference, fields: { archived } }]),
+      `${archived ? 'Archived' : 'Unarchived'} “${goal.title}”`,
+    );
+  const deleteGoal = () => {
+    onClose();
+    deleteWithUndo([reference], `Deleted “${goal.title}”`);
+  };
+
+  const actions = [
+    { icon: 'create-outline', label: 'Edit goal', onPress: editGoal },
+    !goal.archived && {
+      icon: 'archive-outline',
+      label: 'Archive goal',
+      onPress: ignoreDoublePress(() => setArchived(true)),
+    },
+    { icon: 'trash-outline', label: 'Delete goal', onPress: deleteGoal },
+  ].filter(Boolean);
+  const footer = goal.archived ? (
+    <Button variant="secondary" label="Unarchive goal" onPress={() => setArchived(false)} />
+  ) : (
+    <Button icon="add" label="Log progress" onPress={() => setOpenEntry(NEW_ENTRY)} />
+  );
+
+  return (
+    <DetailPane isExpanded isScrollable={false} title="Goal" {...{ actions, footer, onClose }}>
+      <GoalContent goal={goal} onOpenEntry={setOpenEntry} />
+      {openEntry && (
+        <EntryDialog
+          goal={goal}
+          entry={openEntry === NEW_ENTRY ? undefined : openEntry}
+          onClose={() => setOpenEntry(null)}
+        />
+      )}
+    </DetailPane>
+  );
+};
+
+export default GoalScreen;

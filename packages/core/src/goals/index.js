@@ -1,0 +1,3 @@
+export * from './amountTexts.js';
+export { getGoalPace } from './goalPace.js';
+export { layOutGoalChart } from './layOutGoalChart.js';
