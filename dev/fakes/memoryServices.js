@@ -141,7 +141,7 @@ export function createMemoryServices({
       openConsentPage: async () => ({ connection: 'code' }),
       openUrl: async () => {},
     },
-    clipboard: { copyText: async () => true },
+    clipboard: { copyText: async () => true, readText: async () => '' },
     textSharing: { shareText: async () => true },
     images: {
       pickImage: async () => null,

@@ -1,4 +1,5 @@
 import { alarmsManifest } from './screens/alarms/manifest.js';
+import { calculatorManifest } from './screens/calculator/manifest.js';
 import { calendarManifest } from './screens/calendar/manifest.js';
 import { goalsManifest } from './screens/goals/manifest.js';
 import { mailManifest } from './screens/mail/manifest.js';
@@ -21,4 +22,5 @@ export const TOOLS = [
   goalsManifest,
   shoppingManifest,
   stopwatchManifest,
+  calculatorManifest,
 ];
