@@ -44,6 +44,21 @@ test.each(['expo-audio', 'expo-notifications', 'expo-task-manager'])(
   },
 );
 
+test.each(['web', 'ios', 'android'])(
+  "the %s bundles have neither Paper's unused components nor a second icon set",
+  (platform) => {
+    const modulePaths = listModulePaths(platform);
+    const listFileNames = (pattern) =>
+      modulePaths
+        .filter((modulePath) => pattern.test(modulePath))
+        .map((modulePath) => path.parse(modulePath).name);
+    const paperFileNames = listFileNames(/\/react-native-paper\//);
+    expect(paperFileNames).toContain('Button');
+    expect(paperFileNames).not.toContain('DataTable');
+    expect(listFileNames(/\/vector-icons\/build\/[A-Z]/)).toEqual(['Ionicons']);
+  },
+);
+
 test('the functions have no module from dev/', () => {
   const modulePaths = readSources('functions/index.js.map').map((source) =>
     path.relative('', path.resolve(releaseDirectory, 'functions', source)),
