@@ -30,7 +30,7 @@ export { default as TimeField, INVALID_TIME_MESSAGE } from './src/forms/TimeFiel
 export { default as Toggle } from './src/forms/Toggle.js';
 export { default as ColourDot } from './src/general/ColourDot.js';
 export { default as Icon } from './src/general/Icon.js';
-export { default as Text } from './src/general/Text.js';
+export { default as Text, TEXT_STYLES } from './src/general/Text.js';
 export { default as BrandBar } from './src/headers/BrandBar.js';
 export { default as SectionHeading } from './src/headers/SectionHeading.js';
 export { default as TitleBar } from './src/headers/TitleBar.js';

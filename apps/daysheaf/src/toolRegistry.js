@@ -1,6 +1,7 @@
 import { alarmsManifest } from './screens/alarms/manifest.js';
 import { calculatorManifest } from './screens/calculator/manifest.js';
 import { calendarManifest } from './screens/calendar/manifest.js';
+import { converterManifest } from './screens/converter/manifest.js';
 import { goalsManifest } from './screens/goals/manifest.js';
 import { mailManifest } from './screens/mail/manifest.js';
 import { notesManifest } from './screens/notes/manifest.js';
@@ -23,4 +24,5 @@ export const TOOLS = [
   shoppingManifest,
   stopwatchManifest,
   calculatorManifest,
+  converterManifest,
 ];

@@ -67,6 +67,7 @@ export const LIMITS = Object.freeze({
   pinnedToolCount: 30,
   orderedToolCount: 100,
   numberLength: 100,
+  unitQueryLength: 100,
   emailLength: 254,
   recordBytes: 900_000,
   pushRecordCount: 100,
