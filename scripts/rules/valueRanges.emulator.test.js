@@ -45,6 +45,12 @@ const ROUTINE_RANGES = {
 
 // By collection and field path: the accepted values, then the refused ones.
 const RANGES = {
+  profiles: {
+    toolOrder: [
+      [[], createIds(100)],
+      [createIds(101), 'tasks', null],
+    ],
+  },
   reminders: {
     title: createTextRange(200, { isRequired: true }),
     fireAt: INSTANTS,
@@ -90,6 +96,25 @@ const RANGES = {
     ],
     completedStepIds: [[[], createIds(50)], [createIds(51)]],
     elapsedMs: [[0], [-1, 0.5]],
+  },
+  goals: {
+    title: createTextRange(200, { isRequired: true }),
+    target: [
+      [0.001, 1, 1e12],
+      [0, -1, 1e12 + 1, Infinity, NaN, '1'],
+    ],
+    unit: createTextRange(20, { isRequired: false }),
+    startDate: [DATES[0], [null, ...DATES[1]]],
+    deadline: [[null, ...DATES[0]], DATES[1]],
+    archived: [[false, true], [null]],
+  },
+  goalEntries: {
+    goalId: [['a'], [null, '', 'a/b']],
+    at: INSTANTS,
+    value: [
+      [-1e12, 0.1, 1e12],
+      [-1e12 - 1, 1e12 + 1, -Infinity, NaN, '1'],
+    ],
   },
   phones: {
     alarms: [[null], [{ revision: 1 }]],
