@@ -6,7 +6,7 @@ import {
   expectScreen,
   getButton,
   getCheckbox,
-  getRegion,
+  getToolTiles,
   test,
 } from '../pages/app.js';
 import { getEventRows, importCalendar } from '../pages/calendar.js';
@@ -47,7 +47,7 @@ test('a newcomer plans a day and finds it in a second browser', async ({
     await expect(getCheckbox(device, 'Book the venue')).toBeVisible();
     await expect(getEventRows(device, 'Event#2, 11:15 AM, 11:30 AM')).toBeVisible();
     await expectLabels(device.getByRole('region'), ['Due today', 'Schedule', 'Tools']);
-    await expectLabels(getRegion(device, 'Tools').getByRole('button'), [
+    await expectLabels(getToolTiles(device), [
       'Tasks, pinned, 1 remaining',
       'Calendar, 1 event today',
       'Mail, All your mail in one inbox',

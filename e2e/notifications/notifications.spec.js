@@ -111,9 +111,10 @@ test('a pinned tool gets a tab, and More holds the others', async ({ page }) => 
   await page.setViewportSize({ width: 360, height: 740 });
   const tabs = page.getByRole('tab');
   await expectLabels(tabs, ['Today', 'Calendar', 'Mail', 'Tasks', 'More']);
-  await chooseMenuItem(page, 'Settings');
+  await getButton(page, 'Edit tools').click();
   await getSwitch(page, 'Pin Alarms').click();
-  await expectLabels(tabs, ['Today', 'Calendar', 'Mail', 'Alarms', 'More']);
+  await getButton(page, 'Close').click();
+  await expectLabels(tabs, ['Today', 'Alarms', 'Calendar', 'Mail', 'More']);
   await openTab(page, 'Alarms');
 
   await page.getByRole('tab', { name: 'More' }).click();

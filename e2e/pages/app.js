@@ -11,6 +11,7 @@ export const SAMPLE_WEEK = createSampleWeek({
   timeZone: 'America/New_York',
 });
 
+const matchTitle = (title) => new RegExp(`^${title}(, \\d+ unread)?$`);
 const createRoleGetter = (role) => (scope, name) => scope.getByRole(role, { name, exact: true });
 export const getButton = createRoleGetter('button');
 export const getCheckbox = createRoleGetter('checkbox');
@@ -32,18 +33,24 @@ export const expectLabels = (locator, labels) =>
     .poll(() => locator.evaluateAll((elements) => elements.map((element) => element.ariaLabel)))
     .toEqual(labels);
 
+/** Returns a tab of the bottom bar or the sidebar, whatever its unread count. */
+export const getTab = (page, title) =>
+  page.getByRole('navigation').getByRole('tab', { name: matchTitle(title) });
+
+export const getToolTiles = (page) =>
+  getRegion(page, 'Tools').getByRole('button', { name: /^(?!Edit tools$)/ });
+
 export async function openTab(page, name) {
-  await page.getByRole('tab', { name }).click();
+  await getTab(page, name).click();
   await expectScreen(page, name);
 }
 
-/** Opens a tool that a narrow window lists under More. */
+/** Opens a tool from its tab or, if a narrow window has none for it, from More. */
 export async function openTool(page, name) {
-  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-  const moreTab = page.getByRole('tab', { name: 'More' });
-  if (!(await moreTab.isVisible())) return openTab(page, name);
-  await moreTab.click();
-  await getButton(getDialog(page, 'More tools'), name).click();
+  await expect(getTab(page, 'Today')).toBeVisible();
+  if (await getTab(page, name).isVisible()) return openTab(page, name);
+  await getTab(page, 'More').click();
+  await getButton(getDialog(page, 'More tools'), matchTitle(name)).click();
   await expectScreen(page, name);
 }
 

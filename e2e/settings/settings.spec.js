@@ -5,9 +5,9 @@ import {
   expectLabels,
   getButton,
   getRadio,
-  getRegion,
   getSwitch,
   getTextbox,
+  getToolTiles,
   openTab,
   SAMPLE_WEEK,
   test,
@@ -22,7 +22,9 @@ test.beforeEach(async ({ page, seedAccount, signIn }) => {
 
 test('focus, pinned tools and wake time take effect', async ({ page }) => {
   await getRadio(page, 'Work').click();
+  await getButton(page, /^Pin and reorder tools/).click();
   await getSwitch(page, 'Pin Tasks').click();
+  await getButton(page, 'Close').click();
   await getButton(page, /^Wake time/).click();
   await getTextbox(page, 'Wake time').fill('6:45');
   await getButton(page, 'Save').click();
@@ -30,7 +32,7 @@ test('focus, pinned tools and wake time take effect', async ({ page }) => {
 
   await openTab(page, 'Today');
   await expectLabels(page.getByRole('region'), ['Schedule', 'Overdue', 'Due today', 'Tools']);
-  await expect(getRegion(page, 'Tools').getByRole('button').first()).toHaveAccessibleName(/^Tasks/);
+  await expect(getToolTiles(page).first()).toHaveAccessibleName(/^Tasks/);
   await expect(getRadio(await openTaskEditor(page, 'Water the plants'), /^6:45/)).toBeVisible();
 });
 

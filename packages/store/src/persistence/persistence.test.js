@@ -46,7 +46,7 @@ describe('format version', () => {
 
     expect(device.select(selectSession).user).toEqual({ uid: 'uid-1', email: 'user@example.test' });
     expect(device.select(selectAccess)).toBe('granted');
-    expect(device.select(selectProfile).focus).toBe('work');
+    expect(device.select(selectProfile)).toMatchObject({ focus: 'work', toolOrder: [] });
     expect(device.listTitles()).toEqual(['Added offline', 'Renamed offline']);
     expect(device.getTask('deleted')).toMatchObject({ title: 'Deleted', deleted: true });
     expect(device.select(selectRecords, 'events')).toMatchObject([{ title: 'Dentist' }]);
