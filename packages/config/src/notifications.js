@@ -18,6 +18,7 @@ export const NOTIFICATION_CATEGORIES = Object.freeze({
   lastAlarm: ['stop'],
   reminder: ['done', 'snooze'],
   event: ['snooze'],
+  ringingTimer: ['stop'],
 });
 
 /** The label of each action button. */

@@ -12,7 +12,7 @@ function findLastBefore(findNext, afterMs, untilMs) {
 
 /**
  * Lists what fell due after `checkedAt`: the last occurrence of each schedule, snoozes, timers, and
- * the last ring of each alarm that ended unanswered.
+ * the last ring of each alarm that ended unanswered. A timer that rings falls due when its ring ends.
  * @param {import('./planNotifications.js').PlannerInput} input
  * @param {number} checkedAt
  * @returns {import('./requests.js').NotificationRequest[]} Oldest first.
@@ -22,7 +22,10 @@ export function listDueRequests(input, checkedAt) {
   const { missedLookbackMs, ringDurationMs } = NOTIFICATIONS;
   const fromMs = Math.max(checkedAt, nowMs - missedLookbackMs);
 
-  const firings = priorityFirings.filter(({ fireAt }) => fireAt > fromMs && fireAt <= nowMs);
+  const firings = priorityFirings.filter(({ schedule, fireAt }) => {
+    const dueAt = schedule.ringSound ? fireAt + ringDurationMs : fireAt;
+    return dueAt > fromMs && dueAt <= nowMs;
+  });
   for (const schedule of schedules) {
     const afterMs = Math.max(fromMs, getEditedUntil(schedule, nowMs));
     const fireAt = findLastBefore(schedule.findNext, afterMs, nowMs);

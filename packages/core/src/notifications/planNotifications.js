@@ -6,6 +6,7 @@ import {
   createRefillRequest,
   createRingRequest,
   listFollowUpRequests,
+  listTimerFollowUpRequests,
 } from './requests.js';
 import { takeSoonest } from './takeSoonest.js';
 
@@ -28,6 +29,8 @@ const RESERVED_REQUEST_COUNT = 3;
 // A ring after the first gets follow-ups only while this many requests are free.
 const MIN_FREE_COUNT_FOR_FOLLOW_UPS = 30;
 const MAX_FOLLOWED_RING_COUNT = 10;
+// Timers' follow-ups leave this many requests to reminders and events.
+const MIN_FREE_COUNT_AFTER_TIMERS = 10;
 
 function createScheduledRequest(firing) {
   const { alarm } = firing.schedule;
@@ -63,6 +66,20 @@ function planFollowUps(input, freeCount) {
   return requests.slice(0, freeCount);
 }
 
+// When room is short, every timer gets its next follow-up before any gets a later one.
+function planTimerFollowUps({ priorityFirings, nowMs }, freeCount) {
+  return priorityFirings
+    .flatMap((firing) =>
+      listTimerFollowUpRequests(firing, nowMs).map((request, index) => ({ request, index })),
+    )
+    .sort(
+      (left, right) =>
+        left.index - right.index || left.request.trigger.fireAt - right.request.trigger.fireAt,
+    )
+    .slice(0, Math.max(freeCount - MIN_FREE_COUNT_AFTER_TIMERS, 0))
+    .map(({ request }) => request);
+}
+
 // A day before the first omitted notification, but after the last one that precedes it. Both are
 // times of day at which the user chose to be notified.
 function findRefillTime(firings, firstOmittedAt, nowMs) {
@@ -73,7 +90,7 @@ function findRefillTime(firings, firstOmittedAt, nowMs) {
 
 /**
  * Chooses the requests that fit a platform's limit, in this order: snoozes and timers, alarms,
- * follow-ups of the soonest rings, and everything else by time.
+ * follow-ups of the soonest rings, follow-ups of timers, and everything else by time.
  * @param {PlannerInput} input
  * @returns {import('./requests.js').NotificationRequest[]}
  */
@@ -95,7 +112,10 @@ export function planNotifications(input) {
     ? { requests: [], laterSchedules: alarms.map((alarm) => createAlarmSchedule(alarm, timeZone)) }
     : planAlarms(alarms, { ...input, freeCount: countFree() });
   requests.push(...alarmPlan.requests);
-  if (!isInPage) requests.push(...planFollowUps(alarmInput, countFree()));
+  if (!isInPage) {
+    requests.push(...planFollowUps(alarmInput, countFree()));
+    requests.push(...planTimerFollowUps(input, countFree()));
+  }
 
   const allSchedules = alarmPlan.laterSchedules.concat(schedules);
   const { firings, firstOmittedAt } = takeSoonest(allSchedules, { nowMs, count: countFree() });

@@ -39,6 +39,7 @@ import { pickFields } from '../records/recordContent.js';
  * @property {(occurrenceAt: number) => boolean} [isOpen] Whether a past occurrence still needs the
  *   user. By default, whether `findNext` still finds it.
  * @property {number} [updatedAt] The record's last edit.
+ * @property {string} [ringSound] An id of `ALARM_SOUNDS`, with which a timer rings as an alarm does.
  */
 
 /**
@@ -50,6 +51,15 @@ const ALARM_DATA_FIELDS = ['id', 'label', 'sound', 'snoozeMin', 'maxSnoozes'];
 const CATEGORY_BY_KIND = { reminder: 'reminder', event: 'event' };
 
 const createDateTrigger = (fireAt) => ({ type: 'date', fireAt });
+
+function listFollowUpDelays(ringAt, nowMs) {
+  const { ringDurationMs, followUpIntervalMs } = NOTIFICATIONS;
+  const delays = [];
+  for (let delayMs = followUpIntervalMs; delayMs < ringDurationMs; delayMs += followUpIntervalMs) {
+    if (ringAt + delayMs > nowMs) delays.push(delayMs);
+  }
+  return delays;
+}
 
 /** @type {(alarm: {id: string}) => string} */
 export const getAlarmScheduleId = ({ id }) => `alarms/${id}`;
@@ -81,6 +91,7 @@ export function createFiringRequest({ schedule, occurrenceAt, fireAt }) {
     id: `${schedule.id}@${fireAt}${fireAt === occurrenceAt ? '' : '/snooze'}`,
     scheduleId: schedule.id,
     kind: schedule.kind,
+    ...(schedule.ringSound && { sound: schedule.ringSound, category: 'ringingTimer' }),
     trigger: createDateTrigger(fireAt),
     data: { occurrenceAt },
   });
@@ -123,14 +134,27 @@ export function createRingRequest(ring) {
  * @returns {NotificationRequest[]} The future requests that keep an unanswered ring sounding.
  */
 export function listFollowUpRequests(ring, nowMs) {
-  const { ringDurationMs, followUpIntervalMs } = NOTIFICATIONS;
-  const requests = [];
-  for (let delayMs = followUpIntervalMs; delayMs < ringDurationMs; delayMs += followUpIntervalMs) {
+  return listFollowUpDelays(ring.ringAt, nowMs).map((delayMs) => {
     const trigger = createDateTrigger(ring.ringAt + delayMs);
     const options = { key: `${ring.ringAt}+${delayMs}`, trigger, followedRingAt: ring.ringAt };
-    if (trigger.fireAt > nowMs) requests.push(createAlarmRequest(ring, options));
-  }
-  return requests;
+    return createAlarmRequest(ring, options);
+  });
+}
+
+/**
+ * @param {Firing} firing
+ * @param {number} nowMs
+ * @returns {NotificationRequest[]} The future requests that keep a timer with a `ringSound` sounding.
+ */
+export function listTimerFollowUpRequests(firing, nowMs) {
+  if (!firing.schedule.ringSound) return [];
+  const request = createFiringRequest(firing);
+  return listFollowUpDelays(firing.fireAt, nowMs).map((delayMs) => ({
+    ...request,
+    id: `${request.id}+${delayMs}`,
+    trigger: createDateTrigger(firing.fireAt + delayMs),
+    data: { ...request.data, followedRingAt: firing.fireAt },
+  }));
 }
 
 /** @type {(fireAt: number) => NotificationRequest} */

@@ -16,9 +16,9 @@ const ALARM_VIBRATION_PATTERN = [0, 800, 400, 800, 400, 800, 400, 800];
 /** @type {(soundId: string) => string} The name under which app.json bundles the sound. */
 export const getSoundFileName = (soundId) => `${soundId}.wav`;
 
-/** @type {(request: {kind: string, sound?: string}) => string} */
+/** @type {(request: {kind: string, sound?: string}) => string} Ringing timers use alarms' channels. */
 export function getChannelId({ kind, sound }) {
-  if (kind === 'alarm') return `alarm-${sound}-v${CHANNEL_VERSION}`;
+  if (ALARM_SOUNDS.some(({ id }) => id === sound)) return `alarm-${sound}-v${CHANNEL_VERSION}`;
   return `${kind in CHANNEL_NAMES ? kind : 'reminder'}-v${CHANNEL_VERSION}`;
 }
 

@@ -38,7 +38,7 @@ export function createNotifier({ clock, logger }) {
       icon: '/favicon.ico',
       tag: id,
       renotify: true,
-      requireInteraction: kind === 'alarm',
+      requireInteraction: kind === 'alarm' || category === 'ringingTimer',
       // The page plays the sound of every other kind.
       silent: kind === 'mail' ? null : true,
     };

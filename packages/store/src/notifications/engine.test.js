@@ -152,6 +152,20 @@ describe('in a browser', () => {
     expect(listDue()).toEqual([{ title: 'step', isMissed: false }]);
   });
 
+  test('a ringing timer does not chime, and is listed only when its ring ends unanswered', async () => {
+    const fireAt = START_MS + 10 * SECOND_MS;
+    const timer = { id: 'tea', fireAt, title: 'tea', body: '', link: LINK, ringSound: 'beeps' };
+    await device.run(setTimerNotification(timer));
+    await advanceTo(fireAt + 5 * MINUTE_MS - SECOND_MS);
+    expect(listDue()).toEqual([]);
+    await advanceTime(2 * SECOND_MS);
+    expect(listDue()).toEqual([{ title: 'tea', isMissed: true }]);
+    expect(countChimes()).toBe(0);
+
+    await device.run(clearTimerNotification('tea'));
+    expect(listDue()).toEqual([]);
+  });
+
   test('a test ring sounds after 5 s with Stop only, also when alarms are off here', async () => {
     await device.run(changeNotificationSettings({ alarms: false }));
     await device.run(startTestRing({ label: 'Test', sound: 'bells' }));

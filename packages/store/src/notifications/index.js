@@ -8,6 +8,7 @@ export {
   selectNotifiesInApp,
   selectRings,
   selectSnooze,
+  selectTimerNotifications,
 } from './notificationSelectors.js';
 export {
   answerAlarm,
@@ -18,6 +19,7 @@ export {
   dismissDueNotifications,
   reconcileNotifications,
   registerNotificationHandlers,
+  replaceTimerNotifications,
   requestNotificationPermission,
   setTimerNotification,
   showNotification,

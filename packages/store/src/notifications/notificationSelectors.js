@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectClock } from '../clock/clockSlice.js';
 import { selectDevicePreference } from '../preferences/preferencesSlice.js';
 import { selectRecords } from '../records/recordSelectors.js';
-import { alarmAnswers, dueRequests, snoozes, testAlarms } from './storedValues.js';
+import { alarmAnswers, dueRequests, snoozes, testAlarms, timers } from './storedValues.js';
 
 /** Key of the device preference that `selectNotificationSettings` reads. */
 export const NOTIFICATION_SETTINGS_KEY = 'notificationSettings';
@@ -58,6 +58,9 @@ export const selectCurrentRing = createSelector(
 
 /** @type {(state: object) => object[]} The `NotificationRequest`s to show in the app. */
 export const selectDueNotifications = dueRequests.select;
+
+/** @type {(state: object) => object[]} Each `TimerNotification`, with `isStopped` after its Stop. */
+export const selectTimerNotifications = timers.select;
 
 /**
  * @param {object} state

@@ -85,15 +85,65 @@ export function startTestRing({ label, sound }) {
 }
 
 /**
+ * @typedef {object} TimerNotification
+ * @property {string} id
+ * @property {number} fireAt
+ * @property {string} title
+ * @property {string} body
+ * @property {object} link
+ * @property {string} [ringSound] An id of `ALARM_SOUNDS`. Instead of one chime, the system then
+ *   repeats that sound for `NOTIFICATIONS.ringDurationMs`, with a Stop button. Where
+ *   `selectNotifiesInApp` holds, the tool plays it. A row appears only if the ring ends unanswered.
+ */
+
+/**
  * Makes this device notify at a timer's end, replacing the timer with the same `id`.
- * @param {{id: string, fireAt: number, title: string, body: string, link: object}} timer
+ * @param {TimerNotification} timer
  * @returns {Function} A thunk.
  */
 export function setTimerNotification(timer) {
   const item = { ...timer, fireAt: ceilToSecond(timer.fireAt) };
-  return timers.update((items) => [...items.filter(({ id }) => id !== timer.id), item]);
+  return timers.update((items) =>
+    items.some(({ id }) => id === item.id)
+      ? items.map((other) => (other.id === item.id ? item : other))
+      : [...items, item],
+  );
 }
 
-/** @type {(id: string) => Function} */
-export const clearTimerNotification = (id) =>
-  timers.update((items) => items.filter((item) => item.id !== id));
+/** @type {(id: string) => Function} It also silences a timer that rings. */
+export function clearTimerNotification(id) {
+  return (dispatch, getState, { services }) => {
+    const timer = timers.select(getState()).find((item) => item.id === id);
+    // The phone adapter shows a request at once when it is less than a second ahead.
+    const hasRung = timer?.ringSound && timer.fireAt < services.clock.now() + SECOND_MS;
+    return Promise.all([
+      dispatch(timers.update((items) => items.filter((item) => item !== timer))),
+      hasRung && dispatch(createEngineThunk('silenceTimer')(id)),
+    ]);
+  };
+}
+
+/**
+ * Makes one tool's timer notifications agree with its state. A timer that has already ended is added
+ * only while it would still ring, and a stopped one stays stopped.
+ * @param {string} idPrefix Starts the ids of all the tool's timers.
+ * @param {TimerNotification[]} expectedTimers An `id` must change with its `fireAt`.
+ * @returns {Function} A thunk.
+ */
+export function replaceTimerNotifications(idPrefix, expectedTimers) {
+  return (dispatch, getState, { services }) => {
+    const storedTimers = new Map(timers.select(getState()).map((timer) => [timer.id, timer]));
+    const isObsolete = (id) =>
+      id.startsWith(idPrefix) && !expectedTimers.some((timer) => timer.id === id);
+    const isNeeded = ({ id, fireAt, ringSound }) =>
+      storedTimers.has(id) ||
+      fireAt + (ringSound ? NOTIFICATIONS.ringDurationMs : 0) > services.clock.now();
+    const thunks = [
+      ...[...storedTimers.keys()].filter(isObsolete).map(clearTimerNotification),
+      ...expectedTimers
+        .filter(isNeeded)
+        .map((timer) => setTimerNotification({ ...storedTimers.get(timer.id), ...timer })),
+    ];
+    return Promise.all(thunks.map((thunk) => dispatch(thunk)));
+  };
+}

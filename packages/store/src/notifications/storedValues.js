@@ -6,7 +6,7 @@ export const alarmAnswers = defineStoredValue('alarmAnswers', {});
 export const testAlarms = defineStoredValue('testAlarms', []);
 /** `{scheduleId, occurrenceAt, fireAt}` for each snoozed reminder, task and event. */
 export const snoozes = defineStoredValue('notificationSnoozes', []);
-/** `{id, fireAt, title, body, link}` for each running timer. */
+/** A `TimerNotification` for each running timer, with `isStopped` after its Stop button. */
 export const timers = defineStoredValue('timerNotifications', []);
 /** The requests that the app itself shows, oldest first, each with `isMissed`. */
 export const dueRequests = defineStoredValue('dueNotifications', []);

@@ -1,10 +1,6 @@
 import { getStepEndMs } from '@daysheaf/core';
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  clearTimerNotification,
-  setTimerNotification,
-} from '../notifications/notificationThunks.js';
-import { timers } from '../notifications/storedValues.js';
+import { replaceTimerNotifications } from '../notifications/notificationThunks.js';
 import { selectUserPreference } from '../preferences/preferencesSlice.js';
 import { selectRoutineStatuses } from './routineSelectors.js';
 
@@ -41,16 +37,6 @@ export const selectStepTimers = createSelector(
  * @returns {Function} A thunk.
  */
 export function updateStepTimers() {
-  return (dispatch, getState, { services }) => {
-    const expectedTimers = selectStepTimers(getState());
-    const storedIds = timers.select(getState()).map(({ id }) => id);
-    const isObsolete = (id) =>
-      id.startsWith(TIMER_ID_PREFIX) && !expectedTimers.some((timer) => timer.id === id);
-    const isMissing = ({ id, fireAt }) => !storedIds.includes(id) && fireAt > services.clock.now();
-    const thunks = [
-      ...storedIds.filter(isObsolete).map(clearTimerNotification),
-      ...expectedTimers.filter(isMissing).map(setTimerNotification),
-    ];
-    return Promise.all(thunks.map((thunk) => dispatch(thunk)));
-  };
+  return (dispatch, getState) =>
+    dispatch(replaceTimerNotifications(TIMER_ID_PREFIX, selectStepTimers(getState())));
 }

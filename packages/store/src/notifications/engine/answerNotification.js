@@ -6,8 +6,8 @@ import { selectSession } from '../../session/sessionSlice.js';
 import { notificationsChanged } from '../notificationsSlice.js';
 import { ceilToSecond } from '../notificationThunks.js';
 import { SOURCES } from '../sources/index.js';
-import { alarmAnswers, dueRequests, snoozes } from '../storedValues.js';
-import { readPlannerInput } from './readPlannerInput.js';
+import { alarmAnswers, dueRequests, snoozes, timers } from '../storedValues.js';
+import { getTimerScheduleId, readPlannerInput } from './readPlannerInput.js';
 import { prepareSources, reconcileNotifications } from './reconcileNotifications.js';
 import { Reconciler } from './Reconciler.js';
 import { syncInBackground } from './refreshInBackground.js';
@@ -76,6 +76,20 @@ export function answerAlarm(ring, action) {
   };
 }
 
+function stopTimerRing(scheduleId) {
+  return async (dispatch) => {
+    const markStopped = (timer) =>
+      getTimerScheduleId(timer.id) === scheduleId ? { ...timer, isStopped: true } : timer;
+    await dispatch(storeAnswer(scheduleId, [timers.update((items) => items.map(markStopped))]));
+    await dispatch(reconcileNotifications());
+    // A follow-up can be delivered until the plan has cancelled it.
+    await dispatch(storeAnswer(scheduleId, []));
+  };
+}
+
+/** @type {(timerId: string) => Function} Ends a ringing timer's sound, follow-ups and row. */
+export const silenceTimer = (timerId) => stopTimerRing(getTimerScheduleId(timerId));
+
 // A notification can outlive its occurrence, and must then not complete a later one.
 function completeOccurrence({ scheduleId, data: { occurrenceAt } }) {
   return async (dispatch, getState, { services }) => {
@@ -94,14 +108,18 @@ function completeOccurrence({ scheduleId, data: { occurrenceAt } }) {
  */
 export function answerNotification({ action, request }) {
   return async (dispatch, getState, { services }) => {
-    const { kind, scheduleId, link, data } = request;
+    const { kind, category, scheduleId, link, data } = request;
+    const isRingingTimer = category === 'ringingTimer';
     if (action === 'open') {
-      // Opening a sounding alarm leads to its Stop button, and does not answer it.
-      await dispatch(kind === 'alarm' ? waitForSession() : storeAnswer(scheduleId, []));
+      // Opening a sounding alarm or timer leads to its Stop button, and does not answer it.
+      await dispatch(
+        kind === 'alarm' || isRingingTimer ? waitForSession() : storeAnswer(scheduleId, []),
+      );
       dispatch(notificationsChanged({ pendingLink: link }));
       return;
     }
     if (kind === 'alarm') return dispatch(answerAlarm(data, action));
+    if (isRingingTimer) return dispatch(stopTimerRing(scheduleId));
 
     const fireAt = ceilToSecond(services.clock.now() + NOTIFICATIONS.reminderSnoozeMs);
     const newSnoozes =

@@ -21,12 +21,16 @@ function createTimeFormatter(locale, timeZone) {
   return { formatDate, formatTime, formatTimeFrom };
 }
 
-const createTimerSchedule = ({ id, fireAt, ...content }) => ({
-  id: `timers/${id}`,
+const createTimerSchedule = ({ id, fireAt, ringSound, ...content }) => ({
+  id: getTimerScheduleId(id),
   kind: 'timer',
+  ringSound,
   findNext: createTimeFinder([fireAt]),
   describe: () => content,
 });
+
+/** @type {(timerId: string) => string} */
+export const getTimerScheduleId = (timerId) => `timers/${timerId}`;
 
 /** @type {(state: object) => import('../sources/index.js').NotificationSource[]} */
 export function listEnabledSources(state) {
@@ -45,11 +49,14 @@ export function readPlannerInput(state, services) {
   const context = { ...clock, ...createTimeFormatter(services.locale, clock.timeZone) };
   const listings = listEnabledSources(state).map((source) => source.list(state, context));
   const schedules = [].concat(...listings.map((listing) => listing.schedules));
-  const timerFirings = timers.select(state).map((timer) => ({
-    schedule: createTimerSchedule(timer),
-    occurrenceAt: timer.fireAt,
-    fireAt: timer.fireAt,
-  }));
+  const timerFirings = timers
+    .select(state)
+    .filter(({ isStopped }) => !isStopped)
+    .map((timer) => ({
+      schedule: createTimerSchedule(timer),
+      occurrenceAt: timer.fireAt,
+      fireAt: timer.fireAt,
+    }));
 
   let schedulesById;
   function findSchedule(id) {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@daysheaf/config';
+import { MINUTE_MS, NOTIFICATIONS } from '@daysheaf/config';
 import { combineStopFunctions, subscribeToState } from '../../background/subscriptions.js';
 import { clockTicked, readClock, selectClock } from '../../clock/clockSlice.js';
 import { selectSession } from '../../session/sessionSlice.js';
@@ -27,6 +27,9 @@ const listSubMinuteTimes = (state) => [
   ...Object.values(alarmAnswers.select(state)).map(({ snoozedUntil }) => snoozedUntil),
   ...testAlarms.select(state).map(({ ringAt }) => ringAt),
   ...[...snoozes.select(state), ...timers.select(state)].map(({ fireAt }) => fireAt),
+  ...timers
+    .select(state)
+    .flatMap(({ fireAt, ringSound }) => (ringSound ? fireAt + NOTIFICATIONS.ringDurationMs : [])),
 ];
 
 /**
