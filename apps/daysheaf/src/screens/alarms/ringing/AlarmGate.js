@@ -7,9 +7,8 @@ import {
 } from '@daysheaf/store';
 import { useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { PromptDeferredContext } from '../../../context/PromptDeferredContext.js';
 import { useServices } from '../../../context/ServicesContext.js';
-import HideableLayer from '../../../shared/HideableLayer.js';
+import RingLayer from '../../../shared/RingLayer.js';
 import RingingScreen from './RingingScreen.js';
 
 // At launch this precedes `selectCurrentRing`, which waits for the tab to lead.
@@ -17,10 +16,7 @@ const selectIsRingDue = (state) =>
   selectNotificationSettings(state).alarms &&
   selectRings(state)[0]?.ringAt <= selectClock(state).nowMs;
 
-/**
- * Replaces the app with a sounding alarm. It is a view and not a modal, since iOS presents no second
- * modal over an open one.
- */
+/** Replaces the app with a sounding alarm. */
 const AlarmGate = ({ children }) => {
   const dispatch = useDispatch();
   const { logger } = useServices();
@@ -42,20 +38,18 @@ const AlarmGate = ({ children }) => {
     }
   };
 
+  const view = isRinging && (
+    <RingingScreen
+      key={ringKey}
+      ring={ring}
+      hasSnoozeFailed={answer !== null}
+      onAnswer={answerRing}
+    />
+  );
   return (
-    <>
-      <PromptDeferredContext value={ring ? isRinging : isRingDue}>
-        <HideableLayer isHidden={isRinging}>{children}</HideableLayer>
-      </PromptDeferredContext>
-      {isRinging && (
-        <RingingScreen
-          key={ringKey}
-          ring={ring}
-          hasSnoozeFailed={answer !== null}
-          onAnswer={answerRing}
-        />
-      )}
-    </>
+    <RingLayer view={view} defersPrompt={ring ? isRinging : isRingDue}>
+      {children}
+    </RingLayer>
   );
 };
 

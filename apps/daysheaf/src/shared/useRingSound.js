@@ -1,21 +1,19 @@
-import { getAlarmSound } from '@daysheaf/core';
 import { selectNotifiesInApp } from '@daysheaf/store';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useServices } from '../../../context/ServicesContext.js';
+import { useServices } from '../context/ServicesContext.js';
 
 /**
- * Loops an alarm's sound, unless the phone's notifications play it.
- * @param {{sound: string}} alarm
+ * Loops a ring's sound, unless the phone's notifications play it.
+ * @param {string} soundId
  * @returns {{isBlocked: boolean, retryPlayback: () => void}} A browser blocks audio until a press
  *   or key, whose handler calls `retryPlayback`.
  */
-export function useRingSound(alarm) {
+export function useRingSound(soundId) {
   const { notifier, soundPlayer } = useServices();
   const notifiesInApp = useSelector((state) => selectNotifiesInApp(state, notifier));
   const [isBlocked, setIsBlocked] = useState(false);
   const shouldPlay = notifiesInApp && !isBlocked;
-  const soundId = getAlarmSound(alarm).id;
 
   useEffect(() => {
     if (!shouldPlay) return undefined;

@@ -1,15 +1,20 @@
 import { RADII, SPACING } from '@daysheaf/config';
 import { createStylesHook, Text, Touchable } from '@daysheaf/ui';
+import { useDelayedFlag } from './useDelayedFlag.js';
+
+// A press within this time was aimed at the previous screen, or at the previous ring.
+const INPUT_DELAY_MS = 600;
 
 /** A button that is large enough for someone half asleep. */
-const AnswerButton = ({ label, detail, isPrimary, isDisabled, onPress }) => {
+const AnswerButton = ({ label, detail, isPrimary, style, onPress }) => {
   const styles = useStyles();
+  const isDisabled = !useDelayedFlag(true, INPUT_DELAY_MS);
   return (
     <Touchable
       aria-label={detail ? `${label}, ${detail}` : label}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, style]}
       activeStyle={isPrimary && styles.primary}
     >
       <Text
