@@ -36,7 +36,7 @@ export const expectSounds = (page, modes) =>
     .toEqual(modes);
 
 // Playwright's own calls count as user gestures, so Chromium never blocks audio by itself.
-function observeAudioElements() {
+export function observeAudioElements() {
   const { play } = HTMLMediaElement.prototype;
   window.audioElements = [];
   HTMLMediaElement.prototype.play = function playObserved() {

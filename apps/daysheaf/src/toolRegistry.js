@@ -10,6 +10,7 @@ import { routinesManifest } from './screens/routines/manifest.js';
 import { stopwatchManifest } from './screens/stopwatch/manifest.js';
 import { shoppingManifest } from './screens/shopping/manifest.js';
 import { tasksManifest } from './screens/tasks/manifest.js';
+import { timerManifest } from './screens/timer/manifest.js';
 
 /** @type {import('./context/ToolsContext.js').ToolManifest[]} Every tool, in default order. */
 export const TOOLS = [
@@ -22,6 +23,7 @@ export const TOOLS = [
   routinesManifest,
   goalsManifest,
   shoppingManifest,
+  timerManifest,
   stopwatchManifest,
   calculatorManifest,
   converterManifest,

@@ -1,0 +1,3 @@
+export * from './timerEdits.js';
+export * from './timerInput.js';
+export * from './timerLimits.js';
