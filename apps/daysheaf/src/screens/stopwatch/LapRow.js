@@ -1,4 +1,4 @@
-import { LAYOUT, SPACING } from '@daysheaf/config';
+import { SPACING } from '@daysheaf/config';
 import { formatCentiseconds } from '@daysheaf/core/clockDigits';
 import { createStylesHook, Stack, Text, useFormatter } from '@daysheaf/ui';
 import { memo } from 'react';
@@ -50,14 +50,18 @@ const LapRow = ({ number, duration, total, rank, decimalMark }) => {
 
 const useStyles = createStylesHook((colours) => ({
   row: {
-    minHeight: LAYOUT.touchTarget - SPACING.sm,
     justifyContent: 'flex-end',
     paddingTop: SPACING.ms,
     borderTopWidth: 1,
     borderTopColor: colours.border,
   },
   title: { flexGrow: 1 },
-  cell: { minWidth: 96, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  cell: {
+    minWidth: 96,
+    paddingLeft: SPACING.sm,
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
 }));
 
 export default memo(LapRow);

@@ -11,12 +11,23 @@ import { useElapsedMs } from './useElapsedMs.js';
 const CHARACTER_WIDTH = 0.6;
 const LAP_LINE_HEIGHT = 34;
 
+const LapText = (textProps) => (
+  <Text
+    variant="subtitle"
+    tone="textMuted"
+    maxFontSizeMultiplier={1.4}
+    style={styles.lapText}
+    {...textProps}
+  />
+);
+
 /** The elapsed time, sized to `width`, and the unfinished lap. Nothing else renders per frame. */
 const StopwatchDigits = ({ stopwatch, width }) => {
   const formatter = useFormatter();
   const decimalMark = useDecimalMark();
   const { number, duration, total } = getLap(stopwatch.laps, useElapsedMs(stopwatch));
   const digits = formatCentiseconds(total, decimalMark);
+  // A label that changed in each frame would interrupt a screen reader.
   const describeTime = (count) =>
     describeCentiseconds(stopwatch.startedAt === null ? count : count - (count % 100), formatter);
 
@@ -29,13 +40,13 @@ const StopwatchDigits = ({ stopwatch, width }) => {
         {digits}
       </ClockDigits>
       <Stack direction="row" style={styles.lapLine}>
-        <Text variant="subtitle" tone="textMuted" aria-live="polite" maxFontSizeMultiplier={1.4}>
+        <LapText aria-live="polite">
           {number > 1 ? `Lap ${formatter.formatNumber(number)}` : ''}
-        </Text>
+        </LapText>
         {number > 1 && (
-          <ClockDigits role="group" size={18} tone="textMuted" aria-label={describeTime(duration)}>
+          <LapText role="group" aria-label={describeTime(duration)}>
             {formatCentiseconds(duration, decimalMark)}
-          </ClockDigits>
+          </LapText>
         )}
       </Stack>
     </View>
@@ -45,6 +56,7 @@ const StopwatchDigits = ({ stopwatch, width }) => {
 const styles = StyleSheet.create({
   // With a fixed size, a change of the digits lays out nothing outside this box.
   box: { justifyContent: 'flex-end', ...Platform.select({ web: { contain: 'strict' } }) },
+  lapText: { fontVariant: ['tabular-nums'] },
   lapLine: { height: LAP_LINE_HEIGHT, justifyContent: 'center' },
 });
 

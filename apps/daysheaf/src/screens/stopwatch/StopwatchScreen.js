@@ -73,7 +73,7 @@ const useStyles = createStylesHook((colours) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.ms,
     padding: SPACING.md,
   },
   laps: { flex: 1, minHeight: 2 * LAYOUT.touchTarget },
