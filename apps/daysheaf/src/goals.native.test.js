@@ -32,7 +32,7 @@ test('a goal is set, logged from its card and its page, corrected and archived',
   await pressControl('radio', 'Subtract');
   await pressControl('button', 'Save');
   expect(screen.getByLabelText(/^Progress from .*: 7 of 10 km\. .* ahead/)).toBeTruthy();
-  expect(screen.getByText('You need 0.73 km a week to finish by Mar 1, 2027.')).toBeTruthy();
+  expect(screen.getByText('You need 0.73 km a week to finish by 1 Mar 2027.')).toBeTruthy();
 
   await pressControl('button', 'Archive goal');
   const account = backend.getAccount(EMAIL);
