@@ -2,15 +2,15 @@ const createAlternation = (words) => `(?:${words.trim().split(/\s+/).join('|')})
 
 const UNIT = createAlternation(`
   mg g gr grams? kgs? kilos? kilograms? ml cl dl l litres? liters? oz ounces? lbs? pounds?
-  fl\\.?\\s?oz pt pints? qt quarts? gal gallons? cups? tsp teaspoons? tbsp tablespoons? cm m metres?
-  meters? ft yards? pcs? pieces? dozen doz pk packs? packets? packages? bags? bottles? box boxes
+  fl\\.?\\s?oz pt pints? qt quarts? gal gallons? cups? tsp teaspoons? tbsp tablespoons? metres?
+  meters? yards? pcs? pieces? dozen doz pk packs? packets? packages? bags? bottles? box boxes
   bunch bunches cans? cartons? cloves? heads? jars? loaf loaves pairs? pots? punnets? rolls? slices?
   sticks? tins? tubs? tubes?
 `);
 // Words that make a leading number part of a name or a size, as in "5 spice" and "9 volt battery".
 const NAME_WORD = createAlternation(`
   up spice grain seed bean layer cheese season musketeers alive alarm island hour minute day month
-  year in inch mm ply volt v watt w amp percent per pin ring star way person
+  year in inch ft mm cm m ply volt v watt w amp percent per pin ring star way person
 `);
 const FRACTION = '(?:[¼-¾⅐-⅞]|[1-9]\\d?[/⁄][1-9]\\d?)';
 const DECIMAL = '(?:(?:[1-9]\\d{0,3}|0)[.,]\\d{1,3}|\\.\\d{1,3})';
@@ -35,7 +35,7 @@ const LEADING_PATTERNS = [
 const TRAILING_PATTERNS = [
   `${NAME}(?: -|[,:])? (${MEASURE})`,
   `${NAME} \\((${MEASURE}|${COUNT})\\)`,
-  `(.*[^\\d ]) (?:[x×] ?(${COUNT})|(${COUNT}) ?[x×])`,
+  `(.*[^\\d ]|.*\\d(?= [x×]\\d)) (?:[x×] ?(${COUNT})|(${COUNT}) ?[x×])`,
 ].map(createPattern);
 
 /**

@@ -6,11 +6,20 @@ import { createTextSchema, recordIdSchema } from '../records/fieldSchemas.js';
 const createNameSchema = (maxLength) =>
   createTextSchema({ label: 'Name', maxLength, isRequired: true });
 
+const LIST_DEFAULTS = { name: 'Groceries' };
+
+// The first list of an offline device can be created after another device has renamed its own.
+function resolveListConflict({ stored }, { name }) {
+  const isUnnamed = stored.name === LIST_DEFAULTS.name && !('name' in stored.fieldUpdatedAt);
+  return name && isUnnamed ? { name } : {};
+}
+
 /** Shopping lists. The first one omits `name`, so that it overwrites no name set elsewhere. */
 export const shoppingListCollection = defineCollection({
   name: 'shoppingLists',
   fields: { name: createNameSchema(LIMITS.shoppingListNameLength) },
-  defaults: { name: 'Groceries' },
+  defaults: LIST_DEFAULTS,
+  resolveConflict: resolveListConflict,
   trash: { noun: 'shopping list', icon: 'cart-outline', titleField: 'name' },
 });
 

@@ -29,7 +29,7 @@ const AddItemField = ({ listId, children }) => {
   const hasChoices = items.length > 1 || qty !== null || suggestions.length > 0;
   const focusInput = () => inputRef.current.focus();
   const submitItems = (newItems = items) => {
-    if (newItems.length > 0) addItems(newItems);
+    addItems(newItems);
     focusInput();
   };
 

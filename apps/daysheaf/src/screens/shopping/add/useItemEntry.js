@@ -24,6 +24,7 @@ export function useItemEntry(listId) {
   const { text, changeText, takeText } = useEntryText('shoppingEntry');
   const [keptText, setKeptText] = useState(null);
   if (keptText && !text.startsWith(keptText)) setKeptText(null);
+  const [refusedText, setRefusedText] = useState(null);
   // An empty field reads nothing, so that checking an item does not index the history.
   const history = useSelector((state) => text && selectItemHistory(state));
   const entries = useSelector((state) => text && selectShoppingEntries(state, listId));
@@ -36,6 +37,8 @@ export function useItemEntry(listId) {
       : [];
 
   const addItems = async (newItems) => {
+    setRefusedText(newItems.length === 0 && text.trim() ? text : null);
+    if (newItems.length === 0) return;
     const restoreText = takeText();
     const isAdded = await dispatch(async (storeDispatch) => {
       const { existingEntries, undoThunk } = await storeDispatch(
@@ -51,7 +54,7 @@ export function useItemEntry(listId) {
   return {
     text,
     items,
-    error,
+    error: error ?? (text === refusedText && 'Enter the name of an item.'),
     suggestions,
     changeText,
     addItems,

@@ -36,7 +36,9 @@ const ShoppingTitleBar = ({ list, openEntries, onDelete }) => {
     <>
       <TitleBar
         title="Shopping"
-        subtitle={openEntries ? describeOpenCount(openEntries.length, formatter) : undefined}
+        subtitle={
+          openEntries && `${list.name} · ${describeOpenCount(openEntries.length, formatter)}`
+        }
         actions={actions}
       />
       {editedId && (
