@@ -55,6 +55,12 @@ test('a newcomer plans a day and finds it in a second browser', async ({
       'Reminders, Once or on repeat',
       'Alarms, Wake up on time',
       'Routines, Step by step',
+      'Goals, Track your progress',
+      'Shopping, Nothing to buy',
+      'Timer, Count down',
+      'Stopwatch, Time and laps',
+      'Calculator, Sums and percentages',
+      'Converter, Miles, cups and more',
     ]);
   }
 });

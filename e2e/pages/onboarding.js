@@ -3,7 +3,7 @@ import { expectScreen, getButton } from './app.js';
 export const QUESTION_TITLES = [
   'What fills most of your day?',
   'When do you usually wake up?',
-  'Which tools do you want to pin?',
+  'Which tools matter most?',
   'Lock Daysheaf when you leave?',
 ];
 

@@ -55,6 +55,7 @@ const useStyles = createStylesHook((colours) => ({
   title: { flexShrink: 1 },
   action: {
     maxWidth: '65%',
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.card,

@@ -11,12 +11,13 @@ import { useIsWideLayout } from './useIsWideLayout.js';
 
 /**
  * A full-window step in front of the tools, such as sign-in. Wide windows add a brand panel.
- * `footer` stays in view while `children` scroll.
+ * In narrow ones, `footer` stays in view while `children` scroll.
  */
 const FlowPage = ({ title, description, headerAction, progress, footer, children }) => {
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const { top: paddingTop, bottom: bottomInset } = useSafeAreaInsets();
+  const hasFixedFooter = footer && !isWide;
   return (
     <View role="main" style={[styles.page, { paddingTop }]}>
       {isWide && (
@@ -37,7 +38,10 @@ const FlowPage = ({ title, description, headerAction, progress, footer, children
         </View>
         <ScrollPage
           maxWidth={LAYOUT.formMaxWidth}
-          contentStyle={[isWide && styles.centredContent, footer && styles.contentAboveFooter]}
+          contentStyle={[
+            isWide && styles.centredContent,
+            hasFixedFooter && styles.contentAboveFooter,
+          ]}
         >
           {progress}
           <Stack>
@@ -47,8 +51,9 @@ const FlowPage = ({ title, description, headerAction, progress, footer, children
             {description && <Text tone="textMuted">{description}</Text>}
           </Stack>
           {children}
+          {isWide && footer}
         </ScrollPage>
-        {footer && (
+        {hasFixedFooter && (
           <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>
             <View style={styles.footerContent}>{footer}</View>
           </View>

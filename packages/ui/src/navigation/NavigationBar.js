@@ -19,7 +19,12 @@ const NavigationBar = ({ items, selectedId, onSelect }) => {
 
 const useStyles = createStylesHook((colours) => ({
   bar: { borderTopWidth: 1, borderTopColor: colours.border, backgroundColor: colours.surface },
-  tabs: { minHeight: 68, flexDirection: 'row', gap: SPACING.xs, padding: SPACING.sm },
+  tabs: {
+    minHeight: 68,
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
 }));
 
 export default NavigationBar;

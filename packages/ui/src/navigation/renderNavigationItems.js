@@ -27,7 +27,13 @@ const NavigationItem = ({ variant, title, icon, unreadCount, isSelected, onPress
         size={isTile ? 28 : 22}
         tone={isTile ? 'accent' : tone}
       />
-      <Text variant={isRow ? 'label' : 'captionLabel'} tone={tone} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant={isRow ? 'label' : 'captionLabel'}
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </Text>
       {unreadCount > 0 && (

@@ -22,8 +22,8 @@ export const QUESTIONS = [
   {
     id: 'tools',
     field: 'pinnedTools',
-    title: 'Which tools do you want to pin?',
-    description: 'Pinned tools come first on Today and in your phone’s tabs.',
+    title: 'Which tools matter most?',
+    description: 'Your picks are pinned and come first.',
     listOptions: ({ tools }) =>
       tools.map(({ id, title, icon }) => ({ value: id, label: title, icon: `${icon}-outline` })),
   },

@@ -69,8 +69,7 @@ const ToolEditor = ({ onClose }) => {
     <BottomSheet title="Edit tools" footer={footer} onClose={onClose}>
       <Stack gap="ms">
         <Text variant="small" tone="textMuted">
-          Drag tools into the order you like. Pinned tools stay on top, and the first three are your
-          phone’s tabs.
+          Drag to reorder. Pinned tools stay on top, and the first three are your phone’s tabs.
         </Text>
         <Stack role="list" gap="xs">
           {tools.map(({ id, title, icon, isPinned }, index) => (
