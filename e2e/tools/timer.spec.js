@@ -46,7 +46,7 @@ test('several timers count down at once, and each is paused, extended and restar
   await expect(page.getByRole('timer')).toHaveText(['1:04:00', '8:30']);
   await expect(getTimerCard(page, 'Bread')).toContainText(/Ends 11:1\d AM/);
   await pressOnCard(page, 'Bread', 'Pause');
-  await expectPendingTitles(page, ['Time’s up']);
+  await expectPendingTitles(page, ['Time’s up: 10 min timer']);
   await page.clock.setFixedTime(startMs + 5 * MINUTE_MS);
   await expect(page.getByRole('timer')).toHaveText(['1:04:00', '5:00']);
   await expect(getTimerCard(page, '10 min timer').getByRole('progressbar')).toHaveAttribute(
@@ -55,13 +55,16 @@ test('several timers count down at once, and each is paused, extended and restar
   );
   await expectAccessible(page);
 
+  await pressOnCard(page, 'Bread', 'Restart');
+  await expect(getDigits(page, 'Bread')).toHaveText('1:05:30');
+  await getButton(page, 'Undo').click();
   await pressOnCard(page, 'Bread', '+1 min');
   await pressOnCard(page, '10 min timer', 'Restart');
   await expect(page.getByRole('timer')).toHaveText(['1:05:00', '10:00']);
   await pressOnCard(page, 'Bread', 'Resume');
   await page.clock.setFixedTime(startMs + 6 * MINUTE_MS);
   await expect(page.getByRole('timer')).toHaveText(['1:04:00', '9:00']);
-  await expectPendingTitles(page, ['Time’s up', 'Time’s up: Bread']);
+  await expectPendingTitles(page, ['Time’s up: 10 min timer', 'Time’s up: Bread']);
 });
 
 test('a timer is renamed, deleted with Undo, and started again from Recent', async ({
@@ -136,7 +139,7 @@ test('two timers ring with one sound in front of another screen’s editor', asy
   await getButton(getRingingView(page), '+1 min').click();
   await expect(getRingingView(page).getByRole('heading')).toHaveText('Sauce');
   await advanceClockBy(page, MINUTE_MS + SECOND_MS);
-  await answerRing(page, 'Stop all 2');
+  await answerRing(page, 'Stop all');
 
   await expectSounds(page, []);
   await expectPendingTitles(page, []);
@@ -147,7 +150,7 @@ test('two timers ring with one sound in front of another screen’s editor', asy
 test('a timer rings at its second in front of the lock', async ({ page, openTimer }) => {
   await openTimer({ records: [KEY_ENTRY], profile: { lockEnabled: true } });
   await getButton(page, 'Start 10 min').click();
-  await expectPendingTitles(page, ['Time’s up']);
+  await expectPendingTitles(page, ['Time’s up: 10 min timer']);
   const [{ trigger }] = await listPendingRequests(page);
   await setFakeStates(page, { biometrics: 'failure' });
   await chooseMenuItem(page, 'Lock');

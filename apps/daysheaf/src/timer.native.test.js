@@ -1,7 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@daysheaf/config';
 import { PROFILE_ID, profileCollection } from '@daysheaf/core';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { createMemoryNotifier, createMemoryServices } from '../../../dev/fakes/memoryServices.js';
+import {
+  createMemoryNotifier,
+  createMemoryServices,
+  createMemoryStorage,
+} from '../../../dev/fakes/memoryServices.js';
 import {
   advanceTime,
   EMAIL,
@@ -136,11 +140,11 @@ test.each([
   const services = await openTimer();
   await pressControl('button', 'Start 5 min');
   screen.unmount();
-  const storedKeys = await services.storage.getKeys('');
-  const lostKey = storedKeys.find((name) => name.endsWith(`preferences/${key}`));
-  await services.storage.update([], () => ({ [lostKey]: null }));
+  const scopes = services.storage.dump();
+  const userScope = Object.values(scopes).find((scope) => `preferences/${key}` in scope);
+  delete userScope[`preferences/${key}`];
 
-  const relaunchedServices = await relaunchApp(services);
+  const relaunchedServices = await relaunchApp(services, { storage: createMemoryStorage(scopes) });
   await advanceTime();
   expect(await listRequests(relaunchedServices)).toHaveLength(requestCount);
 });

@@ -9,7 +9,7 @@ import { useTimerActions } from './useTimerActions.js';
 
 /** The ringing timer that ended first. The others of `timers` follow it, under the same sound. */
 const RingingTimer = ({ timers }) => {
-  const { formatNumber, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
   const { stopTimers, updateTimer } = useTimerActions();
   const [timer, ...otherTimers] = [...timers].sort((left, right) => left.endAt - right.endAt);
   const title = getTimerTitle(timer);
@@ -18,10 +18,7 @@ const RingingTimer = ({ timers }) => {
   const answers = (
     <Stack key={timer.id} gap="md">
       {otherTimers.length > 0 && (
-        <AnswerButton
-          label={`Stop all ${formatNumber(timers.length)}`}
-          onPress={() => stopTimers(timers.map(({ id }) => id))}
-        />
+        <AnswerButton label="Stop all" onPress={() => stopTimers(timers.map(({ id }) => id))} />
       )}
       <Stack direction="row" gap="md" style={styles.pair}>
         <AnswerButton

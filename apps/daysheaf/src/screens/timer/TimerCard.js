@@ -1,5 +1,5 @@
 import { RADII, SPACING } from '@daysheaf/config';
-import { addTimerMinute, pauseTimer, restartTimer, resumeTimer } from '@daysheaf/core/timer';
+import { addTimerMinute, pauseTimer, resumeTimer } from '@daysheaf/core/timer';
 import { hasTimerEnded } from '@daysheaf/core/timerState';
 import { selectClock } from '@daysheaf/store';
 import {
@@ -22,7 +22,7 @@ import { useTimerActions } from './useTimerActions.js';
 
 const TimerCard = ({ timer, onRename }) => {
   const styles = useStyles();
-  const { deleteTimer, stopTimers, updateTimer } = useTimerActions();
+  const { deleteTimer, restartTimer, stopTimers, updateTimer } = useTimerActions();
   const hasEnded = useSelector((state) => hasTimerEnded(timer, selectClock(state).nowMs));
   const { id, name, durationMs, endAt } = timer;
   const title = getTimerTitle(timer);
@@ -38,12 +38,12 @@ const TimerCard = ({ timer, onRename }) => {
               <Text variant="small" tone="textMuted">{` · ${formatLength(durationMs)}`}</Text>
             )}
           </Text>
-          <Icon name="pencil-outline" size={16} tone="textMuted" />
+          <Icon name="create-outline" size={16} tone="textMuted" />
         </Touchable>
         <IconButton
           icon="refresh-outline"
           label="Restart"
-          onPress={() => updateTimer(id, restartTimer)}
+          onPress={ignoreDoublePress(() => restartTimer(timer))}
         />
         {!hasEnded && (
           <IconButton

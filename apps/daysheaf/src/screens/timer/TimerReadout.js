@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@daysheaf/config';
+import { HOUR_MS, SECOND_MS } from '@daysheaf/config';
 import { formatCountdown } from '@daysheaf/core/clockDigits';
 import { getRemainingMs } from '@daysheaf/core/timerState';
 import { ProgressMeter, Stack, Text, useFormatter } from '@daysheaf/ui';
@@ -29,7 +29,10 @@ const TimerReadout = ({ timer, children }) => {
   return (
     <>
       <Stack direction="wrap" gap="xs" style={styles.row}>
-        <ClockDigits size={40} tone={isPaused ? 'textMuted' : runningTone}>
+        <ClockDigits
+          size={timer.totalMs < 10 * HOUR_MS ? 40 : 32}
+          tone={isPaused ? 'textMuted' : runningTone}
+        >
           {formatCountdown(secondCount)}
         </ClockDigits>
         {children}

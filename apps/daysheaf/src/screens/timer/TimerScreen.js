@@ -12,9 +12,8 @@ import {
 } from '@daysheaf/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { useServices } from '../../context/ServicesContext.js';
 import NotificationBanner from '../../shared/NotificationBanner.js';
 import NewTimerDialog from './NewTimerDialog.js';
 import PresetGrid from './PresetGrid.js';
@@ -24,9 +23,13 @@ import TimerCard from './TimerCard.js';
 import { selectTimers } from './timerSelectors.js';
 import { useTimerActions } from './useTimerActions.js';
 
+const RING_CONDITION = Platform.select({
+  web: 'Timers ring here only while this tab stays open.',
+  ios: 'Turn silent mode off to hear your timers.',
+});
+
 const TimerScreen = () => {
   const { formatCount } = useFormatter();
-  const { isInPage } = useServices().notifier;
   const { startTimer } = useTimerActions();
   const isFocused = useIsFocused();
   const timers = useSelector(selectTimers, shallowEqual);
@@ -70,9 +73,7 @@ const TimerScreen = () => {
               <Button label="Set a timer" onPress={openNewTimer} />
             </StatusMessage>
           )}
-          {isInPage && timers.length > 0 && (
-            <Notice message="Timers ring here only while this tab stays open." />
-          )}
+          {RING_CONDITION && timers.length > 0 && <Notice message={RING_CONDITION} />}
         </Stack>
         <RecentTimers onStart={handleStart} />
       </ScrollPage>

@@ -1,4 +1,11 @@
-import { addRecents, editTimer, insertTimer, removeTimers, startTimer } from '@daysheaf/core/timer';
+import {
+  addRecents,
+  editTimer,
+  insertTimer,
+  removeTimers,
+  restartTimer,
+  startTimer,
+} from '@daysheaf/core/timer';
 import { replaceTimerNotifications } from '@daysheaf/store';
 import {
   getNotificationId,
@@ -6,7 +13,7 @@ import {
   selectTimers,
   storedTimers,
 } from './timerSelectors.js';
-import { formatLength } from './timerTexts.js';
+import { formatLength, getTimerTitle } from './timerTexts.js';
 
 /** The id in `ALARM_SOUNDS` of the sound with which timers ring. */
 export const TIMER_SOUND = 'beeps';
@@ -14,7 +21,7 @@ export const TIMER_SOUND = 'beeps';
 const createNotification = (timer) => ({
   id: getNotificationId(timer),
   fireAt: timer.endAt,
-  title: timer.name ? `Time’s up: ${timer.name}` : 'Time’s up',
+  title: `Time’s up: ${getTimerTitle(timer)}`,
   body: `Your ${formatLength(timer.durationMs)} timer has ended.`,
   link: { toolId: 'timer' },
   ringSound: TIMER_SOUND,
@@ -53,6 +60,12 @@ export function createTimer(setting) {
 /** @type {(id: string, edit: (timer: object, nowMs: number) => object) => Function} */
 export const updateTimer = (id, edit) =>
   changeTimers((state, nowMs) => editTimer(state, id, (timer) => edit(timer, nowMs)));
+
+/** @type {(timer: object) => Function} It resolves to the thunk that restores the former run. */
+export const replaceRun = (timer) => async (dispatch) => {
+  await dispatch(updateTimer(timer.id, restartTimer));
+  return updateTimer(timer.id, ({ name }) => ({ ...timer, name }));
+};
 
 /** @type {(ids: string[]) => Function} */
 export const stopTimers = (ids) => changeTimers((state) => removeTimers(state, ids));

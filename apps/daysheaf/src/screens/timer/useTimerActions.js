@@ -4,7 +4,14 @@ import { useMemo } from 'react';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
 import { useUndoableActions } from '../../shared/useUndoableActions.js';
 import { getTimerTitle } from './timerTexts.js';
-import { clearRecents, createTimer, deleteTimer, stopTimers, updateTimer } from './timerThunks.js';
+import {
+  clearRecents,
+  createTimer,
+  deleteTimer,
+  replaceRun,
+  stopTimers,
+  updateTimer,
+} from './timerThunks.js';
 
 const reportLimit = (thunk) => (dispatch) =>
   dispatch(thunk).catch((error) => {
@@ -20,6 +27,8 @@ export function useTimerActions() {
     () => ({
       startTimer: (setting) => dispatch(reportLimit(createTimer(setting))),
       updateTimer: (id, edit) => dispatch(reportLimit(updateTimer(id, edit))),
+      restartTimer: (timer) =>
+        dispatchWithUndo(replaceRun(timer), `Restarted “${getTimerTitle(timer)}”`),
       stopTimers: (ids) => dispatch(stopTimers(ids)),
       deleteTimer: (timer) =>
         dispatchWithUndo(

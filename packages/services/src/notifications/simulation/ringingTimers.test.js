@@ -84,10 +84,13 @@ describe.each(PLATFORMS)('a ringing timer on %s', (platform) => {
     expect(listDelays('rice')).toEqual([]);
   });
 
-  test('ten of them share the free requests, without taking those of an alarm or a reminder', async () => {
+  test.each([
+    [3, 10],
+    [10, 3],
+  ])('%i of them leave the requests of an alarm and a reminder', async (timerCount, iosCount) => {
     await app.addAlarm('wake', { time: '07:00', weekdays: EVERY_DAY });
     await app.addReminder('call', '2027-02-01T08:00Z');
-    const titles = Array.from({ length: 10 }, (unused, index) => `timer ${index}`);
+    const titles = Array.from({ length: timerCount }, (unused, index) => `timer ${index}`);
     await setTimers(...titles.map((title, index) => createTimer(title, END_MS + index * 60_000)));
     await app.close();
     await app.advanceTo('2027-02-01T09:00Z');
@@ -95,6 +98,6 @@ describe.each(PLATFORMS)('a ringing timer on %s', (platform) => {
     expect(listDeliveries('wake')).toHaveLength(10);
     expect(listDeliveries('call')).toHaveLength(1);
     const counts = titles.map((title) => listDeliveries(title).length);
-    expect(Math.min(...counts)).toBe(platform === 'ios' ? 3 : 10);
+    expect(Math.min(...counts)).toBe(platform === 'ios' ? iosCount : 10);
   });
 });
