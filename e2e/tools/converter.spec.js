@@ -73,7 +73,7 @@ test('bad input gets a message and stays in the field', async ({ page }) => {
 
   await getRadio(page, 'Temperature').click();
   await expectConversion(page, '-273.15', '-459.67 °F');
-  await expectMessage('-273.16', 'Nothing is colder than absolute zero, -273.15 °C.');
+  await expectMessage('-273.16', 'That is below absolute zero (-273.15 °C).');
   await getRadio(page, 'Fuel economy').click();
   await expectMessage('0', 'Fuel economy must be more than zero.');
 });
@@ -114,7 +114,7 @@ test.describe('in de-DE', () => {
     await expect(getResult(page)).toHaveText('1500 m');
     await expectConversion(page, '0.0015', '1,5 m');
     await expectConversion(page, '1.500', '1.500.000 m');
-    await expect(page.getByText('Read as 1500. For decimals, use “,”.')).toBeVisible();
+    await expect(page.getByText('Read as 1500, not 1,5.')).toBeVisible();
     await expectAccessible(page);
   });
 });

@@ -31,7 +31,7 @@ test('the sign button completes the decimal keypad, and the result is copied', a
   await enterText('Amount', '-');
   expect(screen.queryByText(/^Enter a number/)).toBeNull();
   await enterText('Amount', '-300');
-  expect(screen.getByText(/^Nothing is colder than absolute zero/)).toBeTruthy();
+  expect(screen.getByText(/^That is below absolute zero/)).toBeTruthy();
 });
 
 test('a unit that is found in another category selects that category', async () => {

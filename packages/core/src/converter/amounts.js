@@ -20,7 +20,7 @@ function describeDomainError(value, { categoryId, offset, symbol }, locale) {
   if (categoryId !== 'temperature') return null;
   const absoluteZero = new Fraction(offset ?? 0).neg();
   return value.lt(absoluteZero)
-    ? `Nothing is colder than absolute zero, ${formatRational(absoluteZero, locale)} ${symbol}.`
+    ? `That is below absolute zero (${formatRational(absoluteZero, locale)} ${symbol}).`
     : null;
 }
 

@@ -13,7 +13,7 @@ import {
 } from '@daysheaf/ui';
 import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { getNumberStyle, MAX_FONT_SCALE } from './getNumberStyle.js';
+import { MAX_FONT_SCALE, useNumberStyle } from './useNumberStyle.js';
 
 /** Whether `text` has one group separator, which a user could have meant as a decimal mark. */
 const hasDoubtfulGrouping = (text, locale) =>
@@ -26,6 +26,7 @@ const AmountField = ({ text, defaultText, amount, onChange }) => {
   const inputRef = useRef(null);
   const [isEditing, setIsEditing] = useState(false);
   const error = amount.isIncomplete && isEditing ? undefined : amount.message;
+  const formatPlainly = (value) => formatRational(value, locale, { isGrouped: false });
   const replaceText = (newText) => {
     onChange(newText);
     inputRef.current.focus();
@@ -50,7 +51,7 @@ const AmountField = ({ text, defaultText, amount, onChange }) => {
             onChangeText={onChange}
             onFocus={() => setIsEditing(true)}
             onBlur={() => setIsEditing(false)}
-            style={[styles.input, getNumberStyle(text), error && styles.invalid]}
+            style={[styles.input, useNumberStyle(text), error && styles.invalid]}
           />
           {text !== '' && (
             <View style={styles.clearButton}>
@@ -70,8 +71,7 @@ const AmountField = ({ text, defaultText, amount, onChange }) => {
       </Stack>
       {amount.value && hasDoubtfulGrouping(text, locale) && (
         <Text variant="small" tone="textMuted">
-          Read as {formatRational(amount.value, locale, { isGrouped: false })}. For decimals, use “
-          {getNumberSymbols(locale).decimal}”.
+          Read as {formatPlainly(amount.value)}, not {formatPlainly(amount.value.div(1000))}.
         </Text>
       )}
     </FormField>

@@ -9,7 +9,7 @@ import {
   useIsWideLayout,
 } from '@daysheaf/ui';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import AmountField from './AmountField.js';
 import Result from './Result.js';
 import UnitButton from './UnitButton.js';
@@ -34,7 +34,7 @@ const Conversion = ({ category, from, to, setUnit, onOpenUnits }) => {
 
   return (
     <Stack gap={isWide ? 'lg' : 'sm'} style={isWide && styles.columns}>
-      <Card style={isWide && styles.column}>
+      <Card style={isWide && [styles.column, styles.sticky]}>
         <View style={styles.side}>
           <UnitButton label="From" unit={from} onPress={() => onOpenUnits('from')} />
           <AmountField text={text} defaultText={DEFAULT_TEXT} amount={amount} onChange={setText} />
@@ -68,6 +68,7 @@ const Conversion = ({ category, from, to, setUnit, onOpenUnits }) => {
 const useStyles = createStylesHook((colours) => ({
   columns: { flexDirection: 'row', alignItems: 'flex-start', marginTop: SPACING.ms },
   column: { flex: 1 },
+  sticky: Platform.select({ web: { position: 'sticky', top: SPACING.md }, default: {} }),
   side: { padding: SPACING.ms, paddingTop: SPACING.sm, gap: SPACING.xs },
   resultSide: {
     borderTopWidth: 1,

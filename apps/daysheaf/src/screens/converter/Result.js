@@ -4,7 +4,7 @@ import { IconButton, Stack, Text, useFormatter } from '@daysheaf/ui';
 import { StyleSheet, View } from 'react-native';
 import { useCopyText } from '../../shared/useCopyText.js';
 import { describeConversion } from './describeConversion.js';
-import { getNumberStyle, MAX_FONT_SCALE } from './getNumberStyle.js';
+import { MAX_FONT_SCALE, useNumberStyle } from './useNumberStyle.js';
 
 const significantDigits = 12;
 
@@ -32,7 +32,7 @@ const Result = ({ value, from, to, isDefault }) => {
           selectable
           tone={result && !isDefault ? 'text' : 'textMuted'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={getNumberStyle(text)}
+          style={useNumberStyle(text)}
         >
           {text}
           {result && (
