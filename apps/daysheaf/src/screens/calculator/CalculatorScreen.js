@@ -1,7 +1,7 @@
 import { LAYOUT, SPACING } from '@daysheaf/config';
 import {
-  BottomSheet,
   createStylesHook,
+  DetailPane,
   IconButton,
   ScrollPage,
   SectionHeading,
@@ -18,7 +18,9 @@ import { useCalculator } from './useCalculator.js';
 import { useHardwareKeyboard } from './useHardwareKeyboard';
 
 // Below this height, the app's bars, the display and six rows of keys do not fit.
-const MIN_PORTRAIT_HEIGHT = 600;
+const MIN_PORTRAIT_HEIGHT = 560;
+// Below this height, a phone has no room for the full title bar.
+const MIN_TITLE_BAR_HEIGHT = 640;
 
 const HistoryPane = memo(function HistoryPane({ onReuse }) {
   const styles = useStyles();
@@ -36,25 +38,35 @@ const CalculatorScreen = () => {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const isLandscape = height < MIN_PORTRAIT_HEIGHT && width > height;
-  const hasHistoryPane = useIsWideLayout() && !isLandscape;
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isWide = useIsWideLayout();
+  const hasHistoryPane = isWide && !isLandscape;
+  const hasTitleBar = hasHistoryPane || height >= MIN_TITLE_BAR_HEIGHT;
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const isHistoryShown = isHistoryOpen && !hasHistoryPane;
+  // A large phone in landscape opens a side pane, and has no room for both.
+  const isKeypadReplaced = isHistoryShown && isWide;
   const displayRef = useRef(null);
   const { calculation, handleKey, pasteText, reuseTokens } = useCalculator();
-  useHardwareKeyboard({ displayRef, onKey: handleKey, onPaste: pasteText });
+  useHardwareKeyboard({
+    displayRef,
+    isPaused: isHistoryShown,
+    onKey: handleKey,
+    onPaste: pasteText,
+  });
 
   const historyAction = {
     icon: 'time-outline',
     label: 'History',
-    onPress: () => setIsSheetOpen(true),
+    onPress: () => setIsHistoryOpen(true),
   };
-  const reuseFromSheet = (tokens) => {
-    setIsSheetOpen(false);
+  const reuseAndClose = (tokens) => {
+    setIsHistoryOpen(false);
     reuseTokens(tokens);
   };
 
   return (
     <>
-      {!isLandscape && (
+      {hasTitleBar && (
         <TitleBar title="Calculator" actions={hasHistoryPane ? [] : [historyAction]} />
       )}
       <View style={styles.body}>
@@ -64,7 +76,7 @@ const CalculatorScreen = () => {
           contentContainerStyle={isLandscape ? styles.landscape : styles.portrait}
         >
           <View style={styles.displayColumn}>
-            {isLandscape && (
+            {!hasTitleBar && (
               <View style={styles.compactTitle}>
                 <Text variant="title" headingLevel={1} style={styles.fill}>
                   Calculator
@@ -74,19 +86,21 @@ const CalculatorScreen = () => {
             )}
             <Display calculation={calculation} scrollRef={displayRef} />
           </View>
-          <Keypad
-            isLandscape={isLandscape}
-            style={isLandscape ? styles.landscapeKeypad : styles.portraitKeypad}
-            onKey={handleKey}
-          />
+          {!isKeypadReplaced && (
+            <Keypad
+              isLandscape={isLandscape}
+              style={isLandscape ? styles.landscapeKeypad : styles.portraitKeypad}
+              onKey={handleKey}
+            />
+          )}
         </ScrollView>
         {hasHistoryPane && <HistoryPane onReuse={reuseTokens} />}
+        {isHistoryShown && (
+          <DetailPane title="History" onClose={() => setIsHistoryOpen(false)}>
+            <HistoryList onReuse={reuseAndClose} />
+          </DetailPane>
+        )}
       </View>
-      {isSheetOpen && (
-        <BottomSheet title="History" onClose={() => setIsSheetOpen(false)}>
-          <HistoryList onReuse={reuseFromSheet} />
-        </BottomSheet>
-      )}
     </>
   );
 };
@@ -94,17 +108,25 @@ const CalculatorScreen = () => {
 const useStyles = createStylesHook((colours) => ({
   fill: { flex: 1 },
   body: { flex: 1, flexDirection: 'row' },
+  // The content has the viewport's height, and scrolls only below its minimum.
   portrait: {
-    flexGrow: 1,
+    flex: 1,
+    minHeight: 432,
     width: '100%',
     maxWidth: LAYOUT.formMaxWidth,
     alignSelf: 'center',
     gap: SPACING.sm,
     padding: SPACING.ms,
   },
-  landscape: { flexGrow: 1, flexDirection: 'row', gap: SPACING.ms, padding: SPACING.sm },
+  landscape: {
+    flex: 1,
+    minHeight: 210,
+    flexDirection: 'row',
+    gap: SPACING.ms,
+    padding: SPACING.sm,
+  },
   displayColumn: { flex: 2, minHeight: 104 },
-  compactTitle: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm },
+  compactTitle: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
   portraitKeypad: { flex: 5, maxHeight: 480 },
   landscapeKeypad: { flex: 2.5, minWidth: 320 },
   historyPane: {

@@ -1,11 +1,13 @@
-import { RADII, SPACING } from '@daysheaf/config';
+import { SPACING } from '@daysheaf/config';
 import { formatDisplay } from '@daysheaf/core/calculator';
-import { Text, useFormatter } from '@daysheaf/ui';
+import { createStylesHook, Text, useFormatter } from '@daysheaf/ui';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 
 const MAX_FONT_SIZE = 48;
 const MIN_FONT_SIZE = 20;
+const LINE_HEIGHT_RATIO = 1.25;
+const SMALL_LINE_HEIGHT = 32;
 // The advance of Inter's tabular digits, in em.
 const DIGIT_WIDTH = 0.65;
 
@@ -19,20 +21,27 @@ const EXPRESSION_PROPS = Platform.select({
 function fitFont(text, width, maxFontSize) {
   const fittingSize = Math.floor(width / (Math.max(text.length, 1) * DIGIT_WIDTH));
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fittingSize));
-  return { fontSize, lineHeight: Math.ceil(fontSize * 1.25) };
+  return { fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) };
 }
 
 /** The expression above its result. The expression is the larger until Equals. */
 const Display = ({ calculation, scrollRef }) => {
   const { expression, closers, result, message } = formatDisplay(calculation, useFormatter());
-  const [width, setWidth] = useState(Infinity);
+  const styles = useStyles();
+  const [layout, setLayout] = useState({ width: Infinity, height: Infinity });
+  const [isFocused, setIsFocused] = useState(false);
+  const width = layout.width - 2 * SPACING.xs;
+  const largeFontSize = Math.min(
+    MAX_FONT_SIZE,
+    Math.floor((layout.height - SMALL_LINE_HEIGHT) / LINE_HEIGHT_RATIO),
+  );
   const isFinished = calculation.source !== null;
   const expressionFont = fitFont(
     expression + closers,
     width,
-    isFinished ? MIN_FONT_SIZE : MAX_FONT_SIZE,
+    isFinished ? MIN_FONT_SIZE : largeFontSize,
   );
-  const resultFont = fitFont(result, width, isFinished ? MAX_FONT_SIZE : 24);
+  const resultFont = fitFont(result, width, isFinished ? largeFontSize : 24);
   const announcement = message || (isFinished ? result : '');
 
   // Phones do not treat these roles as live regions. In a browser the call does nothing.
@@ -41,16 +50,15 @@ const Display = ({ calculation, scrollRef }) => {
   }, [announcement]);
 
   return (
-    <View style={styles.display}>
+    <View style={styles.display} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
       <ScrollView
         ref={scrollRef}
         {...EXPRESSION_PROPS}
-        style={styles.expression}
+        style={[styles.expression, isFocused && styles.focused]}
         contentContainerStyle={styles.expressionContent}
-        onContentSizeChange={(contentWidth) => {
-          setWidth(contentWidth - 2 * SPACING.xs);
-          scrollRef.current.scrollToEnd({ animated: false });
-        }}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       >
         <Text
           tone={isFinished ? 'textMuted' : 'text'}
@@ -85,14 +93,21 @@ const Display = ({ calculation, scrollRef }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colours) => ({
   display: { flex: 1 },
-  expression: { flex: 1, borderRadius: RADII.card, outlineOffset: -2 },
+  expression: {
+    flex: 1,
+    borderBottomWidth: 2,
+    borderColor: colours.transparent,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  focused: { borderColor: colours.accent },
   expressionContent: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.xs },
   digits: { textAlign: 'right', writingDirection: 'ltr', fontVariant: ['tabular-nums'] },
   line: { paddingHorizontal: SPACING.xs },
   reservedLine: { minHeight: 30 },
   message: { minHeight: 30, textAlign: 'right' },
-});
+}));
 
 export default Display;

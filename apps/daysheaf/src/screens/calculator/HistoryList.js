@@ -1,7 +1,7 @@
 import { LIMITS } from '@daysheaf/config';
 import { restoreEntries } from '@daysheaf/core/calculator';
 import { Button, Stack, StatusMessage, Text, useFormatter } from '@daysheaf/ui';
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useUndoableActions } from '../../shared/useUndoableActions.js';
@@ -16,7 +16,8 @@ const removeEntries = (ids) => async (dispatch, getState) => {
 
 const HistoryList = ({ onReuse }) => {
   const { formatNumber } = useFormatter();
-  const history = useSelector(storedHistory.select);
+  // The result of Equals is painted before its new row.
+  const history = useDeferredValue(useSelector(storedHistory.select));
   const { dispatchWithUndo } = useUndoableActions();
   const deleteEntry = useCallback(
     (id) => dispatchWithUndo(removeEntries([id]), 'Calculation deleted'),

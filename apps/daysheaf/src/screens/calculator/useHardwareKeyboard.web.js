@@ -38,12 +38,12 @@ function getCalculatorKey(event, locale) {
  * Sends typed keys and pasted text to the calculator while its screen is visible and no dialog is
  * open, and moves the focus to the display. Enter is Equals, unless it activates a control that was
  * focused with the keyboard.
- * @param {{displayRef: {current: HTMLElement}, onKey: (key: string) => void,
+ * @param {{displayRef: {current: HTMLElement}, isPaused: boolean, onKey: (key: string) => void,
  *   onPaste: (text: string) => void}} options
  */
-export function useHardwareKeyboard({ displayRef, onKey, onPaste }) {
+export function useHardwareKeyboard({ displayRef, isPaused, onKey, onPaste }) {
   const locale = useFormatter();
-  const isVisible = useIsScreenVisible();
+  const isActive = useIsScreenVisible() && !isPaused;
 
   const takeEvent = useEffectEvent((event) => {
     event.preventDefault();
@@ -65,13 +65,14 @@ export function useHardwareKeyboard({ displayRef, onKey, onPaste }) {
   });
 
   useLayoutEffect(() => {
-    if (!isVisible) return undefined;
+    if (!isActive) return undefined;
     // Any key press makes the focused element match `:focus-visible`, so it is read at focus time.
-    let keyboardTarget = null;
+    const getKeyboardTarget = (element) =>
+      element !== displayRef.current && element?.matches(':focus-visible') ? element : null;
+    let keyboardTarget = getKeyboardTarget(document.activeElement);
     const listeners = Object.entries({
       focusin: ({ target }) => {
-        const isControl = target !== displayRef.current && target.matches(':focus-visible');
-        keyboardTarget = isControl ? target : null;
+        keyboardTarget = getKeyboardTarget(target);
       },
       pointerdown: () => {
         keyboardTarget = null;
@@ -82,5 +83,5 @@ export function useHardwareKeyboard({ displayRef, onKey, onPaste }) {
     listeners.forEach(([type, listener]) => document.addEventListener(type, listener, true));
     return () =>
       listeners.forEach(([type, listener]) => document.removeEventListener(type, listener, true));
-  }, [isVisible, displayRef]);
+  }, [isActive, displayRef]);
 }
