@@ -60,7 +60,7 @@ test('the editor explains each invalid value, then creates and edits a goal', as
   await getButton(goalPage, 'Edit goal').click();
   await getTextbox(page, 'Target').fill('36.5');
   await saveEditor(getDialog(page, 'Edit goal'));
-  await expect(goalPage).toContainText('You need $3.5 a week');
+  await expect(goalPage).toContainText('You need $3.50 a week');
 });
 
 test('each card gives its pace, and a page describes its chart', async ({ page, openGoals }) => {

@@ -19,7 +19,7 @@ function listPaths({ points, zeroY, targetY, todayX, evenPace }, width) {
   return {
     area: `${line}V${getY(zeroY)}Z`,
     axis: drawRule(zeroY),
-    today: todayX !== null && `M${getX(todayX)} 0V${HEIGHT}`,
+    today: todayX !== null && `M${getX(todayX)} ${getY(1)}V${HEIGHT}`,
     target: drawRule(targetY),
     evenPace:
       evenPace &&

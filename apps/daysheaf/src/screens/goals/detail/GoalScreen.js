@@ -1,7 +1,9 @@
+import { SPACING } from '@daysheaf/config';
 import { selectGoalSummary, writeRecordsWithUndo } from '@daysheaf/store';
-import { Button, DetailPane, ignoreDoublePress, StatusMessage } from '@daysheaf/ui';
+import { Button, ContentColumn, DetailPane, ignoreDoublePress, StatusMessage } from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../context/useAppNavigation.js';
 import { useUndoableActions } from '../../../shared/useUndoableActions.js';
@@ -11,15 +13,20 @@ import EntryRow from './EntryRow.js';
 import GoalOverview from './GoalOverview.js';
 
 const NEW_ENTRY = {};
+// About as many as fit under the overview, which the list has yet to measure.
+const FIRST_PAINT_ENTRY_COUNT = 4;
 
 const GoalContent = memo(function GoalContent({ goal, onOpenEntry }) {
   const summary = useSelector((state) => selectGoalSummary(state, goal));
+  const entryCount = useDeferredValue(Infinity, FIRST_PAINT_ENTRY_COUNT);
   const rows = useMemo(
     () =>
       [{ key: 'section:overview', type: 'overview' }].concat(
-        summary.entries.map((entry) => ({ key: entry.id, type: 'entry', entry })),
+        summary.entries
+          .slice(0, entryCount)
+          .map((entry) => ({ key: entry.id, type: 'entry', entry })),
       ),
-    [summary.entries],
+    [summary.entries, entryCount],
   );
   if (!useAreEntriesLoaded()) return <StatusMessage />;
   const renderRow = ({ entry }) =>
@@ -59,11 +66,13 @@ const GoalScreen = ({ goal, onClose }) => {
     },
     { icon: 'trash-outline', label: 'Delete goal', onPress: deleteGoal },
   ].filter(Boolean);
-  const footer = goal.archived ? (
+  const mainButton = goal.archived ? (
     <Button variant="secondary" label="Unarchive goal" onPress={() => setArchived(false)} />
   ) : (
     <Button icon="add" label="Log progress" onPress={() => setOpenEntry(NEW_ENTRY)} />
   );
+
+  const footer = <ContentColumn style={styles.footer}>{mainButton}</ContentColumn>;
 
   return (
     <DetailPane isExpanded isScrollable={false} title="Goal" {...{ actions, footer, onClose }}>
@@ -78,5 +87,9 @@ const GoalScreen = ({ goal, onClose }) => {
     </DetailPane>
   );
 };
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SPACING.ms, paddingVertical: SPACING.xs },
+});
 
 export default GoalScreen;
