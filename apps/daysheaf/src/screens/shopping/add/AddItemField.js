@@ -53,7 +53,8 @@ const AddItemField = ({ listId, children }) => {
         </Stack>
       </FormField>
       <View style={styles.slot}>
-        {hasChoices ? (
+        <View style={hasChoices && styles.hidden}>{children}</View>
+        {hasChoices && (
           <ScrollView
             horizontal
             keyboardShouldPersistTaps="handled"
@@ -86,8 +87,6 @@ const AddItemField = ({ listId, children }) => {
               />
             ))}
           </ScrollView>
-        ) : (
-          children
         )}
       </View>
     </ContentColumn>
@@ -98,6 +97,7 @@ const styles = StyleSheet.create({
   column: { padding: SPACING.md, paddingBottom: SPACING.sm },
   fieldRow: { alignItems: 'flex-start' },
   slot: { minHeight: LAYOUT.touchTarget + SPACING.xs, justifyContent: 'center' },
+  hidden: { display: 'none' },
   choices: { alignItems: 'center', gap: SPACING.sm },
 });
 
