@@ -65,6 +65,8 @@ test.describe('in de-DE', () => {
     await expect(getButton(page, 'Decimal point')).toHaveText(',');
     await page.keyboard.type('1,5+2.25=');
     await expectDisplay(page, '1,5 + 2,25', '3,75');
+    await page.keyboard.type('1.500+1,500=');
+    await expectDisplay(page, '1.500 + 1,500', '1.501,5');
     await writeClipboard(page, '1.234,5 € × 1,5');
     await page.keyboard.press('Control+v');
     await expectDisplay(page, '1.234,5 × 1,5', '1.851,75');

@@ -130,7 +130,7 @@ test('a result keeps its exact value when it is carried on or reused from storag
 });
 
 test('no sequence of keys and pastes throws, shows NaN or makes an unstorable state', () => {
-  const keyArbitrary = fc.constantFrom(...'00159..+-*/(())%±<=', '999999999', '((((((((');
+  const keyArbitrary = fc.constantFrom(...'00159..,,+-*/(())%±<=', '999999999', '((((((((');
   const textArbitrary = fc.oneof(
     fc.string({ unit: fc.constantFrom(...'019.,e+-x/()%= $', '1e99', '1e-99'), maxLength: 8 }),
     fc.string({ unit: 'binary', maxLength: 4 }),

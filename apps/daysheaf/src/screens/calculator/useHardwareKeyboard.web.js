@@ -1,9 +1,8 @@
-import { normaliseCharacters } from '@daysheaf/core/numbers';
+import { getNumberSymbols, normaliseCharacters } from '@daysheaf/core/numbers';
 import { useFormatter } from '@daysheaf/ui';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import { useIsScreenVisible } from '../../shared/useIsScreenVisible.js';
 
-// A numpad's decimal key sends "." or "," by keyboard layout, whatever the locale.
 const KEY_ALIASES = {
   ',': '.',
   '٫': '.',
@@ -30,6 +29,9 @@ function getCalculatorKey(event, locale) {
     const isCopy = event.key === 'c' && !event.altKey && document.getSelection().isCollapsed;
     return isCopy ? 'copy' : null;
   }
+  // A numpad's decimal key sends "." or "," by keyboard layout, whatever the locale.
+  const isGroupingMark = event.key === getNumberSymbols(locale).group;
+  if (isGroupingMark && event.code !== 'NumpadDecimal') return ',';
   const key = KEY_ALIASES[event.key] ?? normaliseCharacters(event.key ?? '', locale);
   return event.key in KEY_ALIASES || /^[\d.+\-*/()%=]$/.test(key) ? key : null;
 }
