@@ -19,3 +19,10 @@ export function formatDuration(minuteCount) {
   const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
+
+/** @type {(secondCount: number) => string} For example `2 min 30 s`. */
+export function formatSeconds(secondCount) {
+  const [minutes, seconds] = [Math.floor(secondCount / 60), secondCount % 60];
+  if (minutes === 0) return `${seconds} s`;
+  return seconds === 0 ? formatDuration(minutes) : `${formatDuration(minutes)} ${seconds} s`;
+}

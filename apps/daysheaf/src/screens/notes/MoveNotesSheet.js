@@ -1,9 +1,10 @@
+import { noteFolderCollection } from '@daysheaf/core';
 import { selectLiveRecord } from '@daysheaf/store';
 import { selectNoteFolders } from '@daysheaf/store/notes';
 import { Button, ChoiceSheet } from '@daysheaf/ui';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import FolderDialog from './folders/FolderDialog.js';
+import NameDialog from '../../shared/NameDialog.js';
 import { getCurrentChoiceProps } from './getCurrentChoiceProps.js';
 import { useNoteActions } from './useNoteActions.js';
 
@@ -44,7 +45,14 @@ const MoveNotesSheet = ({ notes, onMove, onClose }) => {
         label="New folder"
         onPress={() => setIsCreating(true)}
       />
-      {isCreating && <FolderDialog onCreate={handleCreate} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <NameDialog
+          collection={noteFolderCollection}
+          noun="folder"
+          onCreate={handleCreate}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </ChoiceSheet>
   );
 };

@@ -1,53 +1,40 @@
-import { RADII, SPACING } from '@daysheaf/config';
+import { SPACING } from '@daysheaf/config';
 import { startRoutine } from '@daysheaf/store';
-import {
-  createStylesHook,
-  Icon,
-  ignoreDoublePress,
-  Stack,
-  Text,
-  Touchable,
-  useFormatter,
-} from '@daysheaf/ui';
+import { Stack, Text, Touchable, useFormatter } from '@daysheaf/ui';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
+import CardButton from '../../shared/CardButton.js';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
 import { describePosition, describeSteps } from './routineTexts.js';
 
 const BUTTONS = {
-  start: { label: 'Start', icon: 'play', tone: 'accent', fill: 'accentFill' },
-  resume: { label: 'Resume', icon: 'play', tone: 'accent', fill: 'accentFill' },
-  done: { label: 'Done', icon: 'checkmark-circle', tone: 'success', fill: 'successFill' },
+  start: { label: 'Start', icon: 'play', tone: 'accent' },
+  resume: { label: 'Resume', icon: 'play', tone: 'accent' },
+  done: { label: 'Done', icon: 'checkmark-circle', tone: 'success' },
 };
 
 const StartButton = ({ status: { routine, openRun, doneRun } }) => {
-  const styles = useStyles();
   const dispatch = useReportingDispatch();
   const { openRecordEditor } = useAppNavigation();
   const run = openRun ?? doneRun;
   if (!run && routine.steps.length === 0) return null;
 
-  const { label, icon, tone, fill } = BUTTONS[openRun ? 'resume' : doneRun ? 'done' : 'start'];
+  const { label, icon, tone } = BUTTONS[openRun ? 'resume' : doneRun ? 'done' : 'start'];
   const openRunScreen = async (storeDispatch) => {
     const id = run?.id ?? (await storeDispatch(startRoutine(routine)));
     openRecordEditor({ collection: 'routineRuns', id });
   };
   return (
-    <Touchable
-      aria-label={label === 'Done' ? `Done today: ${routine.name}` : `${label} ${routine.name}`}
-      onPress={ignoreDoublePress(() => dispatch(openRunScreen))}
-      style={[styles.button, styles[fill]]}
-    >
-      <Icon name={icon} size={16} tone={tone} />
-      <Text variant="smallLabel" tone={tone} maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
-    </Touchable>
+    <CardButton
+      {...{ label, icon, tone }}
+      accessibleName={label === 'Done' ? `Done today: ${routine.name}` : `${label} ${routine.name}`}
+      onPress={() => dispatch(openRunScreen)}
+    />
   );
 };
 
 /** A routine that opens its editor, with Start, Resume or Done. `status` is a `RoutineStatus`. */
 const RoutineRow = ({ status }) => {
-  const styles = useStyles();
   const formatter = useFormatter();
   const { openRecordEditor } = useAppNavigation();
   const { routine, openRun } = status;
@@ -71,18 +58,9 @@ const RoutineRow = ({ status }) => {
   );
 };
 
-const useStyles = createStylesHook((colours) => ({
+const styles = StyleSheet.create({
   row: { paddingRight: SPACING.ms },
   texts: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.ms },
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.ms,
-    borderRadius: RADII.card,
-  },
-  accentFill: { backgroundColor: colours.accentFill },
-  successFill: { backgroundColor: colours.successFill },
-}));
+});
 
 export default RoutineRow;

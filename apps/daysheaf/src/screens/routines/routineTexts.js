@@ -1,17 +1,10 @@
-import { formatDuration } from '@daysheaf/core';
+import { formatSeconds } from '@daysheaf/core';
 
 /** The kinds of routine, in the order of the day. */
 export const ROUTINE_KINDS = [
   { value: 'morning', label: 'Morning' },
   { value: 'evening', label: 'Evening' },
 ];
-
-/** @type {(secondCount: number) => string} For example `2 min 30 s`. */
-export function formatSeconds(secondCount) {
-  const [minutes, seconds] = [Math.floor(secondCount / 60), secondCount % 60];
-  if (minutes === 0) return `${seconds} s`;
-  return seconds === 0 ? formatDuration(minutes) : `${formatDuration(minutes)} ${seconds} s`;
-}
 
 /** @type {(steps: object[], formatter: object) => string} Their count and their timers' sum. */
 export function describeSteps(steps, { formatCount }) {

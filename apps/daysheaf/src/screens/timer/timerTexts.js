@@ -1,12 +1,8 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@daysheaf/config';
-import { formatDuration } from '@daysheaf/core';
+import { formatSeconds } from '@daysheaf/core';
 
 /** @type {(lengthMs: number) => string} For example `1 h 5 min 30 s`. */
-export function formatLength(lengthMs) {
-  const secondCount = Math.floor(lengthMs / SECOND_MS) % 60;
-  const minuteText = lengthMs >= MINUTE_MS && formatDuration(Math.floor(lengthMs / MINUTE_MS));
-  return [minuteText, secondCount > 0 && `${secondCount} s`].filter(Boolean).join(' ');
-}
+export const formatLength = (lengthMs) => formatSeconds(Math.floor(lengthMs / SECOND_MS));
 
 /** @type {(setting: {name: string, durationMs: number}) => string} */
 export const getTimerTitle = ({ name, durationMs }) => name || `${formatLength(durationMs)} timer`;

@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import DeleteContainerDialog from '../../../shared/DeleteContainerDialog.js';
+import NameDialog from '../../../shared/NameDialog.js';
 import ReorderHandle from '../../../shared/ReorderHandle.js';
 import { useListReordering } from '../../../shared/useListReordering.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
 import { getCurrentChoiceProps } from '../getCurrentChoiceProps.js';
-import FolderDialog from './FolderDialog.js';
 import { ALL_NOTES } from './useCurrentFolder.js';
 
 const CONTENT = { collection: 'notes', noun: 'note', fieldName: 'folderId' };
@@ -18,7 +18,7 @@ const CONTENT = { collection: 'notes', noun: 'note', fieldName: 'folderId' };
 const FolderEditor = ({ folder, onDelete, onClose }) => {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <FolderDialog folder={folder} onClose={onClose}>
+    <NameDialog collection={noteFolderCollection} noun="folder" record={folder} onClose={onClose}>
       <Button
         variant="destructive"
         icon="trash-outline"
@@ -35,7 +35,7 @@ const FolderEditor = ({ folder, onDelete, onClose }) => {
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </FolderDialog>
+    </NameDialog>
   );
 };
 
@@ -96,7 +96,14 @@ const FolderSheet = ({ folderId, onOpen, onClose }) => {
           </View>
         ))}
       </Stack>
-      {isCreating && <FolderDialog onCreate={openFolder} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <NameDialog
+          collection={noteFolderCollection}
+          noun="folder"
+          onCreate={openFolder}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
       {editedFolder && (
         <FolderEditor
           folder={editedFolder}

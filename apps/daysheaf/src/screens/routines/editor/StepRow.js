@@ -1,4 +1,5 @@
 import { LAYOUT, RADII, SPACING } from '@daysheaf/config';
+import { formatSeconds } from '@daysheaf/core';
 import { formatCountdown } from '@daysheaf/core/clockDigits';
 import {
   createStylesHook,
@@ -13,7 +14,6 @@ import {
 } from '@daysheaf/ui';
 import { View } from 'react-native';
 import ReorderHandle from '../../../shared/ReorderHandle.js';
-import { formatSeconds } from '../routineTexts.js';
 import { convertToStep, findStepErrors } from './stepValues.js';
 
 const TIMER_INPUTS = [

@@ -1,11 +1,10 @@
 import { SECOND_MS } from '@daysheaf/config';
-import { isRunOpen } from '@daysheaf/core';
+import { formatSeconds, isRunOpen } from '@daysheaf/core';
 import { summariseRun } from '@daysheaf/core/runProgress';
 import { selectClock } from '@daysheaf/store';
 import { Icon, ListRow, useFormatter } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../context/useAppNavigation.js';
-import { formatSeconds } from '../routineTexts.js';
 import { RUN_OUTCOMES } from '../runOutcomes.js';
 
 /** A run under the date for which it counts. It opens the Run screen. */

@@ -1,4 +1,5 @@
 import { RADII, SPACING } from '@daysheaf/config';
+import { formatSeconds } from '@daysheaf/core';
 import { markRunShown } from '@daysheaf/store/routineThunks';
 import {
   Card,
@@ -15,7 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../../context/ServicesContext.js';
 import NotificationBanner from '../../../shared/NotificationBanner.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
-import { describePosition, formatSeconds } from '../routineTexts.js';
+import { describePosition } from '../routineTexts.js';
 import RunButton from './RunButton.js';
 import StepTimer from './StepTimer.js';
 

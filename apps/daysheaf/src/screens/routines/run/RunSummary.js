@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@daysheaf/config';
-import { countStreaks } from '@daysheaf/core';
+import { countStreaks, formatSeconds } from '@daysheaf/core';
 import { summariseRun } from '@daysheaf/core/runProgress';
 import { selectRoutineStatus, startRoutine } from '@daysheaf/store';
 import { Button, Icon, ListGroup, ListRow, Stack, Text, useFormatter } from '@daysheaf/ui';
@@ -8,7 +8,6 @@ import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../context/useAppNavigation.js';
 import { useIsAccountLoaded } from '../../../shared/loadingState.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
-import { formatSeconds } from '../routineTexts.js';
 import { RUN_OUTCOMES } from '../runOutcomes.js';
 import StatisticRow from '../StatisticRow.js';
 import { useDeleteRun } from '../useDeleteRun.js';

@@ -1,11 +1,11 @@
 import { SECOND_MS } from '@daysheaf/config';
+import { formatSeconds } from '@daysheaf/core';
 import { formatCountdown } from '@daysheaf/core/clockDigits';
 import { getStepElapsedMs } from '@daysheaf/core/runProgress';
 import { Text } from '@daysheaf/ui';
 import { ClockDigits } from '@daysheaf/ui/clock';
 import { View } from 'react-native';
 import { useTickingValue } from '../../../shared/useTickingValue.js';
-import { formatSeconds } from '../routineTexts.js';
 
 const useElapsedSeconds = (run) =>
   useTickingValue(
