@@ -9,7 +9,8 @@ import { getOrigin, LOOPBACK_HOST } from '../ports.js';
  * @returns {Promise<{origin: string, port: number, stop: () => Promise<void>}>}
  */
 export async function startLoopbackServer(handleRequest, port = 0) {
-  const server = createServer(handleRequest).listen(port, LOOPBACK_HOST);
+  // A client that blocks for longer than the default timeout would reuse a closed connection.
+  const server = createServer({ keepAliveTimeout: 0 }, handleRequest).listen(port, LOOPBACK_HOST);
   await once(server, 'listening');
   return {
     origin: getOrigin(server.address().port),
