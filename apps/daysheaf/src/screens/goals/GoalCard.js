@@ -1,16 +1,8 @@
 import { RADII, SPACING } from '@daysheaf/config';
-import {
-  Card,
-  createStylesHook,
-  Icon,
-  ignoreDoublePress,
-  Stack,
-  Text,
-  Touchable,
-  useFormatter,
-} from '@daysheaf/ui';
+import { Card, createStylesHook, Stack, Text, Touchable, useFormatter } from '@daysheaf/ui';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
+import CardButton from '../../shared/CardButton.js';
 import { describeTotal } from './amountTexts.js';
 import GoalMeter from './GoalMeter.js';
 
@@ -56,16 +48,12 @@ const GoalCard = ({ summary, lineCount, children }) => {
         {children}
       </Stack>
       {!archived && (
-        <Touchable
-          aria-label={`Log progress for ${title}`}
-          onPress={ignoreDoublePress(() => openGoal({ params: { action: 'log' }, isNested: true }))}
-          style={styles.button}
-        >
-          <Icon name="add" size={16} tone="accent" />
-          <Text variant="smallLabel" tone="accent" maxFontSizeMultiplier={1.4}>
-            Log
-          </Text>
-        </Touchable>
+        <CardButton
+          label="Log"
+          accessibleName={`Log progress for ${title}`}
+          icon="add"
+          onPress={() => openGoal({ params: { action: 'log' }, isNested: true })}
+        />
       )}
     </Card>
   );
@@ -81,14 +69,6 @@ const useStyles = createStylesHook((colours) => ({
   },
   content: { flex: 1, pointerEvents: 'none' },
   skeleton: { borderRadius: RADII.tag, backgroundColor: colours.hoverFill },
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.ms,
-    borderRadius: RADII.card,
-    backgroundColor: colours.accentFill,
-  },
 }));
 
 export default GoalCard;
