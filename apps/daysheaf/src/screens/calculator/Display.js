@@ -54,7 +54,7 @@ const Display = ({ calculation, scrollRef }) => {
       <ScrollView
         ref={scrollRef}
         {...EXPRESSION_PROPS}
-        style={[styles.expression, isFocused && styles.focused]}
+        style={styles.expression}
         contentContainerStyle={styles.expressionContent}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         onFocus={() => setIsFocused(true)}
@@ -63,7 +63,7 @@ const Display = ({ calculation, scrollRef }) => {
         <Text
           tone={isFinished ? 'textMuted' : 'text'}
           maxFontSizeMultiplier={1.2}
-          style={[styles.digits, expressionFont]}
+          style={[styles.digits, styles.caret, isFocused && styles.focused, expressionFont]}
         >
           {expression}
           {closers !== '' && (
@@ -97,13 +97,12 @@ const useStyles = createStylesHook((colours) => ({
   display: { flex: 1 },
   expression: {
     flex: 1,
-    borderBottomWidth: 2,
-    borderColor: colours.transparent,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  caret: { paddingRight: 2, borderRightWidth: 2, borderColor: colours.transparent },
   focused: { borderColor: colours.accent },
-  expressionContent: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.xs },
+  expressionContent: { flexGrow: 1, justifyContent: 'flex-end', paddingLeft: SPACING.xs },
   digits: { textAlign: 'right', writingDirection: 'ltr', fontVariant: ['tabular-nums'] },
   line: { paddingHorizontal: SPACING.xs },
   reservedLine: { minHeight: 30 },
