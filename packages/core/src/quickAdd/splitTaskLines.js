@@ -1,5 +1,9 @@
-const LIST_MARKER =
-  /^(?:[•◦▪‣·]\s*|(?:[-*+–—]|\d{1,3}[.)])(?:\s+|$))?(?:\[[ xX]?\](?!\S)|[☐☑☒□])?/u;
+// U+F0B7 is Word's bullet, and U+FE0F follows a symbol that is shown as an emoji.
+const BULLET = '[•◦▪▫‣·⁃●○■\\uf0b7]\\ufe0f?\\s*';
+// Without a space it needs a word after it, unlike "-5 °C" and "3.x".
+const SIGN_OR_NUMBER = '(?:[-*+–—]|\\d{1,3}[.)])(?:\\s+|$|(?=[A-Za-z][a-z]))';
+const CHECKBOX = '\\[[ xX]?\\](?!\\S)|[☐☑☒□▢◻◼⬜✓✔✅]\\ufe0f?';
+const LIST_MARKER = new RegExp(`^(?:${BULLET}|${SIGN_OR_NUMBER})?(?:${CHECKBOX})?`);
 
 /**
  * @param {string} text Pasted text.

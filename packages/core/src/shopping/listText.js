@@ -1,18 +1,12 @@
 import { LIMITS } from '@daysheaf/config';
-import { splitTaskLines } from '../quickAdd/splitTaskLines.js';
 import { validateFields } from '../records/validateFields.js';
 import { getItemKey } from './getItemKey.js';
 import { parseItem } from './parseItem.js';
 import { shoppingItemCollection } from './shoppingCollections.js';
+import { CHECKBOX, QUANTITY_SEPARATOR, splitItemLines } from './splitItemLines.js';
 
-const CHECKBOX = '☐';
-const QUANTITY_SEPARATOR = ' — ';
-const HEADING_PATTERN = /^#+ |:$/;
-// A longer line cannot be valid, so the patterns need not run on it.
-const MAX_LINE_LENGTH = 3 * (LIMITS.shoppingItemTextLength + LIMITS.shoppingQuantityLength);
-
-/** @type {(text: string) => string} On one line, trimmed and with single spaces. */
-export const collapseSpaces = (text) => text.replace(/[\s\u200b]+/g, ' ').trim();
+const MAX_INPUT_LENGTH = 150_000;
+const COUNT_MESSAGE = `Add up to ${LIMITS.pastedShoppingItemCount} items at a time.`;
 
 /**
  * @param {string} name The list's name.
@@ -22,25 +16,6 @@ export const collapseSpaces = (text) => text.replace(/[\s\u200b]+/g, ' ').trim()
 export function formatListText(name, items) {
   const formatLine = ({ text, qty }) => `${CHECKBOX} ${text}${qty ? QUANTITY_SEPARATOR + qty : ''}`;
   return [`${name}:`, ...items.map(formatLine)].join('\n');
-}
-
-function listItemLines(input) {
-  const rows = input
-    .split(/[\n\r\u2028\u2029]/)
-    .map(collapseSpaces)
-    .filter(Boolean);
-  return rows.flatMap((row, index) => {
-    const [line] = splitTaskLines(row);
-    const isHeading = rows.length > 1 && HEADING_PATTERN.test(row) && (index === 0 || line === row);
-    return line && !isHeading ? { line, isShared: row.startsWith(CHECKBOX) } : [];
-  });
-}
-
-function parseLine({ line, isShared }, isName) {
-  if (line.length > MAX_LINE_LENGTH || isName(line)) return { text: line, qty: null };
-  const index = isShared ? line.lastIndexOf(QUANTITY_SEPARATOR) : -1;
-  if (index < 0) return parseItem(line);
-  return { text: line.slice(0, index), qty: line.slice(index + QUANTITY_SEPARATOR.length) };
 }
 
 // Two pasted recipes can need the same ingredient.
@@ -63,18 +38,21 @@ function findError(items) {
 }
 
 /**
- * Reads one item from each typed or pasted line, without list markers and headings.
+ * Reads the items of typed or pasted text, without list markers and headings.
  * @param {string} input
  * @param {(line: string) => boolean} [isName] Whether a whole line is a name, with no quantity.
  * @returns {{items: {text: string, qty: string | null}[], error?: string}} No two items have the
  *   same key. With `error`, which is for the user, there are none.
  */
 export function parseListText(input, isName = () => false) {
-  const lines = listItemLines(input);
-  if (lines.length > LIMITS.pastedShoppingItemCount) {
-    return { items: [], error: `Add up to ${LIMITS.pastedShoppingItemCount} items at a time.` };
+  if (input.length > MAX_INPUT_LENGTH) {
+    return { items: [], error: `This text is too long. ${COUNT_MESSAGE}` };
   }
-  const items = combineRepeatedItems(lines.map((line) => parseLine(line, isName)));
+  const lines = splitItemLines(input, isName);
+  if (lines.length > LIMITS.pastedShoppingItemCount) return { items: [], error: COUNT_MESSAGE };
+  const items = combineRepeatedItems(
+    lines.map((line) => ('qty' in line ? line : parseItem(line.text))),
+  );
   const error = findError(items);
   return error ? { items: [], error } : { items };
 }

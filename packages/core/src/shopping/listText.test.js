@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getItemKey } from './getItemKey.js';
-import { collapseSpaces, formatListText, parseListText } from './listText.js';
+import { collapseSpaces, formatListText, parseListText } from './index.js';
 
 const listTexts = (input) => parseListText(input).items.map(({ text }) => text);
 
@@ -15,8 +15,35 @@ test('a first line without a marker is an item, and so is a single line with a c
   expect(listTexts('Milk:')).toEqual(['Milk:']);
 });
 
-test('cells of a spreadsheet row give a name and a quantity', () => {
-  expect(parseListText('Rice\t2 kg').items).toEqual([{ text: 'Rice', qty: '2 kg' }]);
+test.each([
+  ['Apple Notes', 'Groceries\n\t◦\tMilk\n\t✓\tEggs\n\t⁃\tTea\n\ufffc', 'Milk|Eggs|Tea'],
+  ['Word', '\uf0b7\tMilk\n1.\tEggs\n● Tea\n○ Jam\n■ Oil', 'Milk|Eggs|Tea|Jam|Oil'],
+  ['emoji', '✅ Milk\n⬜ Eggs\n☑\ufe0f Tea\n▪\ufe0f Jam\n✔\ufe0f Oil', 'Milk|Eggs|Tea|Jam|Oil'],
+  ['markers without a space', '-milk\n*eggs\n3.Tea\n1.5 kg rice', 'milk|eggs|Tea|rice=1.5 kg'],
+  ['Markdown', '**Dairy:**\n- [x] ~~Milk~~\n---\n* **2 kg** rice\n*Tea*', 'Milk|rice=2 kg|Tea'],
+  ['direction marks', '\u200f2 kg תפוחים\n\u2060\n\u200e- Milk', 'תפוחים=2 kg|Milk'],
+  ['a recipe', 'Ingredients\n▢2 tsp salt\n▢ 1 egg, cold, beaten', 'salt=2 tsp|egg, cold, beaten=1'],
+  ['a series', '2 kg rice, 6 eggs, 1,5 l milk', 'rice=2 kg|eggs=6|milk=1,5 l'],
+  [
+    'a series with "and"',
+    'milk,tea (green, loose); eggs, and jam,',
+    'milk|tea (green, loose)|eggs|jam',
+  ],
+  ['a series with a measure', 'milk, eggs, rice, 2 kg', 'milk|eggs|rice=2 kg'],
+  ['two items with quantities', '2 kg rice, 6 eggs', 'rice=2 kg|eggs=6'],
+  ['one item with commas', 'Rice, brown, 2 kg', 'Rice, brown=2 kg'],
+  ['cells', 'Rice\t2 kg\nOmega 3\t1\n3\t7up\nOil\t2\tl', 'Rice=2 kg|Omega 3=1|7up=3|Oil=2 l'],
+  ['cells with checkboxes', 'FALSE\tMilk\t2\nTRUE\tEggs\t\nFALSE\t\t', 'Milk=2|Eggs'],
+  ['a header row', 'Qty\tItem\na few\tFigs\n\t4 Roses\n\t', 'Figs=a few|4 Roses'],
+  ['more columns', '\tItem\tQuantity\tUnit\tPrice\nA\tRice\t2\tkg\t$3\n\tTea', 'Rice=2 kg|Tea'],
+  ['a header without a quantity', 'Item\tShop\n2 kg rice\tMarket', 'rice=2 kg'],
+])('text with %s gives its items', (description, input, expectedText) => {
+  const describeItem = ({ text, qty }) => (qty ? `${text}=${qty}` : text);
+  expect(parseListText(input).items.map(describeItem).join('|')).toBe(expectedText);
+});
+
+test('a row of a table that has no name is refused', () => {
+  expect(parseListText('Item\tQty\nRice\t1\n\t2').error).toMatch(/^Item 2: .*name/i);
 });
 
 test('an item that is pasted twice keeps both quantities', () => {
@@ -29,6 +56,7 @@ test('an item that is pasted twice keeps both quantities', () => {
 test('a known name stays whole', () => {
   const { items } = parseListText('4 Roses\n4 limes', (line) => line === '4 Roses');
   expect(items.map(({ qty }) => qty)).toEqual([null, '4']);
+  expect(parseListText('Salt, fat, acid', () => true).items).toHaveLength(1);
 });
 
 test('the limits are stated', () => {
@@ -40,8 +68,11 @@ test('the limits are stated', () => {
   });
   expect(parseListText(`2 kg ${'🥔'.repeat(200)}`).error).toBeUndefined();
   expect(parseListText('a'.repeat(201)).error).toBe('Name can have up to 200 characters.');
-  expect(parseListText(`Milk\n${'1 '.repeat(500_000)}`).error).toBe(
+  expect(parseListText(`Milk\n${'1 '.repeat(50_000)}`).error).toBe(
     'Item 2: Name can have up to 200 characters.',
+  );
+  expect(parseListText('-\n'.repeat(500_000)).error).toBe(
+    'This text is too long. Add up to 200 items at a time.',
   );
 });
 

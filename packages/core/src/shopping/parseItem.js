@@ -1,3 +1,8 @@
+import { LIMITS } from '@daysheaf/config';
+
+// A longer line cannot be valid, so the patterns need not run on it.
+const MAX_LINE_LENGTH = 3 * (LIMITS.shoppingItemTextLength + LIMITS.shoppingQuantityLength);
+
 const createAlternation = (words) => `(?:${words.trim().split(/\s+/).join('|')})`;
 
 const UNIT = createAlternation(`
@@ -21,22 +26,29 @@ const createAmount = (integer) => {
 // Without a unit, four digits are a year or a brand. No amount has a leading zero, as "00 flour" has.
 const COUNT = createAmount('[1-9]\\d{0,2}');
 const MEASURE = `(?:[1-9]\\d? ?[x×] ?)?${createAmount('[1-9]\\d{0,4}')} ?${UNIT}\\.?`;
+// Only before a name: after one, "Omega 3 - 50 g" would have a range.
+const RANGE_START = `(?:${COUNT} (?:to|or|and|[-–]) )?`;
+const RECIPE_MEASURE = `${COUNT} \\(${MEASURE}\\) ${UNIT}|${MEASURE}(?:[ /]${MEASURE}| \\(${MEASURE}\\))?`;
 const NAME = '(\\S.*?)';
 
 const createPattern = (source) => new RegExp(`^${source}$`, 'i');
-const MEASURE_PATTERN = createPattern(MEASURE);
+const QUANTITY_PATTERN = createPattern(`(?:${RANGE_START}(?:${RECIPE_MEASURE}|${COUNT}))`);
 // Each pattern captures the quantity and the name. A number alone after a name is never a quantity,
 // since "eggs 12" has the form of "Omega 3".
 const LEADING_PATTERNS = [
-  `(${MEASURE}) (?:of )?${NAME}`,
+  `(${RANGE_START}(?:${RECIPE_MEASURE})) (?:of )?${NAME}`,
   `(${COUNT}) ?(?:x |× ?)(?!\\d+(?: |$))${NAME}`,
-  `(${COUNT}) (?!(?:${NAME_WORD}|${UNIT}|x)(?:[ .-]|$)|[\\d%&+×/-])${NAME}`,
+  `(${RANGE_START}${COUNT}) (?!(?:${NAME_WORD}|${UNIT}|x)(?:[ .-]|$)|[\\d%&+×/-])${NAME}`,
 ].map(createPattern);
 const TRAILING_PATTERNS = [
   `${NAME}(?: -|[,:])? (${MEASURE})`,
+  `${NAME}(?: -|:) (${COUNT})`,
   `${NAME} \\((${MEASURE}|${COUNT})\\)`,
   `(.*[^\\d ]|.*\\d(?= [x×]\\d)) (?:[x×] ?(${COUNT})|(${COUNT}) ?[x×])`,
 ].map(createPattern);
+
+/** @type {(text: string) => boolean} Whether `text` is only a count or a measure. */
+export const isQuantity = (text) => QUANTITY_PATTERN.test(text);
 
 /**
  * Separates a quantity from an item's name. The quantity keeps the notation in which it was typed.
@@ -44,7 +56,7 @@ const TRAILING_PATTERNS = [
  * @returns {{text: string, qty: string | null}}
  */
 export function parseItem(line) {
-  if (MEASURE_PATTERN.test(line)) return { text: line, qty: null };
+  if (line.length > MAX_LINE_LENGTH || isQuantity(line)) return { text: line, qty: null };
   for (const pattern of LEADING_PATTERNS) {
     const match = pattern.exec(line);
     if (match) return { text: match[2], qty: match[1] };
