@@ -20,12 +20,12 @@ function roundAmount(amount, divide) {
 const divideNearest = (dividend, divisor) => (2n * dividend + divisor) / (2n * divisor);
 
 // Takes the shortest period with at least one unit, among those that fit twice into `dayCount`.
-function getRate(amount, dayCount) {
+function getRate(amount, dayCount, divide) {
   const rates = Object.entries(PERIOD_LENGTHS)
     .filter(([period, [days, parts]]) => period === 'day' || 2 * days <= dayCount * parts)
     .map(([period, [days, parts]]) => ({
       period,
-      amount: roundAmount(divideUp(amount * BigInt(days), BigInt(dayCount * parts)), divideUp),
+      amount: roundAmount(divideUp(amount * BigInt(days), BigInt(dayCount * parts)), divide),
     }));
   return rates.find((rate) => rate.amount >= AMOUNT_SCALE) ?? rates.at(-1);
 }
@@ -44,7 +44,7 @@ function getOpenPace({ total, remaining, dayCount, today }) {
   if (total <= 0n || dayCount < MIN_AVERAGE_DAY_COUNT) return {};
   const neededDayCount = divideUp(remaining * BigInt(dayCount), total);
   return {
-    averageRate: getRate(total, dayCount),
+    averageRate: getRate(total, dayCount, divideNearest),
     ...(neededDayCount <= MAX_FORECAST_DAY_COUNT && {
       forecastDate: shiftDate(today, { days: Number(neededDayCount) }),
     }),
@@ -88,7 +88,7 @@ export function getGoalPace(goal, total, today) {
   }
   const totalDayCount = countDays(startDate, deadline) + 1;
   const dayCount = totalDayCount - Math.max(0, elapsedDayCount);
-  const pace = { remaining, dayCount, neededRate: getRate(remaining, dayCount) };
+  const pace = { remaining, dayCount, neededRate: getRate(remaining, dayCount, divideUp) };
   if (elapsedDayCount < 0) return { phase: 'notStarted', ...pace };
   const lead = getLead({ target, total, elapsedDayCount, totalDayCount });
   return { phase: 'running', ...pace, lead };

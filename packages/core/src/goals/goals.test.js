@@ -108,6 +108,7 @@ describe('pace', () => {
       averageRate: { amount: 2_000n, period: 'day' },
       forecastDate: '2027-02-19',
     });
+    expect(getOpenPace(20.1, '2027-01-10').averageRate).toEqual({ amount: 2_000n, period: 'day' });
   });
 
   test('the needed rate reaches the target, also when a merge put the start after the deadline', () => {
