@@ -18,6 +18,7 @@ export { parseTimeOfDay } from './src/time/timeOfDay.js';
 export * from './src/time/groupOccurrencesByDay.js';
 export * from './src/byteCounts.js';
 export * from './src/getOrCompute.js';
+export * from './src/isolateText.js';
 export * from './src/time/overlapsRange.js';
 export * from './src/time/findRepeatDate.js';
 export * from './src/time/durations.js';

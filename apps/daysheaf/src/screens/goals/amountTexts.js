@@ -1,4 +1,4 @@
-import { scaleAmount, unscaleAmount } from '@daysheaf/core';
+import { isolateText, scaleAmount, unscaleAmount } from '@daysheaf/core';
 
 const CURRENCY_PATTERN = /^[$£€¥₹]$/;
 // Matches only regular English plurals, so that "calories" or "campus" stay as they were typed.
@@ -18,7 +18,7 @@ export function formatAmount(scaledAmount, unit, { formatNumber, languageTag }) 
   const isEnglish = languageTag.startsWith('en');
   if (!CURRENCY_PATTERN.test(unit)) {
     const isSingular = isEnglish && Math.abs(amount) === 1;
-    return `${formatNumber(amount)} ${isSingular ? getSingular(unit) : unit}`.trim();
+    return `${formatNumber(amount)} ${isolateText(isSingular ? getSingular(unit) : unit)}`.trim();
   }
   const hasOneDecimal = /\.\d$/.test(String(amount));
   const text = formatNumber(amount) + (hasOneDecimal ? formatNumber(0) : '');

@@ -1,4 +1,5 @@
 import { RADII, SPACING } from '@daysheaf/config';
+import { isolateText } from '@daysheaf/core';
 import { addTimerMinute, pauseTimer, resumeTimer } from '@daysheaf/core/timer';
 import { hasTimerEnded } from '@daysheaf/core/timerState';
 import { selectClock } from '@daysheaf/store';
@@ -33,7 +34,7 @@ const TimerCard = ({ timer, onRename }) => {
       <Stack direction="row" gap="xs" style={styles.header}>
         <Touchable aria-label={`Rename ${title}`} onPress={() => onRename(id)} style={styles.title}>
           <Text variant="label" style={styles.name}>
-            {title}
+            {isolateText(title)}
             {name !== '' && (
               <Text variant="small" tone="textMuted">{` · ${formatLength(durationMs)}`}</Text>
             )}

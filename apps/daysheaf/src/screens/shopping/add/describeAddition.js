@@ -1,10 +1,12 @@
+import { isolateText } from '@daysheaf/core';
+
 function describeExistingItem({ qty }, entry) {
   const hasNewQuantity = qty !== null && qty !== entry.qty;
   const status = entry.checked
     ? 'was already on the list and is unchecked'
     : 'is already on the list';
   return {
-    message: `“${entry.text}” ${status}${hasNewQuantity ? `. Quantity: ${qty}` : ''}`,
+    message: `“${isolateText(entry.text)}” ${status}${hasNewQuantity ? `. Quantity: ${qty}` : ''}`,
     hasChanged: entry.checked || hasNewQuantity,
   };
 }

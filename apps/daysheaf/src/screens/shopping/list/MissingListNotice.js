@@ -1,3 +1,4 @@
+import { isolateText } from '@daysheaf/core';
 import { selectRecord } from '@daysheaf/store';
 import { Notice } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
@@ -6,7 +7,7 @@ import { useIsAccountLoaded } from '../../../shared/loadingState.js';
 function describeMissingList(record) {
   if (!record) return 'No list was found at this link. It may not have synced to this device yet.';
   return record.name
-    ? `“${record.name}” was deleted. You can restore it from Trash.`
+    ? `“${isolateText(record.name)}” was deleted. You can restore it from Trash.`
     : 'The list at this link was deleted and is no longer in Trash.';
 }
 

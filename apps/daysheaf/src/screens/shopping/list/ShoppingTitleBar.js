@@ -1,3 +1,4 @@
+import { isolateText } from '@daysheaf/core';
 import { formatListText } from '@daysheaf/core/shopping';
 import { DEFAULT_SHOPPING_LIST } from '@daysheaf/store/shopping';
 import { TitleBar, useFormatter } from '@daysheaf/ui';
@@ -37,7 +38,8 @@ const ShoppingTitleBar = ({ list, openEntries, onDelete }) => {
       <TitleBar
         title="Shopping"
         subtitle={
-          openEntries && `${list.name} · ${describeOpenCount(openEntries.length, formatter)}`
+          openEntries &&
+          `${isolateText(list.name)} · ${describeOpenCount(openEntries.length, formatter)}`
         }
         actions={actions}
       />
