@@ -92,6 +92,19 @@ test('pasted lines become items, and Undo removes them', async ({
   await expectItemTexts(page, ['Milk']);
 });
 
+test('a pasted megabyte is refused before it is laid out', async ({
+  page,
+  context,
+  openShopping,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openShopping();
+  await page.evaluate(() => navigator.clipboard.writeText('2 kg potatoes\n'.repeat(75_000)));
+  await getItemInput(page).press('ControlOrMeta+v');
+  await expect(page.getByRole('alert')).toHaveText(/^This text is too long/);
+  expect(await getItemInput(page).inputValue()).toHaveLength(20_001);
+});
+
 test('refused text stays in the field, also after a reload', async ({ page, openShopping }) => {
   await openShopping();
   const manyLines = Array.from({ length: 201 }, (_, index) => `Item ${index}`).join('\n');

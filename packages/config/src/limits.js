@@ -36,6 +36,7 @@ export const LIMITS = Object.freeze({
   shoppingItemTextLength: 200,
   shoppingQuantityLength: 50,
   pastedShoppingItemCount: 200,
+  pastedShoppingTextLength: 20_000,
   stopwatchLapCount: 1_000,
   calculatorDigitCount: 15,
   calculatorTokenCount: 200,

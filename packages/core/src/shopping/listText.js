@@ -5,7 +5,6 @@ import { parseItem } from './parseItem.js';
 import { shoppingItemCollection } from './shoppingCollections.js';
 import { CHECKBOX, QUANTITY_SEPARATOR, splitItemLines } from './splitItemLines.js';
 
-const MAX_INPUT_LENGTH = 150_000;
 const COUNT_MESSAGE = `Add up to ${LIMITS.pastedShoppingItemCount} items at a time.`;
 
 /**
@@ -45,7 +44,7 @@ function findError(items) {
  *   same key. With `error`, which is for the user, there are none.
  */
 export function parseListText(input, isName = () => false) {
-  if (input.length > MAX_INPUT_LENGTH) {
+  if (input.length > LIMITS.pastedShoppingTextLength) {
     return { items: [], error: `This text is too long. ${COUNT_MESSAGE}` };
   }
   const lines = splitItemLines(input, isName);

@@ -1,4 +1,4 @@
-import { LAYOUT, SPACING } from '@daysheaf/config';
+import { LAYOUT, LIMITS, SPACING } from '@daysheaf/config';
 import {
   Button,
   ContentColumn,
@@ -43,6 +43,8 @@ const AddItemField = ({ listId, children }) => {
             placeholder="Add an item"
             enterKeyHint="next"
             value={text}
+            // A megabyte takes seconds to lay out. One extra character makes a cut paste an error.
+            maxLength={LIMITS.pastedShoppingTextLength + 1}
             isInvalid={Boolean(error)}
             onChangeText={changeText}
             onSubmit={submitItems}
