@@ -106,6 +106,23 @@ test('a long list mounts few rows, and stays in place after an edit', async ({
   await expect(goalPage.getByText('+0.25 km')).toBeInViewport();
 });
 
+test('saving an entry that another device has deleted restores it', async ({
+  page,
+  openGoals,
+  signIn,
+  openDevice,
+}) => {
+  await openGoals([RUN, ...buildGoalEntries(RUN, [1])]);
+  const otherPage = await signIn(await openDevice());
+  for (const device of [page, otherPage]) await getEntryRows(await openGoal(device, 'Run')).click();
+  const dialog = getDialog(page, 'Edit entry');
+  await getAmountField(dialog).fill('9');
+  await getButton(otherPage, 'Delete').click();
+  await expect(page.getByText('0 of 10 km').last()).toBeAttached();
+  await saveEditor(dialog);
+  await expectPercent(getDialog(otherPage, 'Goal'), 90);
+});
+
 test('entries logged on two offline devices both count, with either decimal mark', async ({
   page,
   seedAccount,

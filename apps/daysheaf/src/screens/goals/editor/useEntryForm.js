@@ -4,6 +4,7 @@ import {
   createRecord,
   deleteRecords,
   selectGoalSummary,
+  selectRecord,
   writeRecordsWithUndo,
 } from '@daysheaf/store';
 import { useFormatter } from '@daysheaf/ui';
@@ -56,7 +57,11 @@ export function useEntryForm({ goal, entry, onClose }) {
   async function updateEntry({ date, ...changes }, baseRecord) {
     const fields = { ...changes, ...(date && { at: getInstant(date) }) };
     if (Object.keys(fields).length === 0) return;
-    const request = { collection, id: entry.id, fields, baseRecord, mustExist: true };
+    // Another device can delete the entry while its dialog is open.
+    const edit = selectRecord(getState(), collection, entry.id)?.deleted
+      ? { fields: { ...fields, deleted: false } }
+      : { fields, baseRecord };
+    const request = { collection, id: entry.id, ...edit, mustExist: true };
     offerUndo(await dispatch(writeRecordsWithUndo([request])), 'Entry changed');
   }
 
