@@ -54,6 +54,7 @@ export { default as NavigationBar } from './src/navigation/NavigationBar.js';
 export { default as NavigationSheet } from './src/navigation/NavigationSheet.js';
 export { default as Sidebar } from './src/navigation/Sidebar.js';
 export { ignoreDoublePress } from './src/buttons/ignoreDoublePress.js';
+export { useLatestHandler } from './src/buttons/useLatestHandler.js';
 export { useIsWideLayout } from './src/layout/useIsWideLayout.js';
 export { OverlaysHiddenContext } from './src/modals/Overlay.js';
 export { useEscapeKey } from './src/modals/useEscapeKey';

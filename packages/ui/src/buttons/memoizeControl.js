@@ -1,4 +1,5 @@
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { memo } from 'react';
+import { useLatestHandler } from './useLatestHandler.js';
 
 /**
  * Like `memo`, but a new `onPress` does not render `Control` again. A press calls the latest one.
@@ -8,11 +9,7 @@ import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 export function memoizeControl(Control) {
   const MemoizedControl = memo(Control);
   return function ControlWithLatestHandler({ onPress, ...props }) {
-    const handlerRef = useRef(onPress);
-    useLayoutEffect(() => {
-      handlerRef.current = onPress;
-    });
-    const handlePress = useCallback(() => handlerRef.current(), []);
+    const handlePress = useLatestHandler(() => onPress());
     return <MemoizedControl {...props} onPress={handlePress} />;
   };
 }

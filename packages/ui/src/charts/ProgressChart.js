@@ -1,5 +1,5 @@
 import { LAYOUT } from '@daysheaf/config';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Text from '../general/Text.js';
@@ -45,11 +45,28 @@ const LEGEND = [
   { name: 'today', label: 'Today', sample: 'M16 1V14' },
 ];
 
-const Stroke = (props) => (
-  <Path fill="none" strokeLinecap="round" strokeLinejoin="round" {...props} />
-);
+const Stroke = memo(function Stroke(props) {
+  return <Path fill="none" strokeLinecap="round" strokeLinejoin="round" {...props} />;
+});
 
 const Caption = (props) => <Text variant="caption" tone="textMuted" {...props} />;
+
+const Legend = memo(function Legend({ tone, hasEvenPace, hasToday }) {
+  const pathStyles = getPathStyles(useColours(), tone);
+  const isShown = { line: true, evenPace: hasEvenPace, today: hasToday };
+  return (
+    <Stack direction="wrap" gap="ms" style={styles.legend}>
+      {LEGEND.filter(({ name }) => isShown[name]).map(({ name, label, sample }) => (
+        <Stack key={name} direction="row" gap="xs">
+          <Svg width={22} height={14}>
+            <Stroke d={sample} {...pathStyles[name]} />
+          </Svg>
+          <Caption>{label}</Caption>
+        </Stack>
+      ))}
+    </Stack>
+  );
+});
 
 /**
  * A cumulative line against its target. `chart` is a `GoalChart` of core, and `description` its
@@ -88,16 +105,7 @@ const ProgressChart = ({ chart, description, targetLabel, firstLabel, lastLabel,
         <Caption>{firstLabel}</Caption>
         <Caption>{lastLabel}</Caption>
       </Stack>
-      <Stack direction="wrap" gap="ms" style={styles.legend}>
-        {LEGEND.filter(({ name }) => paths[name]).map(({ name, label, sample }) => (
-          <Stack key={name} direction="row" gap="xs">
-            <Svg width={22} height={14}>
-              <Stroke d={sample} {...pathStyles[name]} />
-            </Svg>
-            <Caption>{label}</Caption>
-          </Stack>
-        ))}
-      </Stack>
+      <Legend tone={tone} hasEvenPace={Boolean(paths.evenPace)} hasToday={Boolean(paths.today)} />
     </Stack>
   );
 };

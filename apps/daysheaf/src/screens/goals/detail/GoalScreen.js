@@ -13,20 +13,19 @@ import EntryRow from './EntryRow.js';
 import GoalOverview from './GoalOverview.js';
 
 const NEW_ENTRY = {};
-// About as many as fit under the overview, which the list has yet to measure.
-const FIRST_PAINT_ENTRY_COUNT = 4;
+// The overview, and about as many entries as fit under it.
+const INITIAL_ROW_COUNT = 4;
 
 const GoalContent = memo(function GoalContent({ goal, onOpenEntry }) {
   const summary = useSelector((state) => selectGoalSummary(state, goal));
-  const entryCount = useDeferredValue(Infinity, FIRST_PAINT_ENTRY_COUNT);
+  // A new total is painted before the new row, which the dialog still covers.
+  const entries = useDeferredValue(summary.entries);
   const rows = useMemo(
     () =>
       [{ key: 'section:overview', type: 'overview' }].concat(
-        summary.entries
-          .slice(0, entryCount)
-          .map((entry) => ({ key: entry.id, type: 'entry', entry })),
+        entries.map((entry) => ({ key: entry.id, type: 'entry', entry })),
       ),
-    [summary.entries, entryCount],
+    [entries],
   );
   if (!useAreEntriesLoaded()) return <StatusMessage />;
   const renderRow = ({ entry }) =>
@@ -35,7 +34,14 @@ const GoalContent = memo(function GoalContent({ goal, onOpenEntry }) {
     ) : (
       <GoalOverview summary={summary} />
     );
-  return <VirtualList rows={rows} renderRow={renderRow} estimatedRowHeight={58} />;
+  return (
+    <VirtualList
+      rows={rows}
+      renderRow={renderRow}
+      estimatedRowHeight={58}
+      initialRowCount={INITIAL_ROW_COUNT}
+    />
+  );
 });
 
 /** A goal's page. Its entries are edited in a dialog, so that the list keeps its scroll position. */
