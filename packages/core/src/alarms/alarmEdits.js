@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@daysheaf/config';
 import isEqual from 'fast-deep-equal';
+import { compareIds } from '../records/compareRecords.js';
 import { getInstantMs, getLocalDate, getLocalTime, getWeekday } from '../time/localDates.js';
 import { findAlarmTime } from './alarmTimes.js';
 
@@ -41,7 +42,7 @@ export function listUpcomingExceptions(alarm, { nowMs, timeZone }) {
         alarm.weekdays.includes(getWeekday(id)) &&
         getInstantMs(id, time ?? alarm.time, timeZone) > nowMs,
     )
-    .sort((left, right) => (left.id < right.id ? -1 : 1));
+    .sort(compareIds);
 }
 
 /**

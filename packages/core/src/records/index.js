@@ -1,6 +1,7 @@
 export * from './advanceHead.js';
 export * from './coalesceEdits.js';
 export * from './collections.js';
+export * from './compareRecords.js';
 export * from './createEdit.js';
 export * from './createConflictCopy.js';
 export * from './documentPaths.js';

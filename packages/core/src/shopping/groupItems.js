@@ -1,4 +1,5 @@
 import { getOrCompute } from '../getOrCompute.js';
+import { compareIds } from '../records/compareRecords.js';
 import { getFieldsUpdatedAt } from '../records/recordContent.js';
 import { getItemKey } from './getItemKey.js';
 
@@ -31,8 +32,7 @@ export const getSingleEntry = (record) =>
   getOrCompute(entriesByRecord, record, () => createEntry([record]));
 
 /** @type {(left: object, right: object) => number} Orders items alike on every device. */
-export const compareItems = (left, right) =>
-  left.order - right.order || (left.id < right.id ? -1 : 1);
+export const compareItems = (left, right) => left.order - right.order || compareIds(left, right);
 
 /**
  * @param {object[]} items The records on one list, in the order of `compareItems`.

@@ -1,3 +1,4 @@
+import { compareIds } from '../records/compareRecords.js';
 import { getDeadlineReader } from './getDeadlineReader.js';
 
 const comparePriority = (left, right) => right.priority - left.priority;
@@ -12,7 +13,7 @@ export function getTaskPosition({ position, createdAt }) {
 
 /** @type {(left: object, right: object) => number} Orders tasks alike on every device. */
 export const compareTaskPositions = (left, right) =>
-  getTaskPosition(left) - getTaskPosition(right) || (left.id < right.id ? -1 : 1);
+  getTaskPosition(left) - getTaskPosition(right) || compareIds(left, right);
 
 /**
  * Within a day, timed tasks come first; ties keep the manual order.

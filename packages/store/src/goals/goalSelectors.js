@@ -1,4 +1,10 @@
-import { getGoalProgress, getOrCompute, sumEntries } from '@daysheaf/core';
+import {
+  compareCreationTimes,
+  compareIds,
+  getGoalProgress,
+  getOrCompute,
+  sumEntries,
+} from '@daysheaf/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectRecords } from '../records/recordSelectors.js';
 import { diffShards, EMPTY_SHARDS } from '../records/recordShards.js';
@@ -6,14 +12,11 @@ import { updateSortedRecords } from '../records/updateSortedRecords.js';
 
 const EMPTY_LOG = { total: 0n, entries: [] };
 
-const compareIds = (left, right) => (left.id < right.id ? -1 : 1);
 const compareEntries = (left, right) =>
   right.at - left.at || right.createdAt - left.createdAt || compareIds(left, right);
 const getDeadlineMs = ({ deadline }) => (deadline ? Date.parse(deadline) : Number.MAX_SAFE_INTEGER);
 const compareGoals = (left, right) =>
-  getDeadlineMs(left) - getDeadlineMs(right) ||
-  left.createdAt - right.createdAt ||
-  compareIds(left, right);
+  getDeadlineMs(left) - getDeadlineMs(right) || compareCreationTimes(left, right);
 
 function updateLogs(logsByGoalId, difference) {
   const differencesByGoalId = new Map();

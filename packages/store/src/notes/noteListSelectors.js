@@ -1,4 +1,10 @@
-import { getNoteTitle, noteCollection, noteFolderCollection } from '@daysheaf/core';
+import {
+  compareCreationTimes,
+  compareIds,
+  getNoteTitle,
+  noteCollection,
+  noteFolderCollection,
+} from '@daysheaf/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectUserPreference } from '../preferences/preferencesSlice.js';
 import { createSortedSelector } from '../records/createSortedSelector.js';
@@ -15,7 +21,6 @@ function compareTitles(left, right) {
   return collator.compare(getNoteTitle(left), getNoteTitle(right));
 }
 
-const compareIds = (left, right) => (left.id < right.id ? -1 : 1);
 const createComparator = (compareNotes) => (left, right) =>
   right.pinned - left.pinned || compareNotes(left, right) || compareIds(left, right);
 const COMPARATORS = {
@@ -24,7 +29,7 @@ const COMPARATORS = {
   title: createComparator(compareTitles),
 };
 const compareFolders = (left, right) =>
-  left.position - right.position || left.createdAt - right.createdAt || compareIds(left, right);
+  left.position - right.position || compareCreationTimes(left, right);
 
 /** @type {(state: object) => NoteSortOrder} The order of notes on this device. */
 export function selectNoteSortOrder(state) {

@@ -1,4 +1,4 @@
-import { getRoutineStatus } from '@daysheaf/core';
+import { compareCreationTimes, getRoutineStatus } from '@daysheaf/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectClock } from '../clock/clockSlice.js';
 import { selectRecords } from '../records/recordSelectors.js';
@@ -9,14 +9,11 @@ export const selectRoutineRuns = createSelector(
   (runs) => [...runs].sort((left, right) => right.startedAt - left.startedAt),
 );
 
-const compareRoutines = (left, right) =>
-  left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1);
-
 /** @type {(state: object) => object[]} The `RoutineStatus` of each routine, oldest first. */
 export const selectRoutineStatuses = createSelector(
   [(state) => selectRecords(state, 'routines'), selectRoutineRuns, selectClock],
   (routines, allRuns, clock) =>
-    [...routines].sort(compareRoutines).map((routine) => {
+    [...routines].sort(compareCreationTimes).map((routine) => {
       const runs = allRuns.filter(({ routineId }) => routineId === routine.id);
       return getRoutineStatus(routine, runs, clock);
     }),

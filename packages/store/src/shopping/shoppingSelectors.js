@@ -1,4 +1,4 @@
-import { getItemKey, shoppingListCollection } from '@daysheaf/core';
+import { compareCreationTimes, getItemKey, shoppingListCollection } from '@daysheaf/core';
 import {
   compareItems,
   getSingleEntry,
@@ -16,9 +16,6 @@ export const DEFAULT_SHOPPING_LIST = Object.freeze({
   ...shoppingListCollection.defaults,
 });
 
-const compareLists = (left, right) =>
-  left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1);
-
 const resolveListId = (lists, listId) =>
   lists.some(({ id }) => id === listId) ? listId : lists[0].id;
 
@@ -31,7 +28,7 @@ const selectListedItems = createSortedSelector(
 /** @type {(state: object) => object[]} The lists, oldest first, or only `DEFAULT_SHOPPING_LIST`. */
 export const selectShoppingLists = createSelector(
   [(state) => selectRecords(state, 'shoppingLists')],
-  (lists) => (lists.length > 0 ? [...lists].sort(compareLists) : [DEFAULT_SHOPPING_LIST]),
+  (lists) => (lists.length > 0 ? [...lists].sort(compareCreationTimes) : [DEFAULT_SHOPPING_LIST]),
 );
 
 /**
