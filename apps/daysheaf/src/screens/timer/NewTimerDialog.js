@@ -1,8 +1,9 @@
 import { parseTimerDuration, validateTimerName } from '@daysheaf/core/timer';
 import { Stack, Text, TextField, useFormatter } from '@daysheaf/ui';
 import { StyleSheet } from 'react-native';
+import FormDialog from '../../shared/FormDialog.js';
 import { useDraftForm } from '../../shared/useDraftForm.js';
-import TimerFormDialog, { getFieldProps } from './TimerFormDialog.js';
+import { getFieldProps } from './getFieldProps.js';
 
 const UNIT_LABELS = { hours: 'Hours', minutes: 'Minutes', seconds: 'Seconds' };
 const EMPTY_VALUES = { hours: '', minutes: '', seconds: '', name: '' };
@@ -29,7 +30,7 @@ const NewTimerDialog = ({ onStart, onClose }) => {
   const { name: nameError, ...durationErrors } = form.errors;
 
   return (
-    <TimerFormDialog title="New timer" submitLabel="Start" form={form}>
+    <FormDialog title="New timer" submitLabel="Start" form={form}>
       <Stack>
         <Stack direction="row">
           {Object.entries(UNIT_LABELS).map(([unit, label]) => (
@@ -58,7 +59,7 @@ const NewTimerDialog = ({ onStart, onClose }) => {
         error={nameError}
         {...getFieldProps(form, 'name')}
       />
-    </TimerFormDialog>
+    </FormDialog>
   );
 };
 

@@ -1,8 +1,9 @@
 import { renameTimer, validateTimerName } from '@daysheaf/core/timer';
 import { TextField } from '@daysheaf/ui';
 import { useDispatch } from 'react-redux';
+import FormDialog from '../../shared/FormDialog.js';
 import { useDraftForm } from '../../shared/useDraftForm.js';
-import TimerFormDialog, { getFieldProps } from './TimerFormDialog.js';
+import { getFieldProps } from './getFieldProps.js';
 import { getTimerTitle } from './timerTexts.js';
 import { changeTimers } from './timerThunks.js';
 
@@ -24,7 +25,7 @@ const RenameTimerDialog = ({ timer, onClose }) => {
     onClose,
   });
   return (
-    <TimerFormDialog title="Rename timer" submitLabel="Save" form={form}>
+    <FormDialog title="Rename timer" form={form}>
       <TextField
         label="Name"
         placeholder={getTimerTitle({ ...timer, name: '' })}
@@ -33,7 +34,7 @@ const RenameTimerDialog = ({ timer, onClose }) => {
         error={form.errors.name}
         {...getFieldProps(form, 'name')}
       />
-    </TimerFormDialog>
+    </FormDialog>
   );
 };
 

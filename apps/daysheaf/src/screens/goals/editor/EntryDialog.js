@@ -1,5 +1,5 @@
-import { Dialog, Notice, useLatestHandler } from '@daysheaf/ui';
-import { useDiscardDialog } from '../../../shared/useDiscardDialog.js';
+import { useLatestHandler } from '@daysheaf/ui';
+import FormDialog from '../../../shared/FormDialog.js';
 import { useUndoableActions } from '../../../shared/useUndoableActions.js';
 import EntryFields from './EntryFields.js';
 import { useEntryForm } from './useEntryForm.js';
@@ -8,7 +8,6 @@ import { useEntryForm } from './useEntryForm.js';
 const EntryDialog = ({ goal, entry, onClose }) => {
   const { deleteWithUndo } = useUndoableActions();
   const form = useEntryForm({ goal, entry, onClose });
-  const { requestClose, discardDialog } = useDiscardDialog(form);
   const setValues = useLatestHandler(form.setValues);
   const submit = useLatestHandler(form.submit);
 
@@ -18,16 +17,11 @@ const EntryDialog = ({ goal, entry, onClose }) => {
   };
 
   return (
-    <Dialog
+    <FormDialog
       title={entry ? 'Edit entry' : 'Log progress'}
       message={goal.title}
-      footer={form.failure && <Notice severity="error" message={form.failure.message} />}
-      actions={[
-        entry && { label: 'Delete', variant: 'destructive', onPress: deleteEntry },
-        { label: 'Cancel', onPress: requestClose },
-        { label: 'Save', variant: 'primary', onPress: submit },
-      ].filter(Boolean)}
-      onClose={requestClose}
+      actions={entry && [{ label: 'Delete', variant: 'destructive', onPress: deleteEntry }]}
+      form={form}
     >
       <EntryFields
         goal={goal}
@@ -39,8 +33,7 @@ const EntryDialog = ({ goal, entry, onClose }) => {
         onChange={setValues}
         onSubmit={submit}
       />
-      {discardDialog}
-    </Dialog>
+    </FormDialog>
   );
 };
 
