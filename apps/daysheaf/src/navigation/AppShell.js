@@ -12,7 +12,7 @@ import SyncStatusButton from '../screens/sync/SyncStatusButton.js';
 import ToolEditorHost from '../screens/toolEditor/ToolEditorHost.js';
 import ReauthenticationNotice from '../shared/ReauthenticationNotice.js';
 import AppMenu from './AppMenu.js';
-import { DESTINATIONS } from './destinations.js';
+import { DESTINATIONS, isMenuScreen } from './destinations.js';
 
 /**
  * Frames the tabs and guards the tools. The paywall replaces a tool without changing the route, so
@@ -23,7 +23,7 @@ const AppShell = ({ state, navigation, children }) => {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openDestination = (id) => navigation.navigate(id);
 
-  if (access !== 'granted' && !DESTINATIONS[state.index].isInMenu) {
+  if (access !== 'granted' && !isMenuScreen(DESTINATIONS[state.index])) {
     return access === 'unknown' ? (
       <PlanCheckScreen />
     ) : (

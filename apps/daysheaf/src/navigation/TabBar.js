@@ -20,7 +20,7 @@ const TabBar = ({ state, navigation }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const unreadCounts = useSelector(selectUnreadCounts, shallowEqual);
   const tools = useSortedTools().map((tool) => ({ ...tool, unreadCount: unreadCounts[tool.id] }));
-  const selectedId = state.routes[state.index].name;
+  const selectedId = DESTINATIONS[state.index].parentId ?? DESTINATIONS[state.index].id;
   const selectItem = (id) => {
     setIsSheetOpen(id === MORE_ITEM.id);
     if (id !== MORE_ITEM.id) navigation.navigate(id);

@@ -4,8 +4,8 @@ import { TOOLS } from '../toolRegistry.js';
 
 /**
  * The top-level screens. Those with `isInMenu` open without a plan, and narrow windows reach them
- * only through the menu. With `pausesWhenHidden`, a screen behind another keeps its state but does
- * not follow the store.
+ * only through the menu. One with `parentId` is a page of such a screen, and is not listed. With
+ * `pausesWhenHidden`, a screen behind another keeps its state but does not follow the store.
  */
 export const DESTINATIONS = [
   { id: 'today', title: 'Today', icon: 'sunny', Screen: TodayScreen, pausesWhenHidden: true },
@@ -32,3 +32,6 @@ export const DESTINATIONS = [
     Screen: createLazyComponent(() => import('../screens/settings/SettingsScreen.js')),
   },
 ];
+
+/** Whether `destination` is a menu screen or one of its pages, which need no plan. */
+export const isMenuScreen = ({ isInMenu, parentId }) => Boolean(isInMenu || parentId);

@@ -1,10 +1,10 @@
 import { ACCOUNT_RETURN_URL, PROVIDER_SIGN_IN } from '@daysheaf/config';
-import { DESTINATIONS } from './destinations.js';
+import { DESTINATIONS, isMenuScreen } from './destinations.js';
 
-const createDestinationPaths = ({ id, isInMenu }) => ({
-  path: id,
+const createDestinationPaths = (destination) => ({
+  path: destination.id,
   initialRouteName: 'Main',
-  screens: { Main: '', ...(!isInMenu && { Record: ':noun/:id' }) },
+  screens: { Main: '', ...(!isMenuScreen(destination) && { Record: ':noun/:id' }) },
 });
 
 /** Maps URL paths, such as `/tasks` and `/today/task/<id>`, to routes. */
