@@ -2,6 +2,9 @@ import TodayScreen from '../screens/today/TodayScreen.js';
 import { createLazyComponent } from '../shared/createLazyComponent.js';
 import { TOOLS } from '../toolRegistry.js';
 
+const createSettingsComponent = (exportName) =>
+  createLazyComponent(() => import('../screens/settings/lazyComponents.js'), { exportName });
+
 /**
  * The top-level screens. Those with `isInMenu` open without a plan, and narrow windows reach them
  * only through the menu. One with `parentId` is a page of such a screen, and is not listed. With
@@ -29,7 +32,7 @@ export const DESTINATIONS = [
     title: 'Settings',
     icon: 'settings',
     isInMenu: true,
-    Screen: createLazyComponent(() => import('../screens/settings/SettingsScreen.js')),
+    Screen: createSettingsComponent('SettingsScreen'),
   },
 ];
 

@@ -8,6 +8,7 @@ import { useProfile } from '../../shared/useProfile.js';
 import { useSortedTools } from '../../shared/useSortedTools.js';
 import { useThemeMode } from '../../shared/useThemeMode.js';
 import AccountGroup from './AccountGroup.js';
+import DataGroup from './DataGroup.js';
 import LockGroup from './LockGroup.js';
 import NotificationsGroup from './NotificationsGroup.js';
 import WakeTimeRow from './WakeTimeRow.js';
@@ -67,6 +68,7 @@ const SettingsScreen = () => {
         </ListGroup>
         <LockGroup />
         <NotificationsGroup />
+        <DataGroup />
         <Text variant="small" tone="textMuted" isCentred>
           Daysheaf {Constants.expoConfig?.version}
         </Text>
