@@ -5,8 +5,8 @@ import { getPortOffset, getStackPorts } from './dev/stack/environment.js';
 
 // All tests share the backend's clock, so those that move it run alone, in a pass of their own.
 const PASS_SETTINGS = {
-  parallel: { grepInvert: /@server-clock/, fullyParallel: true, workers: 2 },
-  'server-clock': { grep: /@server-clock/, workers: 1 },
+  parallel: { grepInvert: /@server-state/, fullyParallel: true, workers: 2 },
+  'server-state': { grep: /@server-state/, workers: 1 },
   all: { workers: 1 },
 };
 const passName = process.env.DAYSHEAF_E2E_PASS ?? 'all';

@@ -72,6 +72,7 @@ export const {
   sendMail,
   emptyTrash,
   lockNoteImages,
+  getLatestVersion,
   scheduleAccountSyncs,
   syncAccountTask,
   scheduleTrashPurges,

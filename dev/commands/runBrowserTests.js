@@ -11,7 +11,7 @@ import { runTool } from './runTool.js';
 
 const REUSE_FLAG = '--reuse';
 const SKIP_EXPORT_FLAG = '--skip-export';
-const PASS_NAMES = ['parallel', 'server-clock'];
+const PASS_NAMES = ['parallel', 'server-state'];
 
 const commandArguments = process.argv.slice(2);
 const playwrightCommand = [

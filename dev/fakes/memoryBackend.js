@@ -101,6 +101,7 @@ export function createMemoryBackend({ getNowMs = () => Date.now() } = {}) {
       ...createCalendarCallables({ getNowMs }),
       ...createMailCallables({ getNowMs }),
       lockNoteImages,
+      getLatestVersion: () => ({ version: null, storeUrl: null }),
     },
   };
 }

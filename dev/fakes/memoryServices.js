@@ -125,6 +125,7 @@ export function createMemoryServices({
     tabCoordinator: createMemoryTabGroup().createCoordinator(),
     networkMonitor: createNetworkMonitor(),
     appLifecycle: createAppLifecycle(),
+    appUpdater: { platform: 'ios', installedVersion: '1.0.0', startUpdate: async () => {} },
     clock: {
       now: () => Date.now(),
       getMonotonicTime: () => performance.now(),

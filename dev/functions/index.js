@@ -29,6 +29,7 @@ export const {
   sendMail,
   emptyTrash,
   lockNoteImages,
+  getLatestVersion,
   scheduleAccountSyncs,
   syncAccountTask,
   scheduleTrashPurges,

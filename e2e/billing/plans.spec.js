@@ -19,7 +19,7 @@ async function openPaywall(page, submitSignInForm) {
   await expectScreen(page, 'Choose your plan');
 }
 
-test.describe('with a controlled clock', { tag: '@server-clock' }, () => {
+test.describe('with a controlled clock', { tag: '@server-state' }, () => {
   async function restartOnDay(dayIndex, { page, control }) {
     await control.setClockOffset(dayIndex * DAY_MS);
     await page.clock.setSystemTime(Date.now() + dayIndex * DAY_MS);

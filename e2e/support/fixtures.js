@@ -7,7 +7,7 @@ import { createControlClient } from './createControlClient.js';
 export { expect };
 export { expectAccessible } from './expectAccessible.js';
 
-const SERVER_CLOCK_TAG = '@server-clock';
+const SERVER_STATE_TAG = '@server-state';
 
 /** Playwright's `test` with the fixtures that docs/development.md describes. */
 export const test = baseTest.extend({
@@ -23,7 +23,7 @@ export const test = baseTest.extend({
 
   async control({}, use, { tags }) {
     const control = createControlClient();
-    if (tags.includes(SERVER_CLOCK_TAG)) {
+    if (tags.includes(SERVER_STATE_TAG)) {
       await use(control);
       await control.setClockOffset(0);
       return;
@@ -31,7 +31,7 @@ export const test = baseTest.extend({
     await use({
       ...control,
       setClockOffset() {
-        throw new Error(`A test that calls setClockOffset needs the tag ${SERVER_CLOCK_TAG}.`);
+        throw new Error(`A test that calls setClockOffset needs the tag ${SERVER_STATE_TAG}.`);
       },
     });
   },

@@ -6,3 +6,4 @@ export * from './database/references.js';
 export { createRecordVersion } from './database/serverRecords.js';
 export { createAccountRecords } from './user/createAccountRecords.js';
 export { PURGED_COLLECTION_NAMES } from './trash/purgedCollections.js';
+export { releaseSchema, setLatestVersion } from './version/latestVersions.js';

@@ -34,6 +34,7 @@ import { readMail, runMailCommand, sendMail } from './mail/mailCallables.js';
 import { lockNoteImages } from './notes/lockNoteImages.js';
 import { createScheduledPurge, emptyTrash } from './trash/trashFunctions.js';
 import { initializeAccount } from './user/initializeAccount.js';
+import { getLatestVersion } from './version/latestVersions.js';
 
 /** Every callable's definition by function name. */
 export const CALLABLES = {
@@ -61,6 +62,7 @@ export const CALLABLES = {
   sendMail,
   emptyTrash,
   lockNoteImages,
+  getLatestVersion,
 };
 
 /**

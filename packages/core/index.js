@@ -30,3 +30,4 @@ export * from './src/notes/noteCollections.js';
 export * from './src/notes/noteKeyCollection.js';
 export * from './src/shopping/getItemKey.js';
 export * from './src/shopping/shoppingCollections.js';
+export { isNewerVersion, isVersion } from './src/version/isNewerVersion.js';

@@ -38,3 +38,9 @@ export * from './src/goals/goalSelectors.js';
 export * from './src/tasks/index.js';
 export * from './src/notifications/index.js';
 export * from './src/routines/index.js';
+export {
+  checkForUpdate,
+  markVersionAnnounced,
+  selectAnnouncedVersion,
+  selectUpdate,
+} from './src/updates/updates.js';

@@ -12,6 +12,7 @@ export {
   default as ToastHost,
   hideToast,
   showToast,
+  useIsToastHostIdle,
   useToastSuppression,
 } from './src/feedback/ToastHost.js';
 export { default as ChipGroup } from './src/forms/ChipGroup.js';

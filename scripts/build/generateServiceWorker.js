@@ -5,7 +5,8 @@ const MAX_PRECACHED_FILE_BYTES = 8_000_000;
 
 /**
  * Adds `sw.js` to a web export. It precaches every file, so that any screen opens offline. A new
- * release takes over once all tabs are closed, since an open tab still needs its own lazy chunks.
+ * release takes over when the user updates or all tabs are closed, since an open tab still needs its
+ * own lazy chunks.
  * @param {string} webDirectory
  */
 export async function generateServiceWorker(webDirectory) {

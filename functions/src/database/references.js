@@ -9,6 +9,7 @@ export const SERVER_COLLECTIONS = Object.freeze({
   commandResults: 'commandResults',
   deletedAccounts: 'deletedAccounts',
   holidays: 'holidays',
+  latestVersions: 'latestVersions',
   mailSends: 'mailSends',
   providerAuthorizations: 'providerAuthorizations',
   providerResults: 'providerResults',

@@ -2,6 +2,7 @@ import { createBilling } from './createBilling.js';
 import { createLazyBackend } from './createLazyBackend.js';
 import { createLogger } from './createLogger.js';
 import { createAppLifecycle } from './device/createAppLifecycle.js';
+import { createAppUpdater } from './device/createAppUpdater';
 import { createBrowser } from './device/createBrowser';
 import { createClipboard } from './device/createClipboard.js';
 import { createClock } from './device/createClock.js';
@@ -49,6 +50,7 @@ export function createServices(configuration, { identityProvider } = {}) {
   return {
     ...backend,
     appLifecycle: createAppLifecycle(),
+    appUpdater: createAppUpdater(),
     backgroundTask: createBackgroundTask(logger),
     billing: createBilling(),
     browser: createBrowser(),

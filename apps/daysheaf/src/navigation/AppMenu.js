@@ -2,6 +2,7 @@ import { selectSession } from '@daysheaf/store';
 import { ListRow, SidePanel, Toggle } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { useAppLock } from '../context/AppLockContext.js';
+import { useUpdate } from '../screens/updates/useUpdate.js';
 import { useSignOut } from '../shared/useSignOut.js';
 import { useThemeMode } from '../shared/useThemeMode.js';
 import { DESTINATIONS } from './destinations.js';
@@ -11,6 +12,7 @@ const AppMenu = ({ onOpenDestination, onClose }) => {
   const { scheme, setThemeMode } = useThemeMode();
   const { isEnabled: isLockEnabled, lockApp } = useAppLock();
   const { requestSignOut, signOutDialog } = useSignOut();
+  const { version: updateVersion, startUpdate } = useUpdate();
   const closeBefore = (action) => () => {
     onClose();
     action();
@@ -19,6 +21,15 @@ const AppMenu = ({ onOpenDestination, onClose }) => {
   return (
     <SidePanel title="Menu" onClose={onClose}>
       <ListRow icon="person-circle-outline" title="Signed in" description={user?.email} />
+      {updateVersion && (
+        <ListRow
+          icon="arrow-up-circle-outline"
+          title="Update available"
+          description={`Version ${updateVersion}`}
+          tone="accent"
+          onPress={closeBefore(startUpdate)}
+        />
+      )}
       <ListRow
         icon="moon-outline"
         title="Dark mode"

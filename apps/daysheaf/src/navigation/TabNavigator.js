@@ -1,12 +1,18 @@
 import { useIsWideLayout } from '@daysheaf/ui';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import UpdateNotice from '../screens/updates/UpdateNotice.js';
 import AppShell from './AppShell.js';
 import DestinationNavigator from './DestinationNavigator.js';
 import { DESTINATIONS } from './destinations.js';
 import TabBar from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
-const renderShell = (props) => <AppShell {...props} />;
+const renderShell = (props) => (
+  <>
+    <AppShell {...props} />
+    <UpdateNotice />
+  </>
+);
 const renderTabBar = (props) => <TabBar {...props} />;
 
 /** The signed-in app: bottom tabs in narrow windows, a sidebar in wide ones. */

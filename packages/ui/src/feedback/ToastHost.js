@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import Button from '../buttons/Button.js';
+import IconButton from '../buttons/IconButton.js';
 import Text from '../general/Text.js';
 import { createStylesHook } from '../theme/ThemeProvider.js';
 
@@ -31,7 +32,7 @@ const useBottomOffset = () => useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
 
 /**
  * Shows a message at the bottom of the window, replacing the previous one.
- * @param {{message: string, isError?: boolean, durationMs?: number,
+ * @param {{message: string, isError?: boolean, isDismissible?: boolean, durationMs?: number,
  *   action?: {label: string, onPress: () => void}}} toast
  */
 export function showToast(toast) {
@@ -58,7 +59,13 @@ export function useToastSuppression(isActive) {
   }, [isActive]);
 }
 
-const ToastCard = ({ message, isError, action }) => {
+/** @returns {boolean} Whether a new message would show at once and replace none. */
+export function useIsToastHostIdle() {
+  const { toast, suppressorCount } = useToastState();
+  return !toast && suppressorCount === 0;
+}
+
+const ToastCard = ({ message, isError, isDismissible, action }) => {
   const styles = useStyles();
   const handleAction = () => {
     hideToast();
@@ -72,6 +79,7 @@ const ToastCard = ({ message, isError, action }) => {
         </Text>
       </View>
       {action && <Button variant="plain" label={action.label} onPress={handleAction} />}
+      {isDismissible && <IconButton icon="close" label="Dismiss" onPress={hideToast} />}
     </View>
   );
 };
