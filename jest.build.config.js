@@ -8,4 +8,6 @@ export default {
   ...nodeProject,
   testMatch: ['**/*.build.test.js'],
   testTimeout: 120_000,
+  // Several files serve the site on the same port.
+  maxWorkers: 1,
 };
