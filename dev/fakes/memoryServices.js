@@ -150,9 +150,13 @@ export function createMemoryServices({
     },
     fileSystem: {
       pickFile: async () => null,
+      pickFiles: async () => [],
+      pickDirectory: async () => [],
+      subscribeToDrops: () => () => {},
       pickAttachments: async () => {},
       saveFile: async () => {},
       openFile: async () => {},
+      createFileWriter: () => ({ write() {}, save: async () => {}, discard() {} }),
       removeSharedFile() {},
     },
     localAuthentication: { isAvailable: async () => true, authenticate: async () => true },

@@ -33,6 +33,7 @@ export * from './src/session/signIn.js';
 export { signOut } from './src/session/signOut.js';
 export { selectSyncProblems, selectSyncStatus } from './src/sync/syncSelectors.js';
 export { dismissSyncProblem, saveRejectedEditAsRecord, syncNow } from './src/sync/syncThunks.js';
+export { offerImportFiles } from './src/transfer/offerImportFiles.js';
 export * from './src/calendar/index.js';
 export * from './src/goals/goalSelectors.js';
 export * from './src/tasks/index.js';

@@ -21,6 +21,8 @@ export function createRuntime({ storage }) {
     accountSyncMutexes: new Map(),
     /** The `SyncScheduler`, while this tab leads. */
     syncScheduler: null,
+    /** The files of `offerImportFiles`, with the `replica` for which they were picked. */
+    offeredImport: null,
     /** `{holders, restartUserWork, stop}` while the background work runs. */
     backgroundWork: null,
   };

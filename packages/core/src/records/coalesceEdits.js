@@ -8,8 +8,10 @@ import { omitDetachedField, pickFields } from './recordContent.js';
  * @param {import('./createEdit.js').Edit} laterEdit
  * @returns {import('./createEdit.js').Edit | null} Null when `laterEdit` changes a field without
  *   having seen its value from `earlierEdit`. That is a conflict, which the merge resolves.
+ *   An imported edit stays apart, because the merge can drop its changes.
  */
 export function coalesceEdits(earlierEdit, laterEdit) {
+  if (earlierEdit.isImported || laterEdit.isImported) return null;
   const { detachedField } = COLLECTIONS[earlierEdit.collection] ?? {};
   const earlierFieldNames = Object.keys(earlierEdit.changes).filter(
     (name) => name !== detachedField,

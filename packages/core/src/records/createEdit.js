@@ -10,6 +10,7 @@ import { omitDetachedField, pickFields } from './recordContent.js';
  *   It omits a `detachedField` that `changes` replaces.
  * @property {object} changes New values. A merge group is present as a whole or not at all.
  * @property {Record<string, number>} fieldUpdatedAt Time of each change; absent means `createdAt`.
+ * @property {boolean} [isImported] If the server has the record, only `deleted` is applied.
  */
 
 /**
@@ -31,6 +32,26 @@ export function createInsertEdit(collection, { id, fields, nowMs }) {
     base: {},
     changes: pickFields({ ...collection.defaults, ...givenValues }, fieldNames),
     fieldUpdatedAt: {},
+  };
+}
+
+/**
+ * Creates the edit that adds a record which has a history elsewhere. If the id exists on the server,
+ * the content there is kept.
+ * @param {object} collection A collection definition.
+ * @param {{id: string, fields: object, createdAt: number, updatedAt: number,
+ *   fieldUpdatedAt?: Record<string, number>}} options `fields` can have `deleted`.
+ * @returns {Edit}
+ */
+export function createImportEdit(collection, options) {
+  const { id, fields, createdAt, updatedAt, fieldUpdatedAt = {} } = options;
+  const isLatest = updatedAt > Math.max(createdAt, ...Object.values(fieldUpdatedAt));
+  const edit = createInsertEdit(collection, { id, fields, nowMs: createdAt });
+  return {
+    ...edit,
+    changes: { ...edit.changes, deleted: fields.deleted ?? false },
+    fieldUpdatedAt: isLatest ? { ...fieldUpdatedAt, deleted: updatedAt } : fieldUpdatedAt,
+    isImported: true,
   };
 }
 

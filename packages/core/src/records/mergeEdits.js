@@ -88,8 +88,10 @@ export function mergeEdits(collection, { record: serverRecord, edits, userId }) 
   for (const edit of edits) {
     let merged;
     if (record && !isPurgedRecord(collection, record)) {
-      merged = mergeFields(collection, record, edit);
-      lostValues.push(...listLostValues(collection, { record, edit, merged }));
+      if (edit.isImported && (edit.changes.deleted || !record.deleted)) continue;
+      const appliedEdit = edit.isImported ? { ...edit, changes: { deleted: false } } : edit;
+      merged = mergeFields(collection, record, appliedEdit);
+      lostValues.push(...listLostValues(collection, { record, edit: appliedEdit, merged }));
     } else if (record && edit.changes.deleted) {
       continue;
     } else {

@@ -3,6 +3,8 @@ import { ServiceError } from '@daysheaf/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { createFileWriter, removePartialFiles } from './createFileWriter.js';
+import { createImportPickers } from './createImportPickers';
 import { throwFileError } from './throwFileError.js';
 
 /**
@@ -10,6 +12,8 @@ import { throwFileError } from './throwFileError.js';
  * @property {string} name
  * @property {number} byteCount
  * @property {() => Promise<Uint8Array>} readBytes For files of up to `LIMITS.importFileBytes`.
+ * @property {(start: number, end: number) => Promise<Uint8Array>} [readRange] For any size.
+ * @property {() => void} [release] Deletes the app's copy, after which it cannot be read.
  */
 
 /**
@@ -27,12 +31,22 @@ import { throwFileError } from './throwFileError.js';
  * @property {(filter: {mimeTypes: string[], extensions: string[]}) => Promise<PickedFile | null>} pickFile
  *   Opens the system's picker; null when it is cancelled. Phones filter by `mimeTypes` only.
  *   A file that cannot be read rejects with `fileUnreadable`.
+ * @property {() => Promise<PickedFile[]>} pickFiles Any number of files of any type; none when it is
+ *   cancelled. Each is read on demand, until it is released.
+ * @property {() => Promise<PickedFile[]>} pickDirectory The same for every file under a directory.
+ *   A `name` is a path that starts with the directory's name.
+ * @property {(handlers: {onDragChange: (isDragging: boolean) => void,
+ *   onDrop: (files: Promise<PickedFile[]>) => void}) => () => void} subscribeToDrops
+ *   Accepts files and directories that are dropped on a browser's window.
  * @property {(onPick: (files: PickedAttachment[]) => Promise<void>) => Promise<void>} pickAttachments
  *   Opens the picker for any number of files of any type. They are readable until `onPick` settles.
  * @property {(file: FileContent) => Promise<void>} saveFile A download, or a phone's share sheet.
  * @property {(file: FileContent) => Promise<void>} openFile The same, except that a browser shows
  *   the types that cannot run scripts in a new tab.
- * @property {() => void} removeSharedFile Deletes the copy that the share sheet last received.
+ * @property {(file: {name: string, contentType: string}) =>
+ *   import('./createFileWriter.js').FileWriter} createFileWriter `saveFile` for a large file.
+ * @property {() => void} removeSharedFile Deletes the copy that the share sheet last received,
+ *   and the copies of picked files.
  */
 
 // At 4 bytes per character, a name stays within the file systems' 255 bytes.
@@ -77,9 +91,14 @@ async function pickAttachments(onPick) {
 
 const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
 
-function removeSharedFile() {
+function clearSharedDirectory() {
   const directory = getSharedDirectory();
   if (directory.exists) directory.delete();
+}
+
+function removeSharedFile() {
+  clearSharedDirectory();
+  removePartialFiles();
 }
 
 // The sender of a message chooses the name, so it must not be able to leave the directory.
@@ -97,16 +116,30 @@ async function shareFile({ name, contentType, content }) {
   await shareAsync(file.uri, { mimeType: contentType });
 }
 
+async function shareWrittenFile(file, { name, contentType }) {
+  clearSharedDirectory();
+  getSharedDirectory().create();
+  const sharedFile = new File(getSharedDirectory(), createSafeName(name));
+  await file.move(sharedFile);
+  await shareAsync(sharedFile.uri, { mimeType: contentType });
+}
+
 /**
  * Creates the adapter for the phone's document picker and share sheet.
  * @returns {FileSystem}
  */
 export function createFileSystem() {
+  const { removePickedFiles, ...importPickers } = createImportPickers();
   return {
+    ...importPickers,
     pickFile: (filter) => pickFile(filter).catch(throwFileError),
     pickAttachments,
     saveFile: shareFile,
     openFile: shareFile,
-    removeSharedFile,
+    createFileWriter: (options) => createFileWriter((file) => shareWrittenFile(file, options)),
+    removeSharedFile() {
+      removeSharedFile();
+      removePickedFiles();
+    },
   };
 }

@@ -1,30 +1,45 @@
 import { MINUTE_MS } from '@daysheaf/config';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
+import { createImportPickers } from './createImportPickers.web.js';
 import { throwFileError } from './throwFileError.js';
 
 // A blob's page has the app's origin, so a type that can run scripts, such as SVG, is never opened.
 const VIEWABLE_TYPE_PATTERN =
   /^(application\/pdf|text\/plain|image\/(png|jpeg|gif|webp|avif|bmp))$/;
 
-function createBlobUrl(content, type) {
-  const url = URL.createObjectURL(new Blob([toByteArray(content)], { type }));
+function createBlobUrl(parts, type) {
+  const url = URL.createObjectURL(new Blob(parts, { type }));
   setTimeout(() => URL.revokeObjectURL(url), 10 * MINUTE_MS);
   return url;
 }
 
-async function saveFile({ name, content }) {
+function downloadParts(name, parts) {
   const link = document.createElement('a');
-  link.href = createBlobUrl(content, 'application/octet-stream');
+  link.href = createBlobUrl(parts, 'application/octet-stream');
   link.download = name;
   link.click();
+}
+
+const saveFile = async ({ name, content }) => downloadParts(name, [toByteArray(content)]);
+
+// The browser keeps a blob outside the page's heap, and joins blobs without copying them.
+function createFileWriter({ name }) {
+  const blobs = [];
+  return {
+    write: (bytes) => void blobs.push(new Blob([bytes])),
+    save: async () => downloadParts(name, blobs.splice(0)),
+    discard: () => void blobs.splice(0),
+  };
 }
 
 async function openFile(file) {
   const { contentType, content } = file;
   const type = contentType === 'text/plain' ? 'text/plain;charset=utf-8' : contentType;
   // A browser blocks the tab if the content arrived too long after the click.
-  const tab = VIEWABLE_TYPE_PATTERN.test(contentType) && window.open(createBlobUrl(content, type));
+  const tab =
+    VIEWABLE_TYPE_PATTERN.test(contentType) &&
+    window.open(createBlobUrl([toByteArray(content)], type));
   if (tab) tab.opener = null;
   else await saveFile(file);
 }
@@ -45,6 +60,7 @@ export async function pickFiles(options) {
  */
 export function createFileSystem() {
   return {
+    ...createImportPickers(),
     async pickFile({ mimeTypes, extensions }) {
       // `type` becomes the input's `accept` attribute, where an extension needs its leading dot.
       const type = [...mimeTypes, ...extensions.map((extension) => extension.replace(/^\.?/, '.'))];
@@ -67,6 +83,7 @@ export function createFileSystem() {
     },
     saveFile,
     openFile,
+    createFileWriter,
     removeSharedFile() {},
   };
 }

@@ -1,0 +1,1 @@
+export { createPause } from './createPause.js';
