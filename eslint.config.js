@@ -90,6 +90,21 @@ export default [
     },
   }),
   {
+    files: ['functions/src/**/*.js'],
+    // Sign-in state has no uid, and a deletion writes after the marker exists.
+    ignores: [...TEST_FILES, 'functions/src/{auth,database,user/deletion}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[property.name='runTransaction']:matches([object.name='firestore'], [object.property.name='firestore'])",
+          message: 'Use runUserTransaction, which refuses to write for a deleted account.',
+        },
+      ],
+    },
+  },
+  {
     files: ['packages/config/src/theme.js'],
     rules: { 'no-restricted-syntax': ['error', ...HERMES_MISSING_SYNTAX] },
   },

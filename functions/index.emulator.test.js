@@ -11,6 +11,8 @@ test('the production entry exports every function', () => {
       'syncAccountTask',
       'scheduleTrashPurges',
       'purgeTrashTask',
+      'scheduleAccountDeletions',
+      'deleteAccountTask',
     ].sort(),
   );
 });

@@ -19,15 +19,23 @@ const signInKey = defineSecret('SIGN_IN_KEY');
 const credentialKey = defineSecret('CREDENTIAL_KEY');
 const googleClientSecret = defineSecret('GOOGLE_OAUTH_CLIENT_SECRET');
 const microsoftClientSecret = defineSecret('MICROSOFT_OAUTH_CLIENT_SECRET');
+const applePrivateKey = defineSecret('APPLE_PRIVATE_KEY');
 const mailFrom = defineString('MAIL_FROM', { description: 'Sender address of sign-in codes' });
 const googleSignInClientId = defineString('GOOGLE_SIGN_IN_CLIENT_ID', {
   description: 'Web client id for Google sign-in on phones; empty turns it off',
   default: '',
 });
 const appleSignInClientId = defineString('APPLE_SIGN_IN_SERVICES_ID', {
-  description: 'Services ID for Apple sign-in on Android; empty turns it off',
+  description:
+    'Services ID for Apple sign-in on Android and the web; empty turns it off on Android',
   default: '',
 });
+const appleBundleId = defineString('APPLE_BUNDLE_ID', {
+  description: 'Bundle identifier of the iOS app',
+  default: 'com.daysheaf.app',
+});
+const appleTeamId = defineString('APPLE_TEAM_ID', { description: 'Apple Developer team id' });
+const appleKeyId = defineString('APPLE_KEY_ID', { description: 'Id of APPLE_PRIVATE_KEY' });
 const googleClientId = defineString('GOOGLE_OAUTH_CLIENT_ID', {
   description: 'Web client id for connecting Google accounts; empty turns it off',
   default: '',
@@ -52,6 +60,8 @@ export const {
   handleProviderCallback,
   finishProviderSignIn,
   initializeAccount,
+  deleteAccount,
+  getAccountStatus,
   verifyPurchase,
   refreshEntitlement,
   startAccountConnection,
@@ -77,6 +87,8 @@ export const {
   syncAccountTask,
   scheduleTrashPurges,
   purgeTrashTask,
+  scheduleAccountDeletions,
+  deleteAccountTask,
 } = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),
@@ -102,6 +114,13 @@ export const {
       authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
     },
   }),
+  getAppleSettings: () => ({
+    origin: 'https://appleid.apple.com',
+    bundleId: appleBundleId.value(),
+    teamId: appleTeamId.value(),
+    keyId: appleKeyId.value(),
+    privateKey: applePrivateKey.value(),
+  }),
   getConnectionSettings: () => ({
     ...PROVIDER_ENDPOINTS,
     callbackUrl: getFunctionUrl('handleAccountCallback'),
@@ -121,5 +140,12 @@ export const {
       clientSecret: microsoftClientSecret.value(),
     },
   }),
-  secrets: { smtpUrl, signInKey, credentialKey, googleClientSecret, microsoftClientSecret },
+  secrets: {
+    smtpUrl,
+    signInKey,
+    credentialKey,
+    googleClientSecret,
+    microsoftClientSecret,
+    applePrivateKey,
+  },
 });

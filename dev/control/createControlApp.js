@@ -3,6 +3,7 @@ import { getAddressId, SERVER_COLLECTIONS } from '@daysheaf/functions/administra
 import cors from 'cors';
 import express from 'express';
 import * as v from 'valibot';
+import { createAppleRouter } from '../providers/apple/createAppleRouter.js';
 import { drawSampleImage } from '../sampleData/mail/sampleImages.js';
 import { connectToEmulators } from './connectToEmulators.js';
 import { createAdjustableClock } from './createAdjustableClock.js';
@@ -65,6 +66,7 @@ export function createControlApp({ ports, stateDirectory, mailServer, drivers })
   return express()
     .use(requireLoopbackOrigin, cors({ origin: true }), express.json({ limit: '200mb' }))
     .use('/billing', createBillingRouter(billing, { auth, firestore, clock }))
+    .use('/apple', createAppleRouter({ stateDirectory, clock }))
     .use('/providers', createProviderRouter(drivers))
     .get('/images/:name.png', sendSampleImage)
     .get('/mail', (request, response) => {

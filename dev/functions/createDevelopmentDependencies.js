@@ -10,6 +10,7 @@ import { createAdjustableClock } from '../control/createAdjustableClock.js';
 import { requestControl } from '../control/requestControl.js';
 import { DEVELOPMENT_SIGN_IN_KEY } from '../control/signInKey.js';
 import { getOrigin, LOOPBACK_HOST } from '../ports.js';
+import { APPLE_CLIENT, readAppleKey } from '../providers/apple/appleClient.js';
 import { getGoogleClient, getMicrosoftClient } from '../providers/oauthClients.js';
 import { readCredentialKey } from '../stack/credentialKey.js';
 import { getFunctionUrl, getStackPorts } from '../stack/environment.js';
@@ -27,7 +28,7 @@ export function createDevelopmentDependencies(realAccountSettings = null) {
   const ports = getStackPorts();
   // No provider page runs locally: tests post the provider's reply to the callback themselves.
   const signInClient = {
-    clientId: 'development-client',
+    clientId: APPLE_CLIENT.servicesId,
     authorizationEndpoint: `${getOrigin(ports.closed)}/authorize`,
   };
   return {
@@ -53,6 +54,11 @@ export function createDevelopmentDependencies(realAccountSettings = null) {
       callbackUrl: getFunctionUrl('handleProviderCallback'),
       apple: signInClient,
       google: signInClient,
+    }),
+    getAppleSettings: () => ({
+      ...APPLE_CLIENT,
+      origin: `${getOrigin(ports.control)}/apple`,
+      privateKey: readAppleKey(getStateDirectory()),
     }),
     getConnectionSettings: () => ({
       callbackUrl: getFunctionUrl('handleAccountCallback'),

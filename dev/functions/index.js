@@ -9,6 +9,8 @@ export const {
   handleProviderCallback,
   finishProviderSignIn,
   initializeAccount,
+  deleteAccount,
+  getAccountStatus,
   verifyPurchase,
   refreshEntitlement,
   startAccountConnection,
@@ -34,4 +36,6 @@ export const {
   syncAccountTask,
   scheduleTrashPurges,
   purgeTrashTask,
+  scheduleAccountDeletions,
+  deleteAccountTask,
 } = createFunctions(createDevelopmentDependencies(loadRealAccountSettings()));

@@ -1,7 +1,8 @@
-import { CALENDAR_SYNC, TRASH_PURGE_INTERVAL_MS } from '@daysheaf/config';
+import { ACCOUNT_DELETION, CALENDAR_SYNC, TRASH_PURGE_INTERVAL_MS } from '@daysheaf/config';
 import { getFunctionUrl } from './environment.js';
 
 const INTERVALS_BY_FUNCTION_NAME = {
+  scheduleAccountDeletions: ACCOUNT_DELETION.sweepIntervalMs,
   scheduleAccountSyncs: CALENDAR_SYNC.scheduleIntervalMs,
   scheduleTrashPurges: TRASH_PURGE_INTERVAL_MS,
 };

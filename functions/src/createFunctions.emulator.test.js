@@ -10,14 +10,15 @@ import {
   readHead,
 } from './testSupport/backendClient.js';
 
-const SIGN_IN_CALLABLES = [
+const SIGNED_OUT_CALLABLES = [
   'requestSignInCode',
   'verifySignInCode',
   'startProviderSignIn',
   'finishProviderSignIn',
+  'getAccountStatus',
 ];
 const ACCOUNT_CALLABLES = Object.keys(CALLABLES).filter(
-  (name) => !SIGN_IN_CALLABLES.includes(name),
+  (name) => !SIGNED_OUT_CALLABLES.includes(name),
 );
 
 const email = 'person@example.test';
@@ -48,6 +49,8 @@ const INVALID_ARGUMENTS = {
     { profile: { focus: null } },
     { profile: { userId: 'other' } },
   ],
+  deleteAccount: [{ appleGrant: 'code' }, { appleGrant: { type: 'idToken', value: 'token' } }],
+  getAccountStatus: [{}, { uid: '' }, { uid: '../user' }],
   verifyPurchase: [
     {},
     { purchaseToken: '' },
@@ -160,7 +163,7 @@ describe.each(ACCOUNT_CALLABLES)('%s', (name) => {
 
 test.each(Object.keys(CALLABLES))('%s refuses invalid arguments', async (name) => {
   const user = await createEntitledUser();
-  for (const data of ['text', 7, { uid: 'other' }, ...INVALID_ARGUMENTS[name]]) {
+  for (const data of ['text', 7, { userId: 'other' }, ...INVALID_ARGUMENTS[name]]) {
     expect([data, await getOutcome(user.call(name, data))]).toEqual([data, 'invalidArgument']);
   }
 });

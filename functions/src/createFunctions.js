@@ -33,6 +33,11 @@ import { getHolidays, listHolidayCountries } from './holidays/holidayCallables.j
 import { readMail, runMailCommand, sendMail } from './mail/mailCallables.js';
 import { lockNoteImages } from './notes/lockNoteImages.js';
 import { createScheduledPurge, emptyTrash } from './trash/trashFunctions.js';
+import {
+  createScheduledDeletion,
+  deleteAccount,
+  getAccountStatus,
+} from './user/deletion/deletionFunctions.js';
 import { initializeAccount } from './user/initializeAccount.js';
 import { getLatestVersion } from './version/latestVersions.js';
 
@@ -43,6 +48,8 @@ export const CALLABLES = {
   startProviderSignIn,
   finishProviderSignIn,
   initializeAccount,
+  deleteAccount,
+  getAccountStatus,
   verifyPurchase,
   refreshEntitlement,
   startAccountConnection,
@@ -89,6 +96,7 @@ export const CALLABLES = {
  *   `PROVIDER_ENDPOINTS` with `clientId` and `clientSecret` under `google` and `microsoft`.
  * @property {() => object} getProviderSettings `callbackUrl`, and `{clientId,
  *   authorizationEndpoint}` under `apple` and `google`.
+ * @property {() => import('./user/deletion/appleTokens.js').AppleSettings} getAppleSettings
  * @property {Record<string, object>} secrets Secret parameters by the names in `secretNames`.
  */
 
@@ -107,6 +115,7 @@ export function createFunctions(dependencies) {
     ...Object.fromEntries(callables),
     ...createScheduledSync(dependencies),
     ...createScheduledPurge(dependencies),
+    ...createScheduledDeletion(dependencies),
     handleProviderCallback: onRequest(FUNCTION_OPTIONS, (request, response) =>
       handleProviderCallback(dependencies, request, response),
     ),

@@ -3,13 +3,14 @@ import { LIMITS } from '@daysheaf/config';
 import { accountCollection, ServiceError } from '@daysheaf/core';
 import { truncateText } from '@daysheaf/formats/truncateText';
 import { removeCalendarData } from '../calendar/removeCalendarData.js';
-import { computeDigest } from '../database/computeDigest.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecord } from '../database/serverRecords.js';
 import { getAccountFields, getAccountReference } from './accountRecords.js';
 import {
   createCredentialDocument,
   createCredentialQuery,
   getCredentialReference,
+  getIdentityId,
 } from './credentialStore.js';
 import { verifyCalendars } from './verifyServices.js';
 
@@ -51,8 +52,8 @@ function chooseAccountId(connections, identityId, { accountId, aliasAccountIds =
  */
 export async function saveAccount(dependencies, request, { calendars, hasMail }) {
   const { firestore } = dependencies;
-  const { uid, provider, subject, address, credentials } = request;
-  const identityId = computeDigest(`${provider} ${subject}`);
+  const { uid, provider, address, credentials } = request;
+  const identityId = getIdentityId(request);
   const kindWithCalendars = hasMail ? 'both' : 'calendar';
   const kind = calendars ? kindWithCalendars : 'mail';
   const label = provider === 'subscription' ? calendars[0].name : address;
@@ -62,7 +63,7 @@ export async function saveAccount(dependencies, request, { calendars, hasMail })
     label: truncateText(label, LIMITS.accountLabelLength),
   };
 
-  const accountKey = await firestore.runTransaction(async (transaction) => {
+  const accountKey = await runUserTransaction(firestore, uid, async (transaction) => {
     const { docs } = await transaction.get(createCredentialQuery(firestore, 'uid', uid));
     const connections = docs.map((document) => document.data());
     const key = { uid, accountId: chooseAccountId(connections, identityId, request) };

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { computeDigest } from '../database/computeDigest.js';
 import { SERVER_COLLECTIONS } from '../database/references.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { decryptValue, encryptValue } from './encryption.js';
 
 const getCollection = (firestore) => firestore.collection(SERVER_COLLECTIONS.accountCredentials);
@@ -7,6 +9,9 @@ const getCipherOptions = ({ getCredentialKey }, { uid, accountId }) => ({
   key: getCredentialKey(),
   context: [uid, accountId],
 });
+
+/** Returns the id of an account at a provider, which is the same for every user who connects it. */
+export const getIdentityId = ({ provider, subject }) => computeDigest(`${provider} ${subject}`);
 
 /** Returns the reference of the document that `createCredentialDocument` builds. */
 export function getCredentialReference(firestore, { uid, accountId }) {
@@ -36,7 +41,7 @@ export function decryptCredentials(dependencies, accountKey, snapshot) {
 /** Stores refreshed credentials, unless the account was disconnected or reconnected since `snapshot`. */
 export function updateCredentials(dependencies, snapshot, credentials) {
   const ciphertext = encryptValue(credentials, getCipherOptions(dependencies, snapshot.data()));
-  return dependencies.firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(dependencies.firestore, snapshot.get('uid'), async (transaction) => {
     const currentSnapshot = await transaction.get(snapshot.ref);
     if (currentSnapshot.get('grantId') !== snapshot.get('grantId')) return;
     transaction.update(snapshot.ref, { ciphertext });

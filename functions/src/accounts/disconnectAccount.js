@@ -2,20 +2,17 @@ import { recordIdSchema } from '@daysheaf/core';
 import * as v from 'valibot';
 import { removeCalendarData } from '../calendar/removeCalendarData.js';
 import { logError } from '../callables/logError.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecord } from '../database/serverRecords.js';
 import { getAccountFields, getAccountReference } from './accountRecords.js';
-import {
-  createCredentialQuery,
-  decryptCredentials,
-  getCredentialReference,
-} from './credentialStore.js';
+import { decryptCredentials, getCredentialReference } from './credentialStore.js';
 import { CONNECTION_SECRET_NAMES } from './openConnection.js';
-import { revokeTokens } from './tokenRequests.js';
+import { isRevocable, revokeUnusedGrant } from './revokeUnusedGrant.js';
 
 /** Resolves to the provider and the deleted credentials, or to null if an earlier call did this. */
 function deleteAccountDocuments(dependencies, accountKey) {
   const { firestore } = dependencies;
-  return firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(firestore, accountKey.uid, async (transaction) => {
     const [snapshot, credentialSnapshot] = await transaction.getAll(
       getAccountReference(firestore, accountKey),
       getCredentialReference(firestore, accountKey),
@@ -28,14 +25,13 @@ function deleteAccountDocuments(dependencies, accountKey) {
   });
 }
 
-async function revokeUnusedGrant(dependencies, accountKey, { provider, credentialSnapshot }) {
-  const client = dependencies.getConnectionSettings()[provider];
-  if (!client?.revocationEndpoint) return;
-  // Google ends every grant of the identity, also those of other Daysheaf users.
-  const identityId = credentialSnapshot.get('identityId');
-  const query = createCredentialQuery(dependencies.firestore, 'identityId', identityId);
-  if (!(await query.limit(1).get()).empty) return;
-  await revokeTokens(client, decryptCredentials(dependencies, accountKey, credentialSnapshot));
+async function revokeGrant(dependencies, accountKey, { provider, credentialSnapshot }) {
+  if (!isRevocable(dependencies, provider)) return;
+  await revokeUnusedGrant(dependencies, {
+    provider,
+    identityId: credentialSnapshot.get('identityId'),
+    credentials: decryptCredentials(dependencies, accountKey, credentialSnapshot),
+  });
 }
 
 /** Callable that removes an account's credentials and cached data. A repeat completes the removal. */
@@ -48,7 +44,7 @@ export const disconnectAccount = {
     await Promise.all([
       removeCalendarData(dependencies, accountKey),
       deletedAccount &&
-        revokeUnusedGrant(dependencies, accountKey, deletedAccount).catch((error) =>
+        revokeGrant(dependencies, accountKey, deletedAccount).catch((error) =>
           logError('revocationFailed', error),
         ),
     ]);

@@ -1,3 +1,4 @@
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecord } from '../database/serverRecords.js';
 import { getAccountFields, getAccountReference } from './accountRecords.js';
 import { getCredentialReference } from './credentialStore.js';
@@ -11,7 +12,7 @@ import { getCredentialReference } from './credentialStore.js';
  */
 export function markNeedsReauth(dependencies, { uid, accountId, startedAt }) {
   const { firestore } = dependencies;
-  return firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(firestore, uid, async (transaction) => {
     const [snapshot, credentialSnapshot] = await transaction.getAll(
       getAccountReference(firestore, { uid, accountId }),
       getCredentialReference(firestore, { uid, accountId }),

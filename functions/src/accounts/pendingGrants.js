@@ -19,11 +19,16 @@ export function storePendingGrant(dependencies, { uid, grant }) {
   });
 }
 
+/** Returns the grant in the `payload` of a stored document. */
+export function decryptPendingGrant(dependencies, { uid, ciphertext }) {
+  return decryptValue(ciphertext, getCipherOptions(dependencies, uid));
+}
+
 /** Resolves to the grant of `code`. An attempt by another uid also invalidates the code. */
 export async function claimPendingGrant(dependencies, { uid, code }) {
   const payload = await consumeToken(dependencies, SERVER_COLLECTIONS.accountGrants, code);
   if (payload?.uid !== uid) {
     throw new ServiceError('connectionExpired', 'code is unknown, expired or for another uid.');
   }
-  return decryptValue(payload.ciphertext, getCipherOptions(dependencies, uid));
+  return decryptPendingGrant(dependencies, payload);
 }

@@ -1,5 +1,6 @@
 import { accountCollection, recordIdSchema } from '@daysheaf/core';
 import * as v from 'valibot';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecord } from '../database/serverRecords.js';
 import { getAccountFields, getAccountReference } from './accountRecords.js';
 
@@ -11,7 +12,7 @@ export const renameAccount = {
   }),
   async handle(dependencies, { uid, data: { accountId, label } }) {
     const { firestore } = dependencies;
-    await firestore.runTransaction(async (transaction) => {
+    await runUserTransaction(firestore, uid, async (transaction) => {
       const snapshot = await transaction.get(getAccountReference(firestore, { uid, accountId }));
       const fields = { ...getAccountFields(snapshot), label };
       await writeRecord(dependencies, transaction, { uid, snapshot, fields });

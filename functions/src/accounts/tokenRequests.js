@@ -6,7 +6,8 @@ import { sendRequest } from '../network/sendRequest.js';
 const REAUTHENTICATION_ERRORS = ['invalid_grant', 'interaction_required', 'consent_required'];
 const DEFAULT_LIFETIME_SECONDS = 3_600;
 
-async function postForm(url, parameters, timeoutMs) {
+/** Posts to an OAuth endpoint. A refusal's `cause` is the OAuth error reply. */
+export async function postForm(url, parameters, timeoutMs) {
   const headers = { 'Content-Type': 'application/x-www-form-urlencoded' };
   const init = { method: 'POST', headers, body: stringify(parameters) };
   const response = await sendRequest(url, init, { timeoutMs });

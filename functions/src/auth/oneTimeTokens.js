@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { computeDigest } from '../database/computeDigest.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 
 const getTokenReference = (firestore, collectionName, token) =>
   firestore.collection(collectionName).doc(computeDigest(token));
@@ -8,17 +9,19 @@ const getTokenReference = (firestore, collectionName, token) =>
  * Stores a payload under the digest of a new random token.
  * @param {{firestore: object, clock: object}} dependencies
  * @param {string} collectionName
- * @param {{payload: object, lifetimeMs: number}} options
+ * @param {{payload: object, lifetimeMs: number}} options `payload.uid` names the owner, if any.
  * @returns {Promise<string>} The token.
  */
 export async function issueToken({ firestore, clock }, collectionName, { payload, lifetimeMs }) {
   const token = randomBytes(32).toString('hex');
   const expiresAt = clock.now() + lifetimeMs;
-  await getTokenReference(firestore, collectionName, token).create({
-    payload,
-    expiresAt,
-    deleteAt: new Date(expiresAt),
-  });
+  const reference = getTokenReference(firestore, collectionName, token);
+  const fields = { payload, expiresAt, deleteAt: new Date(expiresAt) };
+  await (payload.uid
+    ? runUserTransaction(firestore, payload.uid, (transaction) =>
+        transaction.create(reference, fields),
+      )
+    : reference.create(fields));
   return token;
 }
 

@@ -1,6 +1,7 @@
 import { stringify } from 'node:querystring';
 import { PROVIDER_SIGN_IN } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
+import jwt from 'jsonwebtoken';
 import * as v from 'valibot';
 import { logError } from '../callables/logError.js';
 import { computeDigest } from '../database/computeDigest.js';
@@ -20,6 +21,7 @@ const hex256Schema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
 const callbackSchema = v.object({
   state: hex256Schema,
   id_token: v.optional(v.pipe(v.string(), v.maxLength(10_000))),
+  code: v.optional(v.pipe(v.string(), v.maxLength(1_000))),
   error: v.optional(v.string()),
 });
 
@@ -59,7 +61,13 @@ async function saveCallbackResult(dependencies, body) {
   if (CANCELLATION_ERRORS.includes(output.error)) return { error: 'cancelled' };
   if (!output.id_token) return { error: 'providerUnavailable' };
   const code = await issueToken(dependencies, providerResults, {
-    payload: { codeChallenge: authorization.codeChallenge, idToken: output.id_token },
+    payload: {
+      codeChallenge: authorization.codeChallenge,
+      idToken: output.id_token,
+      authorizationCode: output.code ?? null,
+      // Unverified. It only lets an account's deletion find a result that was never claimed.
+      subject: String(jwt.decode(output.id_token)?.sub),
+    },
     lifetimeMs: PROVIDER_SIGN_IN.codeLifetimeMs,
   });
   return { code };
@@ -87,7 +95,7 @@ export async function handleProviderCallback(dependencies, request, response) {
 
 /**
  * Callable that gives the ID token to the app that started the sign-in. Firebase Authentication
- * verifies the token when the app signs in with it.
+ * verifies the token when the app signs in with it. Apple's `authorizationCode` is for `deleteAccount`.
  */
 export const finishProviderSignIn = {
   schema: v.strictObject({
@@ -103,6 +111,7 @@ export const finishProviderSignIn = {
         'code is unknown or expired, or codeVerifier does not match it.',
       );
     }
-    return { idToken: result.idToken };
+    const { idToken, authorizationCode } = result;
+    return { idToken, ...(authorizationCode && { authorizationCode }) };
   },
 };

@@ -6,6 +6,7 @@ import {
   getRecordReference,
   SERVER_COLLECTIONS,
 } from '../database/references.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecord } from '../database/serverRecords.js';
 import { isTermCurrent, resolveEntitlement } from './resolveEntitlement.js';
 
@@ -24,7 +25,7 @@ export function getSubscriptionReference(firestore, uid) {
  */
 export function updateSubscription(dependencies, uid, getChanges) {
   const { firestore, clock } = dependencies;
-  return firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(firestore, uid, async (transaction) => {
     const [subscriptionSnapshot, snapshot] = await transaction.getAll(
       getSubscriptionReference(firestore, uid),
       getRecordReference(firestore, uid, entitlementCollection.name, ENTITLEMENT_ID),
@@ -50,7 +51,7 @@ function claimPurchase(firestore, uid, purchaseId) {
   const reference = firestore
     .collection(SERVER_COLLECTIONS.purchaseOwners)
     .doc(computeDigest(purchaseId));
-  return firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(firestore, uid, async (transaction) => {
     const ownerUid = (await transaction.get(reference)).get('uid');
     if (ownerUid === uid) return;
     const isUnclaimed =

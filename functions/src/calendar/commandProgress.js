@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, brotliDecompressSync, constants } from 'node:zlib';
 import { DAY_MS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 
 const LIFETIME_MS = 30 * DAY_MS;
 // A Firestore document holds 1 MiB.
@@ -21,7 +22,10 @@ export function openCommandProgress({ uid, account, runTransaction }, snapshot, 
   return {
     result,
     checkpoint: storedBytes && JSON.parse(brotliDecompressSync(storedBytes)),
-    saveResult: (newResult) => snapshot.ref.set({ ...fields, result: newResult }),
+    saveResult: (newResult) =>
+      runUserTransaction(snapshot.ref.firestore, uid, (transaction) =>
+        transaction.set(snapshot.ref, { ...fields, result: newResult }),
+      ),
     async saveCheckpoint(checkpoint) {
       const bytes = await promisify(brotliCompress)(JSON.stringify(checkpoint), BROTLI_OPTIONS);
       if (bytes.length > MAX_CHECKPOINT_BYTES) {

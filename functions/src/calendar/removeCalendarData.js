@@ -1,3 +1,4 @@
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecords } from '../database/serverRecords.js';
 import { getSyncReferences } from './getSyncReferences.js';
 import { listChunkBatches } from './listChunkBatches.js';
@@ -23,7 +24,7 @@ export async function removeCalendarData(dependencies, accountKey) {
     for (const chunkId of batchIds) batch.delete(references.getChunk(chunkId));
     await batch.commit();
   }
-  await firestore.runTransaction(async (transaction) => {
+  await runUserTransaction(firestore, accountKey.uid, async (transaction) => {
     const calendarReferences = Object.keys(state.get('calendars')).map(references.getCalendar);
     if (calendarReferences.length > 0) {
       const snapshots = await transaction.getAll(...calendarReferences);

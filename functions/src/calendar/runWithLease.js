@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CALENDAR_SYNC, MINUTE_MS } from '@daysheaf/config';
 import { hasCalendar, ServiceError } from '@daysheaf/core';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { getSyncReferences } from './getSyncReferences.js';
 
 const LEASE_DURATION_MS = MINUTE_MS;
@@ -44,7 +45,7 @@ export async function runWithLease({ firestore, clock }, options, run) {
   const leaseId = randomUUID();
 
   const runWithSnapshots = (update) =>
-    firestore.runTransaction(async (transaction) => {
+    runUserTransaction(firestore, uid, async (transaction) => {
       const [account, state] = await transaction.getAll(references.account, references.state);
       if (account.get('deleted') !== false || !hasCalendar(account.data())) {
         throw new ServiceError('notFound', 'accountId names no connected account with calendars.');

@@ -2,7 +2,7 @@ import { ServiceError } from '@daysheaf/core';
 import { onCall } from 'firebase-functions/https';
 import * as v from 'valibot';
 import { getDeletionMarkerReference } from '../database/references.js';
-import { assertAccountNotDeleted } from '../database/serverRecords.js';
+import { assertAccountNotDeleted } from '../database/runUserTransaction.js';
 import { convertToHttpsError } from './convertToHttpsError.js';
 import { getFunctionOptions } from './functionOptions.js';
 import { getClientAddress } from './getClientAddress.js';

@@ -4,6 +4,7 @@ import { getCollectionPath, getHeadPath } from '@daysheaf/core';
 export const SERVER_COLLECTIONS = Object.freeze({
   accountAuthorizations: 'accountAuthorizations',
   accountCredentials: 'accountCredentials',
+  accountDeletions: 'accountDeletions',
   accountGrants: 'accountGrants',
   calendarSyncStates: 'calendarSyncStates',
   commandResults: 'commandResults',
@@ -46,6 +47,11 @@ export function getHeadReference(firestore, uid) {
 /** Returns the reference of the document whose existence marks an account as deleted. */
 export function getDeletionMarkerReference(firestore, uid) {
   return firestore.collection(SERVER_COLLECTIONS.deletedAccounts).doc(uid);
+}
+
+/** Returns the reference of `{requestedAt, revocations}`, which exists until a deletion is done. */
+export function getDeletionJobReference(firestore, uid) {
+  return firestore.collection(SERVER_COLLECTIONS.accountDeletions).doc(uid);
 }
 
 /** Returns the reference of `{cursors, nextPurgeAt}`, the progress of a user's Trash purges. */

@@ -1,5 +1,5 @@
-import { advanceHead, ServiceError } from '@daysheaf/core';
-import { getDeletionMarkerReference, getHeadReference } from './references.js';
+import { advanceHead } from '@daysheaf/core';
+import { getHeadReference } from './references.js';
 
 /**
  * Builds a whole record from all of its content fields.
@@ -28,29 +28,17 @@ export function createRecordVersion({ uid, id, fields, revision, nowMs, previous
 }
 
 /**
- * Throws `accountDeleted` if a deletion marker exists.
- * @param {import('firebase-admin/firestore').DocumentSnapshot} deletionMarker
- */
-export function assertAccountNotDeleted(deletionMarker) {
-  if (deletionMarker.exists) throw new ServiceError('accountDeleted', 'The account is deleted.');
-}
-
-/**
  * Writes synced records and advances the head once, so that devices pull them. It reads documents,
  * so it must precede the transaction's other writes.
  * @param {{firestore: object, clock: object}} dependencies
- * @param {import('firebase-admin/firestore').Transaction} transaction
+ * @param {import('firebase-admin/firestore').Transaction} transaction Of `runUserTransaction`.
  * @param {{uid: string, writes: {snapshot: object, fields: object | null}[]}} options Each
  *   `snapshot` is the record as read in this transaction. Without writes, the head is unchanged.
  * @returns {Promise<object[]>} The records written.
  */
 export async function writeRecords({ firestore, clock }, transaction, { uid, writes }) {
   if (writes.length === 0) return [];
-  const [headSnapshot, deletionMarker] = await transaction.getAll(
-    getHeadReference(firestore, uid),
-    getDeletionMarkerReference(firestore, uid),
-  );
-  assertAccountNotDeleted(deletionMarker);
+  const headSnapshot = await transaction.get(getHeadReference(firestore, uid));
   const collectionNames = writes.map(({ snapshot }) => snapshot.ref.parent.id);
   const head = advanceHead(headSnapshot.data(), collectionNames);
   transaction.set(headSnapshot.ref, head);

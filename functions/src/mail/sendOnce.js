@@ -2,6 +2,7 @@ import { DAY_MS, MAIL, MINUTE_MS, TRANSIENT_COMMAND_REASONS } from '@daysheaf/co
 import { ServiceError } from '@daysheaf/core';
 import { logError } from '../callables/logError.js';
 import { SERVER_COLLECTIONS } from '../database/references.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 
 const CLAIM_DURATION_MS = MAIL.sendTimeoutMs + MINUTE_MS;
 // A device that missed the answer repeats the send at its next start, however late that is.
@@ -11,7 +12,7 @@ const RECORD_LIFETIME_MS = 730 * DAY_MS;
 
 /** @returns {Promise<Outcome | null>} Null if this call now holds the claim. */
 function claimSend({ firestore, clock }, reference, uid) {
-  return firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(firestore, uid, async (transaction) => {
     const record = (await transaction.get(reference)).data();
     const nowMs = clock.now();
     if (!record) {
@@ -30,13 +31,13 @@ function claimSend({ firestore, clock }, reference, uid) {
 }
 
 /** A claim that expired meanwhile stays: its user may have sent the message again. */
-function releaseClaim(reference) {
-  return reference.firestore.runTransaction(async (transaction) => {
+function releaseClaim(reference, uid) {
+  return runUserTransaction(reference.firestore, uid, async (transaction) => {
     if (!(await transaction.get(reference)).get('outcome')) transaction.delete(reference);
   });
 }
 
-async function runClaimedSend(reference, send) {
+async function runClaimedSend(reference, uid, send) {
   // Without the write the claim expires, which is safe, so the caller still gets its answer.
   const logWriteFailure = (error) => logError('sendRecordFailed', error);
   let outcome = { reason: null };
@@ -44,13 +45,15 @@ async function runClaimedSend(reference, send) {
     await send();
   } catch (error) {
     if (!(error instanceof ServiceError) || TRANSIENT_COMMAND_REASONS.includes(error.reason)) {
-      await releaseClaim(reference).catch(logWriteFailure);
+      await releaseClaim(reference, uid).catch(logWriteFailure);
       throw error;
     }
     const { rejectedIndexes } = error.details;
     outcome = { reason: error.reason, ...(rejectedIndexes && { details: { rejectedIndexes } }) };
   }
-  await reference.update({ outcome }).catch(logWriteFailure);
+  await runUserTransaction(reference.firestore, uid, (transaction) =>
+    transaction.update(reference, { outcome }),
+  ).catch(logWriteFailure);
   return outcome;
 }
 
@@ -65,6 +68,6 @@ export async function sendOnce(dependencies, { uid, commandId }, send) {
   const records = dependencies.firestore.collection(SERVER_COLLECTIONS.mailSends);
   const reference = records.doc(`${uid}_${commandId}`);
   const { reason, details } =
-    (await claimSend(dependencies, reference, uid)) ?? (await runClaimedSend(reference, send));
+    (await claimSend(dependencies, reference, uid)) ?? (await runClaimedSend(reference, uid, send));
   if (reason) throw new ServiceError(reason, `The send ended with ${reason}.`, { details });
 }

@@ -7,6 +7,7 @@ import {
   NOTE_IMAGE_COLLECTION,
 } from '@daysheaf/core/noteImages';
 import { getRecordReference } from '../database/references.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 
 const MAX_IN_FILTER_VALUE_COUNT = 30;
 const NOTE_FIELDS = ['locked', 'keyId', 'deleted', 'imageIds'];
@@ -65,7 +66,7 @@ async function replaceClearVariant(firestore, transaction, { uid, reference, key
  * @returns {Promise<boolean>} Whether it remains although no note names it.
  */
 export function reconcileImage(firestore, image) {
-  return firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(firestore, image.uid, async (transaction) => {
     const { variants, isUsed, keyIds } = await readUsage(firestore, transaction, image);
     if (keyIds?.length === 0 || (image.deletesUnused && !isUsed)) {
       variants.forEach(({ ref }) => transaction.delete(ref));

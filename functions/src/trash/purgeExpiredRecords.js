@@ -3,10 +3,17 @@ import { COLLECTIONS, getCollectionPath, getRecordByteCount, isPurgedRecord } fr
 import { splitPurgeBatches } from '@daysheaf/core/trash';
 import { FieldPath } from 'firebase-admin/firestore';
 import { getPurgeStateReference } from '../database/references.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { sweepImages } from '../notes/sweepImages.js';
 import { PURGED_COLLECTION_NAMES } from './purgedCollections.js';
 import { purgeOrphans } from './purgeOrphans.js';
 import { purgeRecords } from './purgeRecords.js';
+
+function mergePurgeState(firestore, uid, fields) {
+  return runUserTransaction(firestore, uid, (transaction) =>
+    transaction.set(getPurgeStateReference(firestore, uid), fields, { merge: true }),
+  );
+}
 
 // Streaming keeps a page of large records out of memory.
 async function readDeletionPage(firestore, { uid, collection, cursor }) {
@@ -36,7 +43,6 @@ async function readDeletionPage(firestore, { uid, collection, cursor }) {
 // expiry time, or to Infinity if there is none.
 async function purgeCollection(dependencies, { uid, collection, cursor: startCursor, nowMs }) {
   const { firestore } = dependencies;
-  const stateReference = getPurgeStateReference(firestore, uid);
   let cursor = startCursor;
   for (;;) {
     const page = await readDeletionPage(firestore, { uid, collection, cursor });
@@ -49,7 +55,7 @@ async function purgeCollection(dependencies, { uid, collection, cursor: startCur
     if (scannedDeletions.length > 0) {
       const { revision, id } = scannedDeletions.at(-1);
       cursor = { revision, id };
-      await stateReference.set({ cursors: { [collection]: cursor } }, { merge: true });
+      await mergePurgeState(firestore, uid, { cursors: { [collection]: cursor } });
     }
     if (scannedDeletions.length < LIMITS.purgeRecordCount) {
       return firstRetained?.expiresAt ?? Infinity;
@@ -76,5 +82,5 @@ export async function purgeExpiredRecords(dependencies, uid) {
   await purgeOrphans(dependencies, uid);
   const imageSweep = await sweepImages(dependencies, uid, lastSweep);
   if (imageSweep.unusedIds.length > 0) nextPurgeAt = Math.min(nextPurgeAt, imageSweep.nextSweepAt);
-  await stateReference.set({ nextPurgeAt, imageSweep }, { merge: true });
+  await mergePurgeState(dependencies.firestore, uid, { nextPurgeAt, imageSweep });
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from '@daysheaf/config';
 import { COLLECTIONS, getCollectionPath, isPurgedRecord } from '@daysheaf/core';
 import { readPages } from '../database/readPages.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecords } from '../database/serverRecords.js';
 
 const DEPENDENT_COLLECTIONS = Object.values(COLLECTIONS).filter(({ purgedWith }) => purgedWith);
@@ -27,7 +28,7 @@ async function purgeChildren(dependencies, { uid, collection, parentReference })
   };
   let tombstones;
   do {
-    tombstones = await firestore.runTransaction(purgePage);
+    tombstones = await runUserTransaction(firestore, uid, purgePage);
   } while (tombstones.length === LIMITS.purgeRecordCount);
 }
 

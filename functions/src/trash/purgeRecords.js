@@ -1,5 +1,6 @@
 import { noteCollection } from '@daysheaf/core';
 import { getRecordReference } from '../database/references.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecords } from '../database/serverRecords.js';
 import { reconcileImagesOfNotes } from '../notes/reconcileImages.js';
 
@@ -20,7 +21,7 @@ export async function purgeRecords(dependencies, uid, versions) {
   const references = versions.map(({ collection, id }) =>
     getRecordReference(firestore, uid, collection, id),
   );
-  const notes = await firestore.runTransaction(async (transaction) => {
+  const notes = await runUserTransaction(firestore, uid, async (transaction) => {
     const snapshots = await transaction.getAll(...references, READ_OPTIONS);
     const writes = snapshots
       .filter((snapshot, index) => snapshot.get('revision') === versions[index].revision)

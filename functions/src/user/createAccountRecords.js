@@ -1,5 +1,6 @@
 import { PROFILE_ID, profileCollection } from '@daysheaf/core';
 import { getRecordReference } from '../database/references.js';
+import { runUserTransaction } from '../database/runUserTransaction.js';
 import { writeRecord } from '../database/serverRecords.js';
 
 /**
@@ -10,7 +11,7 @@ import { writeRecord } from '../database/serverRecords.js';
  */
 export async function createAccountRecords(dependencies, uid, profile) {
   const { firestore } = dependencies;
-  await firestore.runTransaction(async (transaction) => {
+  await runUserTransaction(firestore, uid, async (transaction) => {
     const snapshot = await transaction.get(
       getRecordReference(firestore, uid, profileCollection.name, PROFILE_ID),
     );

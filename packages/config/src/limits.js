@@ -119,6 +119,17 @@ export const TRASH_RETENTION_MS = 30 * DAY_MS;
 /** How often the server looks for deleted records that are past `TRASH_RETENTION_MS`. */
 export const TRASH_PURGE_INTERVAL_MS = DAY_MS;
 
+/** Timing of an account's deletion. */
+export const ACCOUNT_DELETION = Object.freeze({
+  // Covers two provider requests that time out.
+  callTimeoutMs: 90 * SECOND_MS,
+  sweepIntervalMs: 15 * MINUTE_MS,
+  // After this, the tokens of a provider that is still down are deleted without revocation.
+  revocationTimeoutMs: DAY_MS,
+  // The shortest time between two of a refused device's `getAccountStatus` calls.
+  statusIntervalMs: 30 * SECOND_MS,
+});
+
 /** After these failures a device sends a command again with the same id. Any other refuses it. */
 export const TRANSIENT_COMMAND_REASONS = Object.freeze([
   'offline',
