@@ -1,4 +1,4 @@
-import { isSafeUrl } from '../isSafeUrl.js';
+import { isSafeUrl } from '@daysheaf/core/isSafeUrl';
 
 /**
  * Keeps a note's latest document outside the editor's page, which loads late and, on phones, can be

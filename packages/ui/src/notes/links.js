@@ -1,4 +1,4 @@
-import { isSafeUrl } from '../isSafeUrl.js';
+import { isSafeUrl } from '@daysheaf/core/isSafeUrl';
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
 

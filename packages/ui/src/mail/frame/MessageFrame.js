@@ -1,8 +1,8 @@
+import { isSafeUrl } from '@daysheaf/core/isSafeUrl';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { useColours } from '../../theme/ThemeProvider.js';
-import { isSafeUrl } from '../../isSafeUrl.js';
 import { createFrameDocument } from './createFrameDocument.js';
 import { INITIAL_HEIGHT, MAX_HEIGHT, SIZING_CSS } from './webViewSizing.js';
 

@@ -1,5 +1,5 @@
 import { FONT_FAMILIES } from '@daysheaf/config';
-import { isSafeUrl } from '../../isSafeUrl.js';
+import { isSafeUrl } from '@daysheaf/core/isSafeUrl';
 import { FRAME_FONT_FAMILY } from './createFrameDocument.js';
 
 // Content that would be smaller than this scrolls sideways instead.

@@ -1,5 +1,5 @@
+import { isSafeUrl } from '@daysheaf/core/isSafeUrl';
 import { parseImageSource } from '@daysheaf/core/notes';
-import { isSafeUrl } from '../../isSafeUrl.js';
 
 const HIDDEN_SELECTOR = 'script, style, template, noscript, iframe, object, svg, [hidden]';
 const BLOCK_SELECTOR = 'p, div, h1, h2, h3, h4, h5, h6, li, table, blockquote';

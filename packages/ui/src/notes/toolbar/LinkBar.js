@@ -1,7 +1,7 @@
 import { SPACING } from '@daysheaf/config';
+import { isSafeUrl } from '@daysheaf/core/isSafeUrl';
 import { StyleSheet } from 'react-native';
 import Text from '../../general/Text.js';
-import { isSafeUrl } from '../../isSafeUrl.js';
 import ToolbarRow from './ToolbarRow.js';
 import ToolButton from './ToolButton.js';
 
