@@ -3,13 +3,14 @@ import { savePurchase } from '@daysheaf/functions/administration';
 import { Router } from 'express';
 import * as v from 'valibot';
 import { BILLING_MODES } from '../fakes/billingTerms.js';
+import { renderSubscriptionPage } from './renderSubscriptionPage.js';
 
 const modeSchema = v.object({
   mode: v.picklist(BILLING_MODES),
   notifyBackend: v.optional(v.boolean()),
 });
 const orderSchema = v.object({ planId: entitlementCollection.fields.plan });
-const termSchema = v.object(entitlementCollection.fields);
+const termSchema = v.omit(v.object(entitlementCollection.fields), ['isGranted']);
 const verificationSchema = v.object({ purchaseToken: v.string() });
 
 /**
@@ -37,6 +38,11 @@ export function createBillingRouter(billing, backend) {
         await savePurchase(backend, uid, purchase);
       }
       response.json({ mode });
+    })
+    .get('/:email/page', (request, response) => {
+      const email = getEmail(request);
+      const customer = { mode: billing.getMode(email), purchase: billing.getPurchase(email) };
+      response.send(renderSubscriptionPage(customer));
     })
     .post('/:email/purchases', (request, response) => {
       const { planId } = v.parse(orderSchema, request.body);

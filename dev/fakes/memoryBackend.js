@@ -4,9 +4,26 @@ import { MemoryAccount } from './memoryAccount.js';
 import { createCalendarCallables } from './memoryCalendarCallables.js';
 import { createMailCallables } from './memoryMailCallables.js';
 import { lockNoteImages } from './memoryNoteImages.js';
+import { createSignInMethodCallables } from './memorySignInMethods.js';
 
-function createSignInCallables({ getAccount, codesByEmail, getNowMs }) {
+function createSignInCallables({ getAccount, hasAccount, codesByEmail, getNowMs }) {
   let sentCodeCount = 0;
+
+  function redeemCode({ email: typedEmail, code }) {
+    const email = parseEmailAddress(typedEmail);
+    const sentCode = codesByEmail.get(email);
+    if (!sentCode || getNowMs() >= sentCode.sentAt + SIGN_IN_CODE.lifetimeMs) {
+      throw new ServiceError('codeExpired', 'email has no unexpired code.');
+    }
+    if (code !== sentCode.code) sentCode.attemptCount += 1;
+    if (sentCode.attemptCount >= SIGN_IN_CODE.maxAttemptCount) {
+      throw new ServiceError('tooManyAttempts', 'The code has no attempts left.');
+    }
+    if (code !== sentCode.code) throw new ServiceError('wrongCode', 'code does not match.');
+    codesByEmail.delete(email);
+    return email;
+  }
+
   return {
     requestSignInCode({ email: typedEmail }) {
       const email = parseEmailAddress(typedEmail);
@@ -23,20 +40,12 @@ function createSignInCallables({ getAccount, codesByEmail, getNowMs }) {
       return {};
     },
 
-    verifySignInCode({ email: typedEmail, code }) {
-      const email = parseEmailAddress(typedEmail);
-      const sentCode = codesByEmail.get(email);
-      if (!sentCode || getNowMs() >= sentCode.sentAt + SIGN_IN_CODE.lifetimeMs) {
-        throw new ServiceError('codeExpired', 'email has no unexpired code.');
-      }
-      if (code !== sentCode.code) sentCode.attemptCount += 1;
-      if (sentCode.attemptCount >= SIGN_IN_CODE.maxAttemptCount) {
-        throw new ServiceError('tooManyAttempts', 'The code has no attempts left.');
-      }
-      if (code !== sentCode.code) throw new ServiceError('wrongCode', 'code does not match.');
-      codesByEmail.delete(email);
+    verifySignInCode(credentials) {
+      const email = redeemCode(credentials);
       return { customToken: getAccount(email).user.email };
     },
+
+    ...createSignInMethodCallables({ redeemCode, hasAccount }),
   };
 }
 
@@ -81,26 +90,37 @@ function createAccountCallables({ getNowMs }) {
  *   the account if necessary.
  */
 export function createMemoryBackend({ getNowMs = () => Date.now() } = {}) {
-  const accountsByEmail = new Map();
+  const accounts = [];
   const codesByEmail = new Map();
 
+  const findAccount = (email) =>
+    accounts.find(({ user, isDeleted }) => user.email === email && !isDeleted);
+
   function getAccount(email) {
-    if (!accountsByEmail.has(email)) {
-      const uid = `uid-${accountsByEmail.size + 1}`;
-      accountsByEmail.set(email, new MemoryAccount({ uid, email }));
-    }
-    return accountsByEmail.get(email);
+    const account = findAccount(email);
+    if (account) return account;
+    accounts.push(new MemoryAccount({ uid: `uid-${accounts.length + 1}`, email }));
+    return accounts.at(-1);
   }
+
+  const hasAccount = (email) => Boolean(findAccount(email));
 
   return {
     getAccount,
     getSignInCode: (email) => codesByEmail.get(email)?.code,
     callables: {
-      ...createSignInCallables({ getAccount, codesByEmail, getNowMs }),
+      ...createSignInCallables({ getAccount, hasAccount, codesByEmail, getNowMs }),
       ...createAccountCallables({ getNowMs }),
       ...createCalendarCallables({ getNowMs }),
       ...createMailCallables({ getNowMs }),
       lockNoteImages,
+      deleteAccount(data, getCaller) {
+        getCaller().isDeleted = true;
+        return {};
+      },
+      getAccountStatus: ({ uid }) => ({
+        isDeleted: accounts.some((account) => account.isDeleted && account.user.uid === uid),
+      }),
       getLatestVersion: () => ({ version: null, storeUrl: null }),
     },
   };

@@ -2,6 +2,7 @@ import { DAY_MS } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { PLANS } from './billingTerms.js';
 import { createImageDocument } from './memoryNoteImages.js';
+import { getIdentities } from './memorySignInMethods.js';
 
 const MONTH_DAY_COUNT = 30;
 
@@ -24,6 +25,7 @@ function createBilling(backend, { clock, assertOnline }) {
     },
     restore: async ({ user }) => getAccount(user).purchase && { purchaseToken: user.uid },
     getEntitlement: async ({ user }) => getAccount(user).purchase,
+    listSubscriptionPages: () => [{ storeName: 'Test store', url: 'https://store.test/plans' }],
   };
 }
 
@@ -75,6 +77,11 @@ export function createMemoryClients(
       getCurrentUser: async () => credentials.session?.account.user ?? null,
       signInWithCustomToken: signIn,
       signInWithProvider: () => signIn(identityEmail),
+      requestAppleGrant: async () => null,
+      async linkProvider(provider) {
+        assertOnline();
+        getIdentities(getCaller()).set(provider, identityEmail);
+      },
       async signOut() {
         credentials.session = null;
       },

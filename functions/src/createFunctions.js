@@ -19,6 +19,7 @@ import {
   startProviderSignIn,
 } from './auth/providerSignIn.js';
 import { requestSignInCode } from './auth/requestSignInCode.js';
+import { linkEmailAddress, listSignInMethods, unlinkSignInMethod } from './auth/signInMethods.js';
 import { verifySignInCode } from './auth/verifySignInCode.js';
 import { refreshEntitlement } from './billing/refreshEntitlement.js';
 import { verifyPurchase } from './billing/verifyPurchase.js';
@@ -47,6 +48,9 @@ export const CALLABLES = {
   verifySignInCode,
   startProviderSignIn,
   finishProviderSignIn,
+  listSignInMethods,
+  linkEmailAddress,
+  unlinkSignInMethod,
   initializeAccount,
   deleteAccount,
   getAccountStatus,

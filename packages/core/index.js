@@ -6,6 +6,7 @@ export * from './src/goals/goalCollections.js';
 export * from './src/goals/goalProgress.js';
 export * from './src/mail/mailCollections.js';
 export * from './src/profile/profileCollection.js';
+export * from './src/profile/resolveLocaleSettings.js';
 export * from './src/profile/toolOrder.js';
 export * from './src/records/index.js';
 export * from './src/searchText.js';

@@ -13,12 +13,18 @@ export function isTermCurrent({ status, expiresAt }, nowMs) {
  * preferred to an expired one, and then the one that ends later.
  * @param {{purchase?: object, grant?: object}} subscription
  * @param {number} nowMs
- * @returns {{plan: string, status: string, expiresAt: number} | null} Null if there is neither.
+ * @returns {{plan: string, status: string, expiresAt: number, isGranted: boolean} | null} Null if
+ *   there is neither.
  */
 export function resolveEntitlement({ purchase, grant }, nowMs) {
   const terms = [purchase, grant].filter(Boolean).sort((a, b) => b.expiresAt - a.expiresAt);
   if (terms.length === 0) return null;
   const currentTerm = terms.find((term) => isTermCurrent(term, nowMs));
-  const { plan, expiresAt } = currentTerm ?? terms[0];
-  return { plan, status: currentTerm?.status ?? 'expired', expiresAt };
+  const term = currentTerm ?? terms[0];
+  return {
+    plan: term.plan,
+    status: currentTerm?.status ?? 'expired',
+    expiresAt: term.expiresAt,
+    isGranted: term === grant && !(purchase && isTermCurrent(purchase, nowMs)),
+  };
 }

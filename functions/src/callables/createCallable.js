@@ -15,8 +15,9 @@ import { hasEntitlement } from './hasEntitlement.js';
  * @property {boolean} [requiresEntitlement] Whether the caller needs a current plan.
  * @property {object} [options] Deployment options, such as `timeoutSeconds` and `memory`.
  * @property {string[]} [secretNames] Keys of `dependencies.secrets` that the function may read.
- * @property {(dependencies: object, call: {data: object, uid?: string, clientAddress: string | null})
- *   => Promise<object>} handle Reports expected failures as ServiceError.
+ * @property {(dependencies: object, call: {data: object, uid?: string, authTimeMs: number,
+ *   clientAddress: string | null}) => Promise<object>} handle
+ *   Reports expected failures as ServiceError. `authTimeMs` is when the caller signed in.
  */
 
 async function authenticateCaller(firestore, auth) {
@@ -46,6 +47,7 @@ export function createCallable(definition, dependencies) {
     try {
       const call = {
         uid: allowsSignedOut ? undefined : await authenticateCaller(dependencies.firestore, auth),
+        authTimeMs: auth?.token.auth_time * 1_000,
         data: parseArgument(schema, data),
         clientAddress: getClientAddress(rawRequest.headers['x-forwarded-for']),
       };

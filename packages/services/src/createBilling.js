@@ -1,4 +1,10 @@
 import { ServiceError } from '@daysheaf/core';
+import { Platform } from 'react-native';
+
+const SUBSCRIPTION_PAGES = {
+  ios: { storeName: 'App Store', url: 'https://apps.apple.com/account/subscriptions' },
+  android: { storeName: 'Google Play', url: 'https://play.google.com/store/account/subscriptions' },
+};
 
 /**
  * @typedef {object} Plan
@@ -19,6 +25,8 @@ import { ServiceError } from '@daysheaf/core';
  * @property {(options: {user: object}) => Promise<{purchaseToken: string} | null>} restore
  * @property {(options: {user: object}) => Promise<{plan: string, status: string, expiresAt: number} | null>} getEntitlement
  *   The subscription as the store reports it.
+ * @property {(options: {user: object}) => {storeName: string, url: string}[]} listSubscriptionPages
+ *   Where a subscription is changed or cancelled: a phone's own store, or every store on the web.
  */
 
 /**
@@ -33,5 +41,7 @@ export function createBilling() {
     },
     restore: async () => null,
     getEntitlement: async () => null,
+    listSubscriptionPages: () =>
+      Platform.OS === 'web' ? Object.values(SUBSCRIPTION_PAGES) : [SUBSCRIPTION_PAGES[Platform.OS]],
   };
 }

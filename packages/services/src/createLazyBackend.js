@@ -59,6 +59,8 @@ export function createLazyBackend(importBackend, options) {
       'getCurrentUser',
       'signInWithCustomToken',
       'signInWithProvider',
+      'requestAppleGrant',
+      'linkProvider',
       'signOut',
     ]),
     functionsClient: createProxy('functionsClient', ['call']),

@@ -34,6 +34,30 @@ export const DESTINATIONS = [
     isInMenu: true,
     Screen: createSettingsComponent('SettingsScreen'),
   },
+  {
+    id: 'sign-in-methods',
+    title: 'Sign-in methods',
+    parentId: 'settings',
+    Screen: createSettingsComponent('SignInMethodsScreen'),
+  },
+  {
+    id: 'about',
+    title: 'About',
+    parentId: 'settings',
+    Screen: createSettingsComponent('AboutScreen'),
+  },
+  {
+    id: 'licences',
+    title: 'Open-source licences',
+    parentId: 'settings',
+    Screen: createSettingsComponent('LicencesScreen'),
+  },
+  {
+    id: 'delete-account',
+    title: 'Delete account',
+    parentId: 'settings',
+    Screen: createSettingsComponent('DeleteAccountScreen'),
+  },
 ];
 
 /** Whether `destination` is a menu screen or one of its pages, which need no plan. */

@@ -1,14 +1,17 @@
-import { createFormatter, getLocalDate } from '@daysheaf/core';
-import { selectClock } from '@daysheaf/store';
+import { createFormatter, getLocalDate, resolveLocaleSettings } from '@daysheaf/core';
+import { selectClock, selectProfile } from '@daysheaf/store';
 import { FormatterContext } from '@daysheaf/ui';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext.js';
 
-/** Supplies a formatter that follows the device's locale, time zone and date. */
+/** Supplies a formatter that follows the profile and the device's locale, zone and date. */
 const FormatterProvider = ({ children }) => {
   const { nowMs, timeZone } = useSelector(selectClock);
-  const { languageTag, firstWeekday, uses24HourClock } = useServices().locale.getSettings();
+  const { languageTag, firstWeekday, uses24HourClock } = resolveLocaleSettings(
+    useServices().locale.getSettings(),
+    useSelector(selectProfile),
+  );
   const today = getLocalDate(nowMs, timeZone);
   const formatter = useMemo(
     () => createFormatter({ languageTag, firstWeekday, uses24HourClock, timeZone, today }),

@@ -11,6 +11,7 @@ const MESSAGES_BY_REASON = {
   serverBehind:
     'The server has older data than this device, so sync is paused. Your data here is safe.',
   fileUnreadable: 'That file couldn’t be read. Save it to this device and try again.',
+  fileUnwritable: 'The file couldn’t be saved. Free up space on this device and try again.',
   accountDeleted: 'This account has been deleted.',
   mailUnavailable: 'We couldn’t send an email to that address. Check it and try again.',
   wrongCode: 'That code isn’t right. Check it and try again.',
@@ -29,6 +30,10 @@ const MESSAGES_BY_REASON = {
   providerUnavailable: 'That way of signing in isn’t available. Use an email code instead.',
   useEmailCode: 'This address signs in with an email code. Enter it above to get one.',
   differentAccount: 'That is a different account. To use it, sign out of this one first.',
+  identityInUse:
+    'That already signs in to another Daysheaf account. Unlink it there, or delete that account, and try again.',
+  alreadyLinked: 'This device has it as linked already. Sign out and in, then try again.',
+  lastSignInMethod: 'That is your only way to sign in. Link another one first.',
   purchaseRefused: 'The purchase didn’t go through. Your plan hasn’t changed.',
   purchasesUnavailable: 'Purchases are unavailable right now.',
   purchaseOwnedByAnotherAccount:

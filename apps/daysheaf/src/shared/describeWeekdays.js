@@ -2,7 +2,7 @@ const NAMED_SETS = { 1234567: 'Every day', 12345: 'Weekdays', 67: 'Weekends' };
 
 /**
  * @param {{firstWeekday: number, formatDate: Function}} formatter
- * @returns {{weekday: number, name: string, shortName: string}[]} The week in the device's order.
+ * @returns {{weekday: number, name: string, shortName: string}[]} The week in the user's order.
  */
 export function listWeekdays({ firstWeekday, formatDate }) {
   return Array.from({ length: 7 }, (_, index) => {

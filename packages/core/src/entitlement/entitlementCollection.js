@@ -13,5 +13,8 @@ export const entitlementCollection = defineCollection({
     plan: v.picklist(['monthly', 'yearly']),
     status: v.picklist(['trial', 'active', 'grace', 'expired']),
     expiresAt: timestampSchema,
+    // The plan is an operator's grant, and no purchase is current beside it.
+    isGranted: v.boolean(),
   },
+  defaults: { isGranted: false },
 });

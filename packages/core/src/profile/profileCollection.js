@@ -17,6 +17,8 @@ export const profileCollection = defineCollection({
     toolOrder: v.pipe(v.array(recordIdSchema), v.maxLength(LIMITS.orderedToolCount)),
     lockEnabled: v.boolean(),
     holidayCountry: v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/))),
+    firstWeekday: v.nullable(v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7))),
+    timeFormat: v.nullable(v.picklist(['12h', '24h'])),
   },
   defaults: {
     focus: 'both',
@@ -25,5 +27,7 @@ export const profileCollection = defineCollection({
     toolOrder: [],
     lockEnabled: false,
     holidayCountry: null,
+    firstWeekday: null,
+    timeFormat: null,
   },
 });

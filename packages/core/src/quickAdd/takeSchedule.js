@@ -19,13 +19,13 @@ function takeDelayedDueAt(scanner, nowMs) {
 /**
  * Takes a repeat, a date and a time from anywhere in the text and combines them.
  * @param {object} scanner
- * @param {{nowMs: number, timeZone: string, languageTag: string}} options
+ * @param {{nowMs: number, timeZone: string, languageTag: string, firstWeekday?: number}} options
  * @returns {{dueAt: string | null, repeat: object | null} | null} Null when the repeat that was
  *   taken has no occurrence.
  */
-export function takeSchedule(scanner, { nowMs, timeZone, languageTag }) {
+export function takeSchedule(scanner, { nowMs, timeZone, languageTag, firstWeekday }) {
   const today = getLocalDate(nowMs, timeZone);
-  const context = { today, timeZone, languageTag };
+  const context = { today, timeZone, languageTag, firstWeekday };
   const typedRepeat = takeRepeat(scanner, context);
   keepRanges(scanner);
   const typedDate = typedRepeat?.startPhrase

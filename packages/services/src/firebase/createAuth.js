@@ -1,5 +1,11 @@
+import { ServiceError } from '@daysheaf/core';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
-import { signInWithIdentityProvider } from './signInWithIdentityProvider.js';
+import { requestAppleGrant } from './requestAppleGrant.js';
+import {
+  linkWithIdentityProvider,
+  reauthenticateWithAppleToken,
+  signInWithIdentityProvider,
+} from './signInWithIdentityProvider.js';
 import { toServiceError } from './toServiceError.js';
 
 /** @typedef {{uid: string, email: string | null}} User */
@@ -10,10 +16,15 @@ import { toServiceError } from './toServiceError.js';
  * @property {(customToken: string) => Promise<User>} signInWithCustomToken
  * @property {(provider: 'apple' | 'google') => Promise<User>} signInWithProvider Also rejects with
  *   `cancelled`, `popupBlocked`, `providerUnavailable` or `useEmailCode`.
+ * @property {() => Promise<import('./requestAppleGrant.js').AppleGrant | null>} requestAppleGrant
+ *   Null without Apple sign-in. Also rejects with `appleNotConfirmed`, with `details.problem`.
+ * @property {(provider: 'apple' | 'google') => Promise<User>} linkProvider Adds an identity to the
+ *   current user. Rejects as `signInWithProvider` does, or with `identityInUse` or `alreadyLinked`.
  * @property {() => Promise<void>} signOut Deletes the tokens and clears the secure storage.
  */
 
-const toUser = (user) => user && { uid: user.uid, email: user.email };
+// An unverified address does not sign in to the account.
+const toUser = (user) => user && { uid: user.uid, email: user.emailVerified ? user.email : null };
 
 async function completeSignIn(credentialPromise, defaultReason) {
   try {
@@ -31,7 +42,14 @@ async function completeSignIn(credentialPromise, defaultReason) {
  */
 export function createAuth(
   { auth },
-  { functionsClient, identityProvider, secureStorage, signInWithPlatformProvider },
+  {
+    functionsClient,
+    identityProvider,
+    secureStorage,
+    signInWithPlatformProvider,
+    linkPlatformProvider,
+    reauthenticateWithApple,
+  },
 ) {
   return {
     async getCurrentUser() {
@@ -47,6 +65,23 @@ export function createAuth(
           : signInWithPlatformProvider(auth, provider, functionsClient),
         'providerUnavailable',
       ),
+    requestAppleGrant: () =>
+      requestAppleGrant(auth, (user) =>
+        identityProvider
+          ? reauthenticateWithAppleToken(user, identityProvider)
+          : reauthenticateWithApple(user, functionsClient),
+      ),
+    async linkProvider(provider) {
+      await auth.authStateReady();
+      const user = auth.currentUser;
+      if (!user) throw new ServiceError('unauthenticated', 'There is no session to link to.');
+      return completeSignIn(
+        identityProvider
+          ? linkWithIdentityProvider(user, provider, identityProvider)
+          : linkPlatformProvider(user, provider, functionsClient),
+        'providerUnavailable',
+      );
+    },
     async signOut() {
       try {
         await signOut(auth);

@@ -10,6 +10,8 @@ import { listenToHead } from './listenToHead.js';
  * @param {import('../parseBackendConfiguration.js').BackendConfiguration} options.configuration
  * @param {import('firebase/auth').Persistence} options.persistence
  * @param {Function} options.signInWithPlatformProvider
+ * @param {Function} options.linkPlatformProvider
+ * @param {Function} options.reauthenticateWithApple
  * @param {import('../identity/createIdentityProvider.js').IdentityProvider} [options.identityProvider]
  * @param {import('../storage/createSecureStorage.js').SecureStorage} options.secureStorage
  * @param {string} [options.appName] Distinguishes several clients in one process.

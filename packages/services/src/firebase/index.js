@@ -1,5 +1,10 @@
 import { createFirebaseServices } from './createFirebaseServices.js';
-import { createPersistence, signInWithPlatformProvider } from './platformAuth';
+import {
+  createPersistence,
+  linkPlatformProvider,
+  reauthenticateWithApple,
+  signInWithPlatformProvider,
+} from './platformAuth';
 
 /**
  * Entry of the lazily loaded chunk that holds all of Firebase.
@@ -11,5 +16,7 @@ export function createBackend(options) {
     ...options,
     persistence: createPersistence(options.secureStorage),
     signInWithPlatformProvider,
+    linkPlatformProvider,
+    reauthenticateWithApple,
   });
 }

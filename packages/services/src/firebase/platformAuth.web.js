@@ -2,7 +2,9 @@ import {
   browserPopupRedirectResolver,
   GoogleAuthProvider,
   indexedDBLocalPersistence,
+  linkWithPopup,
   OAuthProvider,
+  reauthenticateWithPopup,
   signInWithPopup,
 } from 'firebase/auth';
 
@@ -30,4 +32,25 @@ export function createPersistence() {
  */
 export function signInWithPlatformProvider(auth, provider) {
   return signInWithPopup(auth, PROVIDER_FACTORIES[provider](), browserPopupRedirectResolver);
+}
+
+/**
+ * Obtains Apple's access token through a popup, in which Firebase redeems the authorization code.
+ * @param {import('firebase/auth').User} user
+ * @returns {Promise<import('./requestAppleGrant.js').AppleGrant>}
+ */
+export async function reauthenticateWithApple(user) {
+  const provider = PROVIDER_FACTORIES.apple();
+  const result = await reauthenticateWithPopup(user, provider, browserPopupRedirectResolver);
+  return { type: 'accessToken', value: OAuthProvider.credentialFromResult(result).accessToken };
+}
+
+/**
+ * Links an identity to `user` through a popup.
+ * @param {import('firebase/auth').User} user
+ * @param {'apple' | 'google'} provider
+ * @returns {Promise<import('firebase/auth').UserCredential>}
+ */
+export function linkPlatformProvider(user, provider) {
+  return linkWithPopup(user, PROVIDER_FACTORIES[provider](), browserPopupRedirectResolver);
 }

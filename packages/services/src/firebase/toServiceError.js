@@ -15,6 +15,8 @@ const CODES_BY_REASON = {
   invalidArgument: ['auth/invalid-custom-token', 'functions/invalid-argument', 'invalid-argument'],
   cancelled: ['auth/cancelled-popup-request', 'auth/popup-closed-by-user', 'auth/user-cancelled'],
   popupBlocked: ['auth/popup-blocked'],
+  identityInUse: ['auth/credential-already-in-use', 'auth/email-already-in-use'],
+  alreadyLinked: ['auth/provider-already-linked'],
   useEmailCode: ['auth/account-exists-with-different-credential'],
 };
 

@@ -9,7 +9,7 @@ export {
 } from './calendarThunks.js';
 export { loadHolidayCountries } from './holidays/holidayCache.js';
 export * from './importCalendarFile.js';
-export { FIRST_OWN_CALENDAR } from './own/ownSelectors.js';
+export { DEFAULT_CALENDAR, FIRST_OWN_CALENDAR } from './own/ownSelectors.js';
 export { selectSyncingAccountIds } from './provider/accountSync.js';
 export { replyToEvent } from './provider/providerEdits.js';
 export { selectTodayRange } from './requestedMonths.js';

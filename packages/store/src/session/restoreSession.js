@@ -1,5 +1,5 @@
 import { loadPreferences } from '../preferences/preferenceThunks.js';
-import { selectSession } from './sessionSlice.js';
+import { emailChanged, selectSession } from './sessionSlice.js';
 import { readStoredSession } from './storedSession.js';
 import { closeUserData, openUserData } from './userData.js';
 
@@ -21,6 +21,7 @@ export function adoptStoredSession(startupCollections) {
       if (!user) {
         if (getStatus() !== 'signedOut') dispatch(closeUserData({ status: 'signedOut' }));
       } else if (replica?.uid === user.uid && (await replica.scope.isCurrent())) {
+        if (getStatus() === 'signedIn') dispatch(emailChanged(user.email));
         await dispatch(loadPreferences('user'));
       } else {
         if (replica) dispatch(closeUserData({ status: 'restoring' }));

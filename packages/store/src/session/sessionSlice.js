@@ -9,6 +9,9 @@ export const sessionSlice = createSlice({
   initialState: INITIAL_STATE,
   reducers: {
     sessionOpened: (state, { payload: user }) => ({ ...INITIAL_STATE, status: 'signedIn', user }),
+    emailChanged(state, { payload: email }) {
+      state.user.email = email;
+    },
     userDataCleared: (state, { payload: session }) => ({ ...INITIAL_STATE, ...session }),
   },
   extraReducers(builder) {
@@ -19,12 +22,12 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionOpened, userDataCleared } = sessionSlice.actions;
+export const { emailChanged, sessionOpened, userDataCleared } = sessionSlice.actions;
 
 /**
  * @param {object} state
  * @returns {{status: 'restoring' | 'signedOut' | 'signedIn' | 'failed',
- *   failureReason: string | null, user: {uid: string, email: string} | null, needsSignIn: boolean}}
+ *   failureReason: string | null, user: {uid: string, email: string | null} | null, needsSignIn: boolean}}
  *   `needsSignIn` means that the server no longer accepts the user, whose data stays usable.
  *   `failureReason` is `unsupportedFormat` when a newer version of the app wrote the storage.
  */

@@ -17,6 +17,7 @@ const VARIANTS = {
 /** A labelled button. While `isBusy` it shows a spinner and ignores presses. */
 const Button = ({
   label,
+  accessibleName = label,
   variant = 'primary',
   icon,
   isBusy = false,
@@ -35,7 +36,7 @@ const Button = ({
   return (
     <PaperButton
       mode={mode}
-      accessibilityLabel={label}
+      accessibilityLabel={accessibleName}
       textColor={colours[tone]}
       icon={icon || isBusy ? renderIcon : undefined}
       disabled={isBusy || isDisabled}

@@ -4,14 +4,8 @@ import RepeatFields from '../../shared/RepeatFields.js';
 import AlertsField from './AlertsField.js';
 import GuestsField from './GuestsField.js';
 import ScheduleFields from './ScheduleFields.js';
+import { createCalendarOption } from './useCalendarChoices.js';
 import { useEventForm } from './useEventForm.js';
-
-const createCalendarOption = ({ id, name, groupLabel, colour }) => ({
-  value: id,
-  label: name,
-  description: groupLabel,
-  colour,
-});
 
 /** Creates or edits an event of any writable source. It takes the options of `useEventForm`. */
 const EventEditor = (formOptions) => {

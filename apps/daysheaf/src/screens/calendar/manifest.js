@@ -3,6 +3,7 @@ import { useFormatter } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
 import { createLazyComponent } from '../../shared/createLazyComponent.js';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
+import DefaultCalendarRow from './DefaultCalendarRow.js';
 import HolidayCountryRow from './HolidayCountryRow.js';
 import ImportSettingsRow from './ImportSettingsRow.js';
 import ScheduleCard from './ScheduleCard.js';
@@ -45,6 +46,7 @@ export const calendarManifest = {
     },
   ],
   settingsRows: [
+    { id: 'defaultCalendar', Row: DefaultCalendarRow },
     { id: 'holidayCountry', Row: HolidayCountryRow },
     { id: 'importCalendar', Row: ImportSettingsRow },
   ],

@@ -1,65 +1,21 @@
-import { getLocalDate } from '@daysheaf/core';
-import { restorePurchase, selectAccess, selectEntitlement, selectSession } from '@daysheaf/store';
-import { ListGroup, ListRow, showToast, useFormatter } from '@daysheaf/ui';
-import { useDispatch, useSelector } from 'react-redux';
-import { useAppNavigation } from '../../context/useAppNavigation.js';
-import { useAsyncAction } from '../../shared/useAsyncAction.js';
+import { selectSession } from '@daysheaf/store';
+import { ListGroup, ListRow } from '@daysheaf/ui';
+import { useSelector } from 'react-redux';
 import { useSignOut } from '../../shared/useSignOut.js';
-
-const PLAN_TITLES = { monthly: 'Monthly plan', yearly: 'Yearly plan' };
-const STATUS_PREFIXES = {
-  trial: 'Free trial until',
-  active: 'Active until',
-  grace: 'Your payment didn’t go through. Daysheaf stays open until',
-};
-
-const PlanRow = () => {
-  const { timeZone, formatDate } = useFormatter();
-  const { openTool } = useAppNavigation();
-  const entitlement = useSelector(selectEntitlement);
-  if (useSelector(selectAccess) !== 'granted') {
-    return (
-      <ListRow
-        icon="card-outline"
-        title="No active plan"
-        description="See the plans"
-        trailingIcon="chevron-forward"
-        onPress={() => openTool('today')}
-      />
-    );
-  }
-  const expiryDate = formatDate(getLocalDate(entitlement.expiresAt, timeZone), 'withYear');
-  return (
-    <ListRow
-      icon="card-outline"
-      title={PLAN_TITLES[entitlement.plan]}
-      description={`${STATUS_PREFIXES[entitlement.status]} ${expiryDate}`}
-    />
-  );
-};
+import PageRow from './PageRow.js';
 
 const AccountGroup = () => {
-  const dispatch = useDispatch();
   const { user } = useSelector(selectSession);
-  const { runAction, pendingName, failure } = useAsyncAction();
   const { requestSignOut, signOutDialog } = useSignOut();
-
-  const restorePlan = () =>
-    runAction('restore', async () => {
-      await dispatch(restorePurchase());
-      showToast({ message: 'Your plan is up to date.' });
-    });
-
   return (
     <>
       <ListGroup title="Account">
         <ListRow icon="person-circle-outline" title="Signed in" description={user?.email} />
-        <PlanRow />
-        <ListRow
-          icon="refresh-outline"
-          title="Restore purchase"
-          description={pendingName ? 'Checking…' : failure?.message}
-          onPress={restorePlan}
+        <PageRow
+          pageId="sign-in-methods"
+          icon="log-in-outline"
+          title="Sign-in methods"
+          description="Apple, Google and email"
         />
         <ListRow icon="log-out-outline" title="Sign out" tone="error" onPress={requestSignOut} />
       </ListGroup>

@@ -1,7 +1,5 @@
 import { ListGroup, ListRow, ScrollPage, Section, SegmentedControl, Text } from '@daysheaf/ui';
-import Constants from 'expo-constants';
 import { useToolEditor } from '../../context/ToolEditorContext.js';
-import { useToolEntries } from '../../context/ToolsContext.js';
 import MenuScreenTitleBar from '../../shared/MenuScreenTitleBar.js';
 import { FOCUS_OPTIONS } from '../../shared/profileOptions.js';
 import { useProfile } from '../../shared/useProfile.js';
@@ -9,8 +7,11 @@ import { useSortedTools } from '../../shared/useSortedTools.js';
 import { useThemeMode } from '../../shared/useThemeMode.js';
 import AccountGroup from './AccountGroup.js';
 import DataGroup from './DataGroup.js';
+import DateTimeGroup from './DateTimeGroup.js';
 import LockGroup from './LockGroup.js';
 import NotificationsGroup from './NotificationsGroup.js';
+import PageRow from './PageRow.js';
+import PlanGroup from './PlanGroup.js';
 import WakeTimeRow from './WakeTimeRow.js';
 
 const THEME_OPTIONS = [
@@ -32,6 +33,7 @@ const SettingsScreen = () => {
       <MenuScreenTitleBar title="Settings" />
       <ScrollPage>
         <AccountGroup />
+        <PlanGroup />
         <Section title="Appearance">
           <SegmentedControl
             label="Appearance"
@@ -62,16 +64,19 @@ const SettingsScreen = () => {
             onPress={openToolEditor}
           />
           <WakeTimeRow />
-          {useToolEntries('settingsRows').map(({ id, Row }) => (
-            <Row key={id} />
-          ))}
         </ListGroup>
+        <DateTimeGroup />
         <LockGroup />
         <NotificationsGroup />
         <DataGroup />
-        <Text variant="small" tone="textMuted" isCentred>
-          Daysheaf {Constants.expoConfig?.version}
-        </Text>
+        <ListGroup>
+          <PageRow
+            pageId="about"
+            icon="information-circle-outline"
+            title="About Daysheaf"
+            description="Version, privacy and licences"
+          />
+        </ListGroup>
       </ScrollPage>
     </>
   );

@@ -1,31 +1,22 @@
-import { parseEmailAddress } from '@daysheaf/core';
-import { requestSignInCode, signInWithProvider } from '@daysheaf/store';
+import { selectWasAccountDeleted, signInWithProvider } from '@daysheaf/store';
 import { Button, FlowPage, Notice, Stack, Text, TextField } from '@daysheaf/ui';
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { useAddressField } from '../../shared/useAddressField.js';
 import { useAsyncAction } from '../../shared/useAsyncAction.js';
 
 const PROVIDERS = [
   { id: 'apple', name: 'Apple' },
   { id: 'google', name: 'Google' },
 ];
-const INVALID_ADDRESS_MESSAGE = 'Enter an email address such as name@example.com.';
+const DELETION_MESSAGE =
+  'Your account was deleted, and its data has been removed from this device. Signing in again starts a new, empty account.';
 
 const EmailStep = ({ title, headerAction, emailText, onChangeEmailText, onCodeSent }) => {
   const dispatch = useDispatch();
-  const { runAction, pendingName, failure } = useAsyncAction();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const email = parseEmailAddress(emailText);
-  const requestError = failure?.name === 'email' ? failure.message : undefined;
-
-  const sendCode = () => {
-    setHasSubmitted(true);
-    if (!email) return;
-    runAction('email', async () => {
-      await dispatch(requestSignInCode(email));
-      onCodeSent(email);
-    });
-  };
+  const wasAccountDeleted = useSelector(selectWasAccountDeleted);
+  const asyncAction = useAsyncAction();
+  const { runAction, pendingName, failure } = asyncAction;
+  const { sendCode, fieldProps } = useAddressField(emailText, asyncAction, onCodeSent);
 
   return (
     <FlowPage
@@ -33,19 +24,9 @@ const EmailStep = ({ title, headerAction, emailText, onChangeEmailText, onCodeSe
       description="We’ll email you a code. There is no password to remember."
       headerAction={headerAction}
     >
+      {wasAccountDeleted && <Notice message={DELETION_MESSAGE} />}
       <Stack gap="ms">
-        <TextField
-          label="Email address"
-          value={emailText}
-          error={hasSubmitted && !email ? INVALID_ADDRESS_MESSAGE : requestError}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="send"
-          onChangeText={onChangeEmailText}
-          onSubmitEditing={sendCode}
-        />
+        <TextField {...fieldProps} onChangeText={onChangeEmailText} />
         <Button label="Send code" isBusy={pendingName === 'email'} onPress={sendCode} />
       </Stack>
       <Text variant="small" tone="textMuted" isCentred>
@@ -62,7 +43,9 @@ const EmailStep = ({ title, headerAction, emailText, onChangeEmailText, onCodeSe
             onPress={() => runAction(id, () => dispatch(signInWithProvider(id)))}
           />
         ))}
-        {failure && !requestError && <Notice severity="error" message={failure.message} />}
+        {failure && failure.name !== 'email' && (
+          <Notice severity="error" message={failure.message} />
+        )}
       </Stack>
       <Text variant="small" tone="textMuted" isCentred>
         No ads, and your data is never sold.

@@ -1,6 +1,7 @@
-import { createFormatter, getLocalDate, getOrCompute } from '@daysheaf/core';
+import { createFormatter, getLocalDate, getOrCompute, resolveLocaleSettings } from '@daysheaf/core';
 import { createTimeFinder, isOccurrenceOpen } from '@daysheaf/core/notifications';
 import { readClock } from '../../clock/clockSlice.js';
+import { selectProfile } from '../../records/recordSelectors.js';
 import { selectDeviceAlarms, selectNotificationSettings } from '../notificationSelectors.js';
 import { SOURCES } from '../sources/index.js';
 import { alarmAnswers, snoozes, timers } from '../storedValues.js';
@@ -8,8 +9,8 @@ import { alarmAnswers, snoozes, timers } from '../storedValues.js';
 const formatters = new Map();
 
 // A notification is read on the day on which it fires, so its text is never relative to today.
-function createTimeFormatter(locale, timeZone) {
-  const settings = { ...locale.getSettings(), timeZone, today: '1970-01-01' };
+function createTimeFormatter(localeSettings, timeZone) {
+  const settings = { ...localeSettings, timeZone, today: '1970-01-01' };
   const { formatDate, formatTime } = getOrCompute(formatters, JSON.stringify(settings), () =>
     createFormatter(settings),
   );
@@ -46,7 +47,8 @@ export function listEnabledSources(state) {
 export function readPlannerInput(state, services) {
   const { capacity, isInPage } = services.notifier;
   const clock = readClock(services);
-  const context = { ...clock, ...createTimeFormatter(services.locale, clock.timeZone) };
+  const localeSettings = resolveLocaleSettings(services.locale.getSettings(), selectProfile(state));
+  const context = { ...clock, ...createTimeFormatter(localeSettings, clock.timeZone) };
   const listings = listEnabledSources(state).map((source) => source.list(state, context));
   const schedules = [].concat(...listings.map((listing) => listing.schedules));
   const timerFirings = timers

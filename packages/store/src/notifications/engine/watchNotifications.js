@@ -1,6 +1,7 @@
 import { MINUTE_MS, NOTIFICATIONS } from '@daysheaf/config';
 import { combineStopFunctions, subscribeToState } from '../../background/subscriptions.js';
 import { clockTicked, readClock, selectClock } from '../../clock/clockSlice.js';
+import { selectProfile } from '../../records/recordSelectors.js';
 import { selectSession } from '../../session/sessionSlice.js';
 import { selectDeviceAlarms, selectNotificationStatus } from '../notificationSelectors.js';
 import { SOURCES } from '../sources/index.js';
@@ -14,6 +15,7 @@ const PLAN_SELECTORS = [
   selectSession,
   selectClock,
   selectDeviceAlarms,
+  (state) => selectProfile(state).timeFormat,
   (state) => selectNotificationStatus(state).isLeader,
   (state) => selectNotificationStatus(state).permission,
   alarmAnswers.select,

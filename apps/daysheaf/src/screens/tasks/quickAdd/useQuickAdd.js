@@ -18,7 +18,7 @@ const { getModule, loadModule } = createLazyModule(() => import('./readQuickAdd.
 export function useQuickAdd(draftId, defaultFields) {
   const dispatch = useReportingDispatch();
   const { clock } = useServices();
-  const { timeZone, languageTag, formatCount } = useFormatter();
+  const { timeZone, languageTag, firstWeekday, formatCount } = useFormatter();
   const { openRecordEditor } = useAppNavigation();
   const [text = '', setDraft] = useDraft(draftId);
   const [ignoredTexts, setIgnoredTexts] = useState([]);
@@ -34,6 +34,7 @@ export function useQuickAdd(draftId, defaultFields) {
     nowMs: clock.now(),
     timeZone,
     languageTag,
+    firstWeekday,
     ignoredTexts,
     defaultFields,
   });

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../context/ServicesContext.js';
+import { useServices } from '../context/ServicesContext.js';
 
 const TICK_INTERVAL_MS = 250;
 
