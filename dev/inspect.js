@@ -1,9 +1,11 @@
 import { inspectCalendar } from './inspect/inspectCalendar.js';
+import { inspectImport } from './inspect/inspectImport.js';
 import { inspectMessage } from './inspect/inspectMessage.js';
 import { inspectQuickAdd } from './inspect/inspectQuickAdd.js';
 
 const COMMANDS = new Map([
   ['calendar', inspectCalendar],
+  ['import', inspectImport],
   ['message', inspectMessage],
   ['quick-add', inspectQuickAdd],
 ]);

@@ -75,6 +75,7 @@ export const LIMITS = Object.freeze({
   pushBytes: 4_000_000,
   purgeRecordCount: 250,
   importFileBytes: 100_000_000,
+  importUnpackedBytes: 500_000_000,
   importRecordCount: 100_000,
   seriesOccurrenceCount: 5_000,
   seriesRuleCount: 10,
