@@ -45,7 +45,7 @@ const TOKENS = {
 const RESPONSES = {
   'accounts:signInWithCustomToken': TOKENS,
   'accounts:signInWithIdp': TOKENS,
-  'accounts:lookup': { users: [{ localId: USER.uid, email: USER.email }] },
+  'accounts:lookup': { users: [{ localId: USER.uid, email: USER.email, emailVerified: true }] },
   startProviderSignIn: { result: { authorizationUrl: 'https://provider.example.test/authorize' } },
   finishProviderSignIn: { result: { idToken: 'browser-token' } },
 };
@@ -166,3 +166,26 @@ if (Platform.OS === 'ios') {
     });
   });
 }
+
+test("Apple's grant is the authorization code of the sheet or of the browser", async () => {
+  await services.auth.signInWithCustomToken('custom-token');
+  expect(await services.auth.requestAppleGrant()).toBeNull();
+
+  const providerUserInfo = [{ providerId: 'apple.com', rawId: 'subject' }];
+  const claims = Buffer.from(JSON.stringify({ sub: USER.uid })).toString('base64url');
+  const responses = {
+    'accounts:lookup': { users: [{ localId: USER.uid, providerUserInfo }] },
+    'accounts:signInWithIdp': { ...TOKENS, idToken: `e30.${claims}.` },
+    finishProviderSignIn: { result: { idToken: 'token', authorizationCode: 'browser-code' } },
+  };
+  for (const [name, body] of Object.entries(responses)) jest.replaceProperty(RESPONSES, name, body);
+  signInAsync.mockResolvedValue({ identityToken: 'token', authorizationCode: 'sheet-code' });
+  setReturnQuery('code=one-time');
+  expect(await services.auth.requestAppleGrant()).toEqual(
+    Platform.select({
+      ios: { type: 'appCode', value: 'sheet-code' },
+      android: { type: 'browserCode', value: 'browser-code' },
+    }),
+  );
+  jest.restoreAllMocks();
+});
