@@ -27,7 +27,7 @@ function switchByBiometrics(fakeStates, fake, realAdapter) {
  */
 export function createDevelopmentServices({ ports, fakeStates }) {
   const services = createServices(parseBackendConfiguration(getEmulatorSettings(ports)), {
-    identityProvider: createFakeIdentityProvider({ fakeStates }),
+    identityProvider: createFakeIdentityProvider({ fakeStates, ports }),
   });
   const { clock } = services;
   const notifier = createFakeNotifier({ fakeStates, clock, deviceNotifier: services.notifier });

@@ -2,6 +2,7 @@ import { LIMITS } from '@daysheaf/config';
 import {
   createRecord,
   createStore,
+  deleteAccount,
   deleteRecords,
   purchasePlan,
   requestSignInCode,
@@ -12,6 +13,7 @@ import {
   selectRecords,
   selectSession,
   selectSyncStatus,
+  selectWasAccountDeleted,
   signInWithCode,
   signInWithProvider,
   startBackgroundWork,
@@ -186,3 +188,29 @@ test('a note of the largest size is locked, edited on two devices and keeps both
   }
   expect(texts.sort()).toEqual([createDocument('b').text, createDocument('c').text]);
 });
+
+test.each([
+  ['still valid', false],
+  ['expired', true],
+])(
+  'a device whose ID token is %s learns of a deletion and uploads nothing',
+  async (_, isExpired) => {
+    const { uid } = phone.select(selectSession).user;
+    laptop.setReachable(false);
+    await laptop.addTask('Pending');
+    await expectStatus(laptop, { state: 'offline', pendingCount: 1 });
+    await phone.dispatch(deleteAccount());
+    const listCollections = () => admin.firestore.doc(`users/${uid}`).listCollections();
+    await waitUntil(async () => expect(await listCollections()).toEqual([]));
+
+    if (isExpired) laptop.expireIdToken();
+    laptop.setReachable(true);
+    laptop.dispatch(syncNow());
+    for (const device of [phone, laptop]) {
+      await waitUntil(() => expect(device.secureStorage.clear).toHaveBeenCalled());
+      expect(device.select(selectWasAccountDeleted)).toBe(true);
+      await expectTitles(device, []);
+    }
+    expect(await listCollections()).toEqual([]);
+  },
+);

@@ -31,6 +31,7 @@ export const USER_FILTERS = Object.freeze({
   signInLimits: null,
   // These hold nothing of a user.
   holidays: null,
+  latestVersions: null,
   providerAuthorizations: null,
 });
 

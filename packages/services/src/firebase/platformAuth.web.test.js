@@ -1,9 +1,10 @@
-import { signInWithPopup } from 'firebase/auth';
-import { signInWithPlatformProvider } from './platformAuth.web.js';
+import { reauthenticateWithPopup, signInWithPopup } from 'firebase/auth';
+import { reauthenticateWithApple, signInWithPlatformProvider } from './platformAuth.web.js';
 
 jest.mock('firebase/auth', () => ({
   ...jest.requireActual('firebase/auth'),
   browserPopupRedirectResolver: 'resolver',
+  reauthenticateWithPopup: jest.fn(),
   signInWithPopup: jest.fn(),
 }));
 
@@ -20,4 +21,10 @@ test.each([
   ]);
   expect(authProvider.getScopes()).toContain('email');
   expect(authProvider.getCustomParameters()).toEqual(customParameters);
+});
+
+test('reauthentication with Apple gives the access token of the popup', async () => {
+  const _tokenResponse = { providerId: 'apple.com', oauthAccessToken: 'token' };
+  reauthenticateWithPopup.mockResolvedValue({ _tokenResponse });
+  expect(await reauthenticateWithApple('user')).toEqual({ type: 'accessToken', value: 'token' });
 });

@@ -5,7 +5,7 @@ import { requestIdTokenInBrowser } from './requestIdTokenInBrowser.js';
 
 /**
  * @typedef {object} IdentityProvider
- * @property {(provider: 'apple' | 'google') => Promise<{idToken: string, rawNonce?: string}>} requestIdToken
+ * @property {(provider: 'apple' | 'google') => Promise<{idToken: string, rawNonce?: string, appleGrant?: object}>} requestIdToken
  *   Lets the user sign in at the provider. Rejects with `cancelled` or `providerUnavailable`.
  */
 
@@ -27,11 +27,12 @@ export function createIdentityProvider(functionsClient) {
   return {
     async requestIdToken(provider) {
       const nonce = await createNonce();
-      const idToken =
-        provider === 'apple' && Platform.OS === 'ios'
-          ? await requestAppleIdToken(nonce.hashedNonce)
-          : await requestIdTokenInBrowser(functionsClient, { provider, ...nonce });
-      return { idToken, rawNonce: nonce.rawNonce };
+      const isNative = provider === 'apple' && Platform.OS === 'ios';
+      const { idToken, authorizationCode } = isNative
+        ? await requestAppleIdToken(nonce.hashedNonce)
+        : await requestIdTokenInBrowser(functionsClient, { provider, ...nonce });
+      const appleGrant = { type: isNative ? 'appCode' : 'browserCode', value: authorizationCode };
+      return { idToken, rawNonce: nonce.rawNonce, ...(provider === 'apple' && { appleGrant }) };
     },
   };
 }

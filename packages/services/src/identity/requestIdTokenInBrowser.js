@@ -8,7 +8,7 @@ import { runBrowserSession } from '../device/runBrowserSession.js';
  * redeemable only together with `rawNonce`.
  * @param {import('../firebase/createFunctionsClient.js').FunctionsClient} functionsClient
  * @param {{provider: 'apple' | 'google', rawNonce: string, hashedNonce: string}} options
- * @returns {Promise<string>} The ID token.
+ * @returns {Promise<{idToken: string, authorizationCode?: string}>}
  */
 export async function requestIdTokenInBrowser(
   functionsClient,
@@ -23,9 +23,8 @@ export async function requestIdTokenInBrowser(
     const reason = error === 'cancelled' ? 'cancelled' : 'providerUnavailable';
     throw new ServiceError(reason, 'The return URL has no code.');
   }
-  const { idToken } = await functionsClient.call('finishProviderSignIn', {
+  return functionsClient.call('finishProviderSignIn', {
     code,
     codeVerifier: rawNonce,
   });
-  return idToken;
 }

@@ -16,8 +16,9 @@ export function initializeAccount() {
     try {
       await services.functionsClient.call('initializeAccount', profile ? { profile } : {});
     } catch (error) {
-      const isSameUser = replica && runtime.replica === replica;
-      if (error.reason === 'accountDeleted' && isSameUser) await dispatch(signOut());
+      if (error.reason === 'accountDeleted' && replica && runtime.replica === replica) {
+        await dispatch(signOut({ deletedUid: replica.uid }));
+      }
       throw error;
     }
     await dispatch(setDevicePreference(ANSWERS_PREFERENCE, undefined));

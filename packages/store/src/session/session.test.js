@@ -181,10 +181,4 @@ describe('sign-out', () => {
     await expect(device.run(signOut())).rejects.toBe(error);
     await expectNoUserData(await device.restart());
   });
-
-  test('the data is removed when a function confirms that the account was deleted', async () => {
-    account.isDeleted = true;
-    await advanceTime(30_000);
-    await expectNoUserData(device);
-  });
 });

@@ -5,6 +5,7 @@ import { syncActivityChanged } from '../sync/syncSlice.js';
 import { syncNow } from '../sync/syncThunks.js';
 import { initializeAccount } from './initializeAccount.js';
 import { adoptStoredSession } from './restoreSession.js';
+import { DELETION_NOTICE_PREFERENCE } from './signOut.js';
 import { readStoredSession, writeStoredSession } from './storedSession.js';
 
 function completeSignIn({ uid, email }) {
@@ -24,6 +25,7 @@ function completeSignIn({ uid, email }) {
       );
     }
     await dispatch(setDevicePreference('hasSignedIn', true));
+    await dispatch(setDevicePreference(DELETION_NOTICE_PREFERENCE, undefined));
     await writeStoredSession(context, { user: { uid, email } });
     await dispatch(adoptStoredSession());
     if (storedUser) {

@@ -1,8 +1,10 @@
+import { ACCOUNT_DELETION } from '@daysheaf/config';
 import { SyncSession } from './SyncSession.js';
 
 const POLL_INTERVAL_MS = 30_000;
 const INITIAL_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 10_000;
+const REFUSAL_REASONS = ['unauthenticated', 'permissionDenied'];
 const UNREPORTED_FAILURE_REASONS = ['leadershipLost', 'contention', 'storeClosed'];
 
 /**
@@ -13,6 +15,7 @@ export class SyncScheduler {
   #services;
   #replica;
   #onActivity;
+  #checkDeletion;
   #session;
   #currentRun = null;
   #timer = null;
@@ -21,6 +24,7 @@ export class SyncScheduler {
   #isRunRequested = false;
   #hintedRevision = 0;
   #failureCount = 0;
+  #deletionCheckedAt = -Infinity;
   #isStopped = false;
 
   /**
@@ -28,11 +32,13 @@ export class SyncScheduler {
    * @param {object} options.services
    * @param {import('../persistence/Replica.js').Replica} options.replica
    * @param {() => Promise<void>} options.initializeAccount
+   * @param {() => Promise<unknown>} options.checkDeletion Signs out if the account is deleted.
    * @param {(activity: {isActive?: boolean, failureReason?: string | null}) => void} options.onActivity
    */
-  constructor({ services, replica, initializeAccount, onActivity }) {
+  constructor({ services, replica, initializeAccount, checkDeletion, onActivity }) {
     this.#services = services;
     this.#replica = replica;
+    this.#checkDeletion = checkDeletion;
     this.#onActivity = (activity) => this.#isStopped || onActivity(activity);
     const onTransfer = () => this.#onActivity({ isActive: true, failureReason: null });
     this.#session = new SyncSession({ services, replica, initializeAccount, onTransfer });
@@ -89,7 +95,21 @@ export class SyncScheduler {
       this.#startListening();
       this.#onActivity({ isActive: false, failureReason: null });
     } catch (error) {
+      if (REFUSAL_REASONS.includes(error.reason)) await this.#checkDeletionIfDue();
       this.#handleFailure(error);
+    }
+  }
+
+  // A refusal does not tell a deleted account from a revoked session, whose data must stay.
+  async #checkDeletionIfDue() {
+    const nowMs = this.#services.clock.now();
+    const elapsedMs = Math.abs(nowMs - this.#deletionCheckedAt);
+    if (this.#isStopped || elapsedMs < ACCOUNT_DELETION.statusIntervalMs) return;
+    try {
+      await this.#checkDeletion();
+      this.#deletionCheckedAt = nowMs;
+    } catch (error) {
+      this.#services.logger.warn('sync.deletionCheckFailed', error);
     }
   }
 
@@ -98,7 +118,7 @@ export class SyncScheduler {
     this.#failureCount += 1;
     if (this.#isStopped || UNREPORTED_FAILURE_REASONS.includes(failureReason)) return;
     // Firestore ends a listener that loses its authorisation.
-    if (['unauthenticated', 'permissionDenied'].includes(failureReason)) this.#stopListening();
+    if (REFUSAL_REASONS.includes(failureReason)) this.#stopListening();
     if (this.#failureCount === 1) {
       this.#services.logger[error.reason ? 'warn' : 'error']('sync.failed', error);
     }

@@ -2,6 +2,7 @@ import { combineStopFunctions, subscribeToForeground } from '../background/subsc
 import { setUserPreference } from '../preferences/preferenceThunks.js';
 import { createRecord } from '../records/recordThunks.js';
 import { getReplica } from '../runtime.js';
+import { checkAccountDeletion } from '../session/deleteAccount.js';
 import { initializeAccount } from '../session/initializeAccount.js';
 import { subscribeToTabMessage, TAB_MESSAGE } from '../tabMessages.js';
 import { SyncScheduler } from './SyncScheduler.js';
@@ -69,6 +70,7 @@ function competeForLeadership(replica, startLeaderWork) {
         services,
         replica,
         initializeAccount: () => dispatch(initializeAccount()),
+        checkDeletion: () => dispatch(checkAccountDeletion(replica.uid)),
         onActivity(activity) {
           dispatch(syncActivityChanged(activity));
           tabCoordinator.broadcast({ type: TAB_MESSAGE.syncActivity, activity });

@@ -1,7 +1,21 @@
 import { ListGroup } from '@daysheaf/ui';
 import PageRow from './PageRow.js';
 
-const PAGES = [];
+const PAGES = [
+  {
+    pageId: 'export',
+    icon: 'download-outline',
+    title: 'Export',
+    description: 'Save a backup, or take your data to another app',
+  },
+  {
+    pageId: 'delete-account',
+    icon: 'trash-outline',
+    title: 'Delete account',
+    description: 'Remove your account and everything in it',
+    tone: 'error',
+  },
+];
 
 const DataGroup = () => (
   <ListGroup title="Your data">

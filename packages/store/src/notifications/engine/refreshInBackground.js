@@ -27,12 +27,14 @@ async function settleWithTimeout(promises, logger) {
 export function syncInBackground(afterSync) {
   return async (dispatch, getState, { services, runtime }) => {
     await runtime.sessionMutex.waitForUnlock();
-    if (selectSession(getState()).status !== 'signedIn') return;
+    const isSignedIn = () => selectSession(getState()).status === 'signedIn';
+    if (!isSignedIn()) return;
     const holder = Symbol('syncInBackground');
     dispatch(startBackgroundWork(holder));
     try {
       await settleWithTimeout([dispatch(syncNow())], services.logger);
-      await afterSync?.();
+      // The sync signs out of a deleted account.
+      if (isSignedIn()) await afterSync?.();
     } finally {
       dispatch(stopBackgroundWork(holder));
     }

@@ -1,0 +1,79 @@
+import { deleteAccount } from '@daysheaf/store';
+import { Dialog, hideToast, Notice, TextField } from '@daysheaf/ui';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useAsyncAction } from '../../../shared/useAsyncAction.js';
+
+const CONFIRMATION_WORD = 'DELETE';
+const APPLE_PROBLEMS = {
+  differentAccount: 'That isn’t the Apple Account you sign in with.',
+  popupBlocked: 'Your browser blocked Apple’s window. Allow pop-ups and try again.',
+};
+
+function describeProblem({ reason, details, message }) {
+  if (reason === 'deletionUnconfirmed') {
+    return 'Daysheaf can’t be reached, so we can’t tell yet whether your account was deleted. If it was, this device signs out once it reconnects. Otherwise, try again.';
+  }
+  if (reason !== 'appleNotConfirmed') return message;
+  const problem = APPLE_PROBLEMS[details.problem] ?? 'Apple didn’t confirm it.';
+  return `Nothing was deleted. ${problem} If you delete without Apple, remove Daysheaf yourself under Sign in with Apple in your Apple Account.`;
+}
+
+/** The last step. A typed word confirms it, which no repeated press can do. */
+const DeleteAccountDialog = ({ onClose }) => {
+  const dispatch = useDispatch();
+  const { runAction, pendingName, failure } = useAsyncAction();
+  const [text, setText] = useState('');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isConfirmed = text.trim().toUpperCase() === CONFIRMATION_WORD;
+
+  const submit = (skipsApple) => {
+    setHasSubmitted(true);
+    if (!isConfirmed) return;
+    hideToast();
+    runAction('delete', () => dispatch(deleteAccount({ skipsApple })));
+  };
+  // The request cannot be recalled, so closing would only hide its outcome.
+  const closeIfIdle = () => pendingName || onClose();
+
+  const actions = [
+    { label: 'Keep account', isDisabled: Boolean(pendingName), onPress: onClose },
+    failure?.reason === 'appleNotConfirmed' && {
+      label: 'Delete without Apple',
+      variant: 'destructive',
+      onPress: () => submit(true),
+    },
+    {
+      label: 'Delete for good',
+      variant: 'destructive',
+      isBusy: Boolean(pendingName),
+      onPress: () => submit(false),
+    },
+  ];
+
+  return (
+    <Dialog
+      title="Delete your account?"
+      message="Everything in it is deleted and can’t be restored. A subscription continues until you cancel it in the store."
+      footer={failure && <Notice severity="error" message={describeProblem(failure)} />}
+      actions={actions.filter(Boolean)}
+      onClose={closeIfIdle}
+    >
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={text}
+        error={
+          hasSubmitted && !isConfirmed ? `Type the word ${CONFIRMATION_WORD} first.` : undefined
+        }
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onChangeText={setText}
+        onSubmitEditing={() => submit(false)}
+      />
+    </Dialog>
+  );
+};
+
+export default DeleteAccountDialog;

@@ -1,0 +1,56 @@
+import { ACCOUNT_DELETION } from '@daysheaf/config';
+import { ServiceError } from '@daysheaf/core';
+import { selectDevicePreference } from '../preferences/preferencesSlice.js';
+import { getReplica } from '../runtime.js';
+import { DELETION_NOTICE_PREFERENCE, signOut } from './signOut.js';
+
+const UNANSWERED_REASONS = ['offline', 'unavailable'];
+
+/**
+ * @param {object} state
+ * @returns {boolean} Whether the device's last account was deleted, until someone signs in.
+ */
+export const selectWasAccountDeleted = (state) =>
+  Boolean(selectDevicePreference(state, DELETION_NOTICE_PREFERENCE));
+
+/**
+ * Asks the server, which needs no session, and removes the user's data if their account is deleted.
+ * @param {string} uid
+ * @returns {Function} A thunk that resolves to whether it is.
+ */
+export function checkAccountDeletion(uid) {
+  return async (dispatch, getState, { services }) => {
+    const { isDeleted } = await services.functionsClient.call('getAccountStatus', { uid });
+    if (isDeleted) await dispatch(signOut({ deletedUid: uid }));
+    return isDeleted;
+  };
+}
+
+/**
+ * Deletes the signed-in user's account, and then their data on this device. It must be dispatched
+ * by a press, since Apple's confirmation can be a pop-up.
+ * @param {{skipsApple?: boolean}} [options] `skipsApple` leaves Apple's authorization in place.
+ * @returns {Function} A thunk. It rejects with `deletionUnconfirmed` if the outcome is unknown,
+ *   which sync then finds out, and with `appleNotConfirmed` as `auth.requestAppleGrant` does.
+ */
+export function deleteAccount({ skipsApple = false } = {}) {
+  return async (dispatch, getState, { services, runtime }) => {
+    const { uid } = getReplica(runtime);
+    let isRequested = false;
+    try {
+      const appleGrant = skipsApple ? null : await services.auth.requestAppleGrant();
+      isRequested = true;
+      const options = { timeoutMs: ACCOUNT_DELETION.callTimeoutMs };
+      await services.functionsClient.call('deleteAccount', { appleGrant }, options);
+    } catch (error) {
+      // The response can be lost, and another device can have deleted the account.
+      const isDeleted = await dispatch(checkAccountDeletion(uid)).catch(() => null);
+      if (isDeleted) return;
+      if (isDeleted === null && isRequested && UNANSWERED_REASONS.includes(error.reason)) {
+        throw new ServiceError('deletionUnconfirmed', 'No call was answered.', { cause: error });
+      }
+      throw error;
+    }
+    await dispatch(signOut({ deletedUid: uid }));
+  };
+}
