@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@daysheaf/config';
 import {
+  compareTaskPositions,
   describeRepeat,
   formatEventTime,
   getZoneConverter,
@@ -77,8 +78,7 @@ const formatLine = (cells) =>
  * @returns {Promise<string>} Text with a byte-order mark, to be saved as UTF-8.
  */
 export async function formatTasksCsv({ tasks, taskLists, timeZone, pause }) {
-  const getPosition = ({ position, createdAt }) => position ?? createdAt;
-  const sortedTasks = [...tasks].sort((left, right) => getPosition(left) - getPosition(right));
+  const sortedTasks = [...tasks].sort(compareTaskPositions);
   await pause();
   const context = {
     timeZone,

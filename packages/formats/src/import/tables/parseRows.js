@@ -1,0 +1,106 @@
+import Papa from 'papaparse';
+import { createFileError } from '../../importErrors.js';
+
+const SLICE_LENGTH = 32_000;
+const MAX_ROW_LENGTH = 2_000_000;
+const PREVIEW_LENGTH = 16_000;
+const PREVIEW_ROW_COUNT = 40;
+const REMEDY = 'Export or save it again.';
+
+/**
+ * @typedef {object} Dialect
+ * @property {string} delimiter
+ * @property {boolean} [isPadded] Whether spaces can come before an opening quote.
+ */
+
+function normaliseText(text, { delimiter, isPadded }) {
+  const lines = text.replace(/\r\n?/g, '\n').replaceAll('\uFEFF', '');
+  if (!isPadded) return lines;
+  // An even run of quotes is an escaped quote inside a cell.
+  return lines.replace(new RegExp(`(^|[${delimiter}]) +(?="(?:"")*(?!"))`, 'gm'), '$1');
+}
+
+// A slice ends after a line break, unless there is none within the length of a row.
+function findSliceEnd(text, index) {
+  const rest = text.slice(index, index + MAX_ROW_LENGTH);
+  const breakIndex = rest.search(/[\r\n]/);
+  if (breakIndex === -1) return Math.min(index + MAX_ROW_LENGTH, text.length);
+  return index + breakIndex + (text.startsWith('\r\n', index + breakIndex) ? 2 : 1);
+}
+
+function parseSlice(text, { delimiter }) {
+  const rows = [];
+  let startIndex = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors, meta }) {
+      rows.push({ cells, errors, startIndex });
+      startIndex = meta.cursor;
+    },
+  });
+  return rows;
+}
+
+function assertClosedQuotes({ cells, errors }, rowNumber) {
+  if (errors.length === 0) return;
+  const isUnclosed = errors.some(({ code }) => code === 'MissingQuotes');
+  const hasStrayQuote = errors.some(({ code }) => code === 'InvalidQuotes');
+  // A stray quote within one line is harmless. Otherwise it has joined several rows into one.
+  if (hasStrayQuote && (isUnclosed || cells.some((cell) => cell.includes('\n')))) {
+    throw createFileError(
+      `Row ${rowNumber} has an unescaped quote`,
+      `Row ${rowNumber} has a quotation mark without its pair. Remove it, or export the file again.`,
+    );
+  }
+  if (isUnclosed) {
+    throw createFileError(
+      `Row ${rowNumber} ends inside a quoted field`,
+      `This file is cut off: it ends inside a quoted cell of row ${rowNumber}. ${REMEDY}`,
+    );
+  }
+}
+
+/**
+ * @param {string} text
+ * @param {Dialect} dialect
+ * @returns {string[][]} The first rows, empty ones included. Errors are ignored.
+ */
+export function previewRows(text, dialect) {
+  const options = { delimiter: dialect.delimiter, newline: '\n', preview: PREVIEW_ROW_COUNT };
+  return Papa.parse(normaliseText(text.slice(0, PREVIEW_LENGTH), dialect), options).data;
+}
+
+/**
+ * Parses delimited text in slices. Every line break becomes `\n`, and a final one is followed by
+ * an empty row.
+ * @param {string} text
+ * @param {Dialect} dialect
+ * @param {import('../importTypes.js').Pause} pause
+ * @param {(cells: string[], rowNumber: number) => void} visitRow
+ * @throws {import('@daysheaf/core').ServiceError} `invalidFile` for an unclosed quote.
+ */
+export async function parseRows(text, dialect, pause, visitRow) {
+  let rowNumber = 1;
+  let pendingText = '';
+  for (let index = 0; index < text.length;) {
+    await pause();
+    // A row longer than a slice doubles the slice, which keeps the time linear.
+    const endIndex = findSliceEnd(text, index + Math.max(SLICE_LENGTH, pendingText.length));
+    const slice = pendingText + normaliseText(text.slice(index, endIndex), dialect);
+    const rows = parseSlice(slice, dialect);
+    index = endIndex;
+    pendingText = index < text.length ? slice.slice(rows.pop().startIndex) : '';
+    for (const row of rows) {
+      assertClosedQuotes(row, rowNumber);
+      visitRow(row.cells, rowNumber);
+      rowNumber += 1;
+    }
+    if (pendingText.length > MAX_ROW_LENGTH) {
+      throw createFileError(
+        `Row ${rowNumber} exceeds ${MAX_ROW_LENGTH} characters`,
+        `Row ${rowNumber} is over ${MAX_ROW_LENGTH / 1_000_000} MB long, or has a quotation mark without its pair. ${REMEDY}`,
+      );
+    }
+  }
+}
