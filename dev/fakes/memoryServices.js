@@ -147,9 +147,9 @@ export function createMemoryServices({
     images: {
       pickImage: async () => null,
       scaleImage: async (dataUrl) => dataUrl.split(',')[1],
+      scaleImageFile: async (bytes) => btoa(String.fromCharCode(...bytes)),
     },
     fileSystem: {
-      pickFile: async () => null,
       pickFiles: async () => [],
       pickDirectory: async () => [],
       subscribeToDrops: () => () => {},

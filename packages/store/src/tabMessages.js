@@ -10,6 +10,8 @@ export const TAB_MESSAGE = Object.freeze({
   /** Asks the leader to refresh the folders that another tab shows. */
   mailRefreshRequested: 'mailRefreshRequested',
   noteImagesChanged: 'noteImagesChanged',
+  /** Carries `activeId`, the import that the sender is writing or undoing, or null. */
+  importChanged: 'importChanged',
   syncRequested: 'syncRequested',
   syncActivity: 'syncActivity',
 });

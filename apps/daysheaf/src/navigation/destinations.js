@@ -41,6 +41,12 @@ export const DESTINATIONS = [
     Screen: createSettingsComponent('SignInMethodsScreen'),
   },
   {
+    id: 'import',
+    title: 'Import',
+    parentId: 'settings',
+    Screen: createSettingsComponent('ImportScreen'),
+  },
+  {
     id: 'about',
     title: 'About',
     parentId: 'settings',
@@ -57,6 +63,12 @@ export const DESTINATIONS = [
     title: 'Delete account',
     parentId: 'settings',
     Screen: createSettingsComponent('DeleteAccountScreen'),
+  },
+  {
+    id: 'export',
+    title: 'Export',
+    parentId: 'settings',
+    Screen: createSettingsComponent('ExportScreen'),
   },
 ];
 

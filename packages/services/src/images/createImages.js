@@ -1,5 +1,5 @@
 import { ServiceError } from '@daysheaf/core';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -16,13 +16,14 @@ import {
 } from './fitImage.js';
 
 /**
- * Both methods encode the upright pixels anew, without metadata, and resolve to a file in Base64
+ * All methods encode the upright pixels anew, without metadata, and resolve to a file in Base64
  * within `LIMITS.noteImageBytes`. They reject with `imageTooLarge` or `imageUnreadable`.
  * @typedef {object} Images
  * @property {(source: 'library' | 'camera') => Promise<string | null>} pickImage Null when it is
  *   cancelled. The camera can reject with `cameraDenied` or `cameraUnavailable`.
  * @property {(source: string | Blob) => Promise<string>} scaleImage Takes a Base64 data URL, or in
  *   a browser also a Blob.
+ * @property {(bytes: Uint8Array, contentType: string) => Promise<string>} scaleImageFile
  */
 
 // At full quality, the picker copies the file instead of encoding it a second time.
@@ -91,10 +92,24 @@ async function pickImage(source) {
 
 const scaleImage = async (dataUrl) => scaleSource(dataUrl, parseDataUrlType(dataUrl));
 
+let sourceFileCount = 0;
+
+// Encoding a large source in Base64 would block the UI thread. The loaders cache images by URL.
+async function scaleImageFile(bytes, contentType) {
+  assertSourceSize(bytes.length);
+  const file = new File(Paths.cache, `image-source-${Date.now()}-${++sourceFileCount}`);
+  try {
+    file.write(bytes);
+    return await scaleSource(file.uri, contentType);
+  } finally {
+    if (file.exists) file.delete();
+  }
+}
+
 /**
  * Creates the adapter for the phone's photo picker, camera and image codecs.
  * @returns {Images}
  */
 export function createImages() {
-  return { pickImage, scaleImage };
+  return { pickImage, scaleImage, scaleImageFile };
 }

@@ -10,7 +10,8 @@ import {
 
 const getPayload = (dataUrl) => dataUrl.slice(dataUrl.indexOf(',') + 1);
 
-// Safari cannot encode WebP, so transparent pixels of a lossy image become white.
+// Safari cannot encode WebP, so transparent pixels of a lossy image become white. `toDataURL`
+// would block the UI thread.
 async function encodeBitmap(bitmap, { width, height, isLossless }) {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
@@ -18,7 +19,14 @@ async function encodeBitmap(bitmap, { width, height, isLossless }) {
   context.fillStyle = 'white';
   if (!isLossless) context.fillRect(0, 0, width, height);
   context.drawImage(bitmap, 0, 0, width, height);
-  return getPayload(canvas.toDataURL(isLossless ? 'image/png' : 'image/jpeg', LOSSY_QUALITY));
+  const blob = await new Promise((resolve) =>
+    canvas.toBlob(resolve, isLossless ? 'image/png' : 'image/jpeg', LOSSY_QUALITY),
+  );
+  const reader = new FileReader();
+  await new Promise((onload, onerror) =>
+    Object.assign(reader, { onload, onerror }).readAsDataURL(blob),
+  );
+  return getPayload(reader.result);
 }
 
 function createBlob(dataUrl) {
@@ -50,5 +58,6 @@ export function createImages() {
       return file ? scaleImage(file) : null;
     },
     scaleImage,
+    scaleImageFile: (bytes, type) => scaleImage(new Blob([bytes], { type })),
   };
 }

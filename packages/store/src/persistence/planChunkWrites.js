@@ -13,6 +13,7 @@ import {
   getWholeRecordKey,
   INVALID_PARTITION,
   MAX_VALUE_LENGTH,
+  REPLACED_TEXT_PREFIX,
 } from './storageFormat.js';
 
 const ENVELOPE_LENGTH = JSON.stringify({ generation: Number.MAX_SAFE_INTEGER, records: [] }).length;
@@ -83,6 +84,9 @@ export function planChunkWrites(serverCopies, writes, { firstChunkNumber, nowMs 
     if (definition.detachedField) {
       wholeRecordValues[getWholeRecordKey({ collection, id })] =
         record === wholeRecord ? null : JSON.stringify(wholeRecord);
+      // No clear text of a locked or purged note may stay on the device.
+      if (previousCopy && record.locked !== false)
+        wholeRecordValues[REPLACED_TEXT_PREFIX + id] = null;
     }
     const recordLength = getStoredLength(record);
     const keyWithRoom = getPartitionKeys(location).find(

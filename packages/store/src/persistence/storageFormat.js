@@ -18,6 +18,8 @@ export const COMMANDS_KEY = 'commands';
 export const EVENT_INDEXES_KEY = 'eventIndexes';
 /** Prefix of the keys of unsent messages, which end with the draft's id. */
 export const MAIL_DRAFT_PREFIX = 'mailDrafts/';
+/** Prefix of the keys of clear note texts that an import replaced, which end with the note's id. */
+export const REPLACED_TEXT_PREFIX = 'replacedTexts/';
 
 /** Partition of deleted records and of those that Today will never need again. */
 export const ARCHIVE_PARTITION = '$archive';

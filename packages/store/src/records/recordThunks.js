@@ -33,9 +33,10 @@ function getEditTime(state, requests, nowMs) {
 /**
  * Applies all of `requests`, or none if one is invalid. No two may name the same record.
  * @param {import('./prepareEdit.js').WriteRequest[]} requests
+ * @param {{editedAt?: number}} [options] `editedAt` gives several writes the same time.
  * @returns {Function} A thunk.
  */
-export function writeRecords(requests) {
+export function writeRecords(requests, { editedAt } = {}) {
   return async (dispatch, getState, { services, runtime }) => {
     const replica = getReplica(runtime);
     if (mayBeUnloaded(getState(), requests)) await replica.loadAll();
@@ -44,7 +45,7 @@ export function writeRecords(requests) {
       : null;
 
     const edits = [];
-    const nowMs = getEditTime(getState(), requests, services.clock.now());
+    const nowMs = getEditTime(getState(), requests, editedAt ?? services.clock.now());
     for (const [index, request] of requests.entries()) {
       if (index > 0 && index % REQUESTS_PER_TASK === 0) await yieldToEventLoop();
       const wholeRecord = wholeRecordsByRequest?.get(request);

@@ -3,6 +3,12 @@ import PageRow from './PageRow.js';
 
 const PAGES = [
   {
+    pageId: 'import',
+    icon: 'enter-outline',
+    title: 'Import',
+    description: 'From other apps, or from a backup',
+  },
+  {
     pageId: 'export',
     icon: 'download-outline',
     title: 'Export',

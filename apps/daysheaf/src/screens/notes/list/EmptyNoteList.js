@@ -1,4 +1,5 @@
 import { Button, StatusMessage } from '@daysheaf/ui';
+import ImportButton from '../../../shared/ImportButton.js';
 import { useIsFirstSyncRunning } from '../../../shared/loadingState.js';
 
 /** Replaces a list without rows. `search` is the result of `useNoteSearch`. */
@@ -27,6 +28,7 @@ const EmptyNoteList = ({ folder, search, onShowAll, onCreate }) => {
       }
     >
       <Button variant="secondary" label="Write a note" onPress={onCreate} />
+      {!folder.id && <ImportButton />}
     </StatusMessage>
   );
 };

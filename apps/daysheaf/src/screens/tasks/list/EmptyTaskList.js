@@ -1,6 +1,7 @@
 import { changeTaskFilter, selectTaskFilter } from '@daysheaf/store';
 import { Button, StatusMessage } from '@daysheaf/ui';
 import { useSelector } from 'react-redux';
+import ImportButton from '../../../shared/ImportButton.js';
 import { useIsFirstSyncRunning } from '../../../shared/loadingState.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
 
@@ -31,6 +32,7 @@ const EmptyTaskList = ({ query }) => {
           onPress={() => dispatch(changeTaskFilter(NO_FILTER))}
         />
       )}
+      {!isFiltered && !query && <ImportButton />}
     </StatusMessage>
   );
 };

@@ -1,0 +1,73 @@
+import { selectRecord } from '../records/recordSelectors.js';
+import { writeRecords } from '../records/recordThunks.js';
+import { getReplica } from '../runtime.js';
+import { createImageImporter } from './createImageImporter.js';
+import { restoreImageVariant } from './planBackupRestore.js';
+import { splitIntoSlices } from './splitIntoSlices.js';
+import { createUndoStep } from './undoSteps.js';
+
+// A deletion stores the record's content again, with its defaults and times.
+const DELETION_OVERHEAD_LENGTH = 500;
+// For the progress bar, an image takes about as long as this many records.
+const IMAGE_WEIGHT = 50;
+
+const isRestoredImage = (image) => 'readContent' in image;
+
+function* listRequests({ records, deletions = [] }, nowMs) {
+  for (const record of records) {
+    const fields = { deleted: false, ...record.fields };
+    const length = JSON.stringify(fields).length;
+    yield { ...record, fields, createdAt: record.createdAt ?? nowMs, length };
+  }
+  for (const deletion of deletions) yield { ...deletion, fields: { deleted: true }, length: 0 };
+}
+
+/**
+ * Writes an `ImportPlan` in slices. A slice's undo steps and images are stored before its records.
+ * @param {object} plan
+ * @param {object} options
+ * @param {(steps: object[], reserveLength: number) => Promise<void>} options.saveUndoSteps
+ * @param {Function} options.pause
+ * @param {(fraction: number) => void} options.onProgress
+ * @returns {Function} A thunk that resolves to `{omissions, failedImageCount}`.
+ */
+export function writePlan(plan, { saveUndoSteps, pause, onProgress }) {
+  return async (dispatch, getState, { services, runtime }) => {
+    const replica = getReplica(runtime);
+    const { records, deletions = [], images } = plan;
+    const totalWeight = records.length + deletions.length + IMAGE_WEIGHT * images.length;
+    let doneWeight = 0;
+    const addProgress = (weight) => onProgress((doneWeight += weight) / totalWeight);
+    const onImage = () => addProgress(IMAGE_WEIGHT);
+    const { addImages, omissions, failures } = createImageImporter(
+      images.filter((image) => !isRestoredImage(image)),
+      { dispatch, services, pause, onImage },
+    );
+
+    const allRequests = listRequests(plan, services.clock.now());
+    for (const { items, length } of splitIntoSlices(allRequests, (request) => request.length)) {
+      const requests = [];
+      for (const request of items) requests.push(await addImages(request));
+      await pause();
+      const steps = [];
+      for (const request of requests) {
+        const record = selectRecord(getState(), request.collection, request.id);
+        const [wholeRecord] =
+          record && 'body' in request.fields ? await replica.readWholeRecords([request]) : [record];
+        const step = createUndoStep(wholeRecord, request);
+        if (step) steps.push(step);
+      }
+      await saveUndoSteps(steps, length + DELETION_OVERHEAD_LENGTH * steps.length);
+      await pause();
+      await dispatch(writeRecords(requests));
+      addProgress(requests.length);
+    }
+
+    for (const image of images.filter(isRestoredImage)) {
+      await pause();
+      await dispatch(restoreImageVariant(image));
+      onImage();
+    }
+    return { omissions, failedImageCount: failures.size };
+  };
+}
