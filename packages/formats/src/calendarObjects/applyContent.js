@@ -35,6 +35,19 @@ function setAlerts(component, alerts) {
 }
 
 /**
+ * @param {object} record An event record.
+ * @param {object} [override] One of its overrides.
+ * @returns {{title: string, location: ?string, notes: ?string, alerts: number[]}} What it shows.
+ */
+export const getContent = (record, override) =>
+  Object.fromEntries(
+    ['title', 'location', 'notes', 'alerts'].map((name) => [
+      name,
+      override?.[name] ?? record[name],
+    ]),
+  );
+
+/**
  * Writes the text and the alerts that differ from those which a VEVENT shows.
  * @param {import('../icalendar/readComponents.js').Component} component
  * @param {{title: string, location: ?string, notes: ?string, alerts: number[]}} content

@@ -19,10 +19,11 @@ const FUTURE_YEAR_COUNT = 30;
 const SCAN_STEP_MS = 6 * DAY_MS;
 
 // The first item only states the offset at `fromMs`.
-function listTransitions({ getOffsetMs }, { fromMs, toMs }) {
+function* listTransitions({ getOffsetMs }, { fromMs, toMs }) {
   let offsetMs = getOffsetMs(fromMs);
   const transitions = [{ epochMs: fromMs, offsetsMs: [offsetMs, offsetMs] }];
   for (let epochMs = fromMs; epochMs < toMs; epochMs += SCAN_STEP_MS) {
+    yield;
     if (getOffsetMs(epochMs) === offsetMs) continue;
     for (let beforeMs = epochMs - SCAN_STEP_MS; epochMs - beforeMs > SECOND_MS;) {
       const middleMs = Math.round((beforeMs + epochMs) / 2 / SECOND_MS) * SECOND_MS;
@@ -35,6 +36,19 @@ function listTransitions({ getOffsetMs }, { fromMs, toMs }) {
   return transitions;
 }
 
+/**
+ * @param {string} onset A local time.
+ * @param {number[]} offsetsMs The offsets before and after it.
+ * @returns {import('../icalendar/readComponents.js').Component} A part of a VTIMEZONE.
+ */
+export function createObservance(onset, [offsetFromMs, offsetToMs]) {
+  return createComponent(offsetToMs > offsetFromMs ? 'DAYLIGHT' : 'STANDARD', [
+    ['dtstart', {}, 'date-time', onset],
+    ['tzoffsetfrom', {}, 'utc-offset', formatOffset(offsetFromMs)],
+    ['tzoffsetto', {}, 'utc-offset', formatOffset(offsetToMs)],
+  ]);
+}
+
 function formatOffset(offsetMs) {
   const time = formatEventTime(Math.abs(offsetMs), false).split('T')[1];
   return (offsetMs < 0 ? '-' : '+') + time.replace(/:00$/, '');
@@ -44,14 +58,9 @@ function formatOffset(offsetMs) {
 function createObservances(transitions) {
   const observances = new Map();
   for (const { epochMs, offsetsMs } of transitions) {
-    const [offsetFromMs, offsetToMs] = offsetsMs;
-    const onset = formatEventTime(epochMs + offsetFromMs, false);
+    const onset = formatEventTime(epochMs + offsetsMs[0], false);
     const { lines } = getOrCompute(observances, offsetsMs.join(), () =>
-      createComponent(offsetToMs > offsetFromMs ? 'DAYLIGHT' : 'STANDARD', [
-        ['dtstart', {}, 'date-time', onset],
-        ['tzoffsetfrom', {}, 'utc-offset', formatOffset(offsetFromMs)],
-        ['tzoffsetto', {}, 'utc-offset', formatOffset(offsetToMs)],
-      ]),
+      createObservance(onset, offsetsMs),
     );
     getOrCompute(lines, 'RDATE', () => []).push(formatLine(['rdate', {}, 'date-time', onset]));
   }
@@ -69,19 +78,20 @@ function readLibraryObservances(zoneId) {
  * has the library's yearly rules, which never end, where they agree, and else lists each transition.
  * @param {string} zoneId An IANA name.
  * @param {string} start The event's start, which begins with its date.
- * @returns {import('../icalendar/readComponents.js').Component}
+ * @param {string} [lastStart] The latest start, when the definition serves several events.
+ * @returns {import('../steps.js').Steps<import('../icalendar/readComponents.js').Component>}
  */
-export function createZoneDefinition(zoneId, start) {
-  const dayMs = Date.parse(start.split('T')[0]);
+export function* createZoneDefinition(zoneId, start, lastStart = start) {
+  const [firstDayMs, lastDayMs] = [start, lastStart].map((time) => Date.parse(time.split('T')[0]));
   const range = {
-    fromMs: Math.max(dayMs - PAST_YEAR_COUNT * YEAR_MS, MIN_EVENT_TIME_MS + DAY_MS),
-    toMs: Math.min(dayMs + FUTURE_YEAR_COUNT * YEAR_MS, MAX_EVENT_TIME_MS - DAY_MS),
+    fromMs: Math.max(firstDayMs - PAST_YEAR_COUNT * YEAR_MS, MIN_EVENT_TIME_MS + DAY_MS),
+    toMs: Math.min(lastDayMs + FUTURE_YEAR_COUNT * YEAR_MS, MAX_EVENT_TIME_MS - DAY_MS),
   };
   const definition = createComponent('VTIMEZONE', [['tzid', {}, 'text', zoneId]]);
   definition.children = readLibraryObservances(zoneId);
   const libraryConverter = getZoneConverter({ customZone: readCustomZone(definition) });
-  const libraryTransitions = libraryConverter && listTransitions(libraryConverter, range);
-  const transitions = listTransitions(getZoneConverter({ timeZone: zoneId }), range);
+  const libraryTransitions = libraryConverter && (yield* listTransitions(libraryConverter, range));
+  const transitions = yield* listTransitions(getZoneConverter({ timeZone: zoneId }), range);
   return JSON.stringify(libraryTransitions) === JSON.stringify(transitions)
     ? definition
     : { ...definition, children: createObservances(transitions) };

@@ -4,6 +4,7 @@ import { decodeContentLines } from '../icalendar/decodeContentLines.js';
 import { groupEntries } from '../icalendar/groupEntries.js';
 import { readCalendarEntries } from '../icalendar/readCalendarEntries.js';
 import { readComponents } from '../icalendar/readComponents.js';
+import { runSteps } from '../steps.js';
 
 /** @typedef {import('../icalendar/readComponents.js').Component} Component */
 /** @typedef {import('../icalendar/readEntry.js').Entry & {component: Component}} SourceEntry */
@@ -30,7 +31,8 @@ const omitOtherItems = (calendar) => ({
  * @throws {import('@daysheaf/core').ServiceError} `invalidFile` unless it is a whole calendar.
  */
 export function parseCalendars(bytes) {
-  return readComponents(decodeContentLines(bytes, { fatal: false }), createImportReport()).children;
+  const blocks = runSteps(decodeContentLines(bytes, { fatal: false }));
+  return runSteps(readComponents(blocks, createImportReport())).children;
 }
 
 /**
@@ -41,11 +43,11 @@ export function parseCalendars(bytes) {
 export function readSourceEvents(calendars) {
   const report = createImportReport();
   const root = { name: '', lines: new Map(), children: calendars.map(omitOtherItems) };
-  const { entries, componentsByEntry } = readCalendarEntries(root, report);
+  const { entries, componentsByEntry } = runSteps(readCalendarEntries(root, report));
   const addComponent = (entry) => ({ ...entry, component: componentsByEntry.get(entry) });
 
   function readGroup(group) {
-    const record = createEventFields(group, undefined, report);
+    const record = runSteps(createEventFields(group, undefined, report));
     const exceptions = group.exceptions
       .map((entry) => ({ ...addComponent(entry), id: getRecurrenceId(entry.recurrenceId, record) }))
       .sort((left, right) => left.id.localeCompare(right.id));
@@ -53,7 +55,7 @@ export function readSourceEvents(calendars) {
     return { externalId: group.externalId, record, master, exceptions };
   }
 
-  const events = groupEntries(entries, report).flatMap((group) => {
+  const events = runSteps(groupEntries(entries, report)).flatMap((group) => {
     const entry = group.master ?? group.exceptions.find(({ isCancelled }) => !isCancelled);
     if (!entry || entry.isCancelled) return [];
     return report.readOrSkip(entry.title, () => readGroup(group)) ?? [];

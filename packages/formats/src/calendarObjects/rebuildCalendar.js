@@ -1,10 +1,11 @@
 import { findIanaZone } from '../zoneNames.js';
-import { applyContent } from './applyContent.js';
+import { applyContent, getContent } from './applyContent.js';
 import { getEntry, getShownZone } from './externalEvents.js';
 import {
   addTimeFormat,
+  DATE_LIST_NAMES,
+  formatDateLine,
   readTimeFormat,
-  setDateList,
   setRecurrenceId,
   setRules,
   setTimes,
@@ -18,14 +19,6 @@ import {
 const hasChanged = (value, oldValue) => JSON.stringify(value) !== JSON.stringify(oldValue);
 const hasMoved = (times, oldTimes) => times.start !== oldTimes.start || times.end !== oldTimes.end;
 const copyComponent = ({ component }) => ({ ...component, lines: new Map(component.lines) });
-
-const getContent = (record, override) =>
-  Object.fromEntries(
-    ['title', 'location', 'notes', 'alerts'].map((name) => [
-      name,
-      override?.[name] ?? record[name],
-    ]),
-  );
 
 /**
  * Returns the record that core edits. Each override names its `origin`, which core's copies keep.
@@ -70,9 +63,10 @@ function rebuildMaster({ source, record, format, isMoved }) {
   if (isMoved || hasChanged(record.recurrence, oldRecord.recurrence)) {
     setRules(component, record.recurrence?.rules ?? [], format);
   }
-  for (const [name, listName] of Object.entries({ EXDATE: 'excludedDates', RDATE: 'extraDates' })) {
+  for (const [name, listName] of Object.entries(DATE_LIST_NAMES)) {
     if (isMoved || hasChanged(record[listName], oldRecord[listName])) {
-      setDateList(component, name, record[listName], format);
+      const lines = record[listName].map((item) => formatDateLine(name, item, format));
+      component.lines.set(name, lines);
     }
   }
   return component;

@@ -8,6 +8,7 @@ import {
 import { CONTROL_CHARACTERS } from '../icalendar/properties.js';
 import { rejoinZoneId } from '../icalendar/readEntry.js';
 import { UTC_ZONE } from '../icalendar/timeValues.js';
+import { runSteps } from '../steps.js';
 import { findIanaZone } from '../zoneNames.js';
 import { formatLine, listValidProperties, setProperty } from './contentLines.js';
 import { createZoneDefinition } from './createZoneDefinition.js';
@@ -18,12 +19,15 @@ import { createZoneDefinition } from './createZoneDefinition.js';
  * How a component writes its times.
  * @typedef {object} TimeFormat
  * @property {'date' | 'utc' | 'zoned' | 'floating'} kind
- * @property {object} converter Between its local times and instants. Dates count as UTC.
+ * @property {object} [converter] Between its local times and instants. Dates count as UTC. Without
+ *   it, instants are written in UTC.
  * @property {string} [zoneId] The TZID parameter.
  */
 
-const UTC_FORMAT = { kind: 'utc', converter: getZoneConverter(UTC_ZONE) };
-const DATE_FORMAT = { ...UTC_FORMAT, kind: 'date' };
+/** @type {TimeFormat} */
+export const UTC_FORMAT = { kind: 'utc', converter: getZoneConverter(UTC_ZONE) };
+/** @type {TimeFormat} */
+export const DATE_FORMAT = { ...UTC_FORMAT, kind: 'date' };
 
 /**
  * @param {import('./readSourceEvents.js').SourceEntry} entry
@@ -53,14 +57,15 @@ export function addTimeFormat(calendar, { allDay, start, timeZone }) {
   const isDefined = calendar.children.some(
     (child) => listValidProperties(child, 'TZID')[0]?.value === zoneId,
   );
-  if (!isDefined) calendar.children.unshift(createZoneDefinition(zoneId, start));
+  if (!isDefined) calendar.children.unshift(runSteps(createZoneDefinition(zoneId, start)));
   return { kind: 'zoned', converter: getZoneConverter({ timeZone: zoneId }), zoneId };
 }
 
 // `time` is a stored time: a date, a UTC instant, or a local time in the zone of `format`.
 function createTimeProperty(name, time, { kind, converter, zoneId }) {
   if (!time.includes('T')) return [name, {}, 'date', time];
-  const localTime = time.endsWith('Z') ? formatLocalTime(Date.parse(time), converter) : time;
+  const isConverted = converter && time.endsWith('Z');
+  const localTime = isConverted ? formatLocalTime(Date.parse(time), converter) : time;
   const value = kind === 'utc' ? `${localTime}Z` : localTime;
   return [name, zoneId && !value.endsWith('Z') ? { tzid: zoneId } : {}, 'date-time', value];
 }
@@ -92,21 +97,21 @@ export function setRecurrenceId(component, { id, includesFuture }, format) {
   setProperty(component, property);
 }
 
+/** The list of an event record that each property holds. */
+export const DATE_LIST_NAMES = { EXDATE: 'excludedDates', RDATE: 'extraDates' };
+
 /**
- * @param {Component} component
  * @param {'EXDATE' | 'RDATE'} name
- * @param {{id: string, end?: string | null}[]} items Of an event record's list.
+ * @param {{id: string, end?: string | null}} item Of an event record's list.
  * @param {TimeFormat} format Of the series.
+ * @returns {string}
  */
-export function setDateList(component, name, items, format) {
-  const lines = items.map(({ id, end }) => {
-    const property = createIdProperty(name.toLowerCase(), id, format);
-    const [jcalName, parameters, type, start] = property;
-    if (!end || type === 'date') return formatLine(property);
-    const period = [start, createTimeProperty(jcalName, end, format).at(-1)];
-    return formatLine([jcalName, parameters, 'period', period]);
-  });
-  component.lines.set(name, lines);
+export function formatDateLine(name, { id, end }, format) {
+  const property = createIdProperty(name.toLowerCase(), id, format);
+  const [jcalName, parameters, type, start] = property;
+  if (!end || type === 'date') return formatLine(property);
+  const period = [start, createTimeProperty(jcalName, end, format).at(-1)];
+  return formatLine([jcalName, parameters, 'period', period]);
 }
 
 /**
@@ -117,7 +122,7 @@ export function setDateList(component, name, items, format) {
  */
 export function setRules(component, rules, { kind, converter }) {
   const convertUntil = (until) =>
-    kind === 'floating'
+    kind === 'floating' && converter
       ? formatRecurrenceId(converter.toLocalMs(parseBasicTime(until)), false)
       : until;
   const lines = rules.map(

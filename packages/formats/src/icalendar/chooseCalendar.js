@@ -1,7 +1,7 @@
 import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
-import { getOrCompute } from '@daysheaf/core';
 import { deriveId } from '../deriveId.js';
 import { truncateText } from '../truncateText.js';
+import { isRecordId } from './exportedIds.js';
 
 // Shorter UIDs are often counters, which unrelated files share.
 const MIN_UNIQUE_ID_LENGTH = 32;
@@ -17,26 +17,23 @@ function getNameFromFile(fileName) {
 }
 
 // Finds the calendar that holds most of the file's events, or most of whose events are in the file.
-function findByContent(groups, existingCalendars, existingEvents) {
-  const groupsByExternalId = new Map(groups.map((group) => [group.externalId, group]));
-  function isInFile({ externalId, title }) {
-    const group = groupsByExternalId.get(externalId);
-    if (!group) return false;
-    const entry = group.master ?? group.exceptions[0];
-    return externalId.length >= MIN_UNIQUE_ID_LENGTH || entry.title === title;
+function* findByContent(groups, account) {
+  const sharedCounts = new Map();
+  for (const { externalId, master, exceptions } of groups) {
+    const { title } = master ?? exceptions[0];
+    const exportedEvent = account.findExportedEvent(externalId);
+    for (const event of exportedEvent ? [exportedEvent] : account.listEvents(externalId)) {
+      if (externalId.length < MIN_UNIQUE_ID_LENGTH && event.title !== title) continue;
+      sharedCounts.set(event.calendarId, (sharedCounts.get(event.calendarId) ?? 0) + 1);
+    }
+    yield;
   }
-
-  const eventsByCalendarId = new Map();
-  for (const event of existingEvents) {
-    getOrCompute(eventsByCalendarId, event.calendarId, () => []).push(event);
-  }
-  const matches = existingCalendars
-    .map((calendar) => {
-      const events = eventsByCalendarId.get(calendar.id) ?? [];
-      return { calendar, eventCount: events.length, sharedCount: events.filter(isInFile).length };
-    })
-    .filter(({ eventCount, sharedCount }) => 2 * sharedCount > Math.min(eventCount, groups.length));
-  return matches.sort((left, right) => right.sharedCount - left.sharedCount)[0]?.calendar;
+  const countShared = ({ id }) => sharedCounts.get(id) ?? 0;
+  const isMatch = (calendar) =>
+    2 * countShared(calendar) > Math.min(account.countEvents(calendar.id), groups.length);
+  return account.calendars
+    .filter(isMatch)
+    .sort((left, right) => countShared(right) - countShared(left))[0];
 }
 
 function chooseLeastUsedColour(existingCalendars) {
@@ -46,39 +43,28 @@ function chooseLeastUsedColour(existingCalendars) {
 }
 
 /**
- * Chooses the calendar that receives a file: the one that an earlier import of it created, else a
- * new one.
- * @param {{
- *   statedName: string,
- *   fileName: string,
- *   groups: import('./groupEntries.js').EntryGroup[],
- *   existingCalendars: object[],
- *   existingEvents: object[],
- * }} source
- * @returns {{id: string, name: string, newFields: object | null}} `newFields` is null for an
- *   existing calendar, which keeps the name, colour and visibility that the user gave it.
+ * Chooses the calendar that receives a file: the one that it was exported from or that an earlier
+ * import of it created, else a new one.
+ * @param {import('./planCalendars.js').CalendarContent} content
+ * @param {import('./groupEntries.js').EntryGroup[]} groups
+ * @param {import('./indexAccount.js').AccountIndex} account
+ * @returns {import('../steps.js').Steps<{id: string, newFields: object | null}>} `newFields` is null
+ *   for an existing calendar, which keeps the name, colour and visibility that the user gave it.
  */
-export function chooseCalendar({
-  statedName,
-  fileName,
-  groups,
-  existingCalendars,
-  existingEvents,
-}) {
+export function* chooseCalendar({ statedName, statedId, fileName }, groups, account) {
   const sourceName = truncateText(statedName || getNameFromFile(fileName), LIMITS.externalIdLength);
-  const sameNameCalendar = existingCalendars.find((calendar) => calendar.sourceName === sourceName);
+  // Two exported calendars can have one name.
+  const exportedId = isRecordId(statedId) ? statedId : null;
+  const namedCalendar = account.calendars.find((calendar) =>
+    exportedId ? calendar.id === exportedId : calendar.sourceName === sourceName,
+  );
   const existingCalendar =
-    (statedName ? sameNameCalendar : null) ??
-    findByContent(groups, existingCalendars, existingEvents) ??
-    sameNameCalendar;
-  if (existingCalendar) {
-    return { id: existingCalendar.id, name: existingCalendar.name, newFields: null };
-  }
+    (statedName ? namedCalendar : null) ?? (yield* findByContent(groups, account)) ?? namedCalendar;
+  if (existingCalendar) return { id: existingCalendar.id, newFields: null };
   const name = truncateText(sourceName, LIMITS.calendarNameLength);
-  const colour = chooseLeastUsedColour(existingCalendars);
+  const colour = chooseLeastUsedColour(account.calendars);
   return {
-    id: deriveId('calendar', sourceName),
-    name,
+    id: exportedId ?? deriveId('calendar', sourceName),
     newFields: { name, colour, visible: true, sourceName },
   };
 }

@@ -6,6 +6,7 @@ import {
   parseBasicTime,
   splitRule,
 } from '@daysheaf/core';
+import { mapInSteps } from '../steps.js';
 import { formatSpan } from './formatSpan.js';
 import { convertToDate, convertToZone, UTC_ZONE } from './timeValues.js';
 
@@ -63,7 +64,7 @@ function convertToLocalTime(time, zone) {
 }
 
 // A series stores local times, since its rules follow the wall clock.
-function createSeriesFields(entry, report) {
+function* createSeriesFields(entry, report) {
   const { start, duration, rules, title } = entry;
   const singleFields = createSingleFields(entry, report);
   const fields = {
@@ -73,11 +74,13 @@ function createSeriesFields(entry, report) {
     end: convertToLocalTime(singleFields.end, start.zone),
     recurrence: { rules, hasNominalDuration: !start.isDate && duration?.nominalMs > 0 },
   };
-  const extraDates = entry.extraDates.map((span) => ({
+  const extraDates = yield* mapInSteps(entry.extraDates, (span) => ({
     id: getRecurrenceId(span.start, fields),
     end: span.end || span.duration ? formatTimes(span, title, report).end : null,
   }));
-  const excludedDates = entry.excludedDates.map((time) => ({ id: getRecurrenceId(time, fields) }));
+  const excludedDates = yield* mapInSteps(entry.excludedDates, (time) => ({
+    id: getRecurrenceId(time, fields),
+  }));
   return {
     ...fields,
     extraDates: mergeItems(extraDates),
@@ -89,12 +92,12 @@ function createSeriesFields(entry, report) {
 function createOverride(exception, fields, report) {
   function getOwnText(fieldName) {
     const text = exception[fieldName];
-    const isInherited = text === (fields[fieldName] ?? '') || (!text && !exception.title);
+    const isInherited = text === (fields[fieldName] ?? '') || (!text && !exception.isComplete);
     return isInherited ? null : text;
   }
   const { alerts } = exception;
   const inheritsAlerts =
-    String(alerts) === String(fields.alerts) || (alerts.length === 0 && !exception.title);
+    String(alerts) === String(fields.alerts) || (alerts.length === 0 && !exception.isComplete);
   return {
     id: getRecurrenceId(exception.recurrenceId, fields),
     includesFuture: exception.includesFuture,
@@ -121,11 +124,14 @@ function endSeriesBefore(fields, recurrenceId) {
   };
 }
 
-function applyExceptions(fields, exceptions, report) {
+function* applyExceptions(fields, exceptions, report) {
   const excludedIds = new Set(fields.excludedDates.map(({ id }) => id));
   const overrides = [...fields.overrides];
   const latestExceptions = new Map(
-    exceptions.map((exception) => [getRecurrenceId(exception.recurrenceId, fields), exception]),
+    yield* mapInSteps(exceptions, (exception) => [
+      getRecurrenceId(exception.recurrenceId, fields),
+      exception,
+    ]),
   );
   for (const [id, exception] of latestExceptions) {
     if (exception.isCancelled) excludedIds.add(id);
@@ -136,6 +142,7 @@ function applyExceptions(fields, exceptions, report) {
         fields.title,
       );
     }
+    yield;
   }
   const series = {
     ...fields,
@@ -162,13 +169,13 @@ function createImpliedMaster(exceptions) {
  * @param {object | undefined} storedFields From an earlier import. A group that has only
  *   exceptions amends them; any other group replaces them.
  * @param {import('../createImportReport.js').ImportReport} report
- * @returns {object}
+ * @returns {import('../steps.js').Steps<object>}
  * @throws {import('../importErrors.js').ItemError}
  */
-export function createEventFields({ master, exceptions }, storedFields, report) {
-  if (!master && storedFields) return applyExceptions(storedFields, exceptions, report);
+export function* createEventFields({ master, exceptions }, storedFields, report) {
+  if (!master && storedFields) return yield* applyExceptions(storedFields, exceptions, report);
   const entry = master ?? createImpliedMaster(exceptions);
   const lists = [entry.rules, entry.extraDates, entry.excludedDates, exceptions];
   if (lists.every((list) => list.length === 0)) return createSingleFields(entry, report);
-  return applyExceptions(createSeriesFields(entry, report), exceptions, report);
+  return yield* applyExceptions(yield* createSeriesFields(entry, report), exceptions, report);
 }

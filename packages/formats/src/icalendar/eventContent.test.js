@@ -200,7 +200,7 @@ describe('items that cannot be imported as written', () => {
     [/is a task/, createComponent('VTODO', 'SUMMARY:Broken')],
   ])('one is skipped with %s and the rest is imported', (explanation, item) => {
     expect(importFile(createFile(item, SERIES))).toMatchObject({
-      eventCount: 1,
+      newEventCount: 1,
       skipped: [{ title: 'Broken', explanation: expect.stringMatching(explanation) }],
     });
   });

@@ -1,6 +1,7 @@
 import { LIMITS } from '@daysheaf/config';
 import { getOrCompute } from '@daysheaf/core';
 import { deriveId } from '../deriveId.js';
+import { mapInSteps } from '../steps.js';
 
 /**
  * The entries that make up one event record.
@@ -13,10 +14,12 @@ import { deriveId } from '../deriveId.js';
 const compareSequences = (left, right) => left.sequence - right.sequence;
 
 // Identifies entries by title and start. Only exact copies collapse into one.
-function groupByContent(uid, entries) {
+function* groupByContent(uid, entries) {
   const countsByKey = new Map();
-  const distinctEntries = new Map(entries.map((entry) => [JSON.stringify(entry), entry]));
-  return [...distinctEntries.values()].map((master) => {
+  const distinctEntries = new Map(
+    yield* mapInSteps(entries, (entry) => [JSON.stringify(entry), entry]),
+  );
+  return yield* mapInSteps(distinctEntries.values(), (master) => {
     const key = `${master.start?.localMs} ${master.title}`;
     const index = countsByKey.get(key) ?? 0;
     countsByKey.set(key, index + 1);
@@ -24,7 +27,7 @@ function groupByContent(uid, entries) {
   });
 }
 
-function groupVersions(uid, entries, report) {
+function* groupVersions(uid, entries, report) {
   const externalId = uid.length > LIMITS.externalIdLength ? deriveId(uid) : uid;
   entries.sort(compareSequences);
   const exceptions = entries.filter((entry) => entry.recurrenceId);
@@ -40,7 +43,7 @@ function groupVersions(uid, entries, report) {
     );
   }
   // Some generators give unrelated events the same UID.
-  const groups = groupByContent(uid, latestMasters);
+  const groups = yield* groupByContent(uid, latestMasters);
   if (groups.length === 1) return [{ externalId, master, exceptions }];
   report.addWarning('Different events with the same identifier, imported separately', master.title);
   const series = groups.find((group) => group.master.rules?.length > 0) ?? groups[0];
@@ -52,12 +55,19 @@ function groupVersions(uid, entries, report) {
  * Joins each series with its changed occurrences, and drops superseded versions.
  * @param {import('./readEntry.js').Entry[]} entries
  * @param {import('../createImportReport.js').ImportReport} report
- * @returns {EntryGroup[]}
+ * @returns {import('../steps.js').Steps<EntryGroup[]>}
  */
-export function groupEntries(entries, report) {
+export function* groupEntries(entries, report) {
   const entriesByUid = new Map();
-  for (const entry of entries) getOrCompute(entriesByUid, entry.uid, () => []).push(entry);
-  return [...entriesByUid].flatMap(([uid, uidEntries]) =>
-    uid ? groupVersions(uid, uidEntries, report) : groupByContent(uid, uidEntries),
-  );
+  for (const entry of entries) {
+    getOrCompute(entriesByUid, entry.uid, () => []).push(entry);
+    yield;
+  }
+  const groups = [];
+  for (const [uid, uidEntries] of entriesByUid) {
+    const steps = uid ? groupVersions(uid, uidEntries, report) : groupByContent(uid, uidEntries);
+    for (const group of yield* steps) groups.push(group);
+    yield;
+  }
+  return groups;
 }

@@ -29,7 +29,12 @@ export function parseLine(line) {
   }
 }
 
-function parseProperty(line) {
+/**
+ * @param {string} line An unfolded content line.
+ * @returns {Property}
+ * @throws {ItemError} When it is malformed.
+ */
+export function parseProperty(line) {
   const property = parseLine(line);
   if (!property) throw new ItemError(`The line ${quoteText(line)} cannot be read.`);
   return property;

@@ -1,5 +1,6 @@
 import { ItemError } from '../importErrors.js';
 import { createZoneResolver } from './createZoneResolver.js';
+import { CALENDAR_ID_PROPERTY } from './exportedIds.js';
 import { readText } from './properties.js';
 import { readEntry } from './readEntry.js';
 
@@ -20,45 +21,69 @@ function listDescendants(calendar) {
   return descendants;
 }
 
-function readItem(component, { method, resolveZone, report }) {
-  const title = report.readOrSkip('', () => readText(component, 'SUMMARY'));
-  if (title === null) return null;
-  return report.readOrSkip(title, () => {
-    if (component.name !== 'VEVENT')
-      throw new ItemError(EXPLANATIONS_BY_COMPONENT.get(component.name));
-    if (REPLY_METHODS.includes(method)) {
-      throw new ItemError('It is a reply to an invitation, not the event itself.');
-    }
-    return readEntry(component, { title, isCancellation: method === 'CANCEL', resolveZone });
-  });
+function* readEvent(component, { title, method, ...context }) {
+  if (component.name !== 'VEVENT') {
+    throw new ItemError(EXPLANATIONS_BY_COMPONENT.get(component.name));
+  }
+  if (REPLY_METHODS.includes(method)) {
+    throw new ItemError('It is a reply to an invitation, not the event itself.');
+  }
+  return yield* readEntry(component, { title, isCancellation: method === 'CANCEL', ...context });
 }
+
+/**
+ * A component of another kind than VEVENT, with what is needed to read it.
+ * @typedef {object} OtherItem
+ * @property {import('./readComponents.js').Component} component
+ * @property {string} title
+ * @property {string} calendarName Empty when its calendar states none.
+ * @property {(zoneId?: string) => import('./timeValues.js').Zone} resolveZone
+ */
 
 /**
  * Reads the events of every calendar in a file.
  * @param {import('./readComponents.js').Component} root
  * @param {import('../createImportReport.js').ImportReport} report
- * @returns {{
+ * @param {string[]} [otherNames] Components that are listed in `otherItems` instead of skipped.
+ * @returns {import('../steps.js').Steps<{
  *   statedName: string,
+ *   statedId: string,
  *   entries: import('./readEntry.js').Entry[],
  *   componentsByEntry: Map<object, import('./readComponents.js').Component>,
- * }} `statedName` is the first calendar name in the file, or empty.
+ *   otherItems: OtherItem[],
+ * }>} `statedName` is the first calendar name in the file, and `statedId` the first id of an
+ *   exported calendar. Both can be empty.
  */
-export function readCalendarEntries(root, report) {
+export function* readCalendarEntries(root, report, otherNames = []) {
   const calendars = [root];
   const componentsByEntry = new Map();
+  const otherItems = [];
   let statedName = '';
+  let statedId = '';
   for (let index = 0; index < calendars.length; index += 1) {
     const calendar = calendars[index];
     const readHeader = (name) => report.readOrSkip(name, () => readText(calendar, name)) ?? '';
-    statedName ||= readHeader('X-WR-CALNAME') || readHeader('NAME');
+    const calendarName = readHeader('X-WR-CALNAME') || readHeader('NAME');
+    const calendarId = readHeader(CALENDAR_ID_PROPERTY);
+    statedName ||= calendarName;
+    statedId ||= calendarId;
     const method = readHeader('METHOD').toUpperCase();
-    const context = { method, resolveZone: createZoneResolver(calendar, report), report };
+    const resolveZone = createZoneResolver(calendar, report);
     for (const component of listDescendants(calendar)) {
+      yield;
       if (component.name === 'VCALENDAR') calendars.push(component);
       if (component.name !== 'VEVENT' && !EXPLANATIONS_BY_COMPONENT.has(component.name)) continue;
-      const entry = readItem(component, context);
+      const title = report.readOrSkip('', () => readText(component, 'SUMMARY'));
+      if (title === null) continue;
+      if (otherNames.includes(component.name)) {
+        otherItems.push({ component, title, calendarName, resolveZone });
+        continue;
+      }
+      const context = { title, method, isOwnExport: calendarId !== '', resolveZone };
+      const entry = yield* report.readOrSkipInSteps(title, readEvent(component, context));
       if (entry) componentsByEntry.set(entry, component);
     }
   }
-  return { statedName, entries: [...componentsByEntry.keys()], componentsByEntry };
+  const entries = [...componentsByEntry.keys()];
+  return { statedName, statedId, entries, componentsByEntry, otherItems };
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '@daysheaf/config';
 import { floorToDay } from '@daysheaf/core';
 import { ItemError } from '../importErrors.js';
 import { normaliseRule } from './normaliseRule.js';
-import { listProperties, readText } from './properties.js';
+import { listProperties, parseProperty, readText } from './properties.js';
 import { readAlerts } from './readAlerts.js';
 import { FLOATING_ZONE, parseDuration, parseTimeValue } from './timeValues.js';
 
@@ -18,10 +18,11 @@ import { FLOATING_ZONE, parseDuration, parseTimeValue } from './timeValues.js';
 /**
  * One VEVENT: a single event, a series, or one changed occurrence of a series. A cancelled entry
  * has only `uid`, `sequence`, `isCancelled`, `recurrenceId`, `includesFuture` and `title`.
+ * `isComplete` is false for an exception that can omit what it shares with its series.
  * @typedef {Span & {
  *   uid: string, sequence: number, isCancelled: boolean,
  *   recurrenceId?: TimeValue, includesFuture: boolean,
- *   title: string, location: string, notes: string, alerts: number[],
+ *   isComplete: boolean, title: string, location: string, notes: string, alerts: number[],
  *   rules: string[], extraDates: Span[], excludedDates: TimeValue[],
  * }} Entry
  */
@@ -48,18 +49,27 @@ function parseSpan(text, getZone) {
   return { start, end: parseTimeValue(endText, getZone) };
 }
 
-function readSpans(component, name, resolveZone) {
-  if (!component.lines.has(name)) return [];
-  const properties = listProperties(component, name).map(rejoinZoneId);
-  if (properties.reduce((length, { value }) => length + value.length, 0) > MAX_TIME_LIST_LENGTH) {
-    throw new ItemError('It lists too many dates.');
+/**
+ * Reads every value of RDATE or EXDATE.
+ * @param {import('./readComponents.js').Component} component
+ * @param {string} name
+ * @param {(zoneId?: string) => import('./timeValues.js').Zone} resolveZone
+ * @returns {import('../steps.js').Steps<Span[]>}
+ * @throws {ItemError}
+ */
+export function* readSpans(component, name, resolveZone) {
+  const spans = [];
+  let length = 0;
+  for (const line of component.lines.get(name) ?? []) {
+    const { zoneId, value } = rejoinZoneId(parseProperty(line));
+    length += value.length;
+    if (length > MAX_TIME_LIST_LENGTH) throw new ItemError('It lists too many dates.');
+    for (const text of value.split(',').filter(Boolean)) {
+      spans.push(parseSpan(text, () => resolveZone(zoneId)));
+      yield;
+    }
   }
-  return properties.flatMap(({ zoneId, value }) =>
-    value
-      .split(',')
-      .filter(Boolean)
-      .map((text) => parseSpan(text, () => resolveZone(zoneId))),
-  );
+  return spans;
 }
 
 // Outlook can write an all-day event as midnight to midnight in the organiser's zone.
@@ -71,24 +81,34 @@ function applyAllDayFlag(component, start) {
 }
 
 /**
+ * Reads the first value of a date or time property.
+ * @param {import('./readComponents.js').Component} component
+ * @param {string} name In upper case.
+ * @param {(zoneId?: string) => import('./timeValues.js').Zone} resolveZone
+ * @returns {TimeValue | undefined}
+ * @throws {ItemError}
+ */
+export function readTimeProperty(component, name, resolveZone) {
+  const property = listProperties(component, name)[0];
+  if (!property) return undefined;
+  const { zoneId, value } = rejoinZoneId(property);
+  return parseTimeValue(value, () => resolveZone(zoneId));
+}
+
+/**
  * Reads a VEVENT.
  * @param {import('./readComponents.js').Component} component
  * @param {{
  *   title: string,
  *   isCancellation: boolean,
+ *   isOwnExport: boolean,
  *   resolveZone: (zoneId?: string) => import('./timeValues.js').Zone,
  * }} context `isCancellation` is whether the calendar's METHOD is CANCEL.
- * @returns {Entry}
+ * @returns {import('../steps.js').Steps<Entry>}
  * @throws {ItemError}
  */
-export function readEntry(component, { title, isCancellation, resolveZone }) {
-  function readTime(name) {
-    const property = listProperties(component, name)[0];
-    if (!property) return undefined;
-    const { zoneId, value } = rejoinZoneId(property);
-    return parseTimeValue(value, () => resolveZone(zoneId));
-  }
-
+export function* readEntry(component, { title, isCancellation, isOwnExport, resolveZone }) {
+  const readTime = (name) => readTimeProperty(component, name, resolveZone);
   const range = listProperties(component, 'RECURRENCE-ID')[0]?.parameters.range;
   const entry = {
     uid: readText(component, 'UID'),
@@ -112,6 +132,7 @@ export function readEntry(component, { title, isCancellation, resolveZone }) {
     normaliseRule(value, start.isDate),
   );
   return Object.assign(entry, {
+    isComplete: isOwnExport || title !== '',
     location: readText(component, 'LOCATION'),
     notes: readText(component, 'DESCRIPTION'),
     alerts: readAlerts(component),
@@ -119,7 +140,7 @@ export function readEntry(component, { title, isCancellation, resolveZone }) {
     end,
     duration: durationText ? parseDuration(durationText) : undefined,
     rules: [...new Set(rules)],
-    extraDates: readSpans(component, 'RDATE', resolveZone),
-    excludedDates: readSpans(component, 'EXDATE', resolveZone).map((span) => span.start),
+    extraDates: yield* readSpans(component, 'RDATE', resolveZone),
+    excludedDates: (yield* readSpans(component, 'EXDATE', resolveZone)).map((span) => span.start),
   });
 }
