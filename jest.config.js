@@ -1,7 +1,5 @@
 import { createRequire } from 'node:module';
 
-const MARKDOWN_ESM_PACKAGES =
-  'mdast-|micromark|unist-|zwitch|longest-streak|devlop|ccount|markdown-table|decode-named-character-reference|character-entities|escape-string-regexp';
 const NATIVE_ESM_PACKAGES =
   '(jest-)?(@?expo|@?react-native|@react-navigation)|standard-navigation|immer|react-redux|@reduxjs|@noble|@10play|@shopify/flash-list|@?firebase|color';
 
@@ -14,9 +12,7 @@ export const nodeProject = {
       { presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
     ],
   },
-  transformIgnorePatterns: [
-    `/node_modules/(?!@noble|p-limit|yocto-queue|lowdb|steno|${MARKDOWN_ESM_PACKAGES})`,
-  ],
+  transformIgnorePatterns: ['/node_modules/(?!@noble|p-limit|yocto-queue|lowdb|steno|@exodus)'],
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/', '<rootDir>/.data/'],
   // Jest matches this path with chrono-node's "./*/*" export, which Node and Metro skip.
   moduleNameMapper: {
@@ -40,7 +36,7 @@ const createNativeProject = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!${NATIVE_ESM_PACKAGES}|${MARKDOWN_ESM_PACKAGES})`,
+    `/node_modules/(?!${NATIVE_ESM_PACKAGES}|@exodus)`,
     '/node_modules/@react-native/babel-preset/',
   ],
   modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,

@@ -1,6 +1,4 @@
-import { fromMarkdown } from 'mdast-util-from-markdown';
-import { gfmFromMarkdown } from 'mdast-util-gfm';
-import { gfm } from 'micromark-extension-gfm';
+import MarkdownIt from 'markdown-it';
 import { createMarkdownFile, formatMarkdown } from './index.js';
 
 const createNode = (type, content, attrs) => ({ type, content, attrs });
@@ -16,8 +14,8 @@ const BREAK = { type: 'hardBreak' };
 
 const formatBlocks = (...content) => formatMarkdown({ document: createNode('doc', content) });
 const formatInline = (...content) => formatBlocks(createNode('paragraph', content)).trimEnd();
-const parseBlocks = (markdown) =>
-  fromMarkdown(markdown, { extensions: [gfm()], mdastExtensions: [gfmFromMarkdown()] }).children;
+const parser = new MarkdownIt({ html: true, linkify: true });
+const renderHtml = (markdown) => parser.render(markdown).trimEnd();
 
 describe('formatMarkdown', () => {
   test('omits the spaces at the end of a block', () => {
@@ -45,17 +43,18 @@ describe('formatMarkdown', () => {
       '# Trip',
       '## Plan',
       'One\\\nTwo',
+      '<br>',
       '> Quoted',
       '3. c\n   - d',
       '- [x] Done\n- [ ] Open',
       '![A map](data:image/png;base64,AAAA)',
-      '\\[Image not available]\n',
+      '\\[Image not available\\]\n',
     ]);
   });
 
   test.each([
     ['bold', '**x**'],
-    ['italic', '*x*'],
+    ['italic', '_x_'],
     ['strike', '~~x~~'],
     ['code', '`x`'],
     ['underline', '<u>x</u>'],
@@ -77,15 +76,19 @@ describe('formatMarkdown', () => {
 
   test.each([
     ['bold', 'strong'],
-    ['italic', 'emphasis'],
-    ['strike', 'delete'],
-  ])('keeps %s that includes spaces at its ends', (mark, type) => {
+    ['italic', 'em'],
+    ['strike', 'del'],
+  ])('keeps %s that includes spaces at its ends', (mark, tagName) => {
     const markdown = formatInline(createText('a'), createText(' b ', mark), createText('c'));
-    expect(parseBlocks(markdown)[0].children.map((node) => node.type)).toEqual([
-      'text',
-      type,
-      'text',
-    ]);
+    expect(renderHtml(markdown)).toBe(`<p>a<${tagName}> b </${tagName}>c</p>`);
+  });
+
+  test('writes the title, dates and pin as front matter', () => {
+    const metadata = { createdAt: 0, editedAt: 1_500, pinned: true };
+    expect(formatMarkdown({ title: 'A: "b"', document: createNode('doc'), metadata })).toBe(
+      '---\ntitle: "A: \\"b\\""\ncreated: 1970-01-01T00:00:00.000Z\n' +
+        'updated: 1970-01-01T00:00:01.500Z\npinned: true\n---\n\n# A: "b"\n',
+    );
   });
 
   test.each([
@@ -98,14 +101,11 @@ describe('formatMarkdown', () => {
     '> 明天 😀 שלום',
     '---',
     '-|-',
+    'https://example.org www.example.org a@example.org',
   ])('keeps %j as text, also after a line break', (text) => {
     const markdown = formatInline(createText(text), BREAK, createText(text));
-    expect(parseBlocks(markdown)).toMatchObject([
-      {
-        type: 'paragraph',
-        children: [{ type: 'text', value: text }, { type: 'break' }, { type: 'text', value: text }],
-      },
-    ]);
+    const html = parser.utils.escapeHtml(text);
+    expect(renderHtml(markdown)).toBe(`<p>${html}<br>\n${html}</p>`);
   });
 
   test('keeps the paragraphs of one list item apart', () => {

@@ -12,7 +12,7 @@ import { createNoteContent, getImageSource } from '@daysheaf/core/notes';
  */
 export function exportNote({ title, document, loadImage }) {
   return async (dispatch, getState, { services }) => {
-    const { createMarkdownFile, formatMarkdown } = await import('@daysheaf/formats/markdown');
+    const { createMarkdownFile, formatMarkdown } = await import('@daysheaf/formats/files');
     const { imageIds, preview } = createNoteContent(document);
     const results = await Promise.allSettled(
       imageIds.map(async (imageId) => [getImageSource(imageId), await loadImage(imageId)]),
