@@ -15,6 +15,24 @@ const UntitledLink = Link.extend({
   },
 });
 
+/** @type {(options: object, imageOverrides: object) => object[]} They define the schema. */
+export const createExtensions = (options, imageOverrides) => [
+  StarterKit.configure({
+    codeBlock: false,
+    gapcursor: false,
+    horizontalRule: false,
+    link: false,
+    trailingNode: false,
+  }),
+  Image.configure(options.image).extend(imageOverrides),
+  TaskList,
+  TaskItem.configure({ nested: true }),
+  UntitledLink.configure(options.link),
+  Highlight.configure(options.highlight),
+  TextStyle,
+  Placeholder.configure(options.placeholder),
+];
+
 /**
  * Creates an empty editor with the schema of tentap's page. The settings are parameters because
  * Metro loads a module that two lazy chunks import at start-up.
@@ -24,23 +42,5 @@ const UntitledLink = Link.extend({
  * @returns {Editor}
  */
 export function createTiptapEditor(element, options, imageOverrides) {
-  return new Editor({
-    element,
-    extensions: [
-      StarterKit.configure({
-        codeBlock: false,
-        gapcursor: false,
-        horizontalRule: false,
-        link: false,
-        trailingNode: false,
-      }),
-      Image.configure(options.image).extend(imageOverrides),
-      TaskList,
-      TaskItem.configure({ nested: true }),
-      UntitledLink.configure(options.link),
-      Highlight.configure(options.highlight),
-      TextStyle,
-      Placeholder.configure(options.placeholder),
-    ],
-  });
+  return new Editor({ element, extensions: createExtensions(options, imageOverrides) });
 }
