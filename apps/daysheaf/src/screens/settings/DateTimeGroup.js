@@ -1,14 +1,12 @@
-import { formatTimeOfDay } from '@daysheaf/core';
 import { ListGroup, SelectRow, useFormatter } from '@daysheaf/ui';
 import { useServices } from '../../context/ServicesContext.js';
 import { useToolEntries } from '../../context/ToolsContext.js';
 import { listWeekdays } from '../../shared/describeWeekdays.js';
 import { useProfile } from '../../shared/useProfile.js';
 
-const SAMPLE_TIME = '15:30';
 const TIME_FORMAT_OPTIONS = [
-  { value: '12h', label: '12-hour', description: formatTimeOfDay(SAMPLE_TIME, false) },
-  { value: '24h', label: '24-hour', description: formatTimeOfDay(SAMPLE_TIME, true) },
+  { value: '12h', label: '12-hour', description: '3:30 PM' },
+  { value: '24h', label: '24-hour', description: '15:30' },
 ];
 
 /** A choice among `options`, or null for the device's own `deviceValue`. */
