@@ -33,6 +33,9 @@ const INVALID_ARGUMENTS = {
     { email: `${email}\r\nBcc: other@example.test` },
     { email: `${'a'.repeat(250)}@example.test` },
   ],
+  listSignInMethods: [{ email }],
+  linkEmailAddress: [{ email }, { code: '123456' }, { email: 'person', code: '123456' }],
+  unlinkSignInMethod: [{}, { method: 'password' }],
   verifySignInCode: [
     { email },
     { email, code: 123456 },

@@ -25,6 +25,7 @@ export function resolveEntitlement({ purchase, grant }, nowMs) {
     plan: term.plan,
     status: currentTerm?.status ?? 'expired',
     expiresAt: term.expiresAt,
-    isGranted: term === grant && !(purchase && isTermCurrent(purchase, nowMs)),
+    // A purchase past its `expiresAt` may have renewed, so only the store's status ends it.
+    isGranted: term === grant && (!purchase || purchase.status === 'expired'),
   };
 }

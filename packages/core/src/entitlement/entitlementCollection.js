@@ -13,7 +13,7 @@ export const entitlementCollection = defineCollection({
     plan: v.picklist(['monthly', 'yearly']),
     status: v.picklist(['trial', 'active', 'grace', 'expired']),
     expiresAt: timestampSchema,
-    // The plan is an operator's grant, and no purchase is current beside it.
+    // The plan is an operator's grant, and the user has no purchase that could renew.
     isGranted: v.boolean(),
   },
   defaults: { isGranted: false },
