@@ -10,7 +10,7 @@ import {
 import { getVariantId, listRequiredKeyIds } from '@daysheaf/core/noteImages';
 import { BACKUP_COLLECTIONS } from './backupFormat.js';
 import { createCounts, formatCount, getRecordKind } from './countRecords.js';
-import { planRecord } from './planRecord.js';
+import { canBeDeleted, createLaterCopy, planRecord } from './planRecord.js';
 
 const SAMPLE_COUNT = 5;
 const COUNTS_BY_OUTCOME = { new: 'counts', updated: 'updatedCounts', existing: 'existingCounts' };
@@ -48,17 +48,23 @@ function getTitle({ trash }, record) {
 const hasUnknownField = ({ fields }, record) =>
   Object.keys(record).some((name) => !(name in fields) && !METADATA_FIELD_NAMES.includes(name));
 
-function addRecord(plan, collection, record, { getRecord, retiresKeys }) {
+function addRecord(plan, collection, record, account) {
+  const { getRecord, retiresKeys } = account;
   const { id, deleted } = record;
   const addRemark = (remarks, explanation) =>
     remarks.push({ title: getTitle(collection, record), explanation });
-  const isUndeletable = collection.isPermanent || collection === profileCollection;
   const issue = findRecordIssue(collection, { ...record, userId: '', revision: 0 });
-  if (issue || (deleted && isUndeletable)) {
+  if (issue || (deleted && !canBeDeleted(collection))) {
     addRemark(plan.skipped, 'It has a value that this version of Daysheaf can’t store.');
     return;
   }
   const stored = getRecord(collection.name, id);
+  const copy = createLaterCopy(collection, record, stored);
+  if (copy && stored.locked && !copy.locked) {
+    addRemark(plan.omissions, 'It is locked here, so the backup’s unlocked text is left out.');
+  } else if (copy) {
+    addRecord(plan, collection, copy, account);
+  }
   const { outcome, request } = planRecord(collection, record, { stored, retiresKeys });
   if (outcome === 'purged') {
     if (collection.trash && !collection.trash.isHidden?.(record)) {

@@ -1,4 +1,4 @@
-import { getLocalDate, getOrCompute, noteCollection } from '@daysheaf/core';
+import { calendarCollection, getLocalDate, getOrCompute, noteCollection } from '@daysheaf/core';
 import { formatCalendarFile } from '../icalendar/formatCalendarFile.js';
 import { formatTasksCsv } from '../import/tables/formatTasksCsv.js';
 import { quoteText } from '../importErrors.js';
@@ -41,6 +41,8 @@ import { ZipWriter } from './ZipWriter.js';
  * @property {string[]} warnings What the zip lacks, for the user.
  */
 
+const OTHER_CALENDAR = { ...calendarCollection.defaults, id: 'other', name: 'Other events' };
+
 const listLive = (records) => records.filter(({ deleted }) => !deleted);
 
 async function writeRecords({ source, backup, advance }, { name, detachedField }) {
@@ -58,7 +60,7 @@ async function writeCalendars({ source, addCopy, pause, advance }) {
   const groups = new Map(calendars.map((calendar) => [calendar.id, { calendar, events: [] }]));
   for (const event of listLive(source.records.events)) {
     const calendarId = groups.has(event.calendarId) ? event.calendarId : null;
-    const createGroup = () => ({ calendar: { id: 'other', name: 'Other events' }, events: [] });
+    const createGroup = () => ({ calendar: OTHER_CALENDAR, events: [] });
     getOrCompute(groups, calendarId, createGroup).events.push(event);
   }
   for (const { calendar, events } of groups.values()) {
