@@ -9,7 +9,8 @@ import {
   getToolTiles,
   test,
 } from '../pages/app.js';
-import { getEventRows, importCalendar } from '../pages/calendar.js';
+import { chooseCalendarFile, getEventRows } from '../pages/calendar.js';
+import { confirmImport } from '../pages/import.js';
 import { answerQuestions } from '../pages/onboarding.js';
 import { quickAddTask } from '../pages/tasks.js';
 
@@ -33,8 +34,9 @@ test('a newcomer plans a day and finds it in a second browser', async ({
   await expectAccessible(page);
 
   await quickAddTask(page, 'Book the venue');
-  await importCalendar(page, path.join(CORPUS_DIRECTORY, 'ical/google-weekly-dst-chicago.ics'));
-  await getButton(page, 'Done').click();
+  await chooseCalendarFile(page, path.join(CORPUS_DIRECTORY, 'ical/google-weekly-dst-chicago.ics'));
+  await confirmImport(page);
+  await page.goBack();
 
   // Other answers on the second device must not replace the stored profile.
   const secondDevice = await openDevice();

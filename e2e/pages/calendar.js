@@ -1,11 +1,9 @@
 import { getButton, getRadio, getTextbox } from './app.js';
+import { chooseImportFiles } from './import.js';
 
-/** Imports `file`, a path or `{name, mimeType, buffer}`, from Today or the calendar list. */
-export async function importCalendar(page, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import a calendar' }).click();
-  await (await fileChooser).setFiles(file);
-}
+/** Picks `file` from Today or the calendar list, which opens its preview in Import. */
+export const chooseCalendarFile = (page, file) =>
+  chooseImportFiles(page, file, page.getByRole('button', { name: 'Import a calendar' }));
 
 export const getEventRows = (scope, namePrefix) =>
   scope.getByRole('button', { name: new RegExp(`^${namePrefix.replaceAll(' ', '\\s')}`) });

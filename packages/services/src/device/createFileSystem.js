@@ -1,5 +1,3 @@
-import { LIMITS } from '@daysheaf/config';
-import { ServiceError } from '@daysheaf/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -28,11 +26,9 @@ import { throwFileError } from './throwFileError.js';
 
 /**
  * @typedef {object} FileSystem
- * @property {(filter: {mimeTypes: string[], extensions: string[]}) => Promise<PickedFile | null>} pickFile
- *   Opens the system's picker; null when it is cancelled. Phones filter by `mimeTypes` only.
- *   A file that cannot be read rejects with `fileUnreadable`.
  * @property {() => Promise<PickedFile[]>} pickFiles Any number of files of any type; none when it is
- *   cancelled. Each is read on demand, until it is released.
+ *   cancelled. Each is read on demand, until it is released. One that cannot be read rejects
+ *   with `fileUnreadable`.
  * @property {() => Promise<PickedFile[]>} pickDirectory The same for every file under a directory.
  *   A `name` is a path that starts with the directory's name.
  * @property {(handlers: {onDragChange: (isDragging: boolean) => void,
@@ -51,25 +47,6 @@ import { throwFileError } from './throwFileError.js';
 
 // At 4 bytes per character, a name stays within the file systems' 255 bytes.
 const MAX_NAME_LENGTH = 63;
-
-async function pickFile({ mimeTypes }) {
-  const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
-  if (canceled) return null;
-  const [{ name, uri }] = assets;
-  // The picker's copy in the cache directory would outlive a sign-out, so it is deleted at once.
-  const cachedCopy = new File(uri);
-  try {
-    const byteCount = cachedCopy.size;
-    const bytes = byteCount <= LIMITS.importFileBytes ? await cachedCopy.bytes() : null;
-    const readBytes = async () => {
-      if (bytes) return bytes;
-      throw new ServiceError('invalidArgument', `byteCount ${byteCount} exceeds importFileBytes.`);
-    };
-    return { name, byteCount, readBytes };
-  } finally {
-    cachedCopy.delete();
-  }
-}
 
 async function pickAttachments(onPick) {
   const { canceled, assets } = await getDocumentAsync({ multiple: true }).catch(throwFileError);
@@ -132,7 +109,6 @@ export function createFileSystem() {
   const { removePickedFiles, ...importPickers } = createImportPickers();
   return {
     ...importPickers,
-    pickFile: (filter) => pickFile(filter).catch(throwFileError),
     pickAttachments,
     saveFile: shareFile,
     openFile: shareFile,

@@ -61,14 +61,6 @@ export async function pickFiles(options) {
 export function createFileSystem() {
   return {
     ...createImportPickers(),
-    async pickFile({ mimeTypes, extensions }) {
-      // `type` becomes the input's `accept` attribute, where an extension needs its leading dot.
-      const type = [...mimeTypes, ...extensions.map((extension) => extension.replace(/^\.?/, '.'))];
-      const [file] = await pickFiles({ type });
-      return file
-        ? { name: file.name, byteCount: file.size, readBytes: () => readBytes(file) }
-        : null;
-    },
     async pickAttachments(onPick) {
       const files = await pickFiles({ multiple: true });
       if (files.length === 0) return;

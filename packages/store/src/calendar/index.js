@@ -8,7 +8,6 @@ export {
   updateEvent,
 } from './calendarThunks.js';
 export { loadHolidayCountries } from './holidays/holidayCache.js';
-export * from './importCalendarFile.js';
 export { DEFAULT_CALENDAR, FIRST_OWN_CALENDAR } from './own/ownSelectors.js';
 export { selectSyncingAccountIds } from './provider/accountSync.js';
 export { replyToEvent } from './provider/providerEdits.js';

@@ -6,10 +6,10 @@ import {
   selectOccurrenceReader,
   selectSourceProblems,
 } from '../calendar/calendarSelectors.js';
-import { importCalendarFile } from '../calendar/importCalendarFile.js';
 import { syncCalendarAccount } from '../calendar/provider/accountSync.js';
 import { isIndexOutdated, selectDeviceIndex } from '../calendar/provider/eventCache.js';
 import { replyToEvent } from '../calendar/provider/providerEdits.js';
+import { saveCalendarText } from '../calendar/saveCalendarText.js';
 import { selectClock } from '../clock/clockSlice.js';
 import { selectUserPreference } from '../preferences/preferencesSlice.js';
 import { setUserPreference } from '../preferences/preferenceThunks.js';
@@ -83,11 +83,7 @@ function replyByMail({ accountId, invitation: { organiser, fields, calendarText 
   return sendMessage({ accountId, message: { to: [organiser], subject, text, invitationReply } });
 }
 
-function importText(calendarText) {
-  const bytes = new TextEncoder().encode(calendarText);
-  const readBytes = async () => bytes;
-  return importCalendarFile({ name: 'Invitations.ics', byteCount: bytes.length, readBytes });
-}
+const importText = (text) => saveCalendarText({ text, calendarName: 'Invitations' });
 
 /**
  * Removes an invitation's event or occurrence from the own calendar, wherever it is by now.

@@ -16,6 +16,7 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { useReportingDispatch } from '../../shared/useReportingDispatch.js';
+import { useImportPicker } from '../../shared/useImportPicker.js';
 import HolidayCountryRow from './HolidayCountryRow.js';
 
 const HOLIDAY_LICENCE_URL = 'https://github.com/commenthol/date-holidays#license';
@@ -71,7 +72,8 @@ const CalendarRow = ({ calendar: { id, source, name, colour, visible, writable }
 };
 
 /** Shows, hides and colours the calendars of every source, and offers the ways to add one. */
-const CalendarFilterSheet = ({ onImport, onClose }) => {
+const CalendarFilterSheet = ({ onClose }) => {
+  const chooseFiles = useImportPicker();
   const { browser } = useServices();
   const { openTool, openRecordEditor } = useAppNavigation();
   const calendars = useSelector(selectCalendars);
@@ -108,7 +110,7 @@ const CalendarFilterSheet = ({ onImport, onClose }) => {
             icon="download-outline"
             title="Import a calendar"
             trailingIcon="chevron-forward"
-            onPress={closeBefore(onImport)}
+            onPress={closeBefore(chooseFiles)}
           />
           <HolidayCountryRow />
         </ListGroup>

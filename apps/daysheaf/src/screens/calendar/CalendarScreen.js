@@ -13,7 +13,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import CalendarFilterSheet from './CalendarFilterSheet.js';
 import PeriodNotices from './PeriodNotices.js';
 import PeriodPager from './PeriodPager.js';
-import { useCalendarImport } from './useCalendarImport.js';
 import { useCalendarPeriod } from './useCalendarPeriod.js';
 import { useOpenEvent } from './useOpenEvent.js';
 
@@ -34,7 +33,6 @@ const CalendarScreen = ({ route, navigation }) => {
   const { today, formatDate } = useFormatter();
   const { period, showPeriod, stepPeriod } = useCalendarPeriod(route, navigation);
   const { openNewEvent } = useOpenEvent();
-  const { startImport, importDialog } = useCalendarImport();
   const isFullyLoaded = useSelector(selectIsFullyLoaded);
   const hasConnectedSources = useSelector(selectHasConnectedSources);
   const isSyncing = useSelector((state) => selectSyncingAccountIds(state).length > 0);
@@ -98,10 +96,7 @@ const CalendarScreen = ({ route, navigation }) => {
           <MonthPicker value={period.date} isInDialog onChange={pickDate} />
         </Dialog>
       )}
-      {overlayName === 'filter' && (
-        <CalendarFilterSheet onImport={startImport} onClose={closeOverlay} />
-      )}
-      {importDialog}
+      {overlayName === 'filter' && <CalendarFilterSheet onClose={closeOverlay} />}
     </>
   );
 };

@@ -4,13 +4,14 @@ import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../context/useAppNavigation.js';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
 import TodayRows from '../../shared/TodayRows.js';
+import { useImportPicker } from '../../shared/useImportPicker.js';
 import CalendarNotices from './CalendarNotices.js';
 import EventRow from './EventRow.js';
 import IncompleteSeriesNotice from './IncompleteSeriesNotice.js';
 import { selectHasCalendars } from './NoCalendarsNotice.js';
-import { useCalendarImport } from './useCalendarImport.js';
 
-const NoCalendarsGroup = ({ onImport }) => {
+const NoCalendarsGroup = () => {
+  const chooseFiles = useImportPicker();
   const { openTool } = useAppNavigation();
   return (
     <ListGroup>
@@ -28,13 +29,13 @@ const NoCalendarsGroup = ({ onImport }) => {
         title="Import a calendar"
         description="From an .ics file"
         trailingIcon="chevron-forward"
-        onPress={onImport}
+        onPress={chooseFiles}
       />
     </ListGroup>
   );
 };
 
-const NoEventsGroup = ({ dayRange, onImport }) => {
+const NoEventsGroup = ({ dayRange }) => {
   const { openTool } = useAppNavigation();
   const hasCalendars = useSelector(selectHasCalendars);
   const problems = useSelector((state) => selectSourceProblems(state, dayRange));
@@ -45,7 +46,7 @@ const NoEventsGroup = ({ dayRange, onImport }) => {
       </ListGroup>
     );
   }
-  if (!hasCalendars) return <NoCalendarsGroup onImport={onImport} />;
+  if (!hasCalendars) return <NoCalendarsGroup />;
   return (
     <ListGroup>
       <ListRow
@@ -61,7 +62,6 @@ const NoEventsGroup = ({ dayRange, onImport }) => {
 
 /** Today's events from all visible calendars. */
 const ScheduleCard = () => {
-  const { startImport, importDialog } = useCalendarImport();
   const dayRange = useSelector(selectTodayRange);
   const { occurrences, incompleteEventIds } = useSelector(selectTodayOccurrences);
 
@@ -76,8 +76,7 @@ const ScheduleCard = () => {
           <EventRow key={occurrence.key} occurrence={occurrence} dayRange={dayRange} />
         )}
       />
-      {occurrences.length === 0 && <NoEventsGroup dayRange={dayRange} onImport={startImport} />}
-      {importDialog}
+      {occurrences.length === 0 && <NoEventsGroup dayRange={dayRange} />}
     </Section>
   );
 };

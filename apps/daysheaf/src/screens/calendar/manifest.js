@@ -5,7 +5,6 @@ import { createLazyComponent } from '../../shared/createLazyComponent.js';
 import { useIsFirstSyncRunning } from '../../shared/loadingState.js';
 import DefaultCalendarRow from './DefaultCalendarRow.js';
 import HolidayCountryRow from './HolidayCountryRow.js';
-import ImportSettingsRow from './ImportSettingsRow.js';
 import ScheduleCard from './ScheduleCard.js';
 import { EXTERNAL_EVENTS } from './useOpenEvent.js';
 
@@ -48,6 +47,5 @@ export const calendarManifest = {
   settingsRows: [
     { id: 'defaultCalendar', Row: DefaultCalendarRow },
     { id: 'holidayCountry', Row: HolidayCountryRow },
-    { id: 'importCalendar', Row: ImportSettingsRow },
   ],
 };

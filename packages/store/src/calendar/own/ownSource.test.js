@@ -4,7 +4,6 @@ import {
   createEvent,
   deleteEvent,
   deleteRecords,
-  importCalendarFile,
   selectCalendars,
   selectEventDetailsReader,
   selectOccurrenceReader,
@@ -13,6 +12,7 @@ import {
   updateEvent,
 } from '../../../index.js';
 import { createServer, signInDevice, useFakeTime } from '../../testSupport/testDevices.js';
+import { saveCalendarText } from '../saveCalendarText.js';
 
 const BERLIN = 'Europe/Berlin';
 const WEEKLY = {
@@ -71,12 +71,8 @@ async function importEvents(eventTexts, zoneText = '') {
   const events = eventTexts.map((text) =>
     wrap('VEVENT', `UID:planning\nSUMMARY:Planning\n${text}`),
   );
-  const bytes = new TextEncoder().encode(
-    wrap('VCALENDAR', `VERSION:2.0\n${zoneText}${events.join('')}`),
-  );
-  await calendar.run(
-    importCalendarFile({ name: 'work.ics', byteCount: bytes.length, readBytes: async () => bytes }),
-  );
+  const text = wrap('VCALENDAR', `VERSION:2.0\n${zoneText}${events.join('')}`);
+  await calendar.run(saveCalendarText({ text, calendarName: 'work' }));
   return calendar;
 }
 
