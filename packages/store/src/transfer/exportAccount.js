@@ -2,7 +2,6 @@ import { COLLECTIONS, getLocalDate, isPurgedRecord } from '@daysheaf/core';
 import { selectHasCompletedFirstPull } from '../records/recordSelectors.js';
 import { getReplica } from '../runtime.js';
 import { selectSyncProblems } from '../sync/syncSelectors.js';
-import { createImageReader } from './createImageReader.js';
 import { createPause } from './createPause.js';
 
 const hasContent = (name) => (record) => record && !isPurgedRecord(COLLECTIONS[name], record);
@@ -38,6 +37,7 @@ export function exportAccount({ timeZone, isCancelled, onProgress }) {
       isCancelled: () => runtime.replica !== replica || Boolean(isCancelled?.()),
     });
     const { BACKUP_COLLECTIONS, writeExport } = await import('@daysheaf/formats/files');
+    const { createImageReader } = await import('../notes/images/index.js');
     await replica.loadAll();
     await pause();
 

@@ -1,14 +1,12 @@
 import { ServiceError } from '@daysheaf/core';
-import { storeVariant } from '../notes/images/imageAccess.js';
-import { selectImageUsage } from '../notes/images/imageSelectors.js';
-import { ImageStorage } from '../notes/images/imageStorage.js';
 import {
   selectHasCompletedFirstPull,
   selectRecord,
   selectRecords,
 } from '../records/recordSelectors.js';
 import { getReplica } from '../runtime.js';
-import { createImageReader } from './createImageReader.js';
+
+const loadImages = () => import('../notes/images/index.js');
 
 /**
  * Compares a backup with the account.
@@ -20,6 +18,7 @@ import { createImageReader } from './createImageReader.js';
 export function planBackupRestore(backup, { pause }) {
   return async (dispatch, getState, context) => {
     const { planRestore } = await import('@daysheaf/formats/files');
+    const { createImageReader } = await loadImages();
     await getReplica(context.runtime).loadAll();
     const state = getState();
     if (!selectHasCompletedFirstPull(state)) {
@@ -29,11 +28,12 @@ export function planBackupRestore(backup, { pause }) {
         details: { explanation },
       });
     }
+    const { hasImage, listImageNotes } = createImageReader(dispatch, getState, context);
     return planRestore(backup, {
       getRecord: (collection, id) => selectRecord(state, collection, id),
       listRecords: (collection) => selectRecords(state, collection),
-      listImageNotes: (imageId) => selectImageUsage(state, { imageId }).notes,
-      hasImage: createImageReader(dispatch, getState, context).hasImage,
+      listImageNotes,
+      hasImage,
       pause,
     });
   };
@@ -41,16 +41,9 @@ export function planBackupRestore(backup, { pause }) {
 
 /**
  * Stores an image of a restore's plan and queues its upload. Its note must be written already.
- * @param {{id: string, noteId: string, keyId: string | null, isEncrypted: boolean,
- *   readContent: () => Promise<string>}} image
+ * @param {object} image One of the plan's `images`.
  * @returns {Function} A thunk.
  */
-export function restoreImageVariant({ id: imageId, noteId, keyId, isEncrypted, readContent }) {
-  return async (dispatch, getState, context) => {
-    const storage = new ImageStorage(dispatch, context);
-    const entry = { imageId, keyId, noteIds: [noteId], isUploaded: false };
-    const content = await readContent();
-    if (isEncrypted) await storage.add(entry, content);
-    else await storeVariant({ storage, getState, services: context.services }, entry, content);
-  };
+export function restoreImageVariant(image) {
+  return async (dispatch) => dispatch((await loadImages()).storeBackupImage(image));
 }

@@ -1,6 +1,7 @@
 import { encryptImage, getVariantPath } from '@daysheaf/core/noteImages';
-import { selectKeyRecord } from '../notes/images/imageSelectors.js';
-import { ImageStorage } from '../notes/images/imageStorage.js';
+import { storeVariant } from './imageAccess.js';
+import { selectImageUsage, selectKeyRecord } from './imageSelectors.js';
+import { ImageStorage } from './imageStorage.js';
 
 /**
  * Reads image variants as they are stored, without a key's secret and without filling the cache.
@@ -11,6 +12,7 @@ import { ImageStorage } from '../notes/images/imageStorage.js';
  * @returns {{
  *   readImage: (variant: {imageId: string, keyId: string | null}) => Promise<string | null>,
  *   hasImage: (variant: {imageId: string, keyId: string | null}) => Promise<boolean>,
+ *   listImageNotes: (imageId: string) => object[],
  *   isServerUnreachable: () => boolean,
  * }}
  */
@@ -51,6 +53,23 @@ export function createImageReader(dispatch, getState, context) {
     readImage,
     hasImage: async (variant) =>
       Boolean((await readStored(variant)) ?? (await askServer('hasDocument', variant))),
+    listImageNotes: (imageId) => selectImageUsage(getState(), { imageId }).notes,
     isServerUnreachable: () => isUnreachable,
+  };
+}
+
+/**
+ * Stores an image of a backup and queues its upload. A clear one with a `keyId` is encrypted first.
+ * @param {{id: string, noteId: string, keyId: string | null, isEncrypted: boolean,
+ *   readContent: () => Promise<string>}} image
+ * @returns {Function} A thunk.
+ */
+export function storeBackupImage({ id: imageId, noteId, keyId, isEncrypted, readContent }) {
+  return async (dispatch, getState, context) => {
+    const storage = new ImageStorage(dispatch, context);
+    const entry = { imageId, keyId, noteIds: [noteId], isUploaded: false };
+    const content = await readContent();
+    if (isEncrypted) await storage.add(entry, content);
+    else await storeVariant({ storage, getState, services: context.services }, entry, content);
   };
 }
