@@ -4,7 +4,7 @@ const TRUE_PATTERN =
 const FALSE_PATTERN =
   /^(?:false|f|no|n|off|unchecked|falsch|nein|aus|faux|non|falso|onwaar|nee|\[ ?\]|☐)$/i;
 const BLANK_PATTERN = /^(?:|[-–—]|none|null|nan|nat|#?n\/?a|keine?)$/i;
-const TAG_PATTERN = /\s*"((?:[^"]|"")*)"\s*(?=[,;\n]|$)|[^,;\n]+/g;
+const TAG_PATTERN = / *"((?:[^"]|""){1,200})" *(?=[,;\n]|$)|[^,;\n]+/g;
 
 /**
  * @param {string} text
@@ -13,7 +13,7 @@ const TAG_PATTERN = /\s*"((?:[^"]|"")*)"\s*(?=[,;\n]|$)|[^,;\n]+/g;
 export const getNameKey = (text) =>
   text
     .slice(0, MAX_KEY_LENGTH)
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}%]/gu, '');
 
@@ -21,12 +21,13 @@ export const getNameKey = (text) =>
 export const isBlank = (text) => BLANK_PATTERN.test(text);
 
 /**
- * @param {string} text For example `3`, `3.0` or `3,0`.
+ * @param {string} text For example `3`, `3.0`, `3,0` or `3.0E+00`.
  * @returns {number | null}
  */
 export function parseNumber(text) {
-  const digits = text.replace('−', '-').replace(',', '.');
-  return /^[+-]?\d{1,15}(?:\.\d*)?$/.test(digits) ? Number(digits) : null;
+  if (text === '' || text.length > MAX_KEY_LENGTH) return null;
+  const digits = text.normalize('NFKC').replace('−', '-').replace(',', '.');
+  return /^[+-]?\d{1,15}(?:\.\d*)?(?:e[+-]?0?\d)?$/i.test(digits) ? Number(digits) : null;
 }
 
 /**
@@ -39,8 +40,8 @@ export function parseBoolean(text) {
   return number === 0 || FALSE_PATTERN.test(text) ? false : null;
 }
 
-/** @type {(text: string) => string} An id that is the same for `7` and `7.0`. */
-export const parseKey = (text) => text.replace(/^(\d+)[.,]0+$/, '$1');
+/** @type {(text: string) => string} One spelling for `7` and `7.0`; other text is unchanged. */
+export const parseKey = (text) => String(parseNumber(text) ?? text);
 
 /**
  * @param {string} text Names between commas or semicolons. A name in quotes is taken as it is.

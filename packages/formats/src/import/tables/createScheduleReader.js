@@ -37,6 +37,14 @@ const REWRITES = [
   [/^(\d{4}-\d\d-\d\d) ((?:every|[a-z]+ly\b).*)$/, '$2 starting $1'],
 ];
 
+// Loading the parser and compiling its patterns on first use each take a time slice.
+async function loadParser({ nowMs, timeZone, languageTag, pause }) {
+  const { parseQuickAdd } = await import('@daysheaf/core/quickAdd');
+  await pause();
+  parseQuickAdd('', { nowMs, timeZone, languageTag });
+  return parseQuickAdd;
+}
+
 function formatDayAndMonth(date) {
   return `${Number(date.slice(8))} ${MONTHS[date.slice(5, 7) - 1]}`;
 }
@@ -58,8 +66,10 @@ export function describeDueAt(dueAt, timeZone) {
  * @returns {(text: string, timeZone: string) => Promise<Schedule | null>} Null unless all of
  *   `text` is understood.
  */
-export function createScheduleReader(readDate, { nowMs, languageTag, timeZone: deviceZone }) {
+export function createScheduleReader(readDate, context) {
+  const { nowMs, languageTag, timeZone: deviceZone, pause } = context;
   const schedulesByKey = new Map();
+  let parserPromise;
 
   // Quick add would take the order of day and month from the device instead of the file.
   function spellNumericDate(text) {
@@ -80,7 +90,8 @@ export function createScheduleReader(readDate, { nowMs, languageTag, timeZone: d
 
   async function parsePhrase(text, timeZone) {
     if (text.length > MAX_PHRASE_LENGTH) return null;
-    const { parseQuickAdd } = await import('@daysheaf/core/quickAdd');
+    parserPromise ??= loadParser(context);
+    const parseQuickAdd = await parserPromise;
     const phrase = REWRITES.reduce(
       (result, rewrite) => result.replace(...rewrite),
       text
@@ -90,6 +101,7 @@ export function createScheduleReader(readDate, { nowMs, languageTag, timeZone: d
     );
     // Only after "due" does quick add accept a past date or a bare "15th".
     for (const candidate of [phrase, `due ${phrase}`]) {
+      await pause();
       const result = parseQuickAdd(candidate, { nowMs, timeZone, languageTag });
       const isSchedule = result.parts.every(({ type }) => type === 'due' || type === 'repeat');
       if (result.dueAt && result.title === '' && isSchedule) return result;

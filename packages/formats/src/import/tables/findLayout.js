@@ -5,7 +5,7 @@ import { previewRows } from './parseRows.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const NOTE_EXTENSIONS = ['md', 'markdown', 'html', 'htm'];
 const MARKUP_PATTERN = /^\s*(?:<[!?a-z]|\{|\[\s*[{"]|BEGIN:V)/i;
-const SEPARATOR_LINE_PATTERN = /^"?sep=([^\r\n"])"?[,;\t|]*(?:[\r\n]|$)/i;
+const SEPARATOR_LINE_PATTERN = /^"?sep=([,;\t|:~])"?[,;\t|]*(?:[\r\n]|$)/i;
 const MAX_TITLE_ROW_COUNT = 3;
 
 /**
@@ -13,6 +13,7 @@ const MAX_TITLE_ROW_COUNT = 3;
  * @property {string} delimiter
  * @property {boolean} isPadded
  * @property {boolean} [isRegular] Whether most of the first rows are as wide as the header.
+ * @property {boolean} [hasTitleRows] Whether there is text above the header.
  * @property {number} headerIndex The index of the header among all rows; -1 without one.
  * @property {string[]} names The header's cells, without empty ones at the end.
  * @property {Record<string, number>} columnIndexes By field.
@@ -24,7 +25,7 @@ const hasMajority = (rows, isMatch) => rows.filter(isMatch).length * 2 > rows.le
 function listRows(head, delimiter) {
   return previewRows(head, { delimiter, isPadded: true })
     .map((cells, index) => ({ cells, index, valueCount: countValues(cells) }))
-    .filter(({ cells, valueCount }) => valueCount > 0 && !/^sep=/i.test(cells[0]));
+    .filter(({ cells, valueCount }) => valueCount > 0 && !/^(?:sep=|```)/i.test(cells[0]));
 }
 
 function createPreviews({ head, extension }) {
@@ -117,6 +118,7 @@ export function findLayout(source, { findColumns, isHeader }) {
     isRegular:
       !(delimiter === '|' && cells[0] === '') &&
       hasMajority(rows.slice(position + 1), (row) => row.cells.length === cells.length),
+    hasTitleRows: position > 0,
     headerIndex: index,
     names: names.slice(0, names.findLastIndex(Boolean) + 1),
     columnIndexes,

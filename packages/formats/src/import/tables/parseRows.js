@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { createFileError } from '../../importErrors.js';
 
 const SLICE_LENGTH = 32_000;
-const MAX_ROW_LENGTH = 2_000_000;
+const MAX_ROW_LENGTH = 1_000_000;
 const PREVIEW_LENGTH = 16_000;
 const PREVIEW_ROW_COUNT = 40;
 const REMEDY = 'Export or save it again.';

@@ -1,5 +1,6 @@
 import { createFileError } from '../../importErrors.js';
 import { assertImportCount } from '../../importLimits.js';
+import { decodeTextSlices } from '../reading/decodeText.js';
 import { getNameKey } from './cellValues.js';
 import { parseRows } from './parseRows.js';
 
@@ -9,6 +10,9 @@ import { parseRows } from './parseRows.js';
  * @property {Record<string, string>} values The trimmed cell of each field; empty if it has none.
  * @property {{name: string, text: string}[]} extras The other cells that are not empty.
  */
+
+// Around a table that was copied from a chat or a Markdown page.
+const CODE_FENCE_PATTERN = /^```\w*$/;
 
 const continuesSentence = (cell, previousCell) => /^ \S/.test(cell) && /\S$/.test(previousCell);
 
@@ -32,6 +36,15 @@ function joinSplitCells(cells, { names, isPadded }) {
   return joinedCells;
 }
 
+async function readText({ bytes }, pause) {
+  let text = '';
+  for (const slice of decodeTextSlices(bytes)) {
+    text += slice;
+    await pause();
+  }
+  return text;
+}
+
 /**
  * Reads the rows below the header, without empty rows and repetitions of the header.
  * @param {import('../importTypes.js').ImportSource} source
@@ -43,7 +56,7 @@ function joinSplitCells(cells, { names, isPadded }) {
  *   last row without a line break is cut off.
  * @param {(text: string) => string} [options.decodeCell]
  * @returns {Promise<TableRow[]>}
- * @throws {import('@daysheaf/core').ServiceError} `invalidFile` if the file is cut off or too long.
+ * @throws {import('@daysheaf/core').ServiceError} `invalidFile` if it is empty, cut off or too long.
  */
 export async function readTable(source, layout, options) {
   const { fields, pause, minFullRowCount = 1, decodeCell = (text) => text } = options;
@@ -59,11 +72,11 @@ export async function readTable(source, layout, options) {
   let shortRowCount = 0;
   let endsInShortRow = false;
 
-  await parseRows(source.text, layout, pause, (cells, number) => {
+  await parseRows(await readText(source, pause), layout, pause, (cells, number) => {
     endsInShortRow = false;
     if (number <= headerIndex + 1) return;
     const texts = joinSplitCells(cells, layout).map(cleanCell);
-    if (!texts.some(Boolean) || isHeader(texts)) return;
+    if (!texts.some(Boolean) || isHeader(texts) || CODE_FENCE_PATTERN.test(texts[0])) return;
     const row = { number, values: { ...emptyValues }, extras: [] };
     texts.forEach((text, index) => {
       if (fieldsByIndex.has(index)) row.values[fieldsByIndex.get(index)] = text;
@@ -74,6 +87,9 @@ export async function readTable(source, layout, options) {
     if (endsInShortRow) shortRowCount += 1;
   });
 
+  if (rows.length === 0) {
+    throw createFileError('The header is the last row', 'This table has no rows below its header.');
+  }
   if (endsInShortRow && shortRowCount === 1 && rows.length > minFullRowCount) {
     const { number } = rows.at(-1);
     throw createFileError(

@@ -73,6 +73,12 @@ function setDuration(draft, text) {
   else if (minutes > 0) draft.task.durationMinutes = minutes;
 }
 
+function isTotalsRow({ values: { title, ...otherValues }, extras }) {
+  if (!/^(?:(?:grand)?totals?|sum|summe)$/.test(getNameKey(title))) return false;
+  const texts = [...Object.values(otherValues), ...extras.map(({ text }) => text)].filter(Boolean);
+  return texts.length > 0 && texts.every((text) => parseNumber(text) !== null);
+}
+
 async function surveyRows(rows, { nowMs, pause }) {
   const keysByName = new Map();
   let hasOnlyMidnights = true;
@@ -150,6 +156,10 @@ export async function readTaskTable(source, layout, context, options) {
   for (const row of rows) {
     await pause();
     const { title, notes, ...otherValues } = row.values;
+    if (row === rows.at(-1) && isTotalsRow(row)) {
+      context.skip(title, `Row ${row.number} holds totals, not a task.`);
+      continue;
+    }
     if (title || notes) {
       await addTask(row, table, context);
       continue;

@@ -36,6 +36,10 @@ async function readSpreadsheet(source, context) {
   if (!layout.names.some(Boolean)) {
     context.infer(source.fileName, 'It has no header, so each row is read as the title of a task.');
   }
+  if (layout.hasTitleRows) {
+    const explanation = `Row ${layout.headerIndex + 1} is read as the header, and the text above it is left out.`;
+    context.infer(source.fileName, explanation);
+  }
   const isOwnExport = ['rule', 'repeatStart'].every((field) => field in layout.columnIndexes);
   await readTaskTable(source, layout, context, {
     minFullRowCount: MIN_FULL_ROW_COUNT,

@@ -90,6 +90,18 @@ test('names a row without a title, but not one of empty checkboxes', async () =>
   expect(skipped).toEqual([{ title: '2027-04-02', explanation: 'Row 4 has no title.' }]);
 });
 
+test('names a title above the header and a row of totals', async () => {
+  const { tasks, inferences, skipped } = await importLines([
+    'Spring',
+    'Task,Minutes',
+    'A,5',
+    'Total,5',
+  ]);
+  expect(tasks).toMatchObject([{ title: 'A', durationMinutes: 5 }]);
+  expect(inferences[0].explanation).toMatch(/^Row 2 is read as the header/);
+  expect(skipped).toEqual([{ title: 'Total', explanation: 'Row 4 holds totals, not a task.' }]);
+});
+
 test.each([[[]], [['Task']], [['My jobs', '', 'To do']], [['Tasks', 'Title']], [['sep=,']]])(
   'reads a single column below %j',
   async (topLines) => {

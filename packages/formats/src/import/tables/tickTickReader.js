@@ -12,7 +12,7 @@ import { createFileError, ItemError } from '../../importErrors.js';
 import { findIanaZone } from '../../zoneNames.js';
 import { createNoteDraft } from '../notes/createNoteDraft.js';
 import { renderMarkdown } from '../notes/markdown/renderMarkdown.js';
-import { parseBoolean, parseKey, parseNumber, splitTags } from './cellValues.js';
+import { getNameKey, parseBoolean, parseKey, parseNumber, splitTags } from './cellValues.js';
 import { convertTickTickRule } from './convertTickTickRule.js';
 import { createDateReader, getValueInstantMs } from './createDateReader.js';
 import { describeDueAt } from './createScheduleReader.js';
@@ -226,7 +226,7 @@ async function readBackup(source, context) {
   const readDate = await createDateReader(rows, DATE_FIELDS, source, context);
   for (const row of rows) {
     await context.pause();
-    if (row.values.kind.toUpperCase() === 'NOTE') await addNote(row, readDate, context);
+    if (getNameKey(row.values.kind) === 'note') await addNote(row, readDate, context);
     else addTask(row, readDate, context);
   }
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@daysheaf/config';
 import { quoteText } from '../../importErrors.js';
 import { findIanaZone } from '../../zoneNames.js';
-import { parseNumber } from './cellValues.js';
+import { getNameKey, parseNumber } from './cellValues.js';
 import { createDateReader, formatDueAt } from './createDateReader.js';
 import { createScheduleReader, describeDueAt } from './createScheduleReader.js';
 import { createTaskDraft } from './createTaskDraft.js';
@@ -125,7 +125,7 @@ async function readProject(source, context) {
   for (const row of rows) {
     await pause();
     const { type, content, description, indent } = row.values;
-    const kind = type.toLowerCase() || 'task';
+    const kind = getNameKey(type) || 'task';
     if (kind === 'note') {
       addComment(draft, row.values, readers);
     } else if (kind === 'section') {
