@@ -126,7 +126,7 @@ export async function inspectImport(args) {
   for (const { title, explanation } of plan.omissions)
     console.error(`Changed '${title}': ${explanation}`);
   return {
-    format: [...new Set(content.files.map(({ readerId }) => readerId))].join(','),
+    format: [...new Set(content.files.map(({ formatId }) => formatId))].join(','),
     ...formatRecords(plan.records),
     skippedRecords: plan.skipped,
   };

@@ -64,6 +64,7 @@
  * @property {string} [key] The source app's id, never a path: it must survive a renaming.
  * @property {string[]} folderPath
  * @property {string} title
+ * @property {boolean} [isNamedByFile] Whether `title` is only the file's name.
  * @property {object} document Tiptap JSON. The `src` of an image node is a key of `images`.
  * @property {Map<string, {name: string, contentType: string, readBytes: Function}>} [images]
  * @property {boolean} [pinned]

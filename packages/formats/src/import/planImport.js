@@ -19,7 +19,7 @@ import { planTasks } from './planning/planTasks.js';
 export async function planImport(content, { getRecord, listRecords, pause = () => {} }) {
   const planner = createPlanner(content, { getRecord, listRecords, pause });
   const overflowNotes = await planTasks(content.files, planner);
-  await planNotes([...content.files, { name: '', notes: overflowNotes }], planner);
+  await planNotes([...content.files, { notes: overflowNotes }], planner);
   await planEvents(content.files, planner);
   const { tasks, notes, events } = planner.plan.counts;
   assertImportCount(tasks + notes + events, 'items');

@@ -1,4 +1,4 @@
-import { formatEventTime, getOrCompute } from '@daysheaf/core';
+import { getOrCompute } from '@daysheaf/core';
 import { createFileError, quoteText } from '../../importErrors.js';
 import { findIanaZone } from '../../zoneNames.js';
 import { continueSeries } from './continueSeries.js';
@@ -29,9 +29,10 @@ function parseLists(text, fileName) {
 function readDueDay(due, title, context) {
   const timeMs = parseTimestamp(due);
   if (timeMs === undefined) return null;
+  const writtenDay = due.slice(0, 10);
+  if (due.startsWith('00:00', 11)) return writtenDay;
   const day = findStartedDay(timeMs, context.timeZone);
   if (day) return day;
-  const writtenDay = /Z$/.test(due) ? formatEventTime(timeMs, true) : due.slice(0, 10);
   context.infer(
     title,
     `Google Tasks’ due dates have no time, so ${quoteText(due)} is read as ${writtenDay}.`,
@@ -42,7 +43,7 @@ function readDueDay(due, title, context) {
 function readTask(item, { listName, timeZone }, context) {
   const title = readText(item.title);
   const scheduledAt = readScheduledTime(item, timeZone);
-  const dueDay = readDueDay(item.due, title, context);
+  const dueDay = readDueDay(readText(item.due), title, context);
   const lines = listObjects(item.links).map(({ description, desc, link }) =>
     [description ?? desc, link].map(readText).filter(Boolean).join(': '),
   );
@@ -108,10 +109,12 @@ async function readList(list, context) {
   }
 }
 
+/** Adds the tasks of every list in `source`. */
 async function readLists(source, context) {
   for (const list of parseLists(source.text, source.name)) await readList(list, context);
 }
 
+/** Tests the `kind` field, which Google writes first. */
 const isGoogleTasksFile = ({ head }) =>
   /^\s*\{/.test(head) && /"kind"\s*:\s*"tasks#task/.test(head);
 

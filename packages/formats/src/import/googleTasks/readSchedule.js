@@ -2,12 +2,18 @@ import { DAY_MS } from '@daysheaf/config';
 import { formatEventTime, getLocalDate, getLocalTime, joinRule } from '@daysheaf/core';
 
 const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
+const TIMESTAMP_PATTERN =
+  /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d{3})?)?)[.\d]*(?:Z|([+-]\d\d):?(\d\d)?)?)?$/;
 const WEEKDAY_PATTERN = /(MON|TUES|WEDNES|THURS|FRI|SATUR|SUN)DAY/g;
 
 /** @type {(text: unknown) => number | undefined} Epoch milliseconds of an RFC 3339 timestamp. */
 export function parseTimestamp(text) {
-  if (!/^\d{4}-\d\d-\d\d(T.+(Z|[+-]\d\d:\d\d))?$/.test(text)) return undefined;
-  const timeMs = Date.parse(text.replace(/(\.\d{3})\d+/, '$1'));
+  const match = TIMESTAMP_PATTERN.exec(text);
+  if (!match) return undefined;
+  const [, date, time = '00:00', offsetHours, offsetMinutes = '00'] = match;
+  const timeMs = Date.parse(
+    `${date}T${time}${offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z'}`,
+  );
   return Number.isNaN(timeMs) ? undefined : timeMs;
 }
 

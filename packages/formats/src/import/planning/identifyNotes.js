@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { deriveId } from '../../deriveId.js';
+import { quoteText } from '../../importErrors.js';
 import { createOccurrenceCounter, deriveScope, indexImportedIds, joinId } from './itemIds.js';
 import { getNameKey } from './texts.js';
 
@@ -37,7 +38,7 @@ async function listItems(files, pause) {
       await pause();
       const contentHash = await hashContent(note, pause);
       const titleKey = getNameKey(note.title);
-      const isNamedByFile = contentHash !== '' && titleKey === getNameKey(file.name);
+      const isNamedByFile = contentHash !== '' && note.isNamedByFile;
       const identity = JSON.stringify([note.key, isNamedByFile ? '' : titleKey, contentHash]);
       const scope = deriveScope(getNameKey(note.folderPath.join('/')), titleKey);
       items.push({
@@ -53,11 +54,11 @@ async function listItems(files, pause) {
 /**
  * Derives the ids of the notes of all files. A note that an earlier import stored from another
  * directory or file name gets the id that it has.
- * @param {{name: string, notes: object[]}[]} files
+ * @param {{notes: object[]}[]} files
  * @param {import('./createPlanner.js').Planner} planner
  * @returns {Promise<{id: string, note: import('../importTypes.js').ImportedNote}[]>}
  */
-export async function identifyNotes(files, { listRecords, getLiveRecord, pause }) {
+export async function identifyNotes(files, { listRecords, getLiveRecord, infer, pause }) {
   const items = await listItems(files, pause);
   if (items.length === 0) return items;
   const { scopesByFingerprint } = await indexImportedIds(listRecords('notes'), pause);
@@ -76,7 +77,15 @@ export async function identifyNotes(files, { listRecords, getLiveRecord, pause }
       const storedId = joinId(scopes.pop(), item.fingerprint);
       if (!claimedIds.has(storedId)) adoptedIds.set(item.id, storedId);
     }
-    item.id = adoptedIds.get(item.id) ?? item.id;
+    if (!adoptedIds.has(item.id)) continue;
+    item.id = adoptedIds.get(item.id);
+    const { title } = getLiveRecord('notes', item.id);
+    if (item.note.isNamedByFile && getNameKey(title) !== getNameKey(item.note.title)) {
+      infer(
+        item.note.title,
+        `It has the same text as the imported note ${quoteText(title)}, so it counts as a copy of that.`,
+      );
+    }
   }
   return items;
 }

@@ -84,7 +84,7 @@ async function planNote({ id: firstId, note }, planner, findFolderId) {
 
 /**
  * Plans the notes of all files, with their folders and images.
- * @param {{name: string, notes: import('../importTypes.js').ImportedNote[]}[]} files
+ * @param {{notes: import('../importTypes.js').ImportedNote[]}[]} files
  * @param {import('./createPlanner.js').Planner} planner
  */
 export async function planNotes(files, planner) {
