@@ -56,6 +56,7 @@ function omitSettings(draft, { color, sharees, tasks }) {
   }
 }
 
+/** @type {(source: {head: string}) => boolean} */
 const detectKeep = ({ head }) => /^\s*\{/.test(head) && KEEP_PROPERTY.test(head);
 
 /** @type {import('../importTypes.js').ImportReader} */

@@ -87,8 +87,10 @@ async function readNote(element, source, context) {
   });
 }
 
+/** @type {(source: {head: string}) => boolean} */
 const detectEnex = ({ head }) => ENEX_START.test(head);
 
+/** Adds the notes and tasks of one notebook. */
 function readEnex(source, context) {
   const slices = decodeTextSlices(source.bytes);
   return readNoteElements(slices, (note) => readNote(note, source, context), context.pause);
