@@ -15,3 +15,14 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
+
+// Hermes has no Buffer. With Node's, this library takes Expo's UTF-8-only TextDecoder for a full one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    globalThis.Buffer = nodeBuffer;
+  }
+});
