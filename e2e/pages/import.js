@@ -1,11 +1,5 @@
-import {
-  test as appTest,
-  chooseMenuItem,
-  expect,
-  expectScreen,
-  getButton,
-  getHeading,
-} from './app.js';
+import { test as appTest, expect, getButton, getHeading } from './app.js';
+import { openSettings, openSettingsPage } from './settings.js';
 
 /** Returns a file for `chooseImportFiles` from a text or bytes. */
 export const createFile = (name, content) => ({
@@ -16,11 +10,8 @@ export const createFile = (name, content) => ({
 
 /** Opens Import through Settings. */
 export async function openImport(page) {
-  const tab = page.getByRole('navigation').getByRole('tab', { name: 'Settings' });
-  if (await tab.isVisible()) await tab.click();
-  else await chooseMenuItem(page, 'Settings');
-  await page.getByRole('button', { name: /^Import From/ }).click();
-  await expectScreen(page, 'Import');
+  await openSettings(page);
+  await openSettingsPage(page, 'Import');
 }
 
 /** Presses `button` and picks `files`: paths, or results of `createFile`. */
