@@ -1,9 +1,9 @@
-import { chooseMenuItem, expect, expectScreen, getButton } from './app.js';
+import { expect, getButton } from './app.js';
+import { openSettings, openSettingsPage } from './settings.js';
 
 export async function openExport(page) {
-  await chooseMenuItem(page, 'Settings');
-  await page.getByRole('button', { name: /^Export Save a backup/ }).click();
-  await expectScreen(page, 'Export');
+  await openSettings(page);
+  await openSettingsPage(page, 'Export');
 }
 
 /** Runs the export from the open screen, and resolves to `{name, mimeType, buffer}` of its zip. */

@@ -22,6 +22,7 @@ async function exportRecords(records) {
     readWholeRecords: async (collection, references) => references,
     isServerUnreachable: () => false,
     isPartial: false,
+    unreadableIds: [],
   };
   await writeExport(source, { ...OPTIONS, write: (chunk) => chunks.push(chunk) });
   return { name: 'export.zip', ...createMemoryFile(new Uint8Array(Buffer.concat(chunks))) };

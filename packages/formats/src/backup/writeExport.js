@@ -15,7 +15,8 @@ import { ZipWriter } from './ZipWriter.js';
  * @property {Record<string, object[]>} records For each of `BACKUP_COLLECTIONS`, its records with
  *   those in Trash, without purged ones and without a `detachedField`.
  * @property {(collection: string, records: object[]) => Promise<object[]>} readWholeRecords Their
- *   current versions with that field, unless they are purged by now.
+ *   current versions with that field, unless they are purged by now or damaged.
+ * @property {string[]} unreadableIds Those that `readWholeRecords` has found damaged.
  * @property {(variant: {imageId: string, keyId: string | null}) => Promise<string | null>} readImage
  *   The variant's content, or null if it cannot be read.
  * @property {() => boolean} isServerUnreachable Whether that is why `readImage` gave null.
@@ -77,18 +78,21 @@ async function writeTasks({ source: { records }, addCopy, pause, advance, timeZo
   advance(tasks.length);
 }
 
-function listWarnings({ isPartial, isServerUnreachable, syncProblemCount }, omissions) {
+function listWarnings(source, omissions) {
+  const { isPartial, isServerUnreachable, syncProblemCount, unreadableIds } = source;
   const { missingImageCount, failedPaths } = omissions;
   const imageCause = isServerUnreachable()
-    ? 'they aren’t on this device, and Daysheaf couldn’t be reached. Export again when you’re online'
-    : 'they aren’t on this device or in your account. Another device may not have uploaded them yet';
+    ? 'this device doesn’t have, as Daysheaf couldn’t be reached. Export again when you’re online'
+    : 'couldn’t be found. Another of your devices may still need to sync';
   return [
     isPartial &&
       'This device hasn’t finished its first sync, so the export has only what has arrived so far. Export again once Daysheaf has synced.',
     missingImageCount > 0 &&
-      `The export lacks ${formatCount(missingImageCount, 'note image')}. Images are left out when ${imageCause}.`,
+      `The export lacks ${formatCount(missingImageCount, 'note image')} that ${imageCause}.`,
     syncProblemCount > 0 &&
       `The export lacks ${formatCount(syncProblemCount, 'change')} that couldn’t be synced. The sync status lists what is affected.`,
+    unreadableIds.length > 0 &&
+      `The export lacks ${formatCount(unreadableIds.length, 'note')} that this device couldn’t read. Export again once Daysheaf has synced.`,
     failedPaths.length > 0 &&
       `${formatCount(failedPaths.length, 'file')} for other apps couldn’t be written, starting with ${quoteText(failedPaths[0])}. The backup has that content.`,
   ].filter(Boolean);

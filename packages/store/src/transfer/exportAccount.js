@@ -19,6 +19,26 @@ async function listStoredRecords(state, collections, pause) {
   return records;
 }
 
+// One damaged value must not prevent the export of everything else.
+function createWholeRecordReader(replica) {
+  const unreadableIds = [];
+  async function readWholeRecords(collection, records) {
+    try {
+      const references = records.map(({ id }) => ({ collection, id }));
+      return (await replica.readWholeRecords(references)).filter(hasContent(collection));
+    } catch (error) {
+      if (error.reason !== 'storageFailed') throw error;
+      if (records.length === 1) {
+        unreadableIds.push(records[0].id);
+        return [];
+      }
+      const results = records.map((record) => readWholeRecords(collection, [record]));
+      return (await Promise.all(results)).flat();
+    }
+  }
+  return { readWholeRecords, unreadableIds };
+}
+
 /**
  * Writes the account as it is on the device to a zip, and hands that to the browser's downloads or
  * the share sheet. It needs neither a connection nor a plan.
@@ -45,10 +65,7 @@ export function exportAccount({ timeZone, isCancelled, onProgress }) {
     const source = {
       ...createImageReader(dispatch, getState, context),
       records: await listStoredRecords(state, BACKUP_COLLECTIONS, pause),
-      async readWholeRecords(collection, records) {
-        const references = records.map(({ id }) => ({ collection, id }));
-        return (await replica.readWholeRecords(references)).filter(hasContent(collection));
-      },
+      ...createWholeRecordReader(replica),
       isPartial: !selectHasCompletedFirstPull(state),
       syncProblemCount: selectSyncProblems(state).length,
     };

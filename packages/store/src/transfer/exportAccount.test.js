@@ -128,7 +128,7 @@ test('offline, the result and the README name the images that the device lacks',
 
   const result = await exportDevice(laptop);
 
-  expect(result.warnings).toEqual([expect.stringMatching(/lacks 1 note image\..*you’re online/)]);
+  expect(result.warnings).toEqual([expect.stringMatching(/lacks 1 note image .*you’re online/)]);
   expect(result.readText('README.txt')).toContain(result.warnings[0]);
   const { device } = await signInOtherUser(backend);
   const { omissions } = await restoreDevice(device, result.bytes);
@@ -156,6 +156,20 @@ test('a note that cannot be written as Markdown is named, and stays in the backu
   const result = await exportEntries([buildNote('odd', { title: 'Odd', document, editedAt: 0 })]);
   expect(result.warnings).toEqual([expect.stringContaining('“Notes/Odd.md”')]);
   expect(result.readText('daysheaf-backup/notes-1.json')).toContain('"odd"');
+});
+
+test('a note whose stored text is damaged is left out and counted', async () => {
+  const { account, phone } = await signInNoteDevices();
+  account.writeRecords(createNoteEntries(2));
+  await phone.setOnline(true);
+  await phone.setOnline(false);
+  const scope = phone.services.storage.openScope(`user-${account.user.uid}`);
+  await scope.update([], () => ({ 'wholeRecords/notes/note-0': '{' }));
+
+  const result = await exportDevice(phone);
+
+  expect(listPaths(result, 'Notes')).toEqual(['Notes/Note 1.md']);
+  expect(result.warnings).toEqual([expect.stringContaining('1 note that this device couldn’t')]);
 });
 
 describe('a locked note and its image occur nowhere in the clear', () => {

@@ -247,11 +247,9 @@ describe('locked notes and the app lock', () => {
     expect(activeKeys.map(({ id }) => id)).toEqual(expectedKeyIds);
     expect(device.select(selectProfile)).toMatchObject({ lockEnabled, wakeTime: '05:30' });
     const keyIds = [KEY.id];
-    jest.useRealTimers();
     const [key] = await device.dispatch(
       openKeysWithPasscode({ passcode: SAMPLE_PASSCODE, keyIds }),
     );
-    jest.useFakeTimers();
     const recoveryRequest = { recoveryCode: SAMPLE_RECOVERY_CODE, keyIds };
     expect((await device.dispatch(openKeysWithRecoveryCode(recoveryRequest)))[0]).toEqual(key);
     expect((await device.dispatch(readNote('note', key))).document.content).toHaveLength(1);

@@ -40,11 +40,17 @@ export function useExport() {
       let lastPercent = 0;
       function onProgress(fraction) {
         const percent = Math.floor(100 * fraction);
-        if (percent !== lastPercent) setProgress(percent / 100);
+        if (percent !== lastPercent && !controller.signal.aborted) setProgress(percent / 100);
         lastPercent = percent;
       }
-      const isCancelled = () => controller.signal.aborted;
-      setResult(await dispatch(exportAccount({ timeZone, isCancelled, onProgress })));
+      const { signal } = controller;
+      const isCancelled = () => signal.aborted;
+      // The export itself stops only once a pending request for an image has ended.
+      const cancellation = new Promise((resolve) =>
+        signal.addEventListener('abort', () => resolve(null)),
+      );
+      const summary = dispatch(exportAccount({ timeZone, isCancelled, onProgress }));
+      setResult(await Promise.race([summary, cancellation]));
     });
 
   return {
