@@ -280,5 +280,5 @@ test('exportNote saves the text even if an image cannot be loaded', async () => 
 
   const [[{ name, content }]] = saveFile.mock.calls;
   expect([result, name]).toEqual([{ missingImageCount: 1 }, 'First.md']);
-  expect(atob(content)).toBe('First\n\n![](data:,x)\n\n\\[Image not available]\n');
+  expect(atob(content)).toBe('First\n\n![](data:,x)\n\n\\[Image not available\\]\n');
 });
