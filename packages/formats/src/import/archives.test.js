@@ -136,6 +136,7 @@ test.each([
     (zip) => changeHeaders(zip, (header) => header.setUint32(42, 1e9, true)),
     /damaged/,
   ],
+  ['sizes that are too small', (zip) => setStatedSize(zip, 2), /damaged/],
   ['no files', () => createZip({}), /is empty/],
 ])('refuses an archive with %s', async (_, change, expectedExplanation) => {
   const zip = change(createZip({ 'a.md': 'First', 'b.md': 'Second' }));

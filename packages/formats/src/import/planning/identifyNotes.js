@@ -20,12 +20,13 @@ async function hashContent({ document, images }, pause) {
       pendingNodes.push(node.content[index]);
     }
     text += node.text ?? images?.get(node.attrs?.src)?.name ?? '';
-    while (text.length >= (pendingNodes.length > 0 ? HASH_SLICE_LENGTH : 1)) {
-      hash.update(encoder.encode(text.slice(0, HASH_SLICE_LENGTH)));
-      text = text.slice(HASH_SLICE_LENGTH);
+    if (text.length < HASH_SLICE_LENGTH && pendingNodes.length > 0) continue;
+    for (let start = 0; start < text.length; start += HASH_SLICE_LENGTH) {
+      hash.update(encoder.encode(text.slice(start, start + HASH_SLICE_LENGTH)));
       isEmpty = false;
       await pause();
     }
+    text = '';
   }
   return isEmpty ? '' : bytesToHex(hash.digest());
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@daysheaf/config';
 import CRC32 from 'crc-32';
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 import { createFileError } from '../../importErrors.js';
 import { assertImportSize } from '../../importLimits.js';
 import { createDamageError, listZipEntries } from './zipDirectory.js';
@@ -15,6 +15,13 @@ const REMEDY = 'Export less at a time, or unpack it and choose only the files th
 /** @type {(bytes: Uint8Array) => boolean} Whether `bytes` starts as a zip archive does. */
 export const isArchive = ([first, second, third, fourth]) =>
   first === 0x50 && second === 0x4b && [3, 5, 7].includes(third) && fourth === third + 1;
+
+function createStream(method, packedByteCount, byteCount, append) {
+  if (method === METHODS.stored) return { push: append };
+  if (packedByteCount > SLICE_BYTES[method]) return new Inflate(append);
+  // `Inflate` allocates 160 kB for each entry. The extra byte shows that a stated size is false.
+  return { push: (bytes) => append(inflateSync(bytes, { out: new Uint8Array(byteCount + 1) })) };
+}
 
 async function unpackEntry({ method, readPackedBytes, byteCount, checksum }, archive, pause) {
   if (archive.error) throw archive.error;
@@ -36,7 +43,7 @@ async function unpackEntry({ method, readPackedBytes, byteCount, checksum }, arc
     length += chunk.length;
     actualChecksum = CRC32.buf(chunk, actualChecksum);
   }
-  const stream = method === METHODS.deflated ? new Inflate(append) : { push: append };
+  const stream = createStream(method, packedBytes.length, byteCount, append);
   for (let start = 0; start < packedBytes.length; start += SLICE_BYTES[method]) {
     const end = start + SLICE_BYTES[method];
     try {
