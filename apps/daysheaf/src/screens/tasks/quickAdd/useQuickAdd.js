@@ -7,7 +7,14 @@ import { createLazyModule } from '../../../shared/lazyModules.js';
 import { useDraft } from '../../../shared/useDraft.js';
 import { useReportingDispatch } from '../../../shared/useReportingDispatch.js';
 
-const { getModule, loadModule } = createLazyModule(() => import('./readQuickAdd.js'));
+// The importers use the parser too. Imported statically, it would be shared and load at start-up.
+const { getModule, loadModule } = createLazyModule(async () => {
+  const [parser, { readQuickAdd }] = await Promise.all([
+    import('@daysheaf/core/quickAdd'),
+    import('./readQuickAdd.js'),
+  ]);
+  return { readQuickAdd: (text, options) => readQuickAdd(text, options, parser) };
+});
 
 /**
  * The state of a quick-add field.
