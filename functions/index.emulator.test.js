@@ -19,7 +19,7 @@ test('the production entry exports every function', () => {
 
 test('the production entry refuses purchases', async () => {
   const call = productionFunctions.verifyPurchase.run({
-    auth: { uid: 'buyer' },
+    auth: { uid: 'buyer', token: {} },
     data: { purchaseToken: 'token' },
     rawRequest: { headers: {} },
   });

@@ -77,7 +77,7 @@ export function createMemoryClients(
       getCurrentUser: async () => credentials.session?.account.user ?? null,
       signInWithCustomToken: signIn,
       signInWithProvider: () => signIn(identityEmail),
-      requestAppleGrant: async () => null,
+      requestAppleGrant: async () => ({ type: 'appCode', value: identityEmail }),
       async linkProvider(provider) {
         assertOnline();
         getIdentities(getCaller()).set(provider, identityEmail);

@@ -30,7 +30,11 @@ export * from './src/records/recordThunks.js';
 export { restoreSession } from './src/session/restoreSession.js';
 export { selectSession } from './src/session/sessionSlice.js';
 export * from './src/session/signIn.js';
-export { deleteAccount, selectWasAccountDeleted } from './src/session/deleteAccount.js';
+export {
+  checkAppleSignIn,
+  deleteAccount,
+  selectWasAccountDeleted,
+} from './src/session/deleteAccount.js';
 export { signOut } from './src/session/signOut.js';
 export { selectSyncProblems, selectSyncStatus } from './src/sync/syncSelectors.js';
 export { dismissSyncProblem, saveRejectedEditAsRecord, syncNow } from './src/sync/syncThunks.js';

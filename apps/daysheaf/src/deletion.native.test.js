@@ -1,5 +1,6 @@
 import { ServiceError } from '@daysheaf/core';
 import { screen } from '@testing-library/react-native';
+import { getIdentities } from '../../../dev/fakes/memorySignInMethods.js';
 import {
   advanceTime,
   EMAIL,
@@ -37,6 +38,7 @@ test('the account is deleted only after the word is typed', async () => {
 
 test("closing Apple's sheet deletes nothing, and offers to go on without Apple", async () => {
   const { account, auth } = await openDeletionPage();
+  getIdentities(account).set('apple', EMAIL);
   const details = { problem: 'cancelled' };
   auth.requestAppleGrant = () =>
     Promise.reject(new ServiceError('appleNotConfirmed', 'The sheet was closed.', { details }));

@@ -13,8 +13,8 @@ const ADDRESS_CHANGE_MESSAGE = {
   ].join('\n\n'),
 };
 
-// A change returns a new session, which the ID token of a revoked session must not obtain.
-async function getCurrentUser(auth, { uid, authTimeMs }) {
+/** Resolves to the caller's Auth user. It refuses the unexpired ID token of a revoked session. */
+export async function getCurrentUser(auth, { uid, authTimeMs }) {
   const user = await auth.getUser(uid);
   if (authTimeMs < Date.parse(user.tokensValidAfterTime)) {
     throw new ServiceError('unauthenticated', "The caller's session was revoked.");

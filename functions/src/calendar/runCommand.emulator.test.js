@@ -1,6 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
 import { getOwnResponse } from '@daysheaf/core';
-import { DocumentReference } from 'firebase-admin/firestore';
 import {
   buildCreateCommand,
   buildDeleteCommand,
@@ -92,11 +91,15 @@ test('a repeated command returns its stored result, which holds no content', asy
 test('a command whose sync fails is transient, and its retry only syncs', async () => {
   const { key, ids, events, callDriver, sendCommand, readEvents } = await openCalendar('google');
   const command = buildUpdateCommand(events[0], { title: 'Audit' });
-  const { set } = DocumentReference.prototype;
-  jest.spyOn(DocumentReference.prototype, 'set').mockImplementationOnce(async function (progress) {
-    await callDriver('setFault', { fault: 'serverError' });
-    return set.call(this, progress);
-  });
+  // The first transaction acquires the lease, and the second stores the command's result.
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  jest
+    .spyOn(firestore, 'runTransaction')
+    .mockImplementationOnce(runTransaction)
+    .mockImplementationOnce(async (update) => {
+      await callDriver('setFault', { fault: 'serverError' });
+      return runTransaction(update);
+    });
   const call = runCalendarCommand.handle(dependencies, {
     uid: key.uid,
     data: { ...ids, ...command },

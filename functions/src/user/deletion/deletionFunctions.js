@@ -33,8 +33,8 @@ export const deleteAccount = {
   schema: v.strictObject({ appleGrant: v.nullish(appleGrantSchema) }),
   secretNames: SECRET_NAMES,
   options: { timeoutSeconds: ACCOUNT_DELETION.callTimeoutMs / SECOND_MS },
-  async handle(dependencies, { uid, data: { appleGrant } }) {
-    await startDeletion(dependencies, { uid, appleGrant });
+  async handle(dependencies, { uid, authTimeMs, data: { appleGrant } }) {
+    await startDeletion(dependencies, { uid, authTimeMs, appleGrant });
     // Running these now frees the address for a new account, and redeems Apple's code in time.
     await removeAccess(dependencies, uid).catch((error) => logError('deletionFailed', error));
     await enqueueDeletion(dependencies, uid);

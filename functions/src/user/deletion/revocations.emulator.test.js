@@ -77,3 +77,11 @@ test('deleting an account with an unverified address keeps the limit of its code
   await runDeletion(user);
   expect(await requestCode()).toBe('rateLimited');
 });
+
+test('a revoked session cannot delete the account', async () => {
+  const { uid } = await createUser();
+  await auth.revokeRefreshTokens(uid);
+  const deletion = startDeletion(dependencies, { uid, authTimeMs: Date.now() - MINUTE_MS });
+  expect(await getOutcome(deletion)).toBe('unauthenticated');
+  expect(await callFunction('getAccountStatus', { uid })).toEqual({ isDeleted: false });
+});

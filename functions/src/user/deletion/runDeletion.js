@@ -1,5 +1,6 @@
 import { ACCOUNT_DELETION } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
+import { getCurrentUser } from '../../auth/signInMethods.js';
 import { logError } from '../../callables/logError.js';
 import { getDeletionJobReference, getDeletionMarkerReference } from '../../database/references.js';
 import { runUserTransaction } from '../../database/runUserTransaction.js';
@@ -8,22 +9,17 @@ import { encryptRevocations, runRevocations } from './revocations.js';
 import { deleteUserDocuments } from './userDocuments.js';
 import { withdrawCredentials } from './withdrawCredentials.js';
 
-async function listAppleRevocations({ auth }, uid, grant) {
-  if (!grant) return [];
-  const { providerData } = await auth.getUser(uid);
-  return providerData
-    .filter(({ providerId }) => providerId === 'apple.com')
-    .map(({ uid: subject }) => ({ provider: 'apple', subject, grant }));
-}
-
 /**
  * Writes the marker, which ends all access to the account, and the job, in one commit.
  * @param {import('../../createFunctions.js').Dependencies} dependencies
- * @param {{uid: string, appleGrant?: object | null}} request
+ * @param {{uid: string, authTimeMs?: number, appleGrant?: object | null}} request
  */
-export async function startDeletion(dependencies, { uid, appleGrant }) {
-  const { firestore, clock } = dependencies;
-  const revocations = await listAppleRevocations(dependencies, uid, appleGrant);
+export async function startDeletion(dependencies, { uid, authTimeMs, appleGrant }) {
+  const { auth, firestore, clock } = dependencies;
+  const { providerData } = await getCurrentUser(auth, { uid, authTimeMs });
+  const revocations = providerData
+    .filter(({ providerId }) => appleGrant && providerId === 'apple.com')
+    .map(({ uid: subject }) => ({ provider: 'apple', subject, grant: appleGrant }));
   await runUserTransaction(firestore, uid, (transaction) => {
     transaction.create(getDeletionMarkerReference(firestore, uid), {});
     transaction.create(getDeletionJobReference(firestore, uid), {

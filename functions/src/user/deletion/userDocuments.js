@@ -2,6 +2,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { readPages } from '../../database/readPages.js';
 
 const PAGE_SIZE = 500;
+const MAX_DELETE_ATTEMPT_COUNT = 5;
 
 const filterByField = (fieldPath) => (collection, uid) => collection.where(fieldPath, '==', uid);
 const filterById = filterByField(FieldPath.documentId());
@@ -59,7 +60,10 @@ export async function deleteQueryResults(query) {
  * @param {string} uid
  */
 export async function deleteUserDocuments({ firestore }, uid) {
-  await firestore.recursiveDelete(firestore.collection('users').doc(uid));
+  const writer = firestore.bulkWriter();
+  // By default only some status codes are retried, but a deletion is safe to repeat after any.
+  writer.onWriteError(({ failedAttempts }) => failedAttempts < MAX_DELETE_ATTEMPT_COUNT);
+  await firestore.recursiveDelete(firestore.collection('users').doc(uid), writer);
   for (const [collectionName, filter] of Object.entries(USER_FILTERS)) {
     if (filter) await deleteQueryResults(createUserQuery(firestore, collectionName, uid));
   }

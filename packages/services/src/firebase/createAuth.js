@@ -16,8 +16,8 @@ import { toServiceError } from './toServiceError.js';
  * @property {(customToken: string) => Promise<User>} signInWithCustomToken
  * @property {(provider: 'apple' | 'google') => Promise<User>} signInWithProvider Also rejects with
  *   `cancelled`, `popupBlocked`, `providerUnavailable` or `useEmailCode`.
- * @property {() => Promise<import('./requestAppleGrant.js').AppleGrant | null>} requestAppleGrant
- *   Null without Apple sign-in. Also rejects with `appleNotConfirmed`, with `details.problem`.
+ * @property {() => Promise<import('./requestAppleGrant.js').AppleGrant>} requestAppleGrant
+ *   Also rejects with `appleNotConfirmed`, with `details.problem`.
  * @property {(provider: 'apple' | 'google') => Promise<User>} linkProvider Adds an identity to the
  *   current user. Rejects as `signInWithProvider` does, or with `identityInUse` or `alreadyLinked`.
  * @property {() => Promise<void>} signOut Deletes the tokens and clears the secure storage.

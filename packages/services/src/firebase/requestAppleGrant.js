@@ -1,5 +1,4 @@
 import { ServiceError } from '@daysheaf/core';
-import { reload } from 'firebase/auth';
 import { toServiceError } from './toServiceError.js';
 
 /**
@@ -7,29 +6,18 @@ import { toServiceError } from './toServiceError.js';
  * @typedef {{type: 'appCode' | 'browserCode' | 'accessToken', value: string}} AppleGrant
  */
 
-const hasAppleSignIn = (user) =>
-  user.providerData.some(({ providerId }) => providerId === 'apple.com');
-
 /**
  * Has a user with Apple sign-in confirm it. The SDK's `revokeAccessToken` is not used: it accepts
  * no authorization code, and cannot be retried once the user is deleted.
  * @param {import('firebase/auth').Auth} auth
  * @param {(user: import('firebase/auth').User) => Promise<AppleGrant>} reauthenticate
- * @returns {Promise<AppleGrant | null>} Null without Apple sign-in.
+ * @returns {Promise<AppleGrant>}
  */
 export async function requestAppleGrant(auth, reauthenticate) {
   await auth.authStateReady();
-  const user = auth.currentUser;
-  if (!user) throw new ServiceError('unauthenticated', 'There is no session.');
-  // Another device can have linked Apple. Reloading always would make browsers block the pop-up.
-  if (!hasAppleSignIn(user)) {
-    await reload(user).catch((error) => {
-      throw toServiceError(error);
-    });
-  }
-  if (!hasAppleSignIn(user)) return null;
+  if (!auth.currentUser) throw new ServiceError('unauthenticated', 'There is no session.');
   try {
-    const grant = await reauthenticate(user);
+    const grant = await reauthenticate(auth.currentUser);
     if (grant?.value) return grant;
     throw new ServiceError('providerUnavailable', 'Apple gave no code or access token.');
   } catch (cause) {

@@ -26,19 +26,29 @@ export function checkAccountDeletion(uid) {
   };
 }
 
+/** @returns {Function} A thunk that resolves to whether the account has Apple sign-in. */
+export function checkAppleSignIn() {
+  return async (dispatch, getState, { services }) => {
+    const { methods } = await services.functionsClient.call('listSignInMethods', {});
+    return methods.some(({ id, isLinked }) => id === 'apple' && isLinked);
+  };
+}
+
 /**
  * Deletes the signed-in user's account, and then their data on this device. It must be dispatched
  * by a press, since Apple's confirmation can be a pop-up.
- * @param {{skipsApple?: boolean}} [options] `skipsApple` leaves Apple's authorization in place.
+ * @param {{revokesApple?: boolean}} [options] By default, whether Apple sign-in is linked. Asking
+ *   the server takes long enough for a browser to block the pop-up.
  * @returns {Function} A thunk. It rejects with `deletionUnconfirmed` if the outcome is unknown,
  *   which sync then finds out, and with `appleNotConfirmed` as `auth.requestAppleGrant` does.
  */
-export function deleteAccount({ skipsApple = false } = {}) {
+export function deleteAccount({ revokesApple } = {}) {
   return async (dispatch, getState, { services, runtime }) => {
     const { uid } = getReplica(runtime);
     let isRequested = false;
     try {
-      const appleGrant = skipsApple ? null : await services.auth.requestAppleGrant();
+      const needsGrant = revokesApple ?? (await dispatch(checkAppleSignIn()));
+      const appleGrant = needsGrant ? await services.auth.requestAppleGrant() : null;
       isRequested = true;
       const options = { timeoutMs: ACCOUNT_DELETION.callTimeoutMs };
       await services.functionsClient.call('deleteAccount', { appleGrant }, options);

@@ -1,8 +1,9 @@
-import { deleteAccount } from '@daysheaf/store';
-import { Dialog, hideToast, Notice, TextField } from '@daysheaf/ui';
+import { checkAppleSignIn, deleteAccount } from '@daysheaf/store';
+import { Dialog, hideToast, Notice, Text, TextField } from '@daysheaf/ui';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAsyncAction } from '../../../shared/useAsyncAction.js';
+import { useLoadedValue } from '../../../shared/useLoadedValue.js';
 
 const CONFIRMATION_WORD = 'DELETE';
 const APPLE_PROBLEMS = {
@@ -23,15 +24,16 @@ function describeProblem({ reason, details, message }) {
 const DeleteAccountDialog = ({ onClose }) => {
   const dispatch = useDispatch();
   const { runAction, pendingName, failure } = useAsyncAction();
+  const { value: usesApple } = useLoadedValue(() => dispatch(checkAppleSignIn()));
   const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isConfirmed = text.trim().toUpperCase() === CONFIRMATION_WORD;
 
-  const submit = (skipsApple) => {
+  const submit = (revokesApple) => {
     setHasSubmitted(true);
     if (!isConfirmed) return;
     hideToast();
-    runAction('delete', () => dispatch(deleteAccount({ skipsApple })));
+    runAction('delete', () => dispatch(deleteAccount({ revokesApple })));
   };
   // The request cannot be recalled, so closing would only hide its outcome.
   const closeIfIdle = () => pendingName || onClose();
@@ -41,13 +43,13 @@ const DeleteAccountDialog = ({ onClose }) => {
     failure?.reason === 'appleNotConfirmed' && {
       label: 'Delete without Apple',
       variant: 'destructive',
-      onPress: () => submit(true),
+      onPress: () => submit(false),
     },
     {
       label: 'Delete for good',
       variant: 'destructive',
       isBusy: Boolean(pendingName),
-      onPress: () => submit(false),
+      onPress: () => submit(usesApple),
     },
   ];
 
@@ -70,8 +72,13 @@ const DeleteAccountDialog = ({ onClose }) => {
         autoComplete="off"
         autoCorrect={false}
         onChangeText={setText}
-        onSubmitEditing={() => submit(false)}
+        onSubmitEditing={() => submit(usesApple)}
       />
+      {usesApple && (
+        <Text variant="small" tone="textMuted">
+          You sign in with Apple, so Apple will ask you to confirm too.
+        </Text>
+      )}
     </Dialog>
   );
 };

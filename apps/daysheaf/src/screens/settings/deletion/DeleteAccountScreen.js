@@ -67,7 +67,7 @@ const DeleteAccountScreen = () => {
             />
           )}
           <Text variant="small" tone="textMuted">
-            This can’t be undone. If you sign in with Apple, Apple will ask you to confirm.
+            This can’t be undone. You can start again later with a new, empty account.
           </Text>
           <Button
             variant="destructive"
