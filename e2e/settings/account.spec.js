@@ -121,14 +121,19 @@ for (const [title, plan, subscriptionText] of [
     await seedAccount({ plan });
     await page.goto('/sign-in');
     await submitSignInForm(page);
-    await expectScreen(page, 'Choose your plan');
-    await openSettings(page);
+    await expectScreen(page, plan ? 'Your plan has ended' : 'Choose your plan');
+    await getButton(page, 'Settings').click();
     await expect(page.getByText(subscriptionText)).toBeVisible();
     await chooseOption(page, 'Time format', /^24-hour/);
     await expect(getButton(page, /^Wake time 07:00,/)).toBeVisible();
     await expect(getButton(page, 'Public holidays: None')).toBeVisible();
     await expectAccessible(page);
 
+    for (const name of [/^Import/, /^Export/, /^Delete account/]) {
+      await getButton(page, name).click();
+      await expectScreen(page, name);
+      await getButton(page, 'Back').click();
+    }
     await openSettingsPage(page, 'Sign-in methods');
     await expect(getButton(page, 'Link Apple')).toBeVisible();
     await getButton(page, 'Back').click();

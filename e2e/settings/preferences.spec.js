@@ -1,9 +1,11 @@
 import { createAlarm, getAlarmCard, openAlarmEditor } from '../pages/alarms.js';
 import {
+  chooseMenuItem,
   expect,
   expectAccessible,
   getButton,
   getRadio,
+  getSwitch,
   getTextbox,
   listPendingRequests,
   openTab,
@@ -13,7 +15,7 @@ import {
 } from '../pages/app.js';
 import { chooseOption } from '../pages/calendar.js';
 import { openSettings } from '../pages/settings.js';
-import { expectTaskRow, quickAddTask } from '../pages/tasks.js';
+import { expectTaskRow } from '../pages/tasks.js';
 
 const CHOIR = { collection: 'calendars', id: 'choir', fields: { name: 'Choir' } };
 const DEFAULT_CALENDAR_LABEL = 'Default calendar on this device';
@@ -55,7 +57,8 @@ test('the first weekday applies to the calendar, weekday chips and quick add', a
   await expectWeekFrom(/^Saturday, October 17/);
 
   await openTab(page, 'Tasks');
-  await quickAddTask(page, 'Wash the car next week');
+  await getTextbox(page, 'Add a task').fill('Wash the car next week');
+  await page.keyboard.press('Enter');
   await expectTaskRow(page, 'Wash the car, Sat, Oct 24');
 
   await openTool(page, 'Alarms');
@@ -64,7 +67,7 @@ test('the first weekday applies to the calendar, weekday chips and quick add', a
   await expect(editor.getByRole('checkbox').first()).toHaveAccessibleName('Saturday');
 });
 
-test('a new event starts in the default calendar while that is available', async ({ page }) => {
+test('a new event starts in the default calendar, not the one used last', async ({ page }) => {
   const expectNewEventIn = async (name) => {
     await openTab(page, 'Calendar');
     await getButton(page, 'New event').click();
@@ -77,4 +80,21 @@ test('a new event starts in the default calendar while that is available', async
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Save')).toBeHidden();
   await expectNewEventIn('Calendar: Choir');
+});
+
+test("a device's calendar can be the default until it is switched off", async ({ page }) => {
+  const toggleDeviceCalendars = async () => {
+    await chooseMenuItem(page, 'Accounts');
+    await getSwitch(page, 'Calendars on this device').click();
+    await openSettings(page);
+  };
+  await toggleDeviceCalendars();
+  await getButton(page, `${DEFAULT_CALENDAR_LABEL}: The one used last`).click();
+  const deviceCalendar = getRadio(page, /^Home, .*this device/i);
+  await expect(deviceCalendar).toBeVisible();
+  await expect(getRadio(page, /^Running club/)).toBeHidden();
+  await deviceCalendar.click();
+  await expect(getButton(page, `${DEFAULT_CALENDAR_LABEL}: Home`)).toBeVisible();
+  await toggleDeviceCalendars();
+  await expect(getButton(page, /while your choice is hidden or unavailable$/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@daysheaf/config';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createBilling } from '../../../packages/services/src/createBilling.js';
 import {
@@ -52,7 +52,7 @@ test('the time format and the first weekday sync, and scheduled notifications fo
     timeFormat: '12h',
   });
 
-  await chooseOption('Time format', /^Automatic/);
+  await chooseOption('Time format', /^Automatic, 24-hour/);
   expect(screen.getByText('Automatic (24-hour)')).toBeOnTheScreen();
   expect(await listBodies()).not.toMatch(/\d\s[ap]m/);
 });
@@ -109,7 +109,8 @@ test('sign-in methods load after a retry, and are linked, changed and unlinked',
   expect(screen.getByText('new@example.test')).toBeOnTheScreen();
 
   await pressControl('button', 'Unlink Email');
-  await pressControl('button', 'Unlink');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Unlink' }).at(-1));
+  await advanceTime();
   expect(screen.getByText(/^Google can’t be unlinked/)).toBeOnTheScreen();
 });
 

@@ -18,7 +18,7 @@ const StoreDialog = ({ onClose }) => {
   const advice =
     pages.length > 1
       ? 'It can’t be changed here, so choose that store.'
-      : 'If that was another store, use the device that you subscribed on.';
+      : `If that wasn’t ${pages[0].storeName}, use the device that you subscribed on.`;
   return (
     <Dialog
       title={ROW_PROPS.title}

@@ -1,6 +1,8 @@
-import { BottomSheet, Button, Card, ListRow, StatusMessage, Text } from '@daysheaf/ui';
+import { SPACING } from '@daysheaf/config';
+import { BottomSheet, Button, Card, ListRow, Stack, StatusMessage, Text } from '@daysheaf/ui';
 import VirtualList from '@daysheaf/ui/VirtualList';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import MenuScreenTitleBar from '../../../shared/MenuScreenTitleBar.js';
 import { useLoadedValue } from '../../../shared/useLoadedValue.js';
 import { CREDITS } from './credits.js';
@@ -40,7 +42,7 @@ const LicenceList = () => {
   if (!rows) return <StatusMessage />;
 
   const renderRow = (row) => (
-    <Card>
+    <Card style={row === rows[0] && styles.firstRow}>
       <ListRow
         title={row.name}
         description={row.licence}
@@ -54,11 +56,13 @@ const LicenceList = () => {
       <VirtualList rows={rows} renderRow={renderRow} />
       {openRow && (
         <BottomSheet title={openRow.name} onClose={() => setOpenRow(null)}>
-          {openRow.listParagraphs().map((paragraph, index) => (
-            <Text key={index} variant="small" selectable>
-              {paragraph}
-            </Text>
-          ))}
+          <Stack tabIndex={0} gap="ms">
+            {openRow.listParagraphs().map((paragraph, index) => (
+              <Text key={index} variant="small" selectable>
+                {paragraph}
+              </Text>
+            ))}
+          </Stack>
         </BottomSheet>
       )}
     </>
@@ -71,5 +75,9 @@ const LicencesScreen = () => (
     <LicenceList />
   </>
 );
+
+const styles = StyleSheet.create({
+  firstRow: { marginTop: SPACING.md },
+});
 
 export default LicencesScreen;
