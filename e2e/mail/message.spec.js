@@ -105,9 +105,9 @@ test('answers an invitation through its calendar, or else by mail', async ({
   await expect(pane).toContainText(/Conflicts with 1 event.*Dentist/);
   await getRadio(pane, 'Accept').click();
   await expectAccessible(page);
-  await leaveAndReturn(page);
+  // The reply is queued only after the calendar's parser has loaded.
   await expect
-    .poll(() => imap.call('listDeliveries'))
+    .poll(() => leaveAndReturn(page).then(() => imap.call('listDeliveries')))
     .toMatchObject([{ recipients: ['desk@example.org'], subject: 'Accepted: Choir practice' }]);
   await expect(getRadio(pane, 'Accept')).toBeChecked();
   await getButton(pane, 'Close').click();
