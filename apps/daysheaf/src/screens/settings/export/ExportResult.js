@@ -14,6 +14,7 @@ const ExportResult = ({ fileName, byteCount, counts, warnings }) => {
   const amounts = Object.entries(NOUNS)
     .filter(([kind]) => counts[kind] > 0)
     .map(([kind, noun]) => `${formatNumber(counts[kind])} ${noun}${counts[kind] === 1 ? '' : 's'}`);
+  const contents = [formatByteCount(byteCount), ...amounts].join(' · ');
   const isComplete = warnings.length === 0;
 
   return (
@@ -23,13 +24,7 @@ const ExportResult = ({ fileName, byteCount, counts, warnings }) => {
           icon={isComplete ? 'checkmark-circle' : 'warning'}
           tone={isComplete ? 'success' : 'warning'}
           title={isComplete ? 'Your export is ready' : 'Your export is incomplete'}
-          description={[
-            `${fileName} (${formatByteCount(byteCount)})`,
-            amounts.join(', '),
-            DESTINATION,
-          ]
-            .filter(Boolean)
-            .join('\n')}
+          description={`${fileName}\n${contents}\n${DESTINATION}`}
         />
       </Card>
       {warnings.map((warning) => (
