@@ -86,7 +86,7 @@ function createSafeName(name) {
 
 // The receiving app can read the file after the sheet has closed, so it stays until the next one.
 async function shareFile({ name, contentType, content }) {
-  removeSharedFile();
+  clearSharedDirectory();
   const file = new File(getSharedDirectory(), createSafeName(name));
   file.create({ intermediates: true });
   file.write(content, { encoding: 'base64' });
