@@ -99,7 +99,7 @@ test('a deletion empties every tab and device, also one that was offline with an
   await expectEmptyServer(user);
 
   await submitSignInForm(page);
-  await expectSyncStatus(page, 'Synced');
+  await expectScreen(page, 'Choose your plan');
   await getButton(page, 'Restore purchase').click();
   await expectScreen(page, 'Today');
   await openTool(page, 'Tasks');
@@ -116,7 +116,7 @@ test('with an expired plan, the page offers the export and needs a typed word', 
   const user = { email, ...(await seedAccount({ records: RECORDS, plan })) };
   await page.goto('/sign-in');
   await submitSignInForm(page);
-  await expectSyncStatus(page, 'Synced');
+  await expectScreen(page, 'Your plan has ended');
   await page.goto('/delete-account');
   await expect(page.getByText('Deleting doesn’t cancel a subscription')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Manage subscription/ })).toBeVisible();

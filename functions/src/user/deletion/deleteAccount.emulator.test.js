@@ -55,6 +55,12 @@ test('only an empty marker remains, every grant is revoked, and another user kee
     ].sort(),
   );
   expect(await user.readGrants()).toEqual([true, true, true]);
+  const writer = firestore.bulkWriter();
+  for (let index = 0; index < 1_001; index += 1) {
+    writer.set(firestore.doc(`mailSends/${user.uid}_${index}`), { uid: user.uid });
+    writer.set(firestore.doc(`users/${user.uid}/tasks/${index}`), { userId: user.uid });
+  }
+  await writer.close();
   const readStatus = ({ uid }) => callFunction('getAccountStatus', { uid });
   expect(await readStatus(user)).toEqual({ isDeleted: false });
 

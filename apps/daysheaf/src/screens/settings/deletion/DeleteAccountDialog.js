@@ -1,5 +1,5 @@
 import { checkAppleSignIn, deleteAccount } from '@daysheaf/store';
-import { Dialog, hideToast, Notice, Text, TextField } from '@daysheaf/ui';
+import { Dialog, hideToast, ignoreDoublePress, Notice, Text, TextField } from '@daysheaf/ui';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAsyncAction } from '../../../shared/useAsyncAction.js';
@@ -38,18 +38,19 @@ const DeleteAccountDialog = ({ onClose }) => {
   // The request cannot be recalled, so closing would only hide its outcome.
   const closeIfIdle = () => pendingName || onClose();
 
+  // After Apple fails, the added button can be where the pressed one was.
   const actions = [
     { label: 'Keep account', isDisabled: Boolean(pendingName), onPress: onClose },
     failure?.reason === 'appleNotConfirmed' && {
       label: 'Delete without Apple',
       variant: 'destructive',
-      onPress: () => submit(false),
+      onPress: ignoreDoublePress(() => submit(false)),
     },
     {
       label: 'Delete for good',
       variant: 'destructive',
       isBusy: Boolean(pendingName),
-      onPress: () => submit(usesApple),
+      onPress: ignoreDoublePress(() => submit(usesApple)),
     },
   ];
 
