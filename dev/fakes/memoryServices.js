@@ -158,6 +158,7 @@ export function createMemoryServices({
       openFile: async () => {},
       createFileWriter: () => ({ write() {}, save: async () => {}, discard() {} }),
       removeSharedFile() {},
+      removePickedFiles() {},
     },
     localAuthentication: { isAvailable: async () => true, authenticate: async () => true },
     backgroundTask: createBackgroundTask(),

@@ -41,8 +41,8 @@ import { throwFileError } from './throwFileError.js';
  *   the types that cannot run scripts in a new tab.
  * @property {(file: {name: string, contentType: string}) =>
  *   import('./createFileWriter.js').FileWriter} createFileWriter `saveFile` for a large file.
- * @property {() => void} removeSharedFile Deletes the copy that the share sheet last received,
- *   and the copies of picked files.
+ * @property {() => void} removeSharedFile Deletes the copy that the share sheet last received.
+ * @property {() => void} removePickedFiles Releases every file of `pickFiles`.
  */
 
 // At 4 bytes per character, a name stays within the file systems' 255 bytes.
@@ -106,16 +106,12 @@ async function shareWrittenFile(file, { name, contentType }) {
  * @returns {FileSystem}
  */
 export function createFileSystem() {
-  const { removePickedFiles, ...importPickers } = createImportPickers();
   return {
-    ...importPickers,
+    ...createImportPickers(),
     pickAttachments,
     saveFile: shareFile,
     openFile: shareFile,
     createFileWriter: (options) => createFileWriter((file) => shareWrittenFile(file, options)),
-    removeSharedFile() {
-      removeSharedFile();
-      removePickedFiles();
-    },
+    removeSharedFile,
   };
 }

@@ -46,7 +46,7 @@ async function pickDirectory() {
 
 /**
  * Creates the pickers of `FileSystem` whose files are read later.
- * @returns {object} Also `removePickedFiles`, which deletes every copy.
+ * @returns {object}
  */
 export function createImportPickers() {
   let copyCount = 0;

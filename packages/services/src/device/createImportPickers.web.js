@@ -71,5 +71,6 @@ export function createImportPickers() {
     pickFiles: () => openFileInput({ multiple: true }),
     pickDirectory: () => openFileInput({ webkitdirectory: true }),
     subscribeToDrops,
+    removePickedFiles() {},
   };
 }

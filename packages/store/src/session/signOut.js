@@ -18,6 +18,7 @@ export async function finishSignOut(context) {
   await clearUserScope(context.services, signedOutUid);
   await context.services.auth.signOut();
   context.services.fileSystem.removeSharedFile();
+  context.services.fileSystem.removePickedFiles();
   await writeStoredSession(context, null);
 }
 

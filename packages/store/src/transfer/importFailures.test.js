@@ -75,7 +75,9 @@ describe('an import that stops early', () => {
   test('leaves nothing on the device after a sign-out', async () => {
     const device = await signInDevice();
     await device.setOnline(false);
+    const removePickedFiles = jest.spyOn(device.services.fileSystem, 'removePickedFiles');
     await importFiles(device, [createTaskFile(900)], () => device.dispatch(signOut()));
+    expect(removePickedFiles).toHaveBeenCalled();
     expect(JSON.stringify(device.services.storage.dump())).not.toMatch(/Task|import/);
     await device.setOnline(true);
     await device.run(signInWithProvider('google'));
