@@ -18,7 +18,6 @@ import {
   test,
 } from '../pages/import.js';
 import { getNoteRow } from '../pages/notes.js';
-import { expectTaskRow } from '../pages/tasks.js';
 import { readPageData } from '../support/readStoredData.js';
 import { CALENDAR_FILE, ENEX_TEXT, FORMAT_CASES, VAULT_FILE } from './importFiles.js';
 
@@ -105,12 +104,15 @@ test('takes a chosen folder and dropped files', async ({ page, startAtImport }, 
   });
   await getButton(page, 'Choose files').dispatchEvent('dragenter', { dataTransfer });
   await getHeading(page, 'Drop to see a preview').dispatchEvent('drop', { dataTransfer });
-  await expectCounts(page, 'To add', '1 task');
+  await expectCounts(page, 'To add', '1 task and 1 list');
 });
 
 test('asks whether the day or the month comes first', async ({ page, startAtImport }) => {
   await startAtImport();
-  await chooseImportFiles(page, createFile('tasks.csv', 'Title,Due\nRenew passport,03/04/2027'));
+  await chooseImportFiles(
+    page,
+    createFile('tasks.csv', 'Title,Due,List\nRenew passport,03/04/2027,Home'),
+  );
   await expect(getHeading(page, 'Which date is 03/04/2027?')).toBeVisible();
   await expect(getButton(page, 'Import')).toBeDisabled();
   await expectAccessible(page);
@@ -120,7 +122,7 @@ test('asks whether the day or the month comes first', async ({ page, startAtImpo
   await expect(page.getByText('Apr 3, 2027')).toBeVisible();
   await confirmImport(page);
   await getButton(page, 'Show tasks').click();
-  await expectTaskRow(page, 'Renew passport, Apr 3, 2027');
+  await expect(getButton(page, /^Open Renew passport, Apr 3, 2027/)).toBeVisible();
 });
 
 test('lists inferred dates, and opens the calendar at the imported events', async ({

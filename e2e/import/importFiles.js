@@ -93,7 +93,7 @@ export const FORMAT_CASES = [
   {
     file: createFile('chores.csv', 'Task;Due date\nClean gutters;2026-11-02'),
     format: /^Spreadsheet/i,
-    counts: '1 task',
+    counts: '1 task and 1 list',
     sample: 'Clean gutters',
   },
 ];

@@ -1,9 +1,9 @@
 import { Icon, ListGroup, ListRow, Stack, Text, useFormatter } from '@daysheaf/ui';
 import { StyleSheet, View } from 'react-native';
-import { describeCounts } from './importTexts.js';
+import { describeCounts, describeRemarks } from './importTexts.js';
 
 /** The heading of a preview or a summary, and what the import adds, updates and leaves alone. */
-const ImportOverview = ({ title, subtitle, overview, isDone }) => {
+const ImportOverview = ({ title, subtitle, overview, remarks, isDone }) => {
   const formatter = useFormatter();
   const { counts, updatedCounts, deletionCount, existingCounts } = overview;
   const rows = [
@@ -17,6 +17,11 @@ const ImportOverview = ({ title, subtitle, overview, isDone }) => {
       overline,
       title: describeCounts(values, formatter),
     }))
+    .concat({
+      icon: 'alert-circle-outline',
+      overline: 'Listed below',
+      title: describeRemarks(remarks, formatter),
+    })
     .filter((row) => row.title);
 
   return (

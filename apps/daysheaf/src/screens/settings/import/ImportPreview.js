@@ -82,6 +82,7 @@ const ImportPreview = ({ session, snapshot: { step, preview, entries, otherTabIm
           title={getTitle(overview, isUnanswered)}
           subtitle={fileNames.length === 1 ? fileNames[0] : formatCount(fileNames.length, 'file')}
           overview={overview}
+          remarks={isUnanswered ? null : remarks}
         />
         {otherTabImportId && <Notice message="Wait for the import in another tab to finish." />}
         {dateQuestion && (

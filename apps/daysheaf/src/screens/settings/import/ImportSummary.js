@@ -33,6 +33,7 @@ const ImportSummary = ({ session, snapshot: { summary } }) => {
         title={entry ? `${noun} complete` : 'Nothing new to import'}
         subtitle={entry && formatInstant(entry.startedAt)}
         overview={overview}
+        remarks={remarks}
         isDone
       />
       {links.length > 0 && (

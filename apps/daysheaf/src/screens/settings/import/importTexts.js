@@ -21,6 +21,18 @@ export function describeCounts(counts, { formatCount }) {
   return [texts.slice(0, -1).join(', '), texts.at(-1)].filter(Boolean).join(' and ');
 }
 
+/** @returns {string} As in "3 skipped, 1 to check"; empty without `remarks`. */
+export function describeRemarks(remarks, { formatNumber }) {
+  return Object.entries({
+    skipped: 'skipped',
+    omissions: 'not carried over',
+    inferences: 'to check',
+  })
+    .filter(([kind]) => remarks?.[kind].length > 0)
+    .map(([kind, label]) => `${formatNumber(remarks[kind].length)} ${label}`)
+    .join(', ');
+}
+
 function describeTime(value, { formatDate, formatTime, timeZone }) {
   if (!value.endsWith('Z')) return formatDate(value.slice(0, 10), 'withYear');
   const timeMs = Date.parse(value);
@@ -30,7 +42,7 @@ function describeTime(value, { formatDate, formatTime, timeZone }) {
 /** For each kind of a plan's `samples`, the content of a row. */
 export const SAMPLE_DESCRIBERS = {
   tasks: ({ title, dueAt, repeat, done }, formatter) => ({
-    icon: done ? 'checkmark-circle' : 'ellipse-outline',
+    icon: done ? 'checkmark-circle' : 'checkmark-circle-outline',
     title,
     details: [dueAt && describeTime(dueAt, formatter), repeat && 'Repeats', done && 'Done'],
   }),
