@@ -59,7 +59,7 @@ test('the first weekday applies to the calendar, weekday chips and quick add', a
   await openTab(page, 'Tasks');
   await getTextbox(page, 'Add a task').fill('Wash the car next week');
   await page.keyboard.press('Enter');
-  await expectTaskRow(page, 'Wash the car, Sat, Oct 24');
+  await expectTaskRow(page, 'Wash the car, Mon, Oct 26');
 
   await openTool(page, 'Alarms');
   await expect(page.getByText(/Sat, Mon/)).toBeVisible();

@@ -56,8 +56,8 @@ test('rescheduling offers presets and any date, and keeps times', async ({ page 
   await applyToTasks(page, [PARCEL, PHOTOS], 'Reschedule');
   await expectAccessible(page);
   await getButton(page, /^Next week/).click();
-  await expectTaskRow(page, `${PARCEL}, Sun, Oct 25, 5:30 PM, Reminder set, Low`);
-  await undoChange(page, 'Moved 2 tasks to Sun, Oct 25');
+  await expectTaskRow(page, `${PARCEL}, Mon, Oct 26, 5:30 PM, Reminder set, Low`);
+  await undoChange(page, 'Moved 2 tasks to Mon, Oct 26');
   await expectSections(page, INITIAL_SECTIONS);
 
   await applyToTasks(page, [PHOTOS], 'Reschedule');

@@ -18,10 +18,9 @@ import { takeSchedule } from './takeSchedule.js';
 /**
  * Reads a task from one line of English. docs/quick-add.md lists the phrases.
  * @param {string} text Longer than `LIMITS.quickAddLength`, it is returned as the title.
- * @param {{nowMs: number, timeZone: string, languageTag: string, firstWeekday?: number,
- *   ignoredTexts?: string[]}} options `languageTag` sets the order of numeric dates, and
- *   `firstWeekday` (Monday by default) the start of next week. `ignoredTexts` are texts of parts
- *   that stay in the title.
+ * @param {{nowMs: number, timeZone: string, languageTag: string, ignoredTexts?: string[]}} options
+ *   `languageTag` sets the order of numeric dates. `ignoredTexts` are texts of parts that stay in
+ *   the title.
  * @returns {QuickAddResult}
  */
 export function parseQuickAdd(text, { ignoredTexts = [], ...options }) {

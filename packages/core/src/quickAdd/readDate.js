@@ -3,7 +3,7 @@ import { formatEventTime } from '../calendar/eventTimes.js';
 import { joinRule, WEEKDAY_CODES } from '../calendar/rules/ruleParts.js';
 import { getOrCompute } from '../getOrCompute.js';
 import { findRepeatDate } from '../time/findRepeatDate.js';
-import { getMonthStart, getPresetDates, shiftDate } from '../time/localDates.js';
+import { getMonthStart, shiftDate } from '../time/localDates.js';
 import { BARE_DAY, CALENDAR_DATE, compileExact, MONTH, WEEKDAY } from './patterns.js';
 
 // chrono calculates with host-local Dates, so its references avoid the host's clock changes: noon
@@ -26,6 +26,7 @@ const SYNONYMS = [
   [/\bwk/, 'week'],
   [/^(?:in )?mid[- ]/, '15 '],
   [/a fortnight/, '2 weeks'],
+  [/^next week$/, 'next monday'],
 ];
 
 const dayFirstByLanguage = new Map();
@@ -113,23 +114,21 @@ function readPeriodEnd(period, today) {
   return findFirstDate({ FREQ: 'YEARLY', ...readMonthDate(`1 ${period}`), BYMONTHDAY: -1 }, today);
 }
 
-function readWeekday(phrase, BYDAY, { today, fromDate, firstWeekday }) {
-  // A week that starts on Sunday would split the weekend, so weekends count from Monday.
+function readWeekday(phrase, BYDAY, { today, fromDate }) {
   const startDate = phrase.includes('next')
-    ? getPresetDates(today, phrase.endsWith('weekend') ? 1 : firstWeekday).nextWeek
+    ? findFirstDate({ FREQ: 'WEEKLY', BYDAY: 'MO' }, shiftDate(today, { days: 1 }))
     : fromDate;
   return findFirstDate({ FREQ: 'WEEKLY', BYDAY }, startDate);
 }
 
 /**
  * @param {string} typedPhrase A lower-case match of `DATE` or `MONTH`.
- * @param {{today: string, fromDate?: string, languageTag: string, firstWeekday?: number}} options
- *   A phrase that names many dates, such as a weekday, gives the first on or after `fromDate`.
+ * @param {{today: string, fromDate?: string, languageTag: string}} options A phrase that names
+ *   many dates, such as a weekday, gives the first on or after `fromDate`.
  * @returns {string | null} `YYYY-MM-DD`, or null when there is no such date.
  */
-export function readDate(typedPhrase, { today, fromDate = today, languageTag, firstWeekday }) {
+export function readDate(typedPhrase, { today, fromDate = today, languageTag }) {
   const phrase = SYNONYMS.reduce((text, synonym) => text.replace(...synonym), typedPhrase);
-  if (phrase === 'next week') return getPresetDates(today, firstWeekday).nextWeek;
   const calendarDate = MONTH_PATTERN.test(phrase)
     ? `1 ${phrase}`
     : CALENDAR_DATE_PATTERN.exec(phrase)?.[1];
@@ -140,7 +139,7 @@ export function readDate(typedPhrase, { today, fromDate = today, languageTag, fi
   }
   const [, duration, direction, basePhrase] = OFFSET_PATTERN.exec(phrase) ?? [];
   if (duration) {
-    const baseDate = readDate(basePhrase, { today, languageTag, firstWeekday });
+    const baseDate = readDate(basePhrase, { today, languageTag });
     return (
       baseDate &&
       parseRelativeDate(direction === 'before' ? `${duration} ago` : `in ${duration}`, baseDate)
@@ -149,7 +148,7 @@ export function readDate(typedPhrase, { today, fromDate = today, languageTag, fi
   if (phrase.startsWith('end of ')) return readPeriodEnd(phrase.slice('end of '.length), today);
   const weekdayCodes = phrase.endsWith('weekend') ? 'SA,SU' : weekdayCode;
   return weekdayCodes
-    ? readWeekday(phrase, weekdayCodes, { today, fromDate, firstWeekday })
+    ? readWeekday(phrase, weekdayCodes, { today, fromDate })
     : parseRelativeDate(phrase, today);
 }
 

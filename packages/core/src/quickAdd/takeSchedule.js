@@ -19,13 +19,13 @@ function takeDelayedDueAt(scanner, nowMs) {
 /**
  * Takes a repeat, a date and a time from anywhere in the text and combines them.
  * @param {object} scanner
- * @param {{nowMs: number, timeZone: string, languageTag: string, firstWeekday?: number}} options
+ * @param {{nowMs: number, timeZone: string, languageTag: string}} options
  * @returns {{dueAt: string | null, repeat: object | null} | null} Null when the repeat that was
  *   taken has no occurrence.
  */
-export function takeSchedule(scanner, { nowMs, timeZone, languageTag, firstWeekday }) {
+export function takeSchedule(scanner, { nowMs, timeZone, languageTag }) {
   const today = getLocalDate(nowMs, timeZone);
-  const context = { today, timeZone, languageTag, firstWeekday };
+  const context = { today, timeZone, languageTag };
   const typedRepeat = takeRepeat(scanner, context);
   keepRanges(scanner);
   const typedDate = typedRepeat?.startPhrase

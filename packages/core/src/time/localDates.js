@@ -56,15 +56,14 @@ export function shiftDate(date, duration) {
 
 /**
  * @param {string} today `YYYY-MM-DD`.
- * @param {number} [firstWeekday] 1 for Monday to 7 for Sunday.
  * @returns {{today: string, tomorrow: string, weekend: string, nextWeek: string}} The last two are
- *   the first Saturday and the first `firstWeekday` after `today`.
+ *   the first Saturday and Monday after `today`.
  */
-export function getPresetDates(today, firstWeekday = 1) {
+export function getPresetDates(today) {
   const findWeekday = (weekday) =>
     shiftDate(today, { days: ((weekday - parseDate(today).weekday + 13) % 7) + 1 });
   const tomorrow = shiftDate(today, { days: 1 });
-  return { today, tomorrow, weekend: findWeekday(6), nextWeek: findWeekday(firstWeekday) };
+  return { today, tomorrow, weekend: findWeekday(6), nextWeek: findWeekday(1) };
 }
 
 /**

@@ -14,8 +14,8 @@ const DATE_PRESETS = [
 
 /** Passes a date for `tasks`, or null for none, to `onChoose`. */
 export const RescheduleSheet = ({ tasks, onChoose, onClose }) => {
-  const { today, firstWeekday, formatDate } = useFormatter();
-  const dates = getPresetDates(today, firstWeekday);
+  const { today, formatDate } = useFormatter();
+  const dates = getPresetDates(today);
   const choices = [
     ...DATE_PRESETS.map(({ id, ...choice }) => ({
       ...choice,

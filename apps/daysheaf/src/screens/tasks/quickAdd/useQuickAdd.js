@@ -25,7 +25,7 @@ const { getModule, loadModule } = createLazyModule(async () => {
 export function useQuickAdd(draftId, defaultFields) {
   const dispatch = useReportingDispatch();
   const { clock } = useServices();
-  const { timeZone, languageTag, firstWeekday, formatCount } = useFormatter();
+  const { timeZone, languageTag, formatCount } = useFormatter();
   const { openRecordEditor } = useAppNavigation();
   const [text = '', setDraft] = useDraft(draftId);
   const [ignoredTexts, setIgnoredTexts] = useState([]);
@@ -41,7 +41,6 @@ export function useQuickAdd(draftId, defaultFields) {
     nowMs: clock.now(),
     timeZone,
     languageTag,
-    firstWeekday,
     ignoredTexts,
     defaultFields,
   });
