@@ -16,6 +16,7 @@ const SIGNED_OUT_CALLABLES = [
   'startProviderSignIn',
   'finishProviderSignIn',
   'getAccountStatus',
+  'getLatestVersion',
 ];
 const ACCOUNT_CALLABLES = Object.keys(CALLABLES).filter(
   (name) => !SIGNED_OUT_CALLABLES.includes(name),
@@ -54,6 +55,7 @@ const INVALID_ARGUMENTS = {
   ],
   deleteAccount: [{ appleGrant: 'code' }, { appleGrant: { type: 'idToken', value: 'token' } }],
   getAccountStatus: [{}, { uid: '' }, { uid: '../user' }],
+  getLatestVersion: [{}, { platform: '../web' }],
   verifyPurchase: [
     {},
     { purchaseToken: '' },
