@@ -1,6 +1,6 @@
 const MAX_KEY_LENGTH = 100;
 const TRUE_PATTERN =
-  /^(?:true|t|yes|y|x|on|checked|wahr|ja|ein|vrai|oui|verdadero|s[ií]|waar|\[x\]|[✓✔☑✅]\uFE0F?)$/i;
+  /^(?:true|t|yes|y|x|on|checked|wahr|ja|ein|vrai|oui|verdadei?ro|vero|s[ií]|waar|\[x\]|[✓✔☑✅]\uFE0F?)$/i;
 const FALSE_PATTERN =
   /^(?:false|f|no|n|off|unchecked|falsch|nein|aus|faux|non|falso|onwaar|nee|\[ ?\]|☐)$/i;
 const BLANK_PATTERN = /^(?:|[-–—]|none|null|nan|nat|#?n\/?a|keine?)$/i;

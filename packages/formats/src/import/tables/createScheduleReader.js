@@ -37,11 +37,9 @@ const REWRITES = [
   [/^(\d{4}-\d\d-\d\d) ((?:every|[a-z]+ly\b).*)$/, '$2 starting $1'],
 ];
 
-// Loading the parser and compiling its patterns on first use each take a time slice.
 async function loadParser({ nowMs, timeZone, languageTag, pause }) {
-  const { parseQuickAdd } = await import('@daysheaf/core/quickAdd');
-  await pause();
-  parseQuickAdd('', { nowMs, timeZone, languageTag });
+  const { parseQuickAdd, prepareQuickAdd } = await import('@daysheaf/core/quickAdd');
+  await prepareQuickAdd({ nowMs, timeZone, languageTag }, pause);
   return parseQuickAdd;
 }
 

@@ -13,7 +13,7 @@ const MAX_TITLE_ROW_COUNT = 3;
  * @property {string} delimiter
  * @property {boolean} isPadded
  * @property {boolean} [isRegular] Whether most of the first rows are as wide as the header.
- * @property {boolean} [hasTitleRows] Whether there is text above the header.
+ * @property {string[]} [leadingTexts] The rows above the header that are not empty.
  * @property {number} headerIndex The index of the header among all rows; -1 without one.
  * @property {string[]} names The header's cells, without empty ones at the end.
  * @property {Record<string, number>} columnIndexes By field.
@@ -118,7 +118,7 @@ export function findLayout(source, { findColumns, isHeader }) {
     isRegular:
       !(delimiter === '|' && cells[0] === '') &&
       hasMajority(rows.slice(position + 1), (row) => row.cells.length === cells.length),
-    hasTitleRows: position > 0,
+    leadingTexts: rows.slice(0, position).map((row) => row.cells.filter(Boolean).join(' ')),
     headerIndex: index,
     names: names.slice(0, names.findLastIndex(Boolean) + 1),
     columnIndexes,

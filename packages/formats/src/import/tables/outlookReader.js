@@ -3,8 +3,9 @@ import { EVENT_COLUMNS, isInformative, readEventTable } from './readEventTable.j
 import { readTaskTable } from './readTaskTable.js';
 import { TASK_COLUMNS } from './taskColumns.js';
 
-const SUBJECT_KEYS = ['subject', 'betreff', 'objet', 'asunto'];
-const TASK_KEY_PATTERN = /^(?:due|duedate|deadline|falligam|echeance|status|done|completed?|%.+)$/;
+const SUBJECT_KEYS = ['subject', 'betreff', 'objet', 'asunto', 'oggetto', 'onderwerp', 'assunto'];
+const TASK_KEY_PATTERN =
+  /^(?:due|duedate|deadline|falligam|echeance|scadenza|status|done|completed?|%.+)$/;
 
 const EVENT_FORMAT = {
   ...EVENT_COLUMNS,

@@ -105,3 +105,21 @@ test('reads tasks with their reminders, progress and categories', async () => {
     { dueAt: '2027-04-22', reminderTime: null, notes: 'Reminder: 20 April 2027 at 18:00' },
   ]);
 });
+
+test.each([
+  'Oggetto,Data inizio,Ora inizio,Data fine,Ora fine,Luogo',
+  'Onderwerp,Begindatum,Begintijd,Einddatum,Eindtijd,Locatie',
+  'Assunto,Data de início,Hora de início,Data de término,Hora de término,Local',
+])('reads a calendar with the header %s', async (header) => {
+  const { events } = await runImport({
+    'a.csv': `${header}\nDentist,21-4-2027,10:00:00,21-4-2027,11:00:00,Town\n`,
+  });
+  expect(events).toMatchObject([
+    {
+      title: 'Dentist',
+      start: '2027-04-21T10:00:00',
+      end: '2027-04-21T11:00:00',
+      location: 'Town',
+    },
+  ]);
+});

@@ -34,6 +34,7 @@ const ZONE = '(z|utc|gmt)? ?(?:([+-])(\\d\\d?):?(\\d\\d)?)?';
 const TIME_PATTERN = new RegExp(
   `(?:^|[ ,]|(?<=\\d)t)${CLOCK} ?(${MERIDIEM})?(?: uhr)? ?${ZONE}(?: \\([a-z ]+\\))?$`,
 );
+const DAY_RANGE_PATTERN = /^\d\d? ?- ?\d\d? \p{L}|\p{L} \d\d? ?- ?\d\d?$/u;
 const BASIC_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:t(\d\d)(\d\d)(\d\d)?(.*))?$/;
 
 /**
@@ -102,6 +103,7 @@ function findDateParts(text) {
   const isYearFirst = numbers[0]?.length === 4;
   const [first, second, third = ''] = numbers;
   if (month) {
+    if (DAY_RANGE_PATTERN.test(text)) return null;
     const [day, year = ''] = isYearFirst ? [second, first] : [first, second];
     return day && numbers.length <= 2 ? { year, orders: [[month, day]] } : null;
   }

@@ -9,21 +9,25 @@ import { defineColumns } from './findLayout.js';
 import { parseCellTime } from './parseCellDate.js';
 import { readTable } from './readTable.js';
 
-/** Outlook's calendar columns in English, German, French and Spanish. French repeats two names. */
+/** Outlook's calendar columns in seven languages. French repeats two names. */
 export const EVENT_COLUMNS = defineColumns({
-  title: 'Subject|Betreff|Objet|Asunto',
-  startDate: 'Start Date|Beginnt am|Date de début|Fecha de comienzo|Début',
-  startTime: 'Start Time|Beginnt um|Heure de début|Comienzo|Début',
-  endDate: 'End Date|Endet am|Date de fin|Fecha de finalización|Fin',
-  endTime: 'End Time|Endet um|Heure de fin|Finalización|Fin',
+  title: 'Subject|Betreff|Objet|Asunto|Oggetto|Onderwerp|Assunto',
+  startDate:
+    'Start Date|Beginnt am|Date de début|Fecha de comienzo|Data inizio|Begindatum|Data de início|Début',
+  startTime:
+    'Start Time|Beginnt um|Heure de début|Comienzo|Ora inizio|Begintijd|Hora de início|Début',
+  endDate:
+    'End Date|Endet am|Date de fin|Fecha de finalización|Data fine|Einddatum|Data de término|Fin',
+  endTime: 'End Time|Endet um|Heure de fin|Finalización|Ora fine|Eindtijd|Hora de término|Fin',
   isAllDay:
-    'All day event|All day|Ganztägiges Ereignis|Ganztaegiges Ereignis|Journée entière|Todo el día',
-  hasReminder: 'Reminder on/off|Erinnerung Ein/Aus|Rappel actif/inactif',
-  reminderDate: 'Reminder Date|Erinnerung am|Date de rappel|Date du rappel',
-  reminderTime: 'Reminder Time|Erinnerung um|Heure du rappel',
-  notes: 'Description|Beschreibung|Descripción',
-  location: 'Location|Ort|Emplacement|Ubicación',
-  availability: 'Show time as|Zeitspanne zeigen als|Afficher la disponibilité',
+    'All day event|All day|Ganztägiges Ereignis|Ganztaegiges Ereignis|Journée entière|Todo el día|Giornata intera|Gebeurtenis, duurt hele dag|O dia inteiro',
+  hasReminder:
+    'Reminder on/off|Erinnerung Ein/Aus|Rappel actif/inactif|Promemoria attivato/disattivato',
+  reminderDate: 'Reminder Date|Erinnerung am|Date de rappel|Date du rappel|Data promemoria',
+  reminderTime: 'Reminder Time|Erinnerung um|Heure du rappel|Ora promemoria',
+  notes: 'Description|Beschreibung|Descripción|Descrizione|Beschrijving|Descrição',
+  location: 'Location|Ort|Emplacement|Ubicación|Luogo|Locatie|Local',
+  availability: 'Show time as|Zeitspanne zeigen als|Afficher la disponibilité|Mostra ora come',
 });
 
 /** @type {(cell: {text: string}) => boolean} False for the defaults that fill Outlook's columns. */

@@ -59,7 +59,7 @@ async function readText({ bytes }, pause) {
  * @throws {import('@daysheaf/core').ServiceError} `invalidFile` if it is empty, cut off or too long.
  */
 export async function readTable(source, layout, options) {
-  const { fields, pause, minFullRowCount = 1, decodeCell = (text) => text } = options;
+  const { fields, pause, minFullRowCount = 0, decodeCell = (text) => text } = options;
   const { headerIndex, names, columnIndexes, isPadded } = layout;
   const fieldsByIndex = new Map(Object.entries(columnIndexes).map((entry) => entry.reverse()));
   const emptyValues = Object.fromEntries(fields.map((field) => [field, '']));
@@ -76,7 +76,7 @@ export async function readTable(source, layout, options) {
     endsInShortRow = false;
     if (number <= headerIndex + 1) return;
     const texts = joinSplitCells(cells, layout).map(cleanCell);
-    if (!texts.some(Boolean) || isHeader(texts) || CODE_FENCE_PATTERN.test(texts[0])) return;
+    if (!texts.some(Boolean) || isHeader(texts) || CODE_FENCE_PATTERN.test(texts.join(''))) return;
     const row = { number, values: { ...emptyValues }, extras: [] };
     texts.forEach((text, index) => {
       if (fieldsByIndex.has(index)) row.values[fieldsByIndex.get(index)] = text;

@@ -95,6 +95,15 @@ describe.each(Object.entries(TABLES))('%s', (formatId, rows) => {
   });
 });
 
+test.each(['todoist-csv', 'ticktick-csv', 'outlook-csv'])(
+  'refuses a %s file that ends in the middle of its first row',
+  async (formatId) => {
+    const text = formatRows(TABLES[formatId]);
+    const refusal = await getRefusal({ 'Home.csv': text.slice(0, text.indexOf('fé')) });
+    expect(refusal).toMatch(/cut off.*middle of row 2/);
+  },
+);
+
 test('refuses a stray quote that would join rows, and accepts one that does not', async () => {
   const refusal = await getRefusal({ 'a.csv': 'Task,Notes\n"Dune" review,\nOther,"x"\n' });
   expect(refusal).toMatch(/Row 2 has a quotation mark/);

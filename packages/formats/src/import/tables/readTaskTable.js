@@ -18,18 +18,19 @@ import { TASK_COLUMNS } from './taskColumns.js';
 
 const DATE_FIELDS = ['dueDate', 'startDate', 'doneAt', 'createdAt', 'reminderDate', 'done'];
 const PRIORITY_PATTERNS = [
-  /^(?:|0|p?[45]|none|no|normale?|nopriority)$/,
-  /^(?:p?3|c|l|low|lowest|minor|niedrig|basse|faible|baja|laag)$/,
+  /^(?:|0|p?4|none|no|normale?|nopriority)$/,
+  /^(?:p?3|c|l|low|verylow|lowest|minor|niedrig|basse|faible|baja|laag)$/,
   /^(?:p?2|b|m|med|medium|mid|mittel|moyenne|media|gemiddeld)$/,
-  /^(?:p?1|p0|a|h|high|highest|urgent|critical|important|hoch|haute|alta|hoog)$/,
+  /^(?:p?1|p0|a|h|high|veryhigh|highest|urgent|critical|important|hoch|haute|alta|hoog)$/,
 ];
 const DONE_PATTERN =
-  /^(?:done|completed?|finished|closed|resolved|erledigt|terminee?|faite?|hecho|completad[ao]|voltooid|klaar)$/;
+  /^(?:done|completed?|finished|closed|resolved|erledigt|terminee?|faite?|hecho|completad[ao]|completat[ao]|concluid[ao]|voltooid|klaar)$/;
 const OPEN_PATTERN =
   /^(?:open|todo|notstarted|notdone|incomplete|pending|needsaction|new|offen|nichtbegonnen)$/;
 
 function setPriority(draft, text) {
-  const key = getNameKey(parseKey(text));
+  // In "1 - High", the word decides.
+  const key = getNameKey(parseKey(text)).replace(/^p?\d(?=[a-z]{3})/, '');
   const priority = /^!{1,3}$/.test(text)
     ? text.length
     : PRIORITY_PATTERNS.findIndex((pattern) => pattern.test(key));
@@ -45,16 +46,17 @@ function parseStatus(text) {
 }
 
 // Outlook writes 100 per cent as 1.000.
-function parsePercentage(text) {
+function parsePercentage(text, hasWholePercentages) {
   const number = parseNumber(text.replace(/ ?%$/, ''));
-  return number !== null && number <= 1 && !text.endsWith('%') ? Math.round(number * 100) : number;
+  const isFraction = number !== null && !hasWholePercentages && !text.endsWith('%');
+  return isFraction ? Math.round(number * 100) : number;
 }
 
-function setCompletion(draft, values, readInstantMs) {
+function setCompletion(draft, values, readInstantMs, { hasWholePercentages }) {
   // A column named "Completed" can hold the date.
   const isDateInFlag = parseStatus(values.done) === null && !values.doneAt;
   const doneAt = readInstantMs(isDateInFlag ? values.done : values.doneAt);
-  const percentage = parsePercentage(values.percentage);
+  const percentage = parsePercentage(values.percentage, hasWholePercentages);
   const statedDone = parseStatus(values.done) ?? parseStatus(values.status);
   const done = statedDone ?? (doneAt !== undefined || percentage === 100);
   Object.assign(draft.task, { done, doneAt });
@@ -62,7 +64,7 @@ function setCompletion(draft, values, readInstantMs) {
     draft.keepUnused('Done', values.done);
   }
   if (doneAt === undefined) draft.keepUnused('Completed', values.doneAt);
-  if (parseStatus(values.status) === null) draft.keep('Status', values.status);
+  if (parseStatus(values.status) !== done) draft.keep('Status', values.status);
   if (percentage === null) draft.keep('Progress', values.percentage);
   else if (percentage > 0 && !done) draft.keep('Progress', `${percentage}%`);
 }
@@ -83,14 +85,16 @@ async function surveyRows(rows, { nowMs, pause }) {
   const keysByName = new Map();
   let hasOnlyMidnights = true;
   let hasNumericPriority = false;
+  let hasWholePercentages = false;
   for (const { number, values } of rows) {
     await pause();
     if (values.id) keysByName.set(parseKey(values.id), String(number));
     if (!keysByName.has(values.title)) keysByName.set(values.title, String(number));
     hasOnlyMidnights &&= !parseCellDate(values.dueDate, nowMs)?.timeMs;
     hasNumericPriority ||= parseNumber(values.priority) > 0;
+    hasWholePercentages ||= parseNumber(values.percentage) > 1;
   }
-  return { keysByName, hasOnlyMidnights, hasNumericPriority };
+  return { keysByName, hasOnlyMidnights, hasNumericPriority, hasWholePercentages };
 }
 
 async function addTask(row, table, context) {
@@ -113,7 +117,7 @@ async function addTask(row, table, context) {
     context,
   );
   setPriority(draft, values.priority);
-  setCompletion(draft, values, readInstantMs);
+  setCompletion(draft, values, readInstantMs, table);
   setDuration(draft, values.duration);
   await setTaskSchedule(draft, values, table, timeZone);
   if (!findIanaZone(values.timeZone)) draft.keepUnused('Time zone', values.timeZone);
@@ -138,17 +142,17 @@ export async function readTaskTable(source, layout, context, options) {
   const { pause } = context;
   const rows = await readTable(source, layout, { ...TASK_COLUMNS, ...tableOptions, pause });
   const readDate = await createDateReader(rows, DATE_FIELDS, source, context);
-  const { keysByName, hasOnlyMidnights, hasNumericPriority } = await surveyRows(rows, context);
+  const { hasOnlyMidnights, hasNumericPriority, ...survey } = await surveyRows(rows, context);
   if (hasNumericPriority) {
     context.infer(
       source.fileName,
-      'Its priorities are numbers, read as 1 high, 2 medium and 3 low.',
+      'Its priorities are numbers, read as 1 high, 2 medium, 3 low and 4 none.',
     );
   }
   const table = {
     readDate,
     readSchedule: createScheduleReader(readDate, context),
-    keysByName,
+    ...survey,
     hasOnlyMidnights: hasOnlyMidnights && !hasExactTimes,
     defaultListName: 'list' in layout.columnIndexes ? null : source.name,
     isInformative,

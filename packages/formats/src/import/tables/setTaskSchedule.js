@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@daysheaf/config';
-import { formatEventTime, hasDueTime, parseDuration, splitDueAt } from '@daysheaf/core';
+import { formatEventTime, hasDueTime, joinDueAt, parseDuration, splitDueAt } from '@daysheaf/core';
 import { isBlank, parseBoolean } from './cellValues.js';
 import { formatDueAt, getValueInstantMs } from './createDateReader.js';
 import { describeDueAt } from './createScheduleReader.js';
@@ -8,6 +8,22 @@ import { parseCellTime } from './parseCellDate.js';
 // Outlook writes "no date" as a day in the year 4501.
 const NO_DATE_PATTERN = /\b4501\b/;
 const LEAD_TIME_PATTERN = /^(.{1,30}) before$/i;
+// A column named "Time" can hold estimates in hours or minutes.
+const ESTIMATE_PATTERN = /^(?:\d{1,3}|0[.,]\d\d?|[0-5]h\d\d)$/i;
+
+function setDueTime(draft, text, timeZone) {
+  const { task } = draft;
+  const timeMs = parseCellTime(text);
+  if (timeMs === null) return draft.keepUnused('Time', text);
+  if (ESTIMATE_PATTERN.test(text)) {
+    return draft.keepUnused('Time', text, 'can be a time of day or a duration');
+  }
+  if (!task.dueAt) return draft.keepUnused('Time', text, 'has no date to go with');
+  if (hasDueTime(task.dueAt)) return draft.keepUnused('Time', text, 'is a second time');
+  task.dueAt = formatDueAt({ dateMs: Date.parse(task.dueAt), timeMs, offsetMs: null }, timeZone);
+  if (!task.repeat) return;
+  draft.setRule(task.repeat.rule, { timeZone, isAfterCompletion: task.repeat.isAfterCompletion });
+}
 
 async function setDueDate(draft, { dueDate, dueTime }, table, timeZone) {
   const hasDate = !isBlank(dueDate) && !NO_DATE_PATTERN.test(dueDate);
@@ -15,16 +31,10 @@ async function setDueDate(draft, { dueDate, dueTime }, table, timeZone) {
   if (schedule) draft.setSchedule(schedule);
   else if (hasDate) draft.keepUnused('Due date', dueDate);
 
-  const { task } = draft;
   if (schedule && table.hasOnlyMidnights && table.readDate(dueDate)) {
-    task.dueAt = formatEventTime(table.readDate(dueDate).dateMs, true);
+    draft.task.dueAt = formatEventTime(table.readDate(dueDate).dateMs, true);
   }
-  const timeMs = parseCellTime(dueTime);
-  if (timeMs !== null && schedule && !task.repeat && !hasDueTime(task.dueAt)) {
-    task.dueAt = formatDueAt({ dateMs: Date.parse(task.dueAt), timeMs, offsetMs: null }, timeZone);
-  } else {
-    draft.keepUnused('Time', dueTime, timeMs === null ? undefined : 'has no date to go with');
-  }
+  setDueTime(draft, dueTime, timeZone);
 }
 
 async function setRepeat(draft, values, table, timeZone) {
@@ -35,6 +45,10 @@ async function setRepeat(draft, values, table, timeZone) {
   if (phraseSchedule?.repeat && !draft.task.dueAt) return draft.setSchedule(phraseSchedule);
 
   const { rule, isAfterCompletion } = phraseSchedule?.repeat ?? { rule: isRule ? text : null };
+  if (phraseSchedule?.repeat?.time && !hasDueTime(draft.task.dueAt)) {
+    const { time } = phraseSchedule.repeat;
+    draft.task.dueAt = joinDueAt({ date: draft.task.dueAt, time }, timeZone);
+  }
   // "Weekly" was completed with today's weekday, but it means that of the due date.
   const namesDays =
     isRule || !/^(?:[a-z]+ly|every!? (?:\d+ |other )?(?:day|week|month|year)s?)$/i.test(text);

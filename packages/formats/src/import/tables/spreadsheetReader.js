@@ -1,4 +1,4 @@
-import { createFileError } from '../../importErrors.js';
+import { createFileError, quoteText } from '../../importErrors.js';
 import { getNameKey } from './cellValues.js';
 import { findLayout, findSingleColumn, isTabular } from './findLayout.js';
 import { removeFormulaGuards } from './formulaGuards.js';
@@ -36,8 +36,8 @@ async function readSpreadsheet(source, context) {
   if (!layout.names.some(Boolean)) {
     context.infer(source.fileName, 'It has no header, so each row is read as the title of a task.');
   }
-  if (layout.hasTitleRows) {
-    const explanation = `Row ${layout.headerIndex + 1} is read as the header, and the text above it is left out.`;
+  for (const text of layout.leadingTexts ?? []) {
+    const explanation = `Row ${layout.headerIndex + 1} is read as the header, so ${quoteText(text)} above it is left out.`;
     context.infer(source.fileName, explanation);
   }
   const isOwnExport = ['rule', 'repeatStart'].every((field) => field in layout.columnIndexes);

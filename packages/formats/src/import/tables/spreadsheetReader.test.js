@@ -165,3 +165,53 @@ test.each([
 ])('tells notes from tables: %s with %j', async (name, text, formatId) => {
   expect((await runImport({ [name]: text })).formatIds).toEqual([formatId]);
 });
+
+test.each(['2', '0.5', '15', '120', '1h30'])(
+  'does not take the estimate %s for a time',
+  async (text) => {
+    const { tasks, omissions } = await importLines(['Task,Due,Time', `A,2027-04-01,${text}`]);
+    expect(tasks).toMatchObject([{ dueAt: '2027-04-01', notes: `Time: ${text}` }]);
+    expect(omissions[0].explanation).toMatch(/time of day or a duration/);
+  },
+);
+
+test.each([
+  ['Task,Due,Time', 'A,every monday,9:00'],
+  ['Task,Due,Frequency', 'A,2027-03-15,every monday at 9am'],
+])('keeps the time of a repeat under %s', async (...lines) => {
+  expect((await importLines(lines)).tasks).toMatchObject([
+    { dueAt: '2027-03-15T08:00:00Z', repeat: { rule: 'FREQ=WEEKLY;BYDAY=MO', time: '09:00' } },
+  ]);
+});
+
+test.each(['10-12 March', 'Mar 10–12'])('reads no year from the range %s', async (text) => {
+  const { tasks } = await importLines(['Task,Due', `A,${text}`]);
+  expect(tasks).toMatchObject([{ dueAt: null, notes: `Due date: ${text}` }]);
+});
+
+test('reads 1 as one per cent beside whole percentages', async () => {
+  expect(await listValues(['Task,% Complete', 'A,1', 'B,100'], 'done')).toEqual([false, true]);
+});
+
+test('keeps a status that contradicts the checkbox', async () => {
+  const lines = ['Task,Done,Status', 'A,FALSE,Done', 'B,TRUE,Done'];
+  expect(await listValues(lines, 'notes')).toEqual(['Status: Done', '']);
+});
+
+test('reads a numbered priority by its word, and keeps a number beyond the scale', async () => {
+  const { tasks } = await importLines(['Task,Priority', 'A,3 - High', 'B,Very high', 'C,5']);
+  expect(tasks).toMatchObject([{ priority: 3 }, { priority: 3 }, { notes: 'Priority: 5' }]);
+});
+
+test('prefers an assignment to a school subject as the title', async () => {
+  const { tasks } = await importLines(['Subject,Assignment', 'Maths,Sheet 4']);
+  expect(tasks).toMatchObject([{ title: 'Sheet 4', notes: 'Subject: Maths' }]);
+});
+
+test('quotes each row that is left out above the header', async () => {
+  const { inferences } = await importLines(['Buy milk', 'Call Sam', 'Action', 'Pay rent']);
+  expect(inferences.map(({ explanation }) => /“(.*)”/.exec(explanation)[1])).toEqual([
+    'Buy milk',
+    'Call Sam',
+  ]);
+});

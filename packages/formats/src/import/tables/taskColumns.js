@@ -5,12 +5,12 @@ export const VAGUE_TITLE_NAMES = 'Name|Item|Items|What|Text|Content|Description'
 
 /** The columns of a table of tasks: the usual ones, Outlook's, and those of `formatTasksCsv`. */
 export const TASK_COLUMNS = defineColumns({
-  title: `Title|Task|Task name|Task title|Tasks|To do|To dos|To do item|Subject|Summary|Action|Action item|Activity|Chore|Aufgabe|Titel|Betreff|Tâche|Titre|Objet|Tarea|Título|Asunto|Taak|Onderwerp|Task description|${VAGUE_TITLE_NAMES}`,
+  title: `Title|Task|Task name|Task title|Tasks|To do|To dos|To do item|Assignment|Homework|Subject|Summary|Action|Action item|Activity|Chore|Aufgabe|Titel|Betreff|Tâche|Titre|Objet|Tarea|Título|Asunto|Taak|Onderwerp|Oggetto|Assunto|Task description|${VAGUE_TITLE_NAMES}`,
   notes:
     'Notes|Note|Description|Task description|Details|Comments|Comment|Content|Body|Remarks|Notizen|Beschreibung|Notas|Descripción|Notities',
   list: 'List|List name|Project|Projects|Project name|Folder|Liste|Projekt|Projet|Lista|Proyecto',
   dueDate:
-    'Due date|Due|Due on|Due at|Due by|Date due|Deadline|Target date|Fällig am|Fällig|Échéance|Date d’échéance|Fecha de vencimiento|Vencimiento|End date|Date|When|Datum|Fecha',
+    'Due date|Due|Due on|Due at|Due by|Date due|Deadline|Target date|Fällig am|Fällig|Échéance|Date d’échéance|Fecha de vencimiento|Vencimiento|Scadenza|Einddatum|End date|Date|When|Datum|Fecha',
   dueTime: 'Due time|Time',
   startDate: 'Start date|Start|Beginnt am',
   priority: 'Priority|Prio|Importance|Priorität|Priorité|Prioridad|Prioriteit',
@@ -26,7 +26,7 @@ export const TASK_COLUMNS = defineColumns({
   hasReminder: 'Reminder On/Off|Erinnerung Ein/Aus',
   reminderDate: 'Reminder date|Erinnerung am',
   reminderTime: 'Reminder time|Erinnerung um',
-  repeat: 'Repeat|Repeats|Recurrence|Recurring',
+  repeat: 'Repeat|Repeats|Recurrence|Recurring|Frequency',
   rule: 'Repeat rule|RRULE',
   repeatStart: 'Repeat start',
   isAfterCompletion: 'Repeat after completion',
