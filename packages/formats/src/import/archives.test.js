@@ -76,10 +76,8 @@ test('reads a vault from macOS, with decomposed names and without the system’s
   ]);
 });
 
-test('reads the backslashes and the code page of an archive from Windows', async () => {
-  const zip = changeHeaders(createZip({ 'Work\\M?nchen.md': 'Text' }), (header) =>
-    header.setUint8(52, 0x81),
-  );
+test('reads the backslashes of an archive from Windows', async () => {
+  const zip = createZip({ 'Work\\München.md': 'Text' });
   expect(listPaths(await runImport({ 'Notes.zip': zip }))).toEqual([['Work', 'München']]);
 });
 
@@ -156,4 +154,34 @@ test('stops at the first slice that exceeds a false size', async () => {
   const pause = jest.fn();
   expect(await getRefusal({ 'Notes.zip': zip }, { pause })).toMatch(/more than it states/);
   expect(pause.mock.calls.length).toBeLessThan(20);
+});
+
+test('reads the parts of a split Takeout as one, and names a damaged part', async () => {
+  const note = { title: 'Plan', textContent: 'Text', attachments: [{ filePath: 'a.png' }] };
+  const { notes, images, skipped } = await runImport({
+    'takeout-20270310T120000Z-001.zip': createZip({ 'Takeout/Tasks/Tasks.json': TASKS }).slice(
+      0,
+      -30,
+    ),
+    'takeout-20270310T120000Z-002.zip': createZip({
+      'Takeout/Keep/Plan.html': '<html><body>Text</body></html>',
+      'Takeout/Keep/a.png': PNG,
+    }),
+    'takeout-20270310T120000Z-003.zip': createZip({
+      'Takeout/Keep/Plan.json': JSON.stringify(note),
+    }),
+  });
+  expect(notes).toMatchObject([{ title: 'Plan' }]);
+  expect(await images[0].readBytes()).toEqual(PNG);
+  expect(skipped).toEqual([
+    { title: 'takeout-20270310T120000Z-001.zip', explanation: expect.stringMatching(/incomplete/) },
+  ]);
+});
+
+test('names an entry whose name is not UTF-8, and keeps the others', async () => {
+  const zip = createZip({ 'Cafe.md': 'First', 'Plan.md': 'Second' });
+  zip[Buffer.from(zip).lastIndexOf('e.md')] = 0x82;
+  const { notes, skipped } = await runImport({ 'Notes.zip': zip });
+  expect(notes).toMatchObject([{ title: 'Plan' }]);
+  expect(skipped).toMatchObject([{ explanation: expect.stringMatching(/not UTF-8.*Unpack/) }]);
 });

@@ -3,11 +3,15 @@ import { readBackup } from '../backup/readBackup.js';
 import { createFileError, quoteText } from '../importErrors.js';
 import { assertImportCount, assertImportSize } from '../importLimits.js';
 import { createSource } from './reading/createSource.js';
-import { listEntries, listKeepCompanions } from './reading/listEntries.js';
+import { isTakeoutPart, listEntries, listKeepCompanions } from './reading/listEntries.js';
 import { isArchive, openArchive } from './reading/openArchive.js';
 import { createEntryFinder } from './reading/paths.js';
 import { findReader, readSource } from './reading/readSource.js';
-import { assertPlainArchive, explainAttachment } from './reading/unsupportedFiles.js';
+import {
+  assertDecodedPath,
+  assertPlainArchive,
+  explainAttachment,
+} from './reading/unsupportedFiles.js';
 
 const MAX_ARCHIVE_DEPTH = 3;
 const UNREADABLE = 'This file could not be read, and may be damaged. Export or download it again.';
@@ -27,7 +31,24 @@ function observePause(pause, run) {
   };
 }
 
-async function readArchive(bytes, entry, run, { depth, onProgress }) {
+async function recordFailure(entry, run, read) {
+  try {
+    await read();
+  } catch (error) {
+    if (run.abortion) throw run.abortion.error;
+    const explanation = error.reason === 'invalidFile' ? error.details.explanation : UNREADABLE;
+    run.failures.push({ entry, error, explanation });
+  }
+}
+
+async function readEntryBytes({ file }) {
+  assertImportSize(file.byteCount);
+  const bytes = await file.readBytes();
+  assertImportSize(bytes.length);
+  return bytes;
+}
+
+async function listArchiveFiles(bytes, run, depth) {
   if (depth >= MAX_ARCHIVE_DEPTH) {
     throw createFileError(
       `Archive depth exceeds ${MAX_ARCHIVE_DEPTH}`,
@@ -36,16 +57,35 @@ async function readArchive(bytes, entry, run, { depth, onProgress }) {
   }
   const files = await openArchive(bytes, { pause: run.options.pause, totals: run.totals });
   assertPlainArchive(files);
+  return files;
+}
+
+async function readArchive(files, entry, run, { depth, onProgress }) {
   const entries = await listEntries(files, entry, run.options.pause);
   if (entries.length === 0) throw createFileError('No entries', 'This ZIP archive is empty.');
   await readEntries(entries, run, { depth: depth + 1, onProgress });
 }
 
-async function readEntry(entry, run, { findEntry, ...position }) {
-  assertImportSize(entry.file.byteCount);
-  const bytes = await entry.file.readBytes();
-  assertImportSize(bytes.length);
-  if (isArchive(bytes)) return readArchive(bytes, entry, run, position);
+// Takeout spreads the files of one note over its parts, so they are read as one archive.
+async function readTakeoutParts(parts, run, position) {
+  const fileLists = [];
+  for (const part of parts) {
+    await recordFailure(part, run, async () => {
+      fileLists.push(await listArchiveFiles(await readEntryBytes(part), run, position.depth));
+    });
+  }
+  if (fileLists.length > 0) await readArchive(fileLists.flat(), parts[0], run, position);
+}
+
+async function readEntry(entry, run, { findEntry, takeoutParts, ...position }) {
+  if (takeoutParts.includes(entry)) {
+    return entry === takeoutParts[0] ? readTakeoutParts(takeoutParts, run, position) : undefined;
+  }
+  assertDecodedPath(entry.path);
+  const bytes = await readEntryBytes(entry);
+  if (isArchive(bytes)) {
+    return readArchive(await listArchiveFiles(bytes, run, position.depth), entry, run, position);
+  }
 
   const source = createSource(entry, bytes);
   const reader = findReader(source);
@@ -68,24 +108,16 @@ async function readEntry(entry, run, { findEntry, ...position }) {
 
 async function readEntries(entries, run, { depth, onProgress }) {
   const findEntry = createEntryFinder(entries);
+  const takeoutParts = entries.filter(isTakeoutPart);
   for (const [index, entry] of entries.entries()) {
     await run.options.pause();
     const reportPart = (fraction) => onProgress((index + fraction) / entries.length);
     reportPart(0);
     if (run.companionPaths.has(entry.path)) continue;
     const explanation = entries.length > 1 && explainAttachment(entry.extension);
-    try {
-      if (explanation) run.failures.push({ entry, explanation });
-      else await readEntry(entry, run, { findEntry, depth, onProgress: reportPart });
-    } catch (error) {
-      if (run.abortion) throw run.abortion.error;
-      const isRefusal = error.reason === 'invalidFile';
-      run.failures.push({
-        entry,
-        error,
-        explanation: isRefusal ? error.details.explanation : UNREADABLE,
-      });
-    }
+    const options = { findEntry, takeoutParts, depth, onProgress: reportPart };
+    if (explanation) run.failures.push({ entry, explanation });
+    else await recordFailure(entry, run, () => readEntry(entry, run, options));
     assertImportCount(run.itemCount, 'items');
   }
 }

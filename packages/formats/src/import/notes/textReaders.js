@@ -1,5 +1,5 @@
 import { LIMITS } from '@daysheaf/config';
-import { decodeTextSlices } from '../reading/decodeText.js';
+import { decodeLines, decodeTextSlices } from '../reading/decodeText.js';
 import { createNoteDraft } from './createNoteDraft.js';
 import { isBundleText, readBearFields } from './markdown/readBundle.js';
 import { readFrontMatter } from './markdown/readFrontMatter.js';
@@ -80,17 +80,6 @@ function takeFields(properties, timeZone) {
   };
 }
 
-async function readText(source, pause) {
-  let text = '';
-  let endsWithReturn = false;
-  for (const slice of decodeTextSlices(source.bytes)) {
-    text += slice.slice(endsWithReturn && slice[0] === '\n' ? 1 : 0).replace(/\r\n?/g, '\n');
-    endsWithReturn = slice.endsWith('\r');
-    await pause();
-  }
-  return text;
-}
-
 /** @type {import('../importTypes.js').ImportReader} */
 const markdownReader = {
   id: 'markdown',
@@ -101,10 +90,10 @@ const markdownReader = {
   async read(source, context) {
     const { isTrashed, ...bundleFields } = await readBearFields(source, context);
     if (isTrashed) return context.skip(getLocation(source).name, 'It is in Bear’s bin.');
-    const { properties, body } = readFrontMatter(await readText(source, context.pause));
+    const { properties, body } = readFrontMatter(await decodeLines(source.bytes, context.pause));
     const fields = takeFields(properties, context.timeZone);
     const draft = createNoteDraft(context);
-    await draft.appendHtml(await renderMarkdown(body, context.pause));
+    await draft.appendHtml(await renderMarkdown(body, context.pause, draft.omit));
     await draft.appendProperties(properties);
     submitNote(draft, source, { ...fields, ...bundleFields });
   },
@@ -131,7 +120,7 @@ const plainTextReader = {
   detect: ({ extension }) => extension === 'txt' || extension === 'text',
   async read(source, context) {
     const draft = createNoteDraft(context);
-    await draft.appendHtml(renderPlainText(await readText(source, context.pause)));
+    await draft.appendHtml(renderPlainText(await decodeLines(source.bytes, context.pause)));
     submitNote(draft, source, {});
   },
 };

@@ -2,7 +2,6 @@ import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/enc
 import { createFileError } from '../../importErrors.js';
 
 const SLICE_BYTES = 16_384;
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const createEncodingError = (isCutOff) =>
   createFileError(
@@ -15,42 +14,11 @@ const createEncodingError = (isCutOff) =>
 /** @type {(bytes: Uint8Array) => string} The WHATWG decode: invalid bytes become U+FFFD. */
 export const decodeLoosely = (bytes) => legacyHookDecode(bytes);
 
-function countMatches(sequence, value, isMatch = () => true) {
-  let count = 0;
-  for (let at = sequence.indexOf(value); at >= 0; at = sequence.indexOf(value, at + 1)) {
-    if (isMatch(at)) count += 1;
-  }
-  return count;
-}
-
-/**
- * @param {Uint8Array} bytes
- * @param {string} text Decoded from `bytes`.
- * @returns {number} How many U+FFFD the decoder inserted. A web clip can hold some of its own.
- */
-export function countInvalidSequences(bytes, text) {
-  const count = countMatches(text, REPLACEMENT_CHARACTER);
-  const isEncoded = (index) => bytes[index + 1] === 0xbf && bytes[index + 2] === 0xbd;
-  return count && count - countMatches(bytes, 0xef, isEncoded);
-}
-
 /**
  * Decodes UTF-8, or UTF-16 with a byte-order mark.
  * @param {Uint8Array} bytes
- * @returns {string}
- * @throws {import('@daysheaf/core').ServiceError} With reason `invalidFile` for invalid bytes.
- */
-export function decodeText(bytes) {
-  const text = decodeLoosely(bytes);
-  const invalidCount = countInvalidSequences(bytes, text);
-  if (invalidCount <= 0) return text;
-  throw createEncodingError(invalidCount === 1 && text.endsWith(REPLACEMENT_CHARACTER));
-}
-
-/**
- * Like `decodeText`, for a file that is too large to decode without a pause.
- * @param {Uint8Array} bytes
  * @yields {string} The text of the next 16 kB.
+ * @throws {import('@daysheaf/core').ServiceError} With reason `invalidFile` for invalid bytes.
  */
 export function* decodeTextSlices(bytes) {
   const decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true });
@@ -65,4 +33,24 @@ export function* decodeTextSlices(bytes) {
     yield decodeSlice(bytes.subarray(start, start + SLICE_BYTES));
   }
   yield decodeSlice();
+}
+
+/** @type {(bytes: Uint8Array) => string} Joins `decodeTextSlices`. */
+export const decodeText = (bytes) => [...decodeTextSlices(bytes)].join('');
+
+/**
+ * Like `decodeText`, for a file that is too large to decode without a pause.
+ * @param {Uint8Array} bytes
+ * @param {import('../importTypes.js').Pause} pause
+ * @returns {Promise<string>} With LF line endings.
+ */
+export async function decodeLines(bytes, pause) {
+  let text = '';
+  let endsWithReturn = false;
+  for (const slice of decodeTextSlices(bytes)) {
+    text += slice.slice(endsWithReturn && slice[0] === '\n' ? 1 : 0).replace(/\r\n?/g, '\n');
+    endsWithReturn = slice.endsWith('\r');
+    await pause();
+  }
+  return text;
 }

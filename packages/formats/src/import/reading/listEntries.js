@@ -3,8 +3,11 @@ import { isSystemPath, removeWrappers, splitFileName, splitPath } from './paths.
 const isTakeoutIndex = ({ segments, extension }) =>
   extension === 'html' && segments.at(-2) === 'Takeout';
 
-/** @type {(entry: object) => boolean} Whether it may only repeat what Keep's JSON files hold. */
-export const canBeKeepCompanion = ({ extension, fileName }) =>
+/** @type {(entry: object) => boolean} Whether it is named like a numbered archive of Takeout. */
+export const isTakeoutPart = ({ fileName }) => /^takeout-.+-\d{3}\b.*\.zip$/i.test(fileName);
+
+// Such a file may only repeat what Keep's JSON files hold.
+const canBeKeepCompanion = ({ extension, fileName }) =>
   extension === 'html' || fileName === 'Labels.txt';
 
 /** @type {(entry: object) => string[]} The paths of the companions of a Keep note's JSON file. */

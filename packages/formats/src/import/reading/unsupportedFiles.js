@@ -104,6 +104,18 @@ export function assertTextFile({ bytes, head }) {
 }
 
 /**
+ * Refuses a file whose name in an archive is not UTF-8, since it would name a note or a list.
+ * @param {string} path
+ */
+export function assertDecodedPath(path) {
+  if (!path.includes('\uFFFD')) return;
+  throw createFileError(
+    'path has an invalid sequence',
+    'Its name in the ZIP archive is not UTF-8, so some letters would be wrong. Unpack the archive and choose the files inside.',
+  );
+}
+
+/**
  * Refuses a document that is a zip archive only by its construction.
  * @param {{name: string}[]} files The archive's entries.
  */

@@ -1,6 +1,6 @@
 import { LIMITS } from '@daysheaf/config';
 import { createFileError } from '../../importErrors.js';
-import { countInvalidSequences, decodeLoosely } from './decodeText.js';
+import { decodeLoosely } from './decodeText.js';
 
 // Offsets follow PKWARE's APPNOTE.TXT, section 4.3. fflate reads archives only from start to end,
 // so it can neither inflate one attachment later nor refuse a bad archive before inflating.
@@ -13,8 +13,6 @@ const MAX_TAIL_BYTES = 0xffff + 1_000;
 const ZIP64_FIELD = 0x0001;
 const UNICODE_PATH_FIELD = 0x7075;
 const ZIP64_MARKER = 0xffffffff;
-const CODE_PAGE_437 =
-  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00A0';
 
 /** @type {(message: string) => Error} */
 export const createDamageError = (message) =>
@@ -56,15 +54,6 @@ function findExtraField(view, start, end, id) {
   return null;
 }
 
-// macOS writes UTF-8 without setting the flag for it. Other names are in the format's default.
-function decodeName(bytes) {
-  const name = decodeLoosely(bytes);
-  if (countInvalidSequences(bytes, name) <= 0) return name;
-  return Array.from(bytes, (byte) => CODE_PAGE_437[byte - 0x80] ?? String.fromCharCode(byte)).join(
-    '',
-  );
-}
-
 async function readPackedBytes(file, headerOffset, byteCount) {
   const { view } = await readView(file, headerOffset, LOCAL_HEADER_BYTES);
   if (view.getUint32(0, true) !== SIGNATURES.local) {
@@ -90,7 +79,8 @@ function readEntry(file, { bytes, view }, offset) {
     return readUint64(view, zip64Offset - 8);
   });
   return {
-    name: decodeName(
+    // macOS writes UTF-8 without setting the flag for it.
+    name: decodeLoosely(
       unicodePath
         ? bytes.subarray(unicodePath.start + 5, unicodePath.end)
         : bytes.subarray(offset + 46, nameEnd),

@@ -14,7 +14,7 @@ const REMEDY = 'Export or save it again.';
  */
 
 function normaliseText(text, { delimiter, isPadded }) {
-  const lines = text.replace(/\r\n?/g, '\n').replaceAll('\uFEFF', '');
+  const lines = text.replaceAll('\uFEFF', '');
   if (!isPadded) return lines;
   // An even run of quotes is an escaped quote inside a cell.
   return lines.replace(new RegExp(`(^|[${delimiter}]) +(?="(?:"")*(?!"))`, 'gm'), '$1');
@@ -23,9 +23,9 @@ function normaliseText(text, { delimiter, isPadded }) {
 // A slice ends after a line break, unless there is none within the length of a row.
 function findSliceEnd(text, index) {
   const rest = text.slice(index, index + MAX_ROW_LENGTH);
-  const breakIndex = rest.search(/[\r\n]/);
+  const breakIndex = rest.indexOf('\n');
   if (breakIndex === -1) return Math.min(index + MAX_ROW_LENGTH, text.length);
-  return index + breakIndex + (text.startsWith('\r\n', index + breakIndex) ? 2 : 1);
+  return index + breakIndex + 1;
 }
 
 function parseSlice(text, { delimiter }) {
@@ -68,13 +68,13 @@ function assertClosedQuotes({ cells, errors }, rowNumber) {
  */
 export function previewRows(text, dialect) {
   const options = { delimiter: dialect.delimiter, newline: '\n', preview: PREVIEW_ROW_COUNT };
-  return Papa.parse(normaliseText(text.slice(0, PREVIEW_LENGTH), dialect), options).data;
+  const lines = text.slice(0, PREVIEW_LENGTH).replace(/\r\n?/g, '\n');
+  return Papa.parse(normaliseText(lines, dialect), options).data;
 }
 
 /**
- * Parses delimited text in slices. Every line break becomes `\n`, and a final one is followed by
- * an empty row.
- * @param {string} text
+ * Parses delimited text in slices. A final line break is followed by an empty row.
+ * @param {string} text With LF line endings.
  * @param {Dialect} dialect
  * @param {import('../importTypes.js').Pause} pause
  * @param {(cells: string[], rowNumber: number) => void} visitRow

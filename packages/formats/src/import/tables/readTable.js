@@ -1,6 +1,6 @@
 import { createFileError } from '../../importErrors.js';
 import { assertImportCount } from '../../importLimits.js';
-import { decodeTextSlices } from '../reading/decodeText.js';
+import { decodeLines } from '../reading/decodeText.js';
 import { getNameKey } from './cellValues.js';
 import { parseRows } from './parseRows.js';
 
@@ -36,15 +36,6 @@ function joinSplitCells(cells, { names, isPadded }) {
   return joinedCells;
 }
 
-async function readText({ bytes }, pause) {
-  let text = '';
-  for (const slice of decodeTextSlices(bytes)) {
-    text += slice;
-    await pause();
-  }
-  return text;
-}
-
 /**
  * Reads the rows below the header, without empty rows and repetitions of the header.
  * @param {import('../importTypes.js').ImportSource} source
@@ -72,7 +63,7 @@ export async function readTable(source, layout, options) {
   let shortRowCount = 0;
   let endsInShortRow = false;
 
-  await parseRows(await readText(source, pause), layout, pause, (cells, number) => {
+  await parseRows(await decodeLines(source.bytes, pause), layout, pause, (cells, number) => {
     endsInShortRow = false;
     if (number <= headerIndex + 1) return;
     const texts = joinSplitCells(cells, layout).map(cleanCell);
