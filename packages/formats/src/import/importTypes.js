@@ -49,6 +49,7 @@
  * @property {string} [notes]
  * @property {0 | 1 | 2 | 3} [priority]
  * @property {string | null} [dueAt]
+ * @property {boolean} [isDueInferred] Whether `dueAt` depends on the day of the import.
  * @property {object | null} [repeat] From `createTaskRepeat`.
  * @property {boolean} [done]
  * @property {number | null} [doneAt]
@@ -61,7 +62,8 @@
 
 /**
  * @typedef {object} ImportedNote
- * @property {string} [key] The source app's id, never a path: it must survive a renaming.
+ * @property {string} [key] Tells it from a note with the same text. It must survive a renaming, so
+ *   it is an id or a time of creation, never a path.
  * @property {string[]} folderPath
  * @property {string} title
  * @property {boolean} [isNamedByFile] Whether `title` is only the file's name.

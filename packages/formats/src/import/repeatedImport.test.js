@@ -109,3 +109,46 @@ test('reuses lists and folders by name, in any case', async () => {
   expect([tasks[0].listId, notes[0].folderId]).toEqual(['list', 'folder']);
   expect(counts).toMatchObject({ lists: 1, folders: 0 });
 });
+
+test.each(['tomorrow', '2027-05-01 09:00'])(
+  'knows a renamed copy with the date "%s" on a later day in another zone',
+  async (date) => {
+    const text = createProject(['Pack', 'Go'], date);
+    const { account } = await runImport({ 'Rome.csv': text });
+    const options = { account, nowMs: 1.81e12, timeZone: 'Asia/Tokyo' };
+    const { records, skipped } = await runImport({ 'Copy.csv': text }, options);
+    expect([records, skipped]).toEqual([[], []]);
+  },
+);
+
+test('warns that a renamed file with new tasks adds the old ones again', async () => {
+  const [, second] = await importInTurn(
+    { 'Rome.csv': createProject(['Pack', 'Go']) },
+    { 'Rome 2.csv': createProject(['Pack', 'Go', 'Return']) },
+  );
+  expect(second.tasks).toHaveLength(3);
+  expect(second.inferences).toEqual([
+    { title: 'Rome 2', explanation: expect.stringMatching(/will be added again/) },
+  ]);
+});
+
+test('names a task that is known by its title but has another date', async () => {
+  const [, second] = await importInTurn(
+    { 'Bills.csv': createProject(['Pay rent'], '2027-05-01') },
+    { 'Bills.csv': createProject(['Pay rent'], '2027-06-01') },
+  );
+  expect(second.skipped).toEqual([
+    { title: 'Pay rent', explanation: expect.stringMatching(/keeps its own due date/) },
+  ]);
+});
+
+const createKeepNote = (createdTimestampUsec) =>
+  JSON.stringify({ title: 'Shop', textContent: 'Milk', createdTimestampUsec });
+
+test.each([
+  ['Keep', { 'Shop.json': createKeepNote(1.6e15), 'Shop(1).json': createKeepNote(1.7e15) }],
+  ['Markdown', { 'Log/May.md': '# Standup\nNothing', 'Log/June.md': '# Standup\nNothing' }],
+])('imports two %s notes with the same title and text, once each', async (_, files) => {
+  const [first, second] = await importInTurn(files, files);
+  expect([first.counts.notes, second.counts.notes]).toEqual([2, 0]);
+});

@@ -82,6 +82,7 @@ export const keepReader = {
     await draft.appendProperties([['Labels', labels.join(', ')]]);
     omitSettings(draft, note);
     draft.submit({
+      key: note.createdTimestampUsec?.toString(),
       title,
       folderPath: note.isArchived ? [ARCHIVE_FOLDER_NAME] : [],
       pinned: note.isPinned === true,

@@ -1,3 +1,4 @@
+import { getOrCompute } from '@daysheaf/core';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { deriveId } from '../../deriveId.js';
@@ -31,10 +32,13 @@ async function hashContent({ document, images }, pause) {
   return isEmpty ? '' : bytesToHex(hash.digest());
 }
 
+// Equal notes are numbered across files. Only a file of the same name repeats the numbers.
 async function listItems(files, pause) {
   const items = [];
+  const fingerprints = new Map();
+  const countInImport = createOccurrenceCounter();
   for (const file of files) {
-    const countOccurrence = createOccurrenceCounter();
+    const countInFile = createOccurrenceCounter();
     for (const note of file.notes) {
       await pause();
       const contentHash = await hashContent(note, pause);
@@ -42,11 +46,13 @@ async function listItems(files, pause) {
       const isNamedByFile = contentHash !== '' && note.isNamedByFile;
       const identity = JSON.stringify([note.key, isNamedByFile ? '' : titleKey, contentHash]);
       const scope = deriveScope(getNameKey(note.folderPath.join('/')), titleKey);
-      items.push({
-        note,
-        scope,
-        fingerprint: deriveId(identity, countOccurrence(scope + identity)),
-      });
+      const key = scope + identity;
+      const fingerprint = getOrCompute(
+        fingerprints,
+        `${key} ${countInFile(key)} ${getNameKey(file.name)}`,
+        () => deriveId(identity, countInImport(key)),
+      );
+      items.push({ note, scope, fingerprint });
     }
   }
   return items;

@@ -1,12 +1,12 @@
 import { getOrCompute } from '@daysheaf/core';
 import { deriveId } from '../../deriveId.js';
+import { adoptScopesOfOriginals } from './adoptScopesOfOriginals.js';
 import { getWholeTitle } from './fitTask.js';
-import { createOccurrenceCounter, deriveScope, indexImportedIds, joinId } from './itemIds.js';
+import { createOccurrenceCounter, deriveScope, joinId } from './itemIds.js';
 import { getNameKey } from './texts.js';
 
 // Shorter ids are often row numbers, which change between exports and which other files share.
 const MIN_UNIQUE_KEY_LENGTH = 16;
-const MAX_CANDIDATE_COUNT = 20;
 
 // Gives each item its `parent` and its top-level `root`. A cycle is cut where it closes.
 async function linkParents(items, itemsByKey, pause) {
@@ -67,51 +67,6 @@ async function groupItems(file, items, pause) {
     group.items.push(item);
   }
   return [...groups.values()];
-}
-
-// A copy has only known tasks, and most of those that remain. The comparison of details tells it
-// from another project that was made from the same template.
-async function isCopyOf(scope, { items }, storedCount, { getRecord, pause }) {
-  let liveCount = 0;
-  let equalCount = 0;
-  for (const { task, fingerprint } of items) {
-    await pause();
-    const record = getRecord('tasks', joinId(scope, fingerprint));
-    if (!record) return false;
-    if (record.deleted) continue;
-    liveCount += 1;
-    const hasSameDate = record.repeat || record.dueAt === (task.dueAt ?? null);
-    const firstLine = (task.notes ?? '')
-      .trim()
-      .split(/[\r\n]/, 1)[0]
-      .slice(0, 100);
-    if (hasSameDate && record.notes.includes(firstLine)) equalCount += 1;
-  }
-  return 2 * liveCount > storedCount && 2 * equalCount >= liveCount;
-}
-
-async function adoptScopesOfOriginals(groups, planner) {
-  const storedIds = await indexImportedIds(planner.listRecords('tasks'), planner.pause);
-  const claimedScopes = new Set(groups.map(({ scope }) => scope));
-  for (const group of groups) {
-    await planner.pause();
-    if (!group.isNamedByFile || storedIds.countsByScope.has(group.scope)) continue;
-    const [rarestScopes = []] = group.items
-      .map(({ fingerprint }) => storedIds.scopesByFingerprint.get(fingerprint))
-      .filter(Boolean)
-      .sort((left, right) => left.length - right.length);
-    for (const scope of rarestScopes.slice(0, MAX_CANDIDATE_COUNT)) {
-      if (claimedScopes.has(scope)) continue;
-      if (!(await isCopyOf(scope, group, storedIds.countsByScope.get(scope), planner))) continue;
-      claimedScopes.add(scope);
-      group.scope = scope;
-      planner.infer(
-        group.name,
-        'It has the same tasks as a file that was imported under another name, so it counts as a copy of that file.',
-      );
-      break;
-    }
-  }
 }
 
 // Two files of one import can have the same name. A task that differs between them is kept twice.

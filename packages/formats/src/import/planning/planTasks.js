@@ -1,10 +1,18 @@
 import { CALENDAR_COLOURS, LIMITS } from '@daysheaf/config';
 import { createContainerFinder } from './createContainerFinder.js';
 import { fitTask } from './fitTask.js';
+import { hasSameDueAt } from './hasSameDueAt.js';
 import { identifyTasks } from './identifyTasks.js';
 import { createParagraphs, toTimestamp } from './texts.js';
 
 const INBOX_PATTERN = /^\s*inbox\s*$/i;
+
+// A task that is known only by its title can be another one, such as next month's "Pay rent".
+function reportOtherDate({ id, task, title, hasUniqueKey }, planner) {
+  const record = planner.getLiveRecord('tasks', id);
+  if (hasUniqueKey || !record || !task.dueAt || hasSameDueAt(record, task)) return;
+  planner.skip(title, 'A task with this title is already here, and keeps its own due date.');
+}
 
 /**
  * Plans the tasks of all files, and their lists.
@@ -30,7 +38,10 @@ export async function planTasks(files, planner) {
   for (const [index, item] of items.entries()) {
     await planner.pause();
     const { id, task, parent, root } = item;
-    if (!planner.claim('tasks', id)) continue;
+    if (!planner.claim('tasks', id)) {
+      reportOtherDate(item, planner);
+      continue;
+    }
     const { fields, explanations, longNotes } = fitTask(task, parent === root ? '' : parent?.title);
     for (const explanation of explanations) planner.omit(fields.title, explanation);
     if (longNotes) {

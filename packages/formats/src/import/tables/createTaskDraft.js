@@ -37,7 +37,7 @@ export function createTaskDraft(fields, context) {
     addComment: (text) => comments.push(text),
     /** @param {import('./createScheduleReader.js').Schedule} schedule */
     setSchedule({ dueAt, repeat, inference }) {
-      Object.assign(task, { dueAt, repeat });
+      Object.assign(task, { dueAt, repeat, isDueInferred: Boolean(inference) });
       if (inference) infer(inference);
     },
     /** Returns whether `rule`, an RRULE, could be applied to the due date. */

@@ -15,6 +15,10 @@ import {
 import { formatLocalTime, readTask } from './readTask.js';
 
 const NO_CONTENT = 'The export has no content for this note. Check it in Evernote.';
+const LOST_ATTRIBUTES = Object.entries({
+  author: 'The authors of its notes are left out.',
+  latitude: 'The places where its notes were written are left out.',
+});
 const ENEX_START = /^\s*(<[?!][^]*)?<(!DOCTYPE\s+)?en-export[\s>]/i;
 
 async function readResources(note, pause) {
@@ -80,6 +84,7 @@ async function readNote(element, source, context) {
   );
   await draft.appendProperties(listProperties(note, draft, context.timeZone));
   draft.submit({
+    key: getChildText(note, 'created'),
     title,
     folderPath: [...source.directories, source.name],
     createdAt: parseTimestamp(getChildText(note, 'created'), 'UTC'),
@@ -91,9 +96,17 @@ async function readNote(element, source, context) {
 const detectEnex = ({ head }) => ENEX_START.test(head);
 
 /** Adds the notes and tasks of one notebook. */
-function readEnex(source, context) {
-  const slices = decodeTextSlices(source.bytes);
-  return readNoteElements(slices, (note) => readNote(note, source, context), context.pause);
+async function readEnex(source, context) {
+  const explanations = new Set();
+  function visitNote(note) {
+    const attributes = findChild(note, 'note-attributes');
+    for (const [name, explanation] of LOST_ATTRIBUTES) {
+      if (getChildText(attributes, name)) explanations.add(explanation);
+    }
+    return readNote(note, source, context);
+  }
+  await readNoteElements(decodeTextSlices(source.bytes), visitNote, context.pause);
+  for (const explanation of explanations) context.omit(source.fileName, explanation);
 }
 
 /** @type {import('../../importTypes.js').ImportReader} */

@@ -142,3 +142,14 @@ test('refuses a file that is cut off anywhere', async () => {
     expect(await getRefusal({ 'a.enex': text.slice(0, length) })).toMatch(/incomplete/);
   }
 });
+
+test('says once per notebook that authors and places are left out', async () => {
+  const attributes =
+    '<note-attributes><author>Ann</author><latitude>52.5</latitude></note-attributes>';
+  const note = formatNote('Note', formatContent('Text'), attributes);
+  const { omissions } = await runImport({ 'Travel.enex': formatExport(note + note) });
+  expect(omissions).toEqual([
+    { title: 'Travel.enex', explanation: expect.stringMatching(/authors/) },
+    { title: 'Travel.enex', explanation: expect.stringMatching(/places/) },
+  ]);
+});
