@@ -7,6 +7,8 @@ export const OMISSIONS = Object.freeze({
   embed: 'An embedded video, sound, drawing or page is left out. Notes hold text and images.',
   encryptedText: 'Encrypted text is left out. Decrypt it in Evernote, then export the note again.',
   nesting: 'Lists and quotations keep 10 levels. Deeper text continues at the last one.',
+  dividedBlock:
+    'A very long paragraph, quotation or list item was divided, and can have lost some formatting.',
   noteLink: 'A link to another note is now plain text, because notes cannot link to each other.',
   appLink: 'A link is now plain text. Notes link only to web pages, e-mail and phone numbers.',
   attachment: (name) =>

@@ -14,10 +14,11 @@ export function* sliceText(text) {
 /**
  * @param {string} text
  * @param {number} start
+ * @param {number} [maxLength]
  * @returns {number} The end of a slice from `start`: after its last line, else its last word.
  */
-export function findSliceEnd(text, start) {
-  const slice = text.slice(start, start + SLICE_LENGTH);
+export function findSliceEnd(text, start, maxLength = SLICE_LENGTH) {
+  const slice = text.slice(start, start + maxLength);
   if (start + slice.length === text.length) return text.length;
   return start + (slice.lastIndexOf('\n') + 1 || slice.lastIndexOf(' ') + 1 || slice.length);
 }

@@ -152,3 +152,18 @@ test.each(['a.md', 'a.txt', 'a.html'])('pauses throughout one long line of %s', 
   expect(notes[0].body.match(/word/g)).toHaveLength(100_000);
   expect(pause.mock.calls.length).toBeGreaterThan(1_000_000 / SLICE_LENGTH);
 });
+
+describe('a Markdown list item that is longer than a slice', () => {
+  const createList = (count) =>
+    `- top\n${'    - [ ] an item of the **inner** list\n'.repeat(count)}`;
+
+  test('keeps all its checkboxes', async () => {
+    const { body, remarks } = await importNote('a.md', createList(400));
+    expect(body.match(/"taskItem"/g)).toHaveLength(400);
+    expect(remarks).toBe('');
+  });
+
+  test('is named in the summary if it has to be divided', async () => {
+    expect((await importNote('a.md', createList(2_000))).remarks).toMatch(/was divided/);
+  });
+});

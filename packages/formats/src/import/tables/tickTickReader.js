@@ -195,7 +195,7 @@ function addTask({ values, extras }, readDate, context) {
 async function addNote({ values, extras }, readDate, context) {
   const draft = createNoteDraft(context);
   const markdown = convertChecklist(values.content, ['- [ ] ', '- [x] ']);
-  await draft.appendHtml(await renderMarkdown(markdown, context.pause));
+  await draft.appendHtml(await renderMarkdown(markdown, context.pause, draft.omit));
   const date = readDate(values.dueDate);
   await draft.appendProperties([
     ['Tags', splitTags(values.tags).join(', ')],

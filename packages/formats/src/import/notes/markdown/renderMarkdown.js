@@ -1,6 +1,8 @@
+import { OMISSIONS } from '../omissions.js';
 import { findSliceEnd, SLICE_LENGTH } from '../sliceText.js';
 import { markdownParser } from './markdownParser.js';
 
+const MAX_BLOCK_LENGTH = 4 * SLICE_LENGTH;
 const PAYLOAD_START = /;base64,(?=[A-Za-z\d+/]{200})/g;
 const PAYLOAD_SLICE = /[A-Za-z\d+/=]{0,16384}/y;
 const PAYLOAD_MARKER = /;base64,DaysheafPayload(\d+)x/g;
@@ -36,6 +38,9 @@ function planCut(slice, prefixLength, environment) {
   const length = countLeadingLength(lines, lastBlock?.map[0] ?? 0);
   if (length > prefixLength) return { length, nextPrefix: '' };
   const isOpen = lastBlock?.map[1] >= lines.length - 1;
+  if (isOpen && !/^(fence|code_block|table_open)$/.test(lastBlock.type)) {
+    return { length: slice.length, nextPrefix: '', dividesBlock: true };
+  }
   const isClosedFence = lines.length > 2 && lines.at(-2).trim().startsWith(lastBlock?.markup);
   const lineCount = { fence: isClosedFence ? 0 : 1, table_open: 2 }[lastBlock?.type] ?? 0;
   const nextPrefix = slice.slice(0, countLeadingLength(lines, isOpen ? lineCount : 0));
@@ -45,20 +50,29 @@ function planCut(slice, prefixLength, environment) {
   };
 }
 
-async function splitBlocks(text, environment, pause) {
+async function splitBlocks(text, environment, { pause, omit }) {
   const slices = [];
   let prefix = '';
+  let maxLength = SLICE_LENGTH;
   for (let start = 0; start < text.length;) {
-    const end = findSliceEnd(text, start);
+    const end = findSliceEnd(text, start, maxLength);
     const slice = prefix + text.slice(start, end);
     if (start === 0 && end === text.length) return [slice];
     // Definitions in the block that is cut off can be incomplete, but only their titles.
     const cut = planCut(slice, prefix.length, environment);
+    await pause();
+    if (cut.dividesBlock && end < text.length) {
+      if (maxLength < MAX_BLOCK_LENGTH) {
+        maxLength = MAX_BLOCK_LENGTH;
+        continue;
+      }
+      omit(OMISSIONS.dividedBlock);
+    }
     const length = end === text.length ? slice.length : cut.length;
     slices.push(slice.slice(0, length));
     start += length - prefix.length;
     prefix = cut.nextPrefix;
-    await pause();
+    maxLength = SLICE_LENGTH;
   }
   return slices;
 }
@@ -75,10 +89,12 @@ function* renderSlices(slices, environment, payloads) {
  * the boundaries and collects the link definitions of the whole text.
  * @param {string} markdown With LF line endings.
  * @param {import('../../importTypes.js').Pause} pause
+ * @param {(explanation: string) => void} [omit] Told of a block that is too long for one slice.
  * @returns {Promise<Iterable<string>>} HTML, each part rendered when it is requested.
  */
-export async function renderMarkdown(markdown, pause) {
+export async function renderMarkdown(markdown, pause, omit = () => {}) {
   const { text, payloads } = await extractPayloads(markdown, pause);
   const environment = {};
-  return renderSlices(await splitBlocks(text, environment, pause), environment, payloads);
+  const slices = await splitBlocks(text, environment, { pause, omit });
+  return renderSlices(slices, environment, payloads);
 }
