@@ -9,6 +9,7 @@ export { recordIdSchema } from './fieldSchemas.js';
 export * from './mergeEdits.js';
 export {
   addMissingDefaults,
+  getFieldsUpdatedAt,
   getRecordKey,
   isPurgedRecord,
   omitDetachedField,

@@ -1,5 +1,6 @@
 import {
   createConflictCopy,
+  getFieldsUpdatedAt,
   isPurgedRecord,
   noteKeyCollection,
   pickFields,
@@ -8,11 +9,8 @@ import {
 import isEqual from 'fast-deep-equal';
 import { deriveId } from '../deriveId.js';
 
-const getChangeTime = ({ createdAt, fieldUpdatedAt }, fieldNames) =>
-  Math.max(...fieldNames.map((fieldName) => fieldUpdatedAt[fieldName] ?? createdAt));
-
 const isLater = (record, stored, fieldNames) =>
-  getChangeTime(record, fieldNames) > getChangeTime(stored, fieldNames);
+  getFieldsUpdatedAt(record, fieldNames) > getFieldsUpdatedAt(stored, fieldNames);
 
 // The app deletes what has become empty, so undeleting alone would bring nothing back.
 const isEmptied = ({ trash }, stored) => stored.deleted && Boolean(trash?.isHidden?.(stored));

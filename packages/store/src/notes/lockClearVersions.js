@@ -1,4 +1,5 @@
 import { getRecordKey, mergeEdits, noteCollection, noteKeyCollection } from '@daysheaf/core';
+import { REPLACED_TEXT_PREFIX } from '../persistence/storageFormat.js';
 import { lockVersion } from './bodyEncryption.js';
 
 const isClear = (version) => version?.locked === false;
@@ -41,6 +42,12 @@ async function lockEdit(edit, key, services) {
 }
 
 async function lockExposures({ replica, writer, services }, exposures, sealedSequence) {
+  // `planChunkWrites` does this only for a note that has a server copy.
+  await replica.scope.update([], () =>
+    Object.fromEntries(
+      exposures.map(({ reference }) => [REPLACED_TEXT_PREFIX + reference.id, null]),
+    ),
+  );
   const lockedEdits = [];
   for (const { key, edits } of exposures) {
     for (const edit of edits.filter(({ sequence }) => sequence <= sealedSequence)) {

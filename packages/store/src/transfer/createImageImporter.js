@@ -1,5 +1,4 @@
 import { LIMITS } from '@daysheaf/config';
-import { getNoteTitle } from '@daysheaf/core';
 import { createNoteContent, parseImageSource } from '@daysheaf/core/notes';
 
 const EXPLANATIONS = {
@@ -19,23 +18,22 @@ function removeImages(node, imageIds) {
 
 /**
  * @param {object[]} images Those of an `ImportPlan` that need decoding.
- * @param {{dispatch: Function, services: object, pause: Function, onImage: () => void}} context
+ * @param {{imageWriter: object, services: object, pause: Function, onImage: () => void}} context
  * @returns {{addImages: (request: object) => Promise<object>, omissions: object[],
- *   failures: Map<string, string>}} `addImages` stores the images of a note's request, and resolves
- *   to the request without those that could not be decoded.
+ *   failures: Map<string, string>}} `addImages` gives `imageWriter` the images of a note's request,
+ *   and resolves to the request without those that could not be decoded.
  */
-export function createImageImporter(images, { dispatch, services, pause, onImage }) {
+export function createImageImporter(images, { imageWriter, services, pause, onImage }) {
   const imagesById = new Map(images.map((image) => [image.id, image]));
   const visitedIds = new Set();
   const failures = new Map();
   const omissions = [];
 
   async function storeImage({ id, contentType, readBytes }, noteId) {
-    const { importNoteImage } = await import('../notes/images/index.js');
     try {
       const content = await services.images.scaleImageFile(await readBytes(), contentType);
       await pause();
-      await dispatch(importNoteImage({ imageId: id, noteId, content }));
+      await imageWriter.addImported({ imageId: id, noteId, content });
     } catch (error) {
       if (!EXPLANATIONS[error.reason]) throw error;
       failures.set(id, EXPLANATIONS[error.reason]);
@@ -54,8 +52,10 @@ export function createImageImporter(images, { dispatch, services, pause, onImage
 
     const failedImages = noteImages.filter(({ id }) => failures.has(id));
     if (failedImages.length === 0) return request;
+    // The summary outlasts a lock, so it must not name an untitled note by its first line.
+    const title = fields.title || 'Untitled';
     for (const { id, name } of failedImages) {
-      omissions.push({ title: `${getNoteTitle(fields)}: ${name}`, explanation: failures.get(id) });
+      omissions.push({ title: `${title}: ${name}`, explanation: failures.get(id) });
     }
     const document = removeImages(JSON.parse(fields.body), failures);
     return { ...request, fields: { ...fields, ...createNoteContent(document) } };

@@ -1,8 +1,7 @@
-import { selectRecord } from '../records/recordSelectors.js';
+import { selectLiveRecord, selectRecord } from '../records/recordSelectors.js';
 import { writeRecords } from '../records/recordThunks.js';
 import { getReplica } from '../runtime.js';
 import { createImageImporter } from './createImageImporter.js';
-import { restoreImageVariant } from './planBackupRestore.js';
 import { splitIntoSlices } from './splitIntoSlices.js';
 import { createUndoStep } from './undoSteps.js';
 
@@ -32,25 +31,35 @@ function* listRequests({ records, deletions = [] }, nowMs) {
  * @returns {Function} A thunk that resolves to `{omissions, failedImageCount}`.
  */
 export function writePlan(plan, { saveUndoSteps, pause, onProgress }) {
-  return async (dispatch, getState, { services, runtime }) => {
+  return async (dispatch, getState, context) => {
+    const { services, runtime } = context;
     const replica = getReplica(runtime);
     const { records, deletions = [], images } = plan;
+    const imageModule = images.length > 0 ? await import('../notes/images/index.js') : null;
+    const imageWriter = imageModule?.createImageWriter(dispatch, getState, context);
     const totalWeight = records.length + deletions.length + IMAGE_WEIGHT * images.length;
     let doneWeight = 0;
     const addProgress = (weight) => onProgress((doneWeight += weight) / totalWeight);
     const onImage = () => addProgress(IMAGE_WEIGHT);
     const { addImages, omissions, failures } = createImageImporter(
       images.filter((image) => !isRestoredImage(image)),
-      { dispatch, services, pause, onImage },
+      { imageWriter, services, pause, onImage },
     );
+
+    // A record that appears after planning, such as by a pull, has content that the plan never saw.
+    const plannedState = getState();
+    const isStillPlanned = ({ collection, id }) =>
+      !selectLiveRecord(getState(), collection, id) ||
+      selectLiveRecord(plannedState, collection, id);
 
     const allRequests = listRequests(plan, services.clock.now());
     for (const { items, length } of splitIntoSlices(allRequests, (request) => request.length)) {
       const requests = [];
       for (const request of items) requests.push(await addImages(request));
+      await imageWriter?.flush();
       await pause();
       const steps = [];
-      for (const request of requests) {
+      for (const request of requests.filter(isStillPlanned)) {
         const record = selectRecord(getState(), request.collection, request.id);
         const [wholeRecord] =
           record && 'body' in request.fields ? await replica.readWholeRecords([request]) : [record];
@@ -59,15 +68,16 @@ export function writePlan(plan, { saveUndoSteps, pause, onProgress }) {
       }
       await saveUndoSteps(steps, length + DELETION_OVERHEAD_LENGTH * steps.length);
       await pause();
-      await dispatch(writeRecords(requests));
+      await dispatch(writeRecords(requests.filter(isStillPlanned)));
       addProgress(requests.length);
     }
 
     for (const image of images.filter(isRestoredImage)) {
       await pause();
-      await dispatch(restoreImageVariant(image));
+      await imageWriter.addRestored(image);
       onImage();
     }
+    await imageWriter?.flush();
     return { omissions, failedImageCount: failures.size };
   };
 }

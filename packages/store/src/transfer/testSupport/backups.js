@@ -3,12 +3,12 @@ import { readImport } from '@daysheaf/formats/files';
 import { strFromU8, unzipSync } from 'fflate';
 import { advanceTime, signInDevice, START_MS } from '../../testSupport/testDevices.js';
 import { exportAccount } from '../exportAccount.js';
-import { planBackupRestore } from '../planBackupRestore.js';
+import { planImportContent } from '../importPreview.js';
 import { applyUndoSteps } from '../undoSteps.js';
 import { writePlan } from '../writePlan.js';
 
 const OTHER_EMAIL = 'other@example.test';
-const QUIET_OPTIONS = { pause: () => undefined, onProgress() {} };
+const QUIET_OPTIONS = { pause: () => undefined, onProgress() {}, onWait() {} };
 
 /** Dispatches `thunk`, and runs fake time until it has settled and its edits are synced. */
 async function runToEnd(device, thunk) {
@@ -46,8 +46,8 @@ export const createPickedFile = (bytes, name = 'export.zip') => ({
 export async function restoreDevice(device, source) {
   const files = Array.isArray(source) ? source : [createPickedFile(source)];
   const context = { nowMs: START_MS, timeZone: 'UTC', languageTag: 'en-GB', ...QUIET_OPTIONS };
-  const { backup } = await readImport(files, context);
-  const plan = await runToEnd(device, planBackupRestore(backup, QUIET_OPTIONS));
+  const content = await readImport(files, context);
+  const { plan } = await runToEnd(device, planImportContent(content, QUIET_OPTIONS));
   const steps = [];
   const saveUndoSteps = async (newSteps) => void steps.push(...newSteps);
   await runToEnd(device, writePlan(plan, { ...QUIET_OPTIONS, saveUndoSteps }));

@@ -68,11 +68,10 @@ function describeWriteFailure(error) {
 
 /** @returns {{severity: string, message: string}} The notice for a session's `outcome`. */
 export function describeOutcome({ kind, error, keptCount }, { formatCount }) {
-  if (kind === 'cancelled')
-    return { message: 'Import cancelled. Anything it had added is in Trash.' };
+  if (kind === 'cancelled') return { message: 'Import cancelled. What it had added is in Trash.' };
   if (kind === 'undone') {
-    const kept = ` Kept ${formatCount(keptCount, 'item')} holding things that you added, such as a list or folder.`;
-    return { message: `Import undone. What it had added is in Trash.${keptCount ? kept : ''}` };
+    const kept = `, except ${formatCount(keptCount, 'item')} that you have changed or added to since`;
+    return { message: `Import undone. What it had added is in Trash${keptCount ? kept : ''}.` };
   }
   const messages = {
     readFailed: () => describeFailure(error),
