@@ -31,3 +31,17 @@ export function quoteText(text) {
   const isLong = text.length > MAX_QUOTATION_LENGTH;
   return `“${text.slice(0, MAX_QUOTATION_LENGTH)}${isLong ? '…' : ''}”`;
 }
+
+/**
+ * @template Value
+ * @param {() => Value} readValue
+ * @returns {Value | undefined} Undefined when the value is damaged.
+ */
+export function readOptional(readValue) {
+  try {
+    return readValue();
+  } catch (error) {
+    if (error instanceof ItemError) return undefined;
+    throw error;
+  }
+}

@@ -11,7 +11,7 @@ import {
   splitRule,
 } from '@daysheaf/core';
 import { normaliseRule } from '../icalendar/normaliseRule.js';
-import { ItemError } from '../importErrors.js';
+import { readOptional } from '../importErrors.js';
 
 // A task has one time of day, which is that of its due date.
 const SEVERAL_TIMES_PATTERN = /BY(HOUR|MINUTE|SECOND)=\d+,/i;
@@ -26,15 +26,10 @@ function convertUntil(until, time, timeZone) {
 function convertRule(text, time, timeZone) {
   if (SEVERAL_TIMES_PATTERN.test(text)) return null;
   const ruleText = text.trim().replace(/^RRULE:/i, '');
-  try {
-    const parts = splitRule(normaliseRule(ruleText, true));
-    const until = convertUntil(splitRule(ruleText.toUpperCase()).UNTIL, time, timeZone);
-    const rule = joinRule(until ? { ...parts, UNTIL: until } : parts);
-    return MAX_PERIOD_MS[parts.FREQ] >= DAY_MS && isValidRule(rule) ? rule : null;
-  } catch (error) {
-    if (error instanceof ItemError) return null;
-    throw error;
-  }
+  const parts = splitRule(normaliseRule(ruleText, true));
+  const until = convertUntil(splitRule(ruleText.toUpperCase()).UNTIL, time, timeZone);
+  const rule = joinRule(until ? { ...parts, UNTIL: until } : parts);
+  return MAX_PERIOD_MS[parts.FREQ] >= DAY_MS && isValidRule(rule) ? rule : null;
 }
 
 /**
@@ -60,7 +55,7 @@ export function createTaskRepeat({
 }) {
   if (dueAt !== null && Number.isNaN(Date.parse(dueAt))) return null;
   const { date, time } = dueAt ? splitDueAt(dueAt, timeZone) : { date: null, time: statedTime };
-  const rule = convertRule(text, time, timeZone);
+  const rule = readOptional(() => convertRule(text, time, timeZone));
   if (!rule) return null;
   const today = getLocalDate(nowMs, timeZone);
   // The interval counts from the first date, or "every other Monday" could start a week late.

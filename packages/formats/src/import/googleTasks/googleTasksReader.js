@@ -1,8 +1,9 @@
 import { getOrCompute } from '@daysheaf/core';
 import { createFileError, quoteText } from '../../importErrors.js';
 import { findIanaZone } from '../../zoneNames.js';
+import { parseTimestamp } from '../parseTimestamp.js';
 import { continueSeries } from './continueSeries.js';
-import { findStartedDay, parseTimestamp, readScheduledTime } from './readSchedule.js';
+import { findStartedDay, readScheduledTime } from './readSchedule.js';
 
 const STARRED_PRIORITY = 3;
 

@@ -1,21 +1,10 @@
 import { DAY_MS } from '@daysheaf/config';
 import { formatEventTime, getLocalDate, getLocalTime, joinRule } from '@daysheaf/core';
+import { parseTimestamp } from '../parseTimestamp.js';
+import { formatInstant } from '../taskTimes.js';
 
 const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
-const TIMESTAMP_PATTERN =
-  /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d{3})?)?)[.\d]*(?:Z|([+-]\d\d):?(\d\d)?)?)?$/;
 const WEEKDAY_PATTERN = /(MON|TUES|WEDNES|THURS|FRI|SATUR|SUN)DAY/g;
-
-/** @type {(text: unknown) => number | undefined} Epoch milliseconds of an RFC 3339 timestamp. */
-export function parseTimestamp(text) {
-  const match = TIMESTAMP_PATTERN.exec(text);
-  if (!match) return undefined;
-  const [, date, time = '00:00', offsetHours, offsetMinutes = '00'] = match;
-  const timeMs = Date.parse(
-    `${date}T${time}${offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z'}`,
-  );
-  return Number.isNaN(timeMs) ? undefined : timeMs;
-}
 
 /**
  * @param {number} timeMs
@@ -37,7 +26,7 @@ export function readScheduledTime({ scheduled_time: times }, timeZone) {
   if (!Array.isArray(times)) return null;
   const timeMs = parseTimestamp((times.find((time) => time?.current) ?? times.at(-1))?.start);
   if (timeMs === undefined) return null;
-  return findStartedDay(timeMs, timeZone) ?? `${new Date(timeMs).toISOString().slice(0, 19)}Z`;
+  return findStartedDay(timeMs, timeZone) ?? formatInstant(timeMs);
 }
 
 /**

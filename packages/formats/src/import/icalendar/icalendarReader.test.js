@@ -49,7 +49,7 @@ describe('a to-do', () => {
     ],
     [
       ['DESCRIPTION:By transfer', 'URL:https://example.com', 'DTSTART:20270301', 'DUE:20270303'],
-      { notes: 'By transfer\n\nLink: https://example.com\nStart: 2027-03-01' },
+      { notes: 'By transfer\n\nLink: https://example.com\nStart: 1 March 2027' },
     ],
     [['DUE:20270230'], { dueAt: null, notes: 'Due: 20270230' }],
   ])('with %j becomes %j', async (lines, fields) => {
@@ -67,7 +67,7 @@ describe('a to-do', () => {
     ],
     [
       ['DUE:20270401T090000Z', createAlarm(':PT0S'), createAlarm(':-PT1H')],
-      { reminderMinutes: 60, notes: 'Reminder: 2027-04-01 11:00' },
+      { reminderMinutes: 60, notes: 'Reminder: 1 April 2027 at 11:00' },
       1,
     ],
     [['DUE:20270401T090000Z', createAlarm(':19760401T005545Z')], { reminderMinutes: null }, 1],

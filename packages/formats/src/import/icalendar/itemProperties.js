@@ -3,23 +3,9 @@ import ICAL from 'ical.js';
 import { listValidProperties } from '../../calendarObjects/contentLines.js';
 import { readText } from '../../icalendar/properties.js';
 import { readTimeProperty } from '../../icalendar/readEntry.js';
-import { ItemError } from '../../importErrors.js';
+import { readOptional } from '../../importErrors.js';
 
 /** @typedef {import('../../icalendar/readComponents.js').Component} Component */
-
-/**
- * @template Value
- * @param {() => Value} readValue
- * @returns {Value | undefined} Undefined when the value is damaged.
- */
-export function readOptional(readValue) {
-  try {
-    return readValue();
-  } catch (error) {
-    if (error instanceof ItemError) return undefined;
-    throw error;
-  }
-}
 
 /**
  * @param {import('../../icalendar/timeValues.js').TimeValue} time

@@ -1,16 +1,10 @@
 import { formatEventTime } from '@daysheaf/core';
 import { readText } from '../../icalendar/properties.js';
 import { readTimeProperty } from '../../icalendar/readEntry.js';
-import { ItemError } from '../../importErrors.js';
+import { ItemError, readOptional } from '../../importErrors.js';
 import { createNoteDraft } from '../notes/createNoteDraft.js';
 import { renderPlainText } from '../notes/renderPlainText.js';
-import {
-  isCancelled,
-  listCategories,
-  listExtraLines,
-  readOptional,
-  readTimestamp,
-} from './itemProperties.js';
+import { isCancelled, listCategories, listExtraLines, readTimestamp } from './itemProperties.js';
 
 function readContent({ component, resolveZone }, omit) {
   if (isCancelled(component)) throw new ItemError('It is cancelled.');

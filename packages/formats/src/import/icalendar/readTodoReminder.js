@@ -1,9 +1,10 @@
-import { LIMITS, MINUTE_MS } from '@daysheaf/config';
-import { formatEventTime, MAX_EVENT_TIME_MS, splitDueAt } from '@daysheaf/core';
+import { MAX_EVENT_TIME_MS } from '@daysheaf/core';
 import { listProperties, readText } from '../../icalendar/properties.js';
 import { parseDuration, parseTimeValue } from '../../icalendar/timeValues.js';
-import { getEpochMs, readOptional } from './itemProperties.js';
-import { describeDueAt, formatDueAt, formatInstant } from './todoTimes.js';
+import { readOptional } from '../../importErrors.js';
+import { describeDueAt, fitReminder, formatInstant } from '../taskTimes.js';
+import { getEpochMs } from './itemProperties.js';
+import { formatDueAt } from './todoTimes.js';
 
 // Apple writes a trigger in 1976 for an alarm that is off or that depends on a place.
 const MIN_ALARM_MS = Date.UTC(1977, 0);
@@ -19,18 +20,6 @@ function readAlarmMs(alarm, { start, due }, timeZone) {
   const localMs = base.localMs + nominalMs;
   const isInRange = Math.abs(localMs) < MAX_EVENT_TIME_MS;
   return isInRange ? getEpochMs({ ...base, localMs }, timeZone) + exactMs : undefined;
-}
-
-function convertAlarm(alarmAt, due, timeZone) {
-  if (!due) return null;
-  if (due.isDate) {
-    const { date, time } = splitDueAt(alarmAt, timeZone);
-    return date === formatEventTime(due.localMs, true) ? { reminderTime: time } : null;
-  }
-  const minutes = (Date.parse(formatDueAt(due, timeZone)) - Date.parse(alarmAt)) / MINUTE_MS;
-  return minutes >= 0 && minutes <= LIMITS.taskReminderMinutes
-    ? { reminderMinutes: minutes }
-    : null;
 }
 
 /**
@@ -53,10 +42,11 @@ export function readTodoReminder(component, times, timeZone, { lines, omit }) {
   if (instants.length < alarms.length) {
     omit('A reminder that has no time, such as one at a place, was left out.');
   }
+  const dueAt = times.due ? formatDueAt(times.due, timeZone) : null;
   let reminder = null;
   const otherTimes = [];
   for (const alarmAt of [...new Set(instants)].sort()) {
-    const fields = reminder ? null : convertAlarm(alarmAt, times.due, timeZone);
+    const fields = reminder ? null : fitReminder(alarmAt, dueAt, timeZone);
     if (fields) reminder = fields;
     else otherTimes.push(describeDueAt(alarmAt, timeZone));
   }

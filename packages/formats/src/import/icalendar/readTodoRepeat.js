@@ -12,10 +12,11 @@ import { normaliseRule } from '../../icalendar/normaliseRule.js';
 import { listProperties } from '../../icalendar/properties.js';
 import { readSpans } from '../../icalendar/readEntry.js';
 import { convertToDate, convertToZone } from '../../icalendar/timeValues.js';
+import { readOptional } from '../../importErrors.js';
 import { mapInSteps } from '../../steps.js';
 import { createTaskRepeat } from '../createTaskRepeat.js';
-import { readOptional } from './itemProperties.js';
-import { describeDueAt, formatDueAt } from './todoTimes.js';
+import { describeDueAt } from '../taskTimes.js';
+import { formatDueAt } from './todoTimes.js';
 
 // Tasks.org's mark of a rule that counts from the day of completion.
 const COMPLETION_PATTERN = /;?FROM=COMPLETION/i;

@@ -4,9 +4,10 @@ import { readText } from '../../icalendar/properties.js';
 import { readTimeProperty } from '../../icalendar/readEntry.js';
 import { parseDuration, parseTimeValue } from '../../icalendar/timeValues.js';
 import { ItemError } from '../../importErrors.js';
+import { describeDueAt } from '../taskTimes.js';
 import { readTodoReminder } from './readTodoReminder.js';
 import { readTodoRepeat } from './readTodoRepeat.js';
-import { describeDueAt, formatDueAt } from './todoTimes.js';
+import { formatDueAt } from './todoTimes.js';
 
 /**
  * Collects what is to be said about one task.

@@ -4,14 +4,8 @@ import { listValidProperties } from '../../calendarObjects/contentLines.js';
 import { readText } from '../../icalendar/properties.js';
 import { readTimeProperty } from '../../icalendar/readEntry.js';
 import { parseDuration } from '../../icalendar/timeValues.js';
-import { ItemError } from '../../importErrors.js';
-import {
-  isCancelled,
-  listCategories,
-  listExtraLines,
-  readOptional,
-  readTimestamp,
-} from './itemProperties.js';
+import { ItemError, readOptional } from '../../importErrors.js';
+import { isCancelled, listCategories, listExtraLines, readTimestamp } from './itemProperties.js';
 import { readTodoSchedule } from './readTodoSchedule.js';
 
 /**

@@ -1,10 +1,10 @@
 import { LIMITS } from '@daysheaf/config';
+import { parseTimestamp } from '../parseTimestamp.js';
 import { decodeLines, decodeTextSlices } from '../reading/decodeText.js';
 import { createNoteDraft } from './createNoteDraft.js';
 import { isBundleText, readBearFields } from './markdown/readBundle.js';
 import { readFrontMatter } from './markdown/readFrontMatter.js';
 import { renderMarkdown } from './markdown/renderMarkdown.js';
-import { parseTimestamp } from './parseTimestamp.js';
 import { renderPlainText } from './renderPlainText.js';
 
 const MARKDOWN_EXTENSIONS = new Set(['md', 'markdown', 'mdown', 'mkd']);

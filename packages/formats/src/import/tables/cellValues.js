@@ -10,7 +10,7 @@ const TAG_PATTERN = / *"((?:[^"]|""){1,200})" *(?=[,;\n]|$)|[^,;\n]+/g;
  * @param {string} text
  * @returns {string} A key that ignores case, accents, spaces and punctuation other than `%`.
  */
-export const getNameKey = (text) =>
+export const getCellKey = (text) =>
   text
     .slice(0, MAX_KEY_LENGTH)
     .normalize('NFKD')

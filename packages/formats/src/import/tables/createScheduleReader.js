@@ -8,6 +8,7 @@ import {
   splitDueAt,
 } from '@daysheaf/core';
 import { quoteText } from '../../importErrors.js';
+import { describeDueAt, formatDayAndMonth } from '../taskTimes.js';
 import { formatDueAt } from './createDateReader.js';
 
 /**
@@ -18,10 +19,6 @@ import { formatDueAt } from './createDateReader.js';
  */
 
 const MAX_PHRASE_LENGTH = 200;
-const MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
 const NUMERIC_DATE_PATTERN = /\b\d\d?(?:([/.-])\d\d?\1\d{2,4}|\/\d\d?)\b(?![/.-]\d)/g;
 const YEARLESS_START_PATTERN =
   /(?<=\b(?:starting|from) (?:on )?)(?:\d\d?\w* [a-z]+|[a-z]+ \d\d?\w*)(?=$| at )/;
@@ -41,20 +38,6 @@ async function loadParser({ nowMs, timeZone, languageTag, pause }) {
   const { parseQuickAdd, prepareQuickAdd } = await import('@daysheaf/core/quickAdd');
   await prepareQuickAdd({ nowMs, timeZone, languageTag }, pause);
   return parseQuickAdd;
-}
-
-function formatDayAndMonth(date) {
-  return `${Number(date.slice(8))} ${MONTHS[date.slice(5, 7) - 1]}`;
-}
-
-/**
- * @param {string} dueAt
- * @param {string} timeZone
- * @returns {string} For example `14 September 2027 at 09:00`, whichever way the file spelt it.
- */
-export function describeDueAt(dueAt, timeZone) {
-  const { date, time } = splitDueAt(dueAt, timeZone);
-  return `${formatDayAndMonth(date)} ${date.slice(0, 4)}${time ? ` at ${time}` : ''}`;
 }
 
 /**

@@ -2,8 +2,8 @@ import { DAY_MS, LIMITS, MINUTE_MS } from '@daysheaf/config';
 import { formatEventTime, hasDueTime } from '@daysheaf/core';
 import { quoteText } from '../../importErrors.js';
 import { createTaskRepeat } from '../createTaskRepeat.js';
+import { describeDueAt } from '../taskTimes.js';
 import { isBlank } from './cellValues.js';
-import { describeDueAt } from './createScheduleReader.js';
 
 /** @type {(cell: {name: string, text: string}) => string} A cell as a line of notes. */
 export const formatDetail = ({ name, text }) => (name ? `${name}: ${text}` : text);

@@ -1,5 +1,5 @@
 import { getOrCompute } from '@daysheaf/core';
-import { getNameKey } from './cellValues.js';
+import { getCellKey } from './cellValues.js';
 import { previewRows } from './parseRows.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -36,7 +36,7 @@ function createPreviews({ head, extension }) {
   const isUsable = (delimiter) => delimiter === ',' || text.includes(delimiter);
   return (statedDelimiter ? [statedDelimiter] : DELIMITERS.filter(isUsable)).map((delimiter) => ({
     delimiter,
-    rows: listRows(text, delimiter).map((row) => ({ ...row, keys: row.cells.map(getNameKey) })),
+    rows: listRows(text, delimiter).map((row) => ({ ...row, keys: row.cells.map(getCellKey) })),
   }));
 }
 
@@ -54,7 +54,7 @@ export const isTabular = (source) => getPreviews(source).length > 0;
  */
 export function defineColumns(namesByField) {
   const columns = Object.entries(namesByField).flatMap(([field, names]) =>
-    names.split('|').map((name) => [field, getNameKey(name)]),
+    names.split('|').map((name) => [field, getCellKey(name)]),
   );
   const knownKeys = new Set(columns.map(([, key]) => key));
   function findColumns(keys) {

@@ -1,7 +1,7 @@
 import { createFileError } from '../../importErrors.js';
 import { assertImportCount } from '../../importLimits.js';
 import { decodeLines } from '../reading/decodeText.js';
-import { getNameKey } from './cellValues.js';
+import { getCellKey } from './cellValues.js';
 import { parseRows } from './parseRows.js';
 
 /**
@@ -54,10 +54,10 @@ export async function readTable(source, layout, options) {
   const { headerIndex, names, columnIndexes, isPadded } = layout;
   const fieldsByIndex = new Map(Object.entries(columnIndexes).map((entry) => entry.reverse()));
   const emptyValues = Object.fromEntries(fields.map((field) => [field, '']));
-  const nameKeys = names.map(getNameKey);
+  const nameKeys = names.map(getCellKey);
   const isHeader = (texts) =>
     names.filter(Boolean).length > 1 &&
-    nameKeys.every((key, index) => key === getNameKey(texts[index] ?? ''));
+    nameKeys.every((key, index) => key === getCellKey(texts[index] ?? ''));
   const cleanCell = (cell) => (isPadded && cell.trim() === '""' ? '' : decodeCell(cell).trim());
   const rows = [];
   let shortRowCount = 0;

@@ -1,7 +1,7 @@
 import { parseDuration } from '@daysheaf/core';
 import { findIanaZone } from '../../zoneNames.js';
 import {
-  getNameKey,
+  getCellKey,
   isBlank,
   parseBoolean,
   parseKey,
@@ -30,7 +30,7 @@ const OPEN_PATTERN =
 
 function setPriority(draft, text) {
   // In "1 - High", the word decides.
-  const key = getNameKey(parseKey(text)).replace(/^p?\d(?=[a-z]{3})/, '');
+  const key = getCellKey(parseKey(text)).replace(/^p?\d(?=[a-z]{3})/, '');
   const priority = /^!{1,3}$/.test(text)
     ? text.length
     : PRIORITY_PATTERNS.findIndex((pattern) => pattern.test(key));
@@ -40,7 +40,7 @@ function setPriority(draft, text) {
 }
 
 function parseStatus(text) {
-  const key = getNameKey(text);
+  const key = getCellKey(text);
   if (DONE_PATTERN.test(key)) return true;
   return OPEN_PATTERN.test(key) ? false : parseBoolean(text);
 }
@@ -76,7 +76,7 @@ function setDuration(draft, text) {
 }
 
 function isTotalsRow({ values: { title, ...otherValues }, extras }) {
-  if (!/^(?:(?:grand)?totals?|sum|summe)$/.test(getNameKey(title))) return false;
+  if (!/^(?:(?:grand)?totals?|sum|summe)$/.test(getCellKey(title))) return false;
   const texts = [...Object.values(otherValues), ...extras.map(({ text }) => text)].filter(Boolean);
   return texts.length > 0 && texts.every((text) => parseNumber(text) !== null);
 }

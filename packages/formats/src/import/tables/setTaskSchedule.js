@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@daysheaf/config';
-import { formatEventTime, hasDueTime, joinDueAt, parseDuration, splitDueAt } from '@daysheaf/core';
+import { formatEventTime, hasDueTime, joinDueAt, parseDuration } from '@daysheaf/core';
+import { describeDueAt, fitReminder } from '../taskTimes.js';
 import { isBlank, parseBoolean } from './cellValues.js';
-import { formatDueAt, getValueInstantMs } from './createDateReader.js';
-import { describeDueAt } from './createScheduleReader.js';
+import { formatDueAt } from './createDateReader.js';
 import { parseCellTime } from './parseCellDate.js';
 
 // Outlook writes "no date" as a day in the year 4501.
@@ -74,12 +74,10 @@ function setDatedReminder(draft, value, timeZone) {
     task.dueAt = reminderAt;
     draft.infer('It has a reminder but no due date, so it is due at the time of the reminder.');
   }
-  const { date, time } = splitDueAt(reminderAt, timeZone);
-  const offsetMs =
-    task.dueAt && hasDueTime(task.dueAt)
-      ? getValueInstantMs(value, timeZone) - Date.parse(task.dueAt)
-      : Date.parse(`${date}T${time}Z`) - Date.parse(task.dueAt);
-  if (!time || !draft.setReminder(offsetMs)) {
+  const reminder = value.timeMs !== null && fitReminder(reminderAt, task.dueAt, timeZone);
+  if (reminder) {
+    Object.assign(task, reminder);
+  } else {
     draft.keepUnused(
       'Reminder',
       describeDueAt(reminderAt, timeZone),

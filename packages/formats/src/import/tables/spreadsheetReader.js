@@ -1,12 +1,12 @@
 import { createFileError, quoteText } from '../../importErrors.js';
-import { getNameKey } from './cellValues.js';
+import { getCellKey } from './cellValues.js';
 import { findLayout, findSingleColumn, isTabular } from './findLayout.js';
 import { removeFormulaGuards } from './formulaGuards.js';
 import { readTaskTable } from './readTaskTable.js';
 import { TASK_COLUMNS, VAGUE_TITLE_NAMES } from './taskColumns.js';
 
 const TABLE_EXTENSIONS = ['csv', 'tsv', 'tab', 'psv'];
-const VAGUE_TITLE_KEYS = VAGUE_TITLE_NAMES.split('|').map(getNameKey);
+const VAGUE_TITLE_KEYS = VAGUE_TITLE_NAMES.split('|').map(getCellKey);
 const TASK_FIELDS = ['priority', 'done', 'status', 'percentage', 'doneAt', 'list'];
 // People leave out the last separators of a row, so more rows are needed to prove a cut.
 const MIN_FULL_ROW_COUNT = 3;

@@ -8,14 +8,14 @@ import {
   hasDueTime,
 } from '@daysheaf/core';
 import { parseDuration } from '../../icalendar/timeValues.js';
-import { createFileError, ItemError } from '../../importErrors.js';
+import { createFileError, readOptional } from '../../importErrors.js';
 import { findIanaZone } from '../../zoneNames.js';
 import { createNoteDraft } from '../notes/createNoteDraft.js';
 import { renderMarkdown } from '../notes/markdown/renderMarkdown.js';
-import { getNameKey, parseBoolean, parseKey, parseNumber, splitTags } from './cellValues.js';
+import { describeDueAt } from '../taskTimes.js';
+import { getCellKey, parseBoolean, parseKey, parseNumber, splitTags } from './cellValues.js';
 import { convertTickTickRule } from './convertTickTickRule.js';
 import { createDateReader, getValueInstantMs } from './createDateReader.js';
-import { describeDueAt } from './createScheduleReader.js';
 import { createTaskDraft } from './createTaskDraft.js';
 import { defineColumns, findLayout } from './findLayout.js';
 import { readTable } from './readTable.js';
@@ -116,13 +116,8 @@ function setRepeat(draft, text, { timeZone }) {
 }
 
 function parseOffsetMs(trigger) {
-  try {
-    const { nominalMs, exactMs } = parseDuration(trigger.replace(/^TRIGGER:/i, ''));
-    return nominalMs + exactMs;
-  } catch (error) {
-    if (error instanceof ItemError) return null;
-    throw error;
-  }
+  const duration = readOptional(() => parseDuration(trigger.replace(/^TRIGGER:/i, '')));
+  return duration ? duration.nominalMs + duration.exactMs : null;
 }
 
 function describeOffset(offsetMs, { dueAt }) {
@@ -226,7 +221,7 @@ async function readBackup(source, context) {
   const readDate = await createDateReader(rows, DATE_FIELDS, source, context);
   for (const row of rows) {
     await context.pause();
-    if (getNameKey(row.values.kind) === 'note') await addNote(row, readDate, context);
+    if (getCellKey(row.values.kind) === 'note') await addNote(row, readDate, context);
     else addTask(row, readDate, context);
   }
 }

@@ -1,9 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@daysheaf/config';
 import { quoteText } from '../../importErrors.js';
 import { findIanaZone } from '../../zoneNames.js';
-import { getNameKey, parseNumber } from './cellValues.js';
+import { describeDueAt } from '../taskTimes.js';
+import { getCellKey, parseNumber } from './cellValues.js';
 import { createDateReader, formatDueAt } from './createDateReader.js';
-import { createScheduleReader, describeDueAt } from './createScheduleReader.js';
+import { createScheduleReader } from './createScheduleReader.js';
 import { createTaskDraft } from './createTaskDraft.js';
 import { defineColumns, findLayout } from './findLayout.js';
 import { readTable } from './readTable.js';
@@ -125,7 +126,7 @@ async function readProject(source, context) {
   for (const row of rows) {
     await pause();
     const { type, content, description, indent } = row.values;
-    const kind = getNameKey(type) || 'task';
+    const kind = getCellKey(type) || 'task';
     if (kind === 'note') {
       addComment(draft, row.values, readers);
     } else if (kind === 'section') {

@@ -1,10 +1,11 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { parseTimestamp } from '../../parseTimestamp.js';
 import { decodeTextSlices } from '../../reading/decodeText.js';
+import { describeDueAt, formatInstant } from '../../taskTimes.js';
 import { isImageType } from '../createAttachments.js';
 import { createNoteDraft } from '../createNoteDraft.js';
 import { decodeBase64, joinBytes } from '../decodeBase64.js';
-import { parseTimestamp } from '../parseTimestamp.js';
 import {
   findChild,
   getChildText,
@@ -12,7 +13,7 @@ import {
   listChildren,
   readNoteElements,
 } from './readNoteElements.js';
-import { formatLocalTime, readTask } from './readTask.js';
+import { readTask } from './readTask.js';
 
 const NO_CONTENT = 'The export has no content for this note. Check it in Evernote.';
 const LOST_ATTRIBUTES = Object.entries({
@@ -53,12 +54,12 @@ function findSourceUrl(note) {
 }
 
 function listProperties(note, draft, timeZone) {
-  const reminderMs = parseTimestamp(getChildText(note, 'reminder-time'), 'UTC');
+  const reminderMs = parseTimestamp(getChildText(note, 'reminder-time'));
   const hasReminder = reminderMs !== undefined && !getChildText(note, 'reminder-done-time');
   if (hasReminder) draft.omit('Its reminder is kept as text, because notes do not notify.');
   return [
     ['Source', findSourceUrl(note)],
-    ['Reminder', hasReminder && formatLocalTime(reminderMs, timeZone)],
+    ['Reminder', hasReminder && describeDueAt(formatInstant(reminderMs), timeZone)],
     ['Tags', listChildren(note, 'tag').map(getText).filter(Boolean).join(', ')],
   ];
 }
@@ -87,8 +88,8 @@ async function readNote(element, source, context) {
     key: getChildText(note, 'created'),
     title,
     folderPath: [...source.directories, source.name],
-    createdAt: parseTimestamp(getChildText(note, 'created'), 'UTC'),
-    editedAt: parseTimestamp(getChildText(note, 'updated'), 'UTC'),
+    createdAt: parseTimestamp(getChildText(note, 'created')),
+    editedAt: parseTimestamp(getChildText(note, 'updated')),
   });
 }
 

@@ -90,7 +90,7 @@ test('keeps tags, the source and a reminder as text', async () => {
   );
   expect(outline.slice(1)).toEqual([
     'p(Source: {https://a.example|https://a.example})',
-    'p(Reminder: 2027-04-01 09:00)',
+    'p(Reminder: 1 April 2027 at 09:00)',
     'p(Tags: x, y & z)',
   ]);
 });
@@ -111,7 +111,7 @@ test('imports tasks, and removes their placeholder', async () => {
   expect(outline).toEqual(['p(a)']);
   expect(tasks).toMatchObject([
     { listName: 'Travel', dueAt: '2027-04-01', priority: 3, repeat: { startDate: '2027-04-01' } },
-    { reminderMinutes: 30, notes: 'From the note “Note”\nReminder: 2027-04-01 10:00' },
+    { reminderMinutes: 30, notes: 'From the note “Note”\nReminder: 1 April 2027 at 10:00' },
     { dueAt: '2027-04-01T07:00:00Z', reminderMinutes: 0 },
     { done: true, doneAt: Date.parse('2020-01-01T00:00:00Z') },
   ]);

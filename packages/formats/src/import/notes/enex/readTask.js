@@ -1,34 +1,17 @@
-import { LIMITS, MINUTE_MS } from '@daysheaf/config';
-import { getLocalDate, getLocalTime } from '@daysheaf/core';
+import { getLocalDate } from '@daysheaf/core';
 import { findIanaZone } from '../../../zoneNames.js';
 import { createTaskRepeat } from '../../createTaskRepeat.js';
-import { parseTimestamp } from '../parseTimestamp.js';
+import { parseTimestamp } from '../../parseTimestamp.js';
+import { describeDueAt, fitReminder, formatInstant } from '../../taskTimes.js';
 import { getChildText, listChildren } from './readNoteElements.js';
 
 const PRIORITIES = new Map(Object.entries({ low: 1, medium: 2, high: 3 }));
 
-const formatInstant = (timeMs) => `${new Date(timeMs).toISOString().slice(0, 16)}:00Z`;
-
-/** @type {(timeMs: number, timeZone: string) => string} */
-export const formatLocalTime = (timeMs, timeZone) =>
-  `${getLocalDate(timeMs, timeZone)} ${getLocalTime(timeMs, timeZone)}`;
-
-// A task has one reminder: before its due time, or on its due date.
-function fitReminder(reminderMs, dueAt, timeZone) {
-  if (!dueAt.includes('T')) {
-    const isOnDueDate = getLocalDate(reminderMs, timeZone) === dueAt;
-    return isOnDueDate ? { reminderTime: getLocalTime(reminderMs, timeZone) } : null;
-  }
-  const reminderMinutes = Math.round((Date.parse(dueAt) - reminderMs) / MINUTE_MS);
-  const isInRange = reminderMinutes >= 0 && reminderMinutes <= LIMITS.taskReminderMinutes;
-  return isInRange ? { reminderMinutes } : null;
-}
-
 function readDueAt(element, reminderMs, title, context) {
-  const dueMs = parseTimestamp(getChildText(element, 'duedate'), 'UTC');
+  const dueMs = parseTimestamp(getChildText(element, 'duedate'));
   if (dueMs === undefined && reminderMs === undefined) return null;
   if (dueMs === undefined) {
-    const time = formatLocalTime(reminderMs, context.timeZone);
+    const time = describeDueAt(formatInstant(reminderMs), context.timeZone);
     context.infer(title, `It has a reminder but no due date, so it is due then: ${time}.`);
     return formatInstant(reminderMs);
   }
@@ -58,10 +41,12 @@ export function readTask(element, { noteTitle, listName }, context) {
   if (!title) return context.skip(noteTitle, 'A task in this note has no title.');
   const done = getValue('taskstatus') === 'completed';
   const reminderTimes = listChildren(element, 'reminder')
-    .map((reminder) => parseTimestamp(getChildText(reminder, 'reminderdate'), 'UTC'))
+    .map((reminder) => parseTimestamp(getChildText(reminder, 'reminderdate')))
     .filter(Boolean);
   const dueAt = readDueAt(element, reminderTimes[0], title, context);
-  const reminders = reminderTimes.map((timeMs) => fitReminder(timeMs, dueAt, context.timeZone));
+  const reminders = reminderTimes.map((timeMs) =>
+    fitReminder(formatInstant(timeMs), dueAt, context.timeZone),
+  );
   const keptIndex = reminders.findIndex(Boolean);
   const recurrence = getValue('recurrence');
   const repetition = recurrence && !done ? readRepeat(element, dueAt, context) : null;
@@ -71,7 +56,7 @@ export function readTask(element, { noteTitle, listName }, context) {
   const remarks = [
     ...reminderTimes
       .filter((_, index) => index !== keptIndex)
-      .map((timeMs) => `Reminder: ${formatLocalTime(timeMs, context.timeZone)}`),
+      .map((timeMs) => `Reminder: ${describeDueAt(formatInstant(timeMs), context.timeZone)}`),
     ...(recurrence && !done && !repetition ? [`Repeat: ${recurrence}`] : []),
   ];
   if (remarks.length > 0) {
@@ -92,7 +77,7 @@ export function readTask(element, { noteTitle, listName }, context) {
     ...reminders[keptIndex],
     ...repetition,
     done,
-    doneAt: done ? parseTimestamp(getValue('statusupdated'), 'UTC') : null,
-    createdAt: parseTimestamp(getValue('created'), 'UTC'),
+    doneAt: done ? parseTimestamp(getValue('statusupdated')) : null,
+    createdAt: parseTimestamp(getValue('created')),
   });
 }

@@ -1,5 +1,5 @@
+import { parseTimestamp } from '../../parseTimestamp.js';
 import { decodeLoosely } from '../../reading/decodeText.js';
-import { parseTimestamp } from '../parseTimestamp.js';
 
 const MAX_INFO_BYTES = 100_000;
 

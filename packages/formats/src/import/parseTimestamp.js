@@ -2,14 +2,14 @@ import { MINUTE_MS } from '@daysheaf/config';
 import { getZoneConverter } from '@daysheaf/core';
 
 const TIMESTAMP =
-  /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?:[T ](\d\d?):?(\d\d)(?::?(\d\d(?:\.\d+)?))? ?(Z|UTC|([+-])(\d\d):?(\d\d)?)?)?$/i;
+  /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?:[T ](\d\d?):?(\d\d)(?::?(\d\d(?:\.\d{1,3})?)\d*)? ?(Z|UTC|([+-])(\d\d):?(\d\d)?)?)?$/i;
 
 /**
  * @param {string | undefined} text A date or time with the year first, as in ISO 8601.
- * @param {string} timeZone Applies if `text` has no offset.
+ * @param {string} [timeZone] Applies if `text` has no offset.
  * @returns {number | undefined} Epoch milliseconds.
  */
-export function parseTimestamp(text = '', timeZone) {
+export function parseTimestamp(text = '', timeZone = 'UTC') {
   const match = TIMESTAMP.exec(text);
   if (!match) return undefined;
   const [year, month, day, hour, minute, second] = match
