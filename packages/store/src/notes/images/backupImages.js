@@ -1,5 +1,4 @@
 import { encryptImage, getVariantPath } from '@daysheaf/core/noteImages';
-import { storeVariant } from './imageAccess.js';
 import { selectImageUsage, selectKeyRecord } from './imageSelectors.js';
 import { ImageStorage } from './imageStorage.js';
 
@@ -55,21 +54,5 @@ export function createImageReader(dispatch, getState, context) {
       Boolean((await readStored(variant)) ?? (await askServer('hasDocument', variant))),
     listImageNotes: (imageId) => selectImageUsage(getState(), { imageId }).notes,
     isServerUnreachable: () => isUnreachable,
-  };
-}
-
-/**
- * Stores an image of a backup and queues its upload. A clear one with a `keyId` is encrypted first.
- * @param {{id: string, noteId: string, keyId: string | null, isEncrypted: boolean,
- *   readContent: () => Promise<string>}} image
- * @returns {Function} A thunk.
- */
-export function storeBackupImage({ id: imageId, noteId, keyId, isEncrypted, readContent }) {
-  return async (dispatch, getState, context) => {
-    const storage = new ImageStorage(dispatch, context);
-    const entry = { imageId, keyId, noteIds: [noteId], isUploaded: false };
-    const content = await readContent();
-    if (isEncrypted) await storage.add(entry, content);
-    else await storeVariant({ storage, getState, services: context.services }, entry, content);
   };
 }

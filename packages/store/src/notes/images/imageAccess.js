@@ -117,17 +117,6 @@ async function readImage(context, imageId, key) {
   throw new ServiceError('keyRequired', 'The image has another key.', { details: { keyId } });
 }
 
-/**
- * Queues an imported image before its note is written. The hold protects it from the removal of a
- * purged note's images, since the import can recreate that note.
- * @type {(image: {imageId: string, noteId: string, content: string}) => Function}
- */
-export const importNoteImage = createImageThunk((context, { imageId, noteId, content }) => {
-  const heldUntil = context.services.clock.now() + HOUR_MS;
-  const entry = { imageId, keyId: null, noteIds: [noteId], isUploaded: false, heldUntil };
-  return storeVariant(context, entry, content);
-});
-
 // imageThunks.js documents these thunks.
 
 export const addNoteImage = createImageThunk(async (context, { noteId, content, key }) => {

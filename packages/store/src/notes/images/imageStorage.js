@@ -17,9 +17,11 @@ import { IMAGE_INDEX_KEY, loadImageIndex } from './noteImageState.js';
  * @property {number} [heldUntil] Until then, it waits for the edit that requires it.
  */
 
+const MAX_BATCH_LENGTH = 2_000_000;
+
 const getContentKey = (variant) => `noteImages/${getVariantId(variant)}`;
 
-/** The images of the user who is signed in when it is created. Each write is one transaction. */
+/** The images of the user who is signed in when it is created. Each write is atomic. */
 export class ImageStorage {
   #dispatch;
 
@@ -43,33 +45,63 @@ export class ImageStorage {
   /** Adds a variant with its content, unless the device has it. */
   add(entry, content) {
     const usedAt = this.services.clock.now();
-    return this.#write(entry, (storedEntry) =>
-      storedEntry ? null : { entry: { ...entry, length: content.length, usedAt }, content },
+    return this.write(
+      entry,
+      (storedEntry) =>
+        storedEntry ? null : { entry: { ...entry, length: content.length, usedAt }, content },
+      content.length,
     );
   }
 
   /** Changes the entry of a variant, if the device still has it. */
   update(variant, changes) {
-    return this.#write(variant, (entry) => entry && { entry: { ...entry, ...changes } });
+    return this.write(variant, (entry) => entry && { entry: { ...entry, ...changes } });
   }
 
   /** Removes a variant with its content. */
   remove(variant) {
-    return this.#write(variant, () => ({ content: null }));
+    return this.write(variant, () => ({ content: null }));
   }
 
-  async #write(variant, getChange) {
-    const variantId = getVariantId(variant);
+  /** Applies `getChange`, which maps the stored entry of `variant` to `{entry, content?}` or null. */
+  write(variant, getChange) {
+    return this.writeAll([{ variant, getChange }]);
+  }
+
+  /** Applies the arguments of several `write` calls in one transaction. */
+  async writeAll(writes) {
     await this.scope.update([IMAGE_INDEX_KEY], ([value]) => {
       const index = JSON.parse(value) ?? {};
-      const change = getChange(index[variantId]);
-      if (!change) return {};
-      return {
-        [IMAGE_INDEX_KEY]: JSON.stringify({ ...index, [variantId]: change.entry }),
-        ...('content' in change && { [getContentKey(variant)]: change.content }),
-      };
+      const contents = {};
+      let isChanged = false;
+      for (const { variant, getChange } of writes) {
+        const change = getChange(index[getVariantId(variant)]);
+        if (!change) continue;
+        isChanged = true;
+        index[getVariantId(variant)] = change.entry;
+        if ('content' in change) contents[getContentKey(variant)] = change.content;
+      }
+      return isChanged ? { [IMAGE_INDEX_KEY]: JSON.stringify(index), ...contents } : {};
     });
     this.services.tabCoordinator.broadcast({ type: TAB_MESSAGE.noteImagesChanged });
     await this.#dispatch(loadImageIndex());
+  }
+}
+
+/** Defers writes until `flush` or until it is full, since each transaction rewrites the index. */
+export class ImageBatch extends ImageStorage {
+  #writes = [];
+  #length = 0;
+
+  async write(variant, getChange, contentLength = 0) {
+    this.#writes.push({ variant, getChange });
+    this.#length += contentLength;
+    if (this.#length >= MAX_BATCH_LENGTH) await this.flush();
+  }
+
+  /** Stores the deferred writes. */
+  async flush() {
+    this.#length = 0;
+    if (this.#writes.length > 0) await this.writeAll(this.#writes.splice(0));
   }
 }

@@ -12,8 +12,9 @@ import { selectImageEntries } from './noteImageState.js';
 
 /**
  * The leading tab's tasks. Each can be repeated, and can resolve to the delay until its next run.
- * @typedef {(context: {storage: import('./imageStorage.js').ImageStorage, getState: Function,
- *   services: object, signal: AbortSignal}) => Promise<number | undefined>} ImageTask
+ * @typedef {(context: {storage: import('./imageStorage.js').ImageStorage,
+ *   batch: import('./imageStorage.js').ImageBatch, getState: Function, services: object,
+ *   signal: AbortSignal}) => Promise<number | undefined>} ImageTask
  */
 
 const LOCKS_KEY = 'noteImageLocks';
@@ -41,11 +42,11 @@ async function processEntries(context, processEntry) {
 }
 
 async function reconcileEntry(context, { heldUntil, ...entry }, { keyIds, noteIds }) {
-  const { storage, services } = context;
+  const { storage, batch, services } = context;
   if (!isObsolete(entry, keyIds)) {
     const isHoldOver = heldUntil && keyIds?.includes(entry.keyId);
     if (isHoldOver || noteIds.length > entry.noteIds.length) {
-      await storage.update(entry, { noteIds, heldUntil: isHoldOver ? undefined : heldUntil });
+      await batch.update(entry, { noteIds, heldUntil: isHoldOver ? undefined : heldUntil });
     }
     return undefined;
   }
@@ -61,7 +62,7 @@ async function reconcileEntry(context, { heldUntil, ...entry }, { keyIds, noteId
 /** @type {ImageTask} Encrypts the clear variants of locked notes, and removes those of purged ones. */
 export async function reconcileDevice(context) {
   if (!selectIsFullyLoaded(context.getState())) return undefined;
-  return processEntries(context, reconcileEntry);
+  return processEntries(context, reconcileEntry).finally(() => context.batch.flush());
 }
 
 // An edit can arrive after the purge of its note, or of the original of its note. So after a note

@@ -2,7 +2,7 @@ import { RetryingRunner } from '../../background/RetryingRunner.js';
 import { combineStopFunctions, subscribeToState } from '../../background/subscriptions.js';
 import { selectIsFullyLoaded } from '../../records/recordSelectors.js';
 import { selectIsInStep, selectNoteShards } from './imageSelectors.js';
-import { ImageStorage } from './imageStorage.js';
+import { ImageBatch, ImageStorage } from './imageStorage.js';
 import { lockServerImages, reconcileDevice, uploadImages } from './imageTasks.js';
 import { selectImageEntries } from './noteImageState.js';
 
@@ -16,8 +16,9 @@ export function startImageWorker() {
   return (dispatch, getState, context) => {
     const { services } = context;
     const storage = new ImageStorage(dispatch, context);
+    const batch = new ImageBatch(dispatch, context);
     const runner = new RetryingRunner((taskName, signal) =>
-      TASKS[taskName]({ storage, getState, services, signal }).catch((error) => {
+      TASKS[taskName]({ storage, batch, getState, services, signal }).catch((error) => {
         services.logger.warn(`noteImages.${taskName}Failed`, error);
         throw error;
       }),
