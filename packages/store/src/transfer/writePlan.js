@@ -34,6 +34,7 @@ export function writePlan(plan, { saveUndoSteps, pause, onProgress }) {
   return async (dispatch, getState, context) => {
     const { services, runtime } = context;
     const replica = getReplica(runtime);
+    const plannedState = getState();
     const { records, deletions = [], images } = plan;
     const imageModule = images.length > 0 ? await import('../notes/images/index.js') : null;
     const imageWriter = imageModule?.createImageWriter(dispatch, getState, context);
@@ -47,7 +48,6 @@ export function writePlan(plan, { saveUndoSteps, pause, onProgress }) {
     );
 
     // A record that appears after planning, such as by a pull, has content that the plan never saw.
-    const plannedState = getState();
     const isStillPlanned = ({ collection, id }) =>
       !selectLiveRecord(getState(), collection, id) ||
       selectLiveRecord(plannedState, collection, id);
