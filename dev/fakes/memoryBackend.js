@@ -40,8 +40,11 @@ function createSignInCallables({ getAccount, hasAccount, codesByEmail, getNowMs 
       return {};
     },
 
-    verifySignInCode(credentials) {
+    verifySignInCode({ expectedUid, ...credentials }) {
       const email = redeemCode(credentials);
+      if (expectedUid && !(hasAccount(email) && getAccount(email).user.uid === expectedUid)) {
+        throw new ServiceError('differentAccount', 'expectedUid does not own email.');
+      }
       return { customToken: getAccount(email).user.email };
     },
 

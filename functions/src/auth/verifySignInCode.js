@@ -2,7 +2,7 @@ import { SIGN_IN_CODE } from '@daysheaf/config';
 import { emailSchema, ServiceError } from '@daysheaf/core';
 import * as v from 'valibot';
 import { redeemCode } from './codeStore.js';
-import { getOrCreateUser } from './getOrCreateUser.js';
+import { claimAddress, getOrCreateUser } from './getOrCreateUser.js';
 import { getAddressId, hashCode } from './signInHashes.js';
 
 /** Schema of an address with the code that was sent to it. */
@@ -22,15 +22,22 @@ export async function assertCodeAccepted({ firestore, clock, getSignInKey }, { e
   if (outcome !== 'accepted') throw new ServiceError(outcome, `Code rejected: ${outcome}.`);
 }
 
-/** Callable that exchanges an e-mailed code for a custom token, creating the user if needed. */
+/**
+ * Callable that exchanges an e-mailed code for a custom token, creating the user if needed. A device
+ * that signs in again passes `expectedUid`, since it can still show an address that was replaced.
+ */
 export const verifySignInCode = {
-  schema: codeSchema,
+  schema: v.strictObject({ ...codeSchema.entries, expectedUid: v.nullish(v.string()) }),
   allowsSignedOut: true,
   secretNames: ['signInKey'],
   async handle(dependencies, { data }) {
     const { auth } = dependencies;
     await assertCodeAccepted(dependencies, data);
-    const { uid } = await getOrCreateUser(auth, data.email);
-    return { customToken: await auth.createCustomToken(uid) };
+    const { email, expectedUid } = data;
+    const user = await (expectedUid ? claimAddress(auth, email) : getOrCreateUser(auth, email));
+    if (expectedUid && user?.uid !== expectedUid) {
+      throw new ServiceError('differentAccount', 'expectedUid does not own email.');
+    }
+    return { customToken: await auth.createCustomToken(user.uid) };
   },
 };

@@ -155,6 +155,34 @@ test('offline edits survive a revoked session and sync after the next sign-in', 
   await expectTitles(laptop, titles);
 });
 
+test('a revoked session whose ID token still syncs is asked to sign in when a function refuses it', async () => {
+  const { uid } = phone.select(selectSession).user;
+  // Revocation has a resolution of one second.
+  await new Promise((resolve) => setTimeout(resolve, 1_100));
+  await admin.auth.revokeRefreshTokens(uid);
+  // Unlike the service, the emulator refuses a revoked refresh token only for a disabled user.
+  await admin.auth.updateUser(uid, { disabled: true });
+
+  const deletion = phone.dispatch(deleteAccount({ revokesApple: false }));
+
+  await expect(deletion).rejects.toMatchObject({ reason: 'unauthenticated' });
+  expect(await phone.auth.getCurrentUser()).toBeNull();
+  await waitUntil(() => expect(phone.select(selectSession).needsSignIn).toBe(true));
+});
+
+test('signing in again with a former address creates no account', async () => {
+  const { uid, email } = phone.select(selectSession).user;
+  await admin.auth.updateUser(uid, { email: createEmail(), emailVerified: true });
+  await requestControl(ports, 'DELETE', `/sign-in-limits?email=${email}`);
+  await phone.dispatch(requestSignInCode(email));
+  const [{ code }] = await requestControl(ports, 'GET', `/mail?to=${email}`);
+
+  const attempt = phone.dispatch(signInWithCode({ email, code }));
+
+  await expect(attempt).rejects.toMatchObject({ reason: 'differentAccount' });
+  expect((await admin.auth.getUsers([{ email }])).users).toEqual([]);
+});
+
 test('a note of the largest size is locked, edited on two devices and keeps both texts', async () => {
   const key = { id: 'key', secret: new Uint8Array(32).fill(7) };
   const createDocument = (letter) => {

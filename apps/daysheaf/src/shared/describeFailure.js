@@ -29,7 +29,8 @@ const MESSAGES_BY_REASON = {
   popupBlocked: 'Your browser blocked the sign-in window. Allow pop-ups and try again.',
   providerUnavailable: 'That way of signing in isn’t available. Use an email code instead.',
   useEmailCode: 'This address signs in with an email code. Enter it above to get one.',
-  differentAccount: 'That is a different account. To use it, sign out of this one first.',
+  differentAccount:
+    'That doesn’t sign in to this account. If you changed its email address, use the new one. To use another account, sign out first.',
   identityInUse:
     'That already signs in to another Daysheaf account. Unlink it there, or delete that account, and try again.',
   alreadyLinked: 'This device has it as linked already. Sign out and in, then try again.',

@@ -51,8 +51,7 @@ export const getAccountStatus = {
   },
 };
 
-/** Enqueues the task of every unfinished deletion. */
-export async function enqueueDeletions(dependencies) {
+async function enqueueDeletions(dependencies) {
   const jobs = dependencies.firestore.collection(SERVER_COLLECTIONS.accountDeletions).select();
   for await (const page of readPages(jobs, SWEEP_PAGE_SIZE)) {
     await Promise.all(page.map(({ id }) => enqueueDeletion(dependencies, id)));

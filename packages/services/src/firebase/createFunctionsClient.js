@@ -21,6 +21,10 @@ async function refreshExpiredToken(auth) {
   }
 }
 
+// A revoked session's ID token still syncs for up to an hour, so nothing would offer a new sign-in.
+// The SDK ends the session if its refresh is refused; any other failure leaves it for the next call.
+const dropRevokedSession = (auth) => auth.currentUser?.getIdToken(true).catch(() => {});
+
 /**
  * Creates the adapter for callable Cloud Functions.
  * @param {import('./initializeFirebase.js').Firebase} firebase
@@ -31,8 +35,13 @@ export function createFunctionsClient({ auth, functions }) {
     call: (name, data, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) =>
       runRequest(timeoutMs, async () => {
         await refreshExpiredToken(auth);
-        // The SDK has its own timeout, which defaults to 70 s.
-        return (await httpsCallable(functions, name, { timeout: timeoutMs })(data)).data;
+        try {
+          // The SDK has its own timeout, which defaults to 70 s.
+          return (await httpsCallable(functions, name, { timeout: timeoutMs })(data)).data;
+        } catch (error) {
+          if (toServiceError(error).reason === 'unauthenticated') await dropRevokedSession(auth);
+          throw error;
+        }
       }),
   };
 }

@@ -2,6 +2,7 @@ import { ACCOUNT_DELETION } from '@daysheaf/config';
 import { ServiceError } from '@daysheaf/core';
 import { selectDevicePreference } from '../preferences/preferencesSlice.js';
 import { getReplica } from '../runtime.js';
+import { sessionRefused } from './sessionSlice.js';
 import { DELETION_NOTICE_PREFERENCE, signOut } from './signOut.js';
 
 const UNANSWERED_REASONS = ['offline', 'unavailable'];
@@ -56,6 +57,7 @@ export function deleteAccount({ revokesApple } = {}) {
       // The response can be lost, and another device can have deleted the account.
       const isDeleted = await dispatch(checkAccountDeletion(uid)).catch(() => null);
       if (isDeleted) return;
+      if (error.reason === 'unauthenticated') dispatch(sessionRefused());
       if (isDeleted === null && isRequested && UNANSWERED_REASONS.includes(error.reason)) {
         throw new ServiceError('deletionUnconfirmed', 'No call was answered.', { cause: error });
       }

@@ -91,8 +91,12 @@ describe('sign-in', () => {
     account.sessionGeneration += 1;
     await device.addTask({ title: 'Unsynced' });
 
-    const attempt = signInByMail(device, OTHER_EMAIL);
-    await expect(attempt).rejects.toMatchObject({ reason: 'differentAccount' });
+    const refusal = { reason: 'differentAccount' };
+    await expect(signInByMail(device, OTHER_EMAIL)).rejects.toMatchObject(refusal);
+    jest
+      .spyOn(device.services.auth, 'signInWithProvider')
+      .mockImplementation(() => device.services.auth.signInWithCustomToken(OTHER_EMAIL));
+    await expect(device.dispatch(signInWithProvider('google'))).rejects.toMatchObject(refusal);
     expect(await device.services.auth.getCurrentUser()).toBeNull();
     expect(device.select(selectSession)).toMatchObject({ user: account.user, needsSignIn: true });
     expect(device.listTitles()).toEqual(['Unsynced']);

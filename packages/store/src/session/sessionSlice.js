@@ -12,6 +12,9 @@ export const sessionSlice = createSlice({
     emailChanged(state, { payload: email }) {
       state.user.email = email;
     },
+    sessionRefused(state) {
+      state.needsSignIn = state.status === 'signedIn';
+    },
     userDataCleared: (state, { payload: session }) => ({ ...INITIAL_STATE, ...session }),
   },
   extraReducers(builder) {
@@ -22,7 +25,8 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { emailChanged, sessionOpened, userDataCleared } = sessionSlice.actions;
+export const { emailChanged, sessionOpened, sessionRefused, userDataCleared } =
+  sessionSlice.actions;
 
 /**
  * @param {object} state

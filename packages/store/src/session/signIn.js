@@ -38,7 +38,7 @@ function completeSignIn({ uid, email }) {
 // `authenticate` starts synchronously, because browsers allow a pop-up only right after a click.
 function signIn(authenticate) {
   return async (dispatch, getState, { services, runtime }) => {
-    const user = await authenticate(services);
+    const user = await authenticate(services, runtime.replica?.uid ?? null);
     await runtime.sessionMutex.runExclusive(() => dispatch(completeSignIn(user)));
   };
 }
@@ -62,8 +62,9 @@ export function requestSignInCode(email) {
  *   `differentAccount` while the device holds another user's data.
  */
 export function signInWithCode({ email, code }) {
-  return signIn(async ({ auth, functionsClient }) => {
-    const { customToken } = await functionsClient.call('verifySignInCode', { email, code });
+  return signIn(async ({ auth, functionsClient }, expectedUid) => {
+    const request = { email, code, expectedUid };
+    const { customToken } = await functionsClient.call('verifySignInCode', request);
     return auth.signInWithCustomToken(customToken);
   });
 }

@@ -1,4 +1,4 @@
-import { emailChanged, selectSession } from './sessionSlice.js';
+import { emailChanged, selectSession, sessionRefused } from './sessionSlice.js';
 import { writeStoredSession } from './storedSession.js';
 
 /**
@@ -14,7 +14,12 @@ function callMethodsFunction(functionName, data) {
   return async (dispatch, getState, context) => {
     const { auth, functionsClient, logger } = context.services;
     const { uid } = selectSession(getState()).user;
-    const { methods, customToken } = await functionsClient.call(functionName, data);
+    const { methods, customToken } = await functionsClient
+      .call(functionName, data)
+      .catch((error) => {
+        if (error.reason === 'unauthenticated') dispatch(sessionRefused());
+        throw error;
+      });
     const email = methods.find(({ id }) => id === 'email').address;
     await context.runtime.sessionMutex.runExclusive(async () => {
       const { user } = selectSession(getState());

@@ -25,7 +25,7 @@ export function closeUserData(session) {
 
 /**
  * Loads a user's preferences and the records that Today needs, then marks them as signed in.
- * @param {{uid: string, email: string}} user
+ * @param {{uid: string, email: string | null}} user
  * @param {string[]} [startupCollections] See `restoreSession`.
  * @returns {Function} A thunk.
  */

@@ -54,7 +54,7 @@ async function abandonAppleSignIn({ email }) {
 }
 
 /** Resolves to a function that tells whether Google still honours the grant of `email`. */
-export async function watchGoogleGrant(email) {
+async function watchGoogleGrant(email) {
   const { refreshToken } = await callProvider(ports, 'google', 'issueTokens', { email });
   const { tokenEndpoint, clientId, clientSecret } = dependencies.getConnectionSettings().google;
   const body = new URLSearchParams({
