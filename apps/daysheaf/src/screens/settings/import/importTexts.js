@@ -1,6 +1,10 @@
+import { LIMITS } from '@daysheaf/config';
 import { getLocalDate, getNoteTitle } from '@daysheaf/core';
 import { describeFailure } from '../../../shared/describeFailure.js';
 import { getEventTitle } from '../../../shared/occurrenceTexts.js';
+
+const formatExcerpt = (preview) =>
+  preview.replaceAll('\n', ' ') + (preview.length >= LIMITS.notePreviewLength ? '…' : '');
 
 const NOUNS = {
   tasks: 'task',
@@ -49,7 +53,7 @@ export const SAMPLE_DESCRIBERS = {
   notes: (note) => ({
     icon: note.locked ? 'lock-closed-outline' : 'document-text-outline',
     title: getNoteTitle(note),
-    details: [note.title && note.preview.replaceAll('\n', ' ')],
+    details: [note.title && formatExcerpt(note.preview)],
   }),
   events: (event, formatter) => ({
     icon: 'calendar-outline',
