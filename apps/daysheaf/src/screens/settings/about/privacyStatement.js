@@ -10,7 +10,7 @@ export const PRIVACY_SECTIONS = [
     icon: 'cloud-outline',
     title: 'In your account',
     description:
-      'Your tasks, notes, events and other entries are on your devices and, so that they sync, on our server, which Google’s Firebase hosts. So are your email address, your plan and most settings. No other user can read them. They aren’t end-to-end encrypted, so those who run the server could.',
+      'Your tasks, notes, events and other entries are on your devices and, so that they sync, on our server, which Google’s Firebase hosts. So are your email address, your plan and most settings. No other user can read them. They aren’t end-to-end encrypted, so those who run the server could. An email service delivers your sign-in codes.',
   },
   {
     icon: 'phone-portrait-outline',
@@ -28,18 +28,18 @@ export const PRIVACY_SECTIONS = [
     icon: 'lock-closed-outline',
     title: 'Locked notes',
     description:
-      'A locked note’s text and images are encrypted on your device. We don’t have your passcode or recovery code, so we can’t open them. Its title, folder and dates aren’t encrypted.',
+      'A locked note’s text and images are encrypted on your device. We don’t have your passcode or recovery code, so we can’t open them. Someone with the stored note could try guessing, so a long passcode matters. Its title, folder and dates aren’t encrypted.',
   },
   {
     icon: 'pulse-outline',
     title: 'Diagnostics',
     description:
-      'The app sends no usage or crash reports. The server logs which kind of error happened, never your content. Its host also logs requests, with their internet address.',
+      'The app sends no usage or crash reports. The server logs which kind of error happened, never your content. Its host also logs requests, with their internet address. To limit sign-in codes, the server briefly keeps that address in a scrambled form.',
   },
   {
     icon: 'trash-outline',
     title: 'Leaving',
     description:
-      'What you delete stays in Trash for 30 days. You can export everything at any time, also without a plan. Deleting your account removes your data and connected accounts from the server, which keeps only a marker that the account was deleted.',
+      'What you delete stays in Trash for 30 days. You can export your entries at any time, also without a plan. Deleting your account removes your data and connected accounts from the server, which keeps only a marker that the account was deleted.',
   },
 ];
