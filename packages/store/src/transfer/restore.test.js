@@ -191,7 +191,7 @@ describe('in an account that has changed', () => {
     await writeText(phone, 'note', 'Second');
     const { bytes } = await exportDevice(phone);
 
-    await restoreDevice(device, bytes);
+    const { undo } = await restoreDevice(device, bytes);
 
     expect(device.listTitles()).toEqual(['Renamed', 'Task 1', 'Task 2']);
     expect(device.getTask('task-0').priority).toBe(2);
@@ -200,6 +200,8 @@ describe('in an account that has changed', () => {
       { title: 'Safe (conflict copy)', locked: false, text: 'Second' },
     ]);
     expect((await restoreDevice(device, bytes)).records).toEqual([]);
+    expect(await undo()).toEqual({ keptCount: 0 });
+    expect(device.listTitles()).toEqual(TITLES);
   });
 
   test('a record that was in Trash and is purged by now is named', async () => {
@@ -296,4 +298,5 @@ test('a backup of format version 1 is restored', async () => {
   const { note, document } = await device.dispatch(readNote('locked', KEY));
   expect(getDocumentText(document)).toContain('code 4711');
   expect(await device.dispatch(readNoteImage(note.imageIds[0], KEY))).toMatch(/^data:image\/png/);
+  expect(await plan.undo()).toEqual({ keptCount: 0 });
 });
