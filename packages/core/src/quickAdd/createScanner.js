@@ -1,4 +1,4 @@
-import { addBoundaries, DATE, joinChoices, NUMBER, TIME } from './patterns.js';
+import { addBoundaries, compilePattern, DATE, joinChoices, NUMBER, TIME } from './patterns.js';
 
 const PART_MASK = '\uFFFC';
 const TEXT_MASK = '_';
@@ -8,7 +8,7 @@ const QUOTATION =
 const EMOJI_START = '[\\u2600-\\u27BF\\uD83C-\\uD83E]';
 
 // A phrase that any other word follows describes that word, as in "weekly report".
-const CLAUSE_END = new RegExp(
+const CLAUSE_END = compilePattern(
   `^\\s*(?:$|[,.;:!?()@${PART_MASK}]|[-–—]\\s|https?:|${EMOJI_START}|${joinChoices(
     'about|after|and|around|at|before|by|for|from|if|in|on|re|regarding|so|then|to|via|with|the',
     `starting|starts|beginning|until|till|ending|please|${NUMBER} times`,

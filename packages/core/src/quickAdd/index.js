@@ -1,2 +1,3 @@
 export { parseQuickAdd } from './parseQuickAdd.js';
+export { prepareQuickAdd } from './prepareQuickAdd.js';
 export { splitTaskLines } from './splitTaskLines.js';

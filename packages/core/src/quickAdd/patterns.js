@@ -1,6 +1,17 @@
 // The allow-list of date and time phrases, as regular expression sources in which a space stands
 // for any white space. chrono reads only text that one of them has matched.
 
+const compiledPatterns = [];
+
+/** Compiles a pattern, and lists it for `prepareQuickAdd`. */
+export function compilePattern(source, flags) {
+  compiledPatterns.push(new RegExp(source, flags));
+  return compiledPatterns.at(-1);
+}
+
+/** Lists the results of `compilePattern`. */
+export const listCompiledPatterns = () => [...compiledPatterns];
+
 /** Joins sources into a group that matches any of them, preferring earlier ones. */
 export const joinChoices = (...sources) => `(?:${sources.join('|')})`;
 
@@ -10,10 +21,10 @@ export const addBoundaries = (source) =>
 
 /** Compiles a pattern that finds `source` as whole words. */
 export const compilePhrase = (source) =>
-  new RegExp(addBoundaries(source.replaceAll(' ', '\\s+')), 'gi');
+  compilePattern(addBoundaries(source.replaceAll(' ', '\\s+')), 'gi');
 
 /** Compiles a pattern that matches when a whole phrase is one of `sources`. */
-export const compileExact = (...sources) => new RegExp(`^${joinChoices(...sources)}$`);
+export const compileExact = (...sources) => compilePattern(`^${joinChoices(...sources)}$`);
 
 export const NUMBER_WORDS = 'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve';
 export const POSITION_WORDS = 'first|second|third|fourth|fifth';
