@@ -1,4 +1,5 @@
-import MarkdownIt from 'markdown-it';
+// This entry has its own linkify-it. Sharing the calendar's would make Metro load it at start-up.
+import MarkdownIt from 'markdown-it/browser';
 import highlightPlugin from 'markdown-it-mark';
 import { escapeHtml, isContentTag } from '../html/elements.js';
 
