@@ -107,7 +107,7 @@ async function readEntry(entry, run, { findEntry, takeoutParts, ...position }) {
 }
 
 async function readEntries(entries, run, { depth, onProgress }) {
-  const findEntry = createEntryFinder(entries);
+  const findEntry = await createEntryFinder(entries, run.options.pause);
   const takeoutParts = entries.filter(isTakeoutPart);
   for (const [index, entry] of entries.entries()) {
     await run.options.pause();

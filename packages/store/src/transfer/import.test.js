@@ -90,6 +90,23 @@ test('names an image that cannot be decoded, and leaves it out of its note', asy
   expect(JSON.stringify(document).match(/"image"/g)).toHaveLength(1);
 });
 
+test('stores every image when they fill several batches', async () => {
+  const device = await signInDevice();
+  const createContent = (digit) => `iVBORw${String(digit).repeat(600_002)}`;
+  device.services.images.scaleImageFile = async ([code]) =>
+    createContent(String.fromCharCode(code));
+  const digits = [1, 2, 3, 4, 5];
+  await importFiles(device, [
+    createFile('Trip.md', digits.map((digit) => `![](${digit}.png)`).join('\n\n')),
+    ...digits.map((digit) => createFile(`${digit}.png`, String(digit))),
+  ]);
+  const [{ imageIds }] = device.select(selectRecords, 'notes');
+  const dataUrls = await Promise.all(imageIds.map((id) => device.run(readNoteImage(id))));
+  expect(dataUrls.sort()).toEqual(
+    digits.map((digit) => `data:image/png;base64,${createContent(digit)}`),
+  );
+});
+
 test('tasks that fell due before the import are not listed as missed on any device', async () => {
   const { backend } = createServer();
   const [device, otherDevice] = [await signInDevice({ backend }), await signInDevice({ backend })];

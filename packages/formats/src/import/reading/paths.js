@@ -49,22 +49,20 @@ const getPathKey = (segments) => segments.join('/').toLowerCase();
 
 /**
  * @param {{segments: string[]}[]} entries The files of one archive or choice.
- * @returns {(from: {segments: string[]}, path: string) => object | null} Resolves a link from one
- *   entry to another: relative to it, else by the end of the path, as Obsidian does.
+ * @param {import('../importTypes.js').Pause} pause
+ * @returns {Promise<(from: {segments: string[]}, path: string) => object | null>} Resolves a link
+ *   from one entry to another: relative to it, else by the end of the path, as Obsidian does.
  */
-export function createEntryFinder(entries) {
-  let entriesByPath;
-  function indexEntries() {
-    const index = new Map(entries.map((entry) => [`/${getPathKey(entry.segments)}`, entry]));
-    for (const entry of entries) {
-      for (const length of [1, 2]) {
-        getOrCompute(index, getPathKey(entry.segments.slice(-length)), () => entry);
-      }
+export async function createEntryFinder(entries, pause) {
+  const entriesByPath = new Map();
+  for (const entry of entries) {
+    await pause();
+    entriesByPath.set(`/${getPathKey(entry.segments)}`, entry);
+    for (const length of [1, 2]) {
+      getOrCompute(entriesByPath, getPathKey(entry.segments.slice(-length)), () => entry);
     }
-    return index;
   }
   return (from, path) => {
-    entriesByPath ??= indexEntries();
     const directory = from.segments.slice(0, -1).join('/');
     const spellings = [path, decodePercentEncoding(path)];
     const keys = [

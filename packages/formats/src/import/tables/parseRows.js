@@ -1,8 +1,10 @@
 import Papa from 'papaparse';
 import { createFileError } from '../../importErrors.js';
 
-const SLICE_LENGTH = 32_000;
+const SLICE_LENGTH = 8_000;
 const MAX_ROW_LENGTH = 1_000_000;
+// Excel's limit.
+const MAX_COLUMN_COUNT = 16_384;
 const PREVIEW_LENGTH = 16_000;
 const PREVIEW_ROW_COUNT = 40;
 const REMEDY = 'Export or save it again.';
@@ -61,6 +63,15 @@ function assertClosedQuotes({ cells, errors }, rowNumber) {
   }
 }
 
+function limitColumns(cells, rowNumber) {
+  if (cells.length <= MAX_COLUMN_COUNT) return cells;
+  if (cells.findLastIndex(Boolean) < MAX_COLUMN_COUNT) return cells.slice(0, MAX_COLUMN_COUNT);
+  throw createFileError(
+    `Row ${rowNumber} exceeds ${MAX_COLUMN_COUNT} cells`,
+    `Row ${rowNumber} has more columns than a spreadsheet can hold. ${REMEDY}`,
+  );
+}
+
 /**
  * @param {string} text
  * @param {Dialect} dialect
@@ -78,7 +89,8 @@ export function previewRows(text, dialect) {
  * @param {Dialect} dialect
  * @param {import('../importTypes.js').Pause} pause
  * @param {(cells: string[], rowNumber: number) => void} visitRow
- * @throws {import('@daysheaf/core').ServiceError} `invalidFile` for an unclosed quote.
+ * @throws {import('@daysheaf/core').ServiceError} `invalidFile` for an unclosed quote or an
+ *   oversized row.
  */
 export async function parseRows(text, dialect, pause, visitRow) {
   let rowNumber = 1;
@@ -93,7 +105,7 @@ export async function parseRows(text, dialect, pause, visitRow) {
     pendingText = index < text.length ? slice.slice(rows.pop().startIndex) : '';
     for (const row of rows) {
       assertClosedQuotes(row, rowNumber);
-      visitRow(row.cells, rowNumber);
+      visitRow(limitColumns(row.cells, rowNumber), rowNumber);
       rowNumber += 1;
     }
     if (pendingText.length > MAX_ROW_LENGTH) {

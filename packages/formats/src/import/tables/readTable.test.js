@@ -127,3 +127,10 @@ test('refuses too many rows and an endless row', async () => {
     /Row 2 is over 1 MB/,
   );
 });
+
+test('ignores empty cells past a spreadsheet’s last column, and refuses a value there', async () => {
+  const text = `Task,Notes\nFirst,a\nWide,b${','.repeat(20_000)}`;
+  const { tasks } = await runImport({ 'a.csv': `${text}\n` });
+  expect(tasks.map(({ title }) => title)).toEqual(['First', 'Wide']);
+  expect(await getRefusal({ 'a.csv': `${text}c\n` })).toMatch(/Row 3 has more columns/);
+});
