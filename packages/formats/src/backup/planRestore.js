@@ -8,11 +8,11 @@ import {
   profileCollection,
 } from '@daysheaf/core';
 import { getVariantId, listRequiredKeyIds } from '@daysheaf/core/noteImages';
+import { formatCount, getRecordKind } from '../countRecords.js';
+import { addSample, createEmptyPlan } from '../import/planning/createEmptyPlan.js';
 import { BACKUP_COLLECTIONS } from './backupFormat.js';
-import { createCounts, formatCount, getRecordKind } from './countRecords.js';
 import { canBeDeleted, createLaterCopy, planRecord } from './planRecord.js';
 
-const SAMPLE_COUNT = 5;
 const COUNTS_BY_OUTCOME = { new: 'counts', updated: 'updatedCounts', existing: 'existingCounts' };
 const METADATA_FIELD_NAMES = ['id', 'createdAt', 'updatedAt', 'deleted', 'fieldUpdatedAt'];
 const NEWER_VERSION_REMEDY = 'Update Daysheaf before you restore this backup.';
@@ -25,20 +25,6 @@ const NEWER_VERSION_REMEDY = 'Update Daysheaf before you restore this backup.';
  * @property {(variant: {imageId: string, keyId: string | null}) => Promise<boolean>} hasImage
  * @property {import('../import/importTypes.js').Pause} pause
  */
-
-const createPlan = () => ({
-  records: [],
-  images: [],
-  deletions: [],
-  formats: ['Daysheaf backup'],
-  counts: createCounts(),
-  updatedCounts: createCounts(),
-  existingCounts: createCounts(),
-  samples: { tasks: [], notes: [], events: [] },
-  inferences: [],
-  omissions: [],
-  skipped: [],
-});
 
 function getTitle({ trash }, record) {
   const title = record[trash?.titleField];
@@ -76,7 +62,7 @@ function addRecord(plan, collection, record, account) {
   plan[COUNTS_BY_OUTCOME[outcome]][kind] += 1;
   if (!request) return;
   plan.records.push({ collection: collection.name, id, ...request });
-  if (plan.samples[kind]?.length < SAMPLE_COUNT) plan.samples[kind].push(record);
+  addSample(plan, kind, record);
   if (hasUnknownField(collection, record)) {
     addRemark(plan.omissions, `It has details from a newer version. ${NEWER_VERSION_REMEDY}`);
   }
@@ -151,8 +137,8 @@ function describeLock(plan, { records }, { lockEnabled }) {
  * Plans the restore of a backup. It deletes nothing, and leaves the app lock as it is.
  * @param {import('./readBackup.js').Backup} backup
  * @param {RestoreContext} context The whole account must be on the device.
- * @returns {Promise<import('../import/importTypes.js').ImportPlan>} Its counts include `others`, and
- *   its images are `{id, noteId, keyId, isEncrypted, readContent}`.
+ * @returns {Promise<import('../import/importTypes.js').ImportPlan>} Its images
+ *   are `{id, noteId, keyId, isEncrypted, readContent}`.
  */
 export async function planRestore(backup, context) {
   const { getRecord, listRecords, pause } = context;
@@ -161,7 +147,7 @@ export async function planRestore(backup, context) {
   const retiresKeys =
     lockEnabled || listRecords(noteKeyCollection.name).some(({ isRetired }) => !isRetired);
 
-  const plan = createPlan();
+  const plan = createEmptyPlan(['Daysheaf backup']);
   describeBackup(plan, backup);
   for (const collection of BACKUP_COLLECTIONS) {
     const plannedIds = new Set();

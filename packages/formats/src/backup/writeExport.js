@@ -4,7 +4,7 @@ import { formatTasksCsv } from '../import/tables/formatTasksCsv.js';
 import { quoteText } from '../importErrors.js';
 import { BACKUP_COLLECTIONS } from './backupFormat.js';
 import { BackupWriter } from './BackupWriter.js';
-import { createCounts, formatCount, getRecordKind } from './countRecords.js';
+import { createCounts, formatCount, getRecordKind } from '../countRecords.js';
 import { createPathAllocator } from './createPathAllocator.js';
 import { formatReadme } from './formatReadme.js';
 import { writeNotes } from './writeNotes.js';

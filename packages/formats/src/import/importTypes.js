@@ -117,7 +117,7 @@
  */
 
 /**
- * @typedef {Record<'tasks' | 'notes' | 'events' | 'lists' | 'folders' | 'calendars' | 'images',
+ * @typedef {Record<'tasks' | 'notes' | 'events' | 'lists' | 'folders' | 'calendars' | 'images' | 'others',
  *   number>} ImportCounts
  */
 

@@ -1,18 +1,8 @@
+import { getRecordKind } from '../../countRecords.js';
 import { truncateText } from '../../truncateText.js';
+import { addSample, createEmptyPlan } from './createEmptyPlan.js';
 
 const MAX_REMARK_TITLE_LENGTH = 200;
-const SAMPLE_COUNT = 5;
-const KINDS = {
-  taskLists: 'lists',
-  noteFolders: 'folders',
-  calendars: 'calendars',
-  tasks: 'tasks',
-  notes: 'notes',
-  events: 'events',
-};
-
-const createCounts = () =>
-  Object.fromEntries([...Object.values(KINDS), 'images'].map((kind) => [kind, 0]));
 
 /**
  * @typedef {object} Planner The look-ups of `planImport`, and the plan so far.
@@ -31,15 +21,7 @@ const createCounts = () =>
  */
 export function createPlanner(content, { getRecord, listRecords, pause }) {
   const plan = {
-    records: [],
-    images: [],
-    deletions: [],
-    eventDates: null,
-    formats: [...new Set(content.files.map(({ label }) => label))],
-    counts: createCounts(),
-    updatedCounts: createCounts(),
-    existingCounts: createCounts(),
-    samples: { tasks: [], notes: [], events: [] },
+    ...createEmptyPlan([...new Set(content.files.map(({ label }) => label))]),
     inferences: [...content.inferences],
     omissions: [...content.omissions],
     skipped: [...content.skipped],
@@ -68,14 +50,14 @@ export function createPlanner(content, { getRecord, listRecords, pause }) {
     claim(collection, id) {
       const isNew = !claimedIds.has(id) && !getLiveRecord(collection, id);
       claimedIds.add(id);
-      if (!isNew) plan.existingCounts[KINDS[collection]] += 1;
+      if (!isNew) plan.existingCounts[getRecordKind(collection)] += 1;
       return isNew;
     },
     addRecord(record, counts = plan.counts) {
-      const kind = KINDS[record.collection];
+      const kind = getRecordKind(record.collection);
       plan.records.push(record);
       counts[kind] += 1;
-      if (plan.samples[kind]?.length < SAMPLE_COUNT) plan.samples[kind].push(record.fields);
+      addSample(plan, kind, record.fields);
     },
   };
 }

@@ -10,7 +10,7 @@ const KINDS_BY_COLLECTION = {
 /** @type {(collectionName: string) => string} The key under which its records are counted. */
 export const getRecordKind = (collectionName) => KINDS_BY_COLLECTION[collectionName] ?? 'others';
 
-/** @returns {import('../import/importTypes.js').ImportCounts & {others: number}} All zero. */
+/** @returns {import('./import/importTypes.js').ImportCounts} All zero. */
 export function createCounts() {
   const kinds = [...Object.values(KINDS_BY_COLLECTION), 'images', 'others'];
   return Object.fromEntries(kinds.map((kind) => [kind, 0]));
