@@ -14,9 +14,7 @@ import AppLock from '../screens/lock/AppLock.js';
 import { describeFailure } from '../shared/describeFailure.js';
 import ErrorBoundary from '../shared/ErrorBoundary.js';
 import { preloadLazyModules } from '../shared/lazyModules.js';
-
-// Lets the first screen paint. A hidden browser tab runs timers but no animation frames.
-const BACKGROUND_WORK_DELAY_MS = 100;
+import { runAfterFirstPaint } from '../shared/runAfterFirstPaint.js';
 
 /** Shows the app once the stored session is read, then starts sync and preloading. */
 const SessionGate = () => {
@@ -32,12 +30,12 @@ const SessionGate = () => {
 
   useEffect(() => {
     if (!isReady) return undefined;
-    const timer = setTimeout(() => {
+    const cancelStart = runAfterFirstPaint(() => {
       dispatch(startBackgroundWork());
       preloadLazyModules();
-    }, BACKGROUND_WORK_DELAY_MS);
+    });
     return () => {
-      clearTimeout(timer);
+      cancelStart();
       dispatch(stopBackgroundWork());
     };
   }, [dispatch, isReady]);

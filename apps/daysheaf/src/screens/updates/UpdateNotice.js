@@ -9,6 +9,7 @@ import { showToast, useIsToastHostIdle } from '@daysheaf/ui';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../context/ServicesContext.js';
+import { runAfterFirstPaint } from '../../shared/runAfterFirstPaint.js';
 import { useIsScreenVisible } from '../../shared/useIsScreenVisible.js';
 import { useUpdate } from './useUpdate.js';
 
@@ -51,7 +52,8 @@ const UpdateNotice = () => {
   const { version, startUpdate } = useUpdate();
 
   useEffect(() => {
-    if (isOnline) dispatch(checkForUpdate());
+    if (!isOnline) return undefined;
+    return runAfterFirstPaint(() => dispatch(checkForUpdate()));
   }, [dispatch, isOnline, intervalIndex]);
 
   const isToastDue = version !== undefined && version !== announcedVersion;
