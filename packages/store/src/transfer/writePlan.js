@@ -1,6 +1,8 @@
 import { selectLiveRecord, selectRecord } from '../records/recordSelectors.js';
 import { writeRecords } from '../records/recordThunks.js';
 import { getReplica } from '../runtime.js';
+import { selectSortedTasks } from '../tasks/sortedTasks.js';
+import { selectTaskSortOrder } from '../tasks/taskSelectors.js';
 import { createImageImporter } from './createImageImporter.js';
 import { splitIntoSlices } from './splitIntoSlices.js';
 import { createUndoStep } from './undoSteps.js';
@@ -70,6 +72,11 @@ export function writePlan(plan, { saveUndoSteps, pause, onProgress }) {
       await pause();
       await dispatch(writeRecords(requests.filter(isStillPlanned)));
       addProgress(requests.length);
+      // The selector is incremental, so opening Tasks will not sort all new tasks in one long task.
+      if (requests.some(({ collection }) => collection === 'tasks')) {
+        await pause();
+        selectSortedTasks(getState(), selectTaskSortOrder(getState()));
+      }
     }
 
     for (const image of images.filter(isRestoredImage)) {
