@@ -1,11 +1,9 @@
 import { Button, Notice, ProgressMeter, Stack } from '@daysheaf/ui';
 import ExportResult from './ExportResult.js';
-import { useExport } from './useExport.js';
 
-/** Runs the export and shows its state. A page that needs that state passes `useExport()` in. */
+/** Shows and controls `exportState`, the result of the page's `useExport()`. */
 const ExportPanel = ({ buttonVariant = 'primary', exportState }) => {
-  const ownState = useExport();
-  const { status, progress, result, failure, startExport, cancelExport } = exportState ?? ownState;
+  const { status, progress, result, failure, startExport, cancelExport } = exportState;
   const percent = Math.round(100 * progress);
   const isRunning = status === 'running';
 

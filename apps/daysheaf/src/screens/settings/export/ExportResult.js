@@ -10,10 +10,10 @@ const DESTINATION =
     : 'If you closed the share sheet without saving it, export again.';
 
 const ExportResult = ({ fileName, byteCount, counts, warnings }) => {
-  const { formatByteCount, formatNumber } = useFormatter();
+  const { formatByteCount, formatCount } = useFormatter();
   const amounts = Object.entries(NOUNS)
     .filter(([kind]) => counts[kind] > 0)
-    .map(([kind, noun]) => `${formatNumber(counts[kind])} ${noun}${counts[kind] === 1 ? '' : 's'}`);
+    .map(([kind, noun]) => formatCount(counts[kind], noun));
   const contents = [formatByteCount(byteCount), ...amounts].join(' · ');
   const isComplete = warnings.length === 0;
 

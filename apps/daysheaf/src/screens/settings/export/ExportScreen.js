@@ -2,6 +2,7 @@ import { ListGroup, ListRow, ScrollPage, Stack, Text } from '@daysheaf/ui';
 import MenuScreenTitleBar from '../../../shared/MenuScreenTitleBar.js';
 import PageRow from '../PageRow.js';
 import ExportPanel from './ExportPanel.js';
+import { useExport } from './useExport.js';
 
 const CONTENTS = [
   {
@@ -32,38 +33,41 @@ const CONTENTS = [
   },
 ];
 
-const ExportScreen = () => (
-  <>
-    <MenuScreenTitleBar title="Export" parentId="settings" />
-    <ScrollPage>
-      <Stack gap="md">
-        <Text>
-          Save your data as one zip, to keep as a backup or to take to another app. It works offline
-          too.
-        </Text>
-        <ExportPanel />
-      </Stack>
-      <Stack>
-        <ListGroup title="In the zip">
-          {CONTENTS.map((row) => (
-            <ListRow key={row.title} {...row} />
-          ))}
+const ExportScreen = () => {
+  const exportState = useExport();
+  return (
+    <>
+      <MenuScreenTitleBar title="Export" parentId="settings" />
+      <ScrollPage>
+        <Stack gap="md">
+          <Text>
+            Save your data as one zip, to keep as a backup or to take to another app. It works
+            offline too.
+          </Text>
+          <ExportPanel exportState={exportState} />
+        </Stack>
+        <Stack>
+          <ListGroup title="In the zip">
+            {CONTENTS.map((row) => (
+              <ListRow key={row.title} {...row} />
+            ))}
+          </ListGroup>
+          <Text variant="small" tone="textMuted">
+            Mail and connected calendars stay with their providers. Passwords, your plan and what is
+            kept only on this device, such as mail drafts and timers, aren’t included.
+          </Text>
+        </Stack>
+        <ListGroup>
+          <PageRow
+            pageId="import"
+            icon="refresh-outline"
+            title="Restore a backup"
+            description="Choose the zip under Import. Newer work is kept."
+          />
         </ListGroup>
-        <Text variant="small" tone="textMuted">
-          Mail and connected calendars stay with their providers. Passwords, your plan and what is
-          kept only on this device, such as mail drafts and timers, aren’t included.
-        </Text>
-      </Stack>
-      <ListGroup>
-        <PageRow
-          pageId="import"
-          icon="refresh-outline"
-          title="Restore a backup"
-          description="Choose the zip under Import. Newer work is kept."
-        />
-      </ListGroup>
-    </ScrollPage>
-  </>
-);
+      </ScrollPage>
+    </>
+  );
+};
 
 export default ExportScreen;
