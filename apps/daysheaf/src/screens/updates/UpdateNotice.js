@@ -6,10 +6,11 @@ import {
   selectClock,
 } from '@daysheaf/store';
 import { showToast, useIsToastHostIdle } from '@daysheaf/ui';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../context/ServicesContext.js';
 import { runAfterFirstPaint } from '../../shared/runAfterFirstPaint.js';
+import { useIsOnline } from '../../shared/useIsOnline.js';
 import { useIsScreenVisible } from '../../shared/useIsScreenVisible.js';
 import { useUpdate } from './useUpdate.js';
 
@@ -45,8 +46,7 @@ const PendingToast = ({ version, onUpdate }) => {
 /** Checks for a newer version at the start, on reconnection and at intervals, and announces it once. */
 const UpdateNotice = () => {
   const dispatch = useDispatch();
-  const { networkMonitor } = useServices();
-  const isOnline = useSyncExternalStore(networkMonitor.subscribe, networkMonitor.isOnline);
+  const isOnline = useIsOnline();
   const intervalIndex = useSelector(selectIntervalIndex);
   const announcedVersion = useSelector(selectAnnouncedVersion);
   const { version, startUpdate } = useUpdate();

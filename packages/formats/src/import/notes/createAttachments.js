@@ -1,3 +1,4 @@
+import { decodePercentEncoding } from '../reading/paths.js';
 import { decodeBase64, joinBytes } from './decodeBase64.js';
 import { OMISSIONS } from './omissions.js';
 
@@ -9,14 +10,8 @@ const NOTE_EXTENSIONS = new Set(['', 'md', 'markdown', 'txt', 'html', 'htm']);
 
 const getExtension = (name) => /\.([a-z\d]{1,8})$/i.exec(name)?.[1].toLowerCase() ?? '';
 
-function getFileName(path) {
-  const name = path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
-  try {
-    return decodeURIComponent(name);
-  } catch {
-    return name;
-  }
-}
+const getFileName = (path) =>
+  decodePercentEncoding(path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1));
 
 /** @type {(contentType: string) => boolean} Whether a note can hold a file of this type. */
 export const isImageType = (contentType) => IMAGE_TYPE.test(contentType);

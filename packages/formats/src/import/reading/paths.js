@@ -37,7 +37,8 @@ export function removeWrappers(directories, hasWrapper) {
   return hasWrapper && directories.length > 1 ? directories.slice(1) : directories;
 }
 
-function decodePercentEncoding(path) {
+/** @type {(path: string) => string} Returns `path` unchanged if it is not valid percent-encoding. */
+export function decodePercentEncoding(path) {
   try {
     return decodeURIComponent(path);
   } catch {

@@ -1,9 +1,9 @@
 import { selectSession } from '@daysheaf/store';
 import { Button, ListGroup, ListRow, Notice, ScrollPage, Section, Text } from '@daysheaf/ui';
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useServices } from '../../../context/ServicesContext.js';
 import MenuScreenTitleBar from '../../../shared/MenuScreenTitleBar.js';
+import { useIsOnline } from '../../../shared/useIsOnline.js';
 import ExportPanel from '../export/ExportPanel.js';
 import { useExport } from '../export/useExport.js';
 import ManageSubscriptionRow from '../ManageSubscriptionRow.js';
@@ -30,8 +30,7 @@ const CONSEQUENCES = [
 ];
 
 const DeleteAccountScreen = () => {
-  const { networkMonitor } = useServices();
-  const isOnline = useSyncExternalStore(networkMonitor.subscribe, networkMonitor.isOnline);
+  const isOnline = useIsOnline();
   const { user } = useSelector(selectSession);
   const exportState = useExport();
   const [isConfirming, setIsConfirming] = useState(false);
